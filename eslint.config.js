@@ -1,0 +1,99 @@
+import js from '@eslint/js';
+import react from 'eslint-plugin-react';
+import reactHooks from 'eslint-plugin-react-hooks';
+import globals from 'globals';
+
+const SERVER = '(^|/)server/';
+const MOBILE = '(^|/)mobile/';
+const folders = (...names) => `^\\.{1,2}/(.*/)?(${names.join('|')})(/|$|\\.js$)`;
+
+/** Imports run one way: these files may not import from anything that matches `patterns`. */
+const layer = (files, message, ...patterns) => ({
+  files,
+  ignores: ['**/*.test.js'],
+  rules: { 'no-restricted-imports': ['error', { patterns: patterns.map((regex) => ({ regex, message })) }] },
+});
+
+export default [
+  { ignores: ['web', 'web.building', 'data', 'test-results', 'mobile/{dist,.expo,ios,android}'] },
+  js.configs.recommended,
+  {
+    rules: {
+      eqeqeq: ['error', 'always', { null: 'ignore' }],
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'no-var': 'error',
+      'prefer-const': 'error',
+      'object-shorthand': 'error',
+      'max-lines': ['error', 300],
+    },
+  },
+  {
+    files: ['{server,scripts,bench,e2e}/**', '*.js', 'mobile/*.config.js', 'mobile/test/**', '**/*.test.js'],
+    languageOptions: { globals: globals.node },
+  },
+  {
+    files: ['{e2e,bench}/**', 'mobile/**/*.web.js', 'server/pages/**'],
+    languageOptions: { globals: globals.browser },
+  },
+  { files: ['mobile/test/**', 'mobile/**/*.test.js'], languageOptions: { globals: globals.jest } },
+  {
+    files: ['mobile/**/*.js'],
+    plugins: { react, 'react-hooks': reactHooks },
+    settings: { react: { version: '19.2' } },
+    languageOptions: {
+      parserOptions: { ecmaFeatures: { jsx: true } },
+      globals: { ...globals['shared-node-browser'], __DEV__: 'readonly', requestAnimationFrame: 'readonly' },
+    },
+    rules: {
+      ...react.configs.recommended.rules,
+      ...react.configs['jsx-runtime'].rules,
+      'react/prop-types': 'off',
+      'react/jsx-no-literals': 'error',
+      'react-hooks/rules-of-hooks': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+    },
+  },
+
+  layer(['core/**'], 'core/ does no I/O and knows neither side.', SERVER, MOBILE, '^node:', '^react'),
+  {
+    files: ['core/**'],
+    ignores: ['**/*.test.js'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { object: 'Date', property: 'now', message: 'core/ is given the time.' },
+        { object: 'Math', property: 'random', message: 'Use seededRandom.' },
+      ],
+    },
+  },
+  layer(['server/**'], 'The server does not import the app.', MOBILE),
+  layer(['server/routes/**'], 'Routes call lib, which holds the SQL.', MOBILE, folders('db')),
+  layer(['server/lib/**'], 'routes → lib → db', MOBILE, folders('routes', 'middleware', 'commands', 'jobs')),
+  layer(['server/db/**'], 'routes → lib → db', MOBILE, folders('routes', 'middleware', 'lib')),
+  layer(['mobile/src/**'], 'The app does not import the server.', SERVER),
+  layer(['mobile/src/screens/**'], 'navigation → screens', SERVER, folders('navigation')),
+  layer(
+    ['mobile/src/stores/**'],
+    'Stores draw nothing.',
+    SERVER,
+    folders('navigation', 'screens', 'components'),
+  ),
+  layer(
+    ['mobile/src/components/**'],
+    'Components draw; screens fetch.',
+    SERVER,
+    folders('navigation', 'screens', 'stores', 'api'),
+  ),
+  layer(
+    ['mobile/src/components/ui/**'],
+    'ui knows only theme and lib.',
+    SERVER,
+    '^\\.\\./(?!\\.\\./(theme|lib)(/|$))',
+  ),
+  layer(
+    ['mobile/src/{theme,lib}/**'],
+    'theme and lib lie at the bottom.',
+    SERVER,
+    folders('navigation', 'screens', 'stores', 'components'),
+  ),
+];
