@@ -1,0 +1,24 @@
+// The public catalog, indexed. The server and the app build the same object and never change it,
+// so anything derived from it can be kept with `oncePer`.
+import { byId, groupBy } from '../collections.js';
+
+const NONE = Object.freeze([]);
+
+export function buildCatalog({ fictional = false, providers, wines, offerings }) {
+  const winesByWinery = groupBy(wines, (wine) => wine.wineryId);
+  const offeringsByProvider = groupBy(offerings, (offering) => offering.providerId);
+  return {
+    fictional,
+    providers,
+    wineries: providers.filter((provider) => provider.type === 'winery'),
+    wines,
+    offerings,
+    providerById: byId(providers),
+    wineById: byId(wines),
+    offeringById: byId(offerings),
+    winesOf: (wineryId) => winesByWinery.get(wineryId) ?? NONE,
+    offeringsOf: (providerId) => offeringsByProvider.get(providerId) ?? NONE,
+  };
+}
+
+export const wineTitle = ({ name, vintage }) => (vintage ? `${name} ${vintage}` : name);

@@ -1,0 +1,49 @@
+// The catalog as the app downloads and keeps it: one column per field, each distinct value written once.
+import { buildCatalog } from './catalog.js';
+
+export const PACK_FORMAT = 1;
+
+// The app always asks the server for availability, so schedules stay behind.
+const SERVER_ONLY = new Set(['slotTemplates', 'revision']);
+
+function packColumn(cells) {
+  const places = new Map();
+  const values = [];
+  const at = cells.map((cell) => {
+    const key = JSON.stringify(cell);
+    if (!places.has(key)) places.set(key, values.push(cell) - 1);
+    return places.get(key);
+  });
+  return values.length > cells.length * 0.9 ? { values: cells } : { values, at };
+}
+
+function packTable(records) {
+  const fields = Object.keys(records[0] ?? {}).filter((field) => !SERVER_ONLY.has(field));
+  const columns = fields.map((field) => [field, packColumn(records.map((record) => record[field]))]);
+  return { count: records.length, columns: Object.fromEntries(columns) };
+}
+
+function unpackTable({ count, columns }) {
+  const fields = Object.entries(columns);
+  return Array.from({ length: count }, (_, row) => {
+    const record = {};
+    for (const [field, { values, at }] of fields) record[field] = values[at ? at[row] : row];
+    return record;
+  });
+}
+
+export const packCatalog = (catalog) => ({
+  format: PACK_FORMAT,
+  fictional: catalog.fictional,
+  providers: packTable(catalog.providers),
+  wines: packTable(catalog.wines),
+  offerings: packTable(catalog.offerings),
+});
+
+export const unpackCatalog = (packed) =>
+  buildCatalog({
+    fictional: packed.fictional,
+    providers: unpackTable(packed.providers),
+    wines: unpackTable(packed.wines),
+    offerings: unpackTable(packed.offerings),
+  });

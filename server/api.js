@@ -1,0 +1,44 @@
+// Mounts the routes. Each file in routes/ exports a list of
+// { method, path, summary, access, params?, query?, headers?, body?, status?, handle },
+// which also feeds the OpenAPI document and the tests that walk every route.
+import express from 'express';
+import { groupBy } from '#core/collections.js';
+import { loadFolder } from './loadFolder.js';
+import { ACCESS_LEVELS, admit } from './middleware/access.js';
+import { readInput } from './middleware/input.js';
+
+export const ROUTES = (await loadFolder(new URL('routes/', import.meta.url))).flatMap(([resource, file]) =>
+  file.default.map((route) => ({ resource, ...route })),
+);
+
+const firstSegment = (path) => path.split('/')[1];
+
+// What `handle` returns is the JSON answer. Nothing is a 204, unless it answered through `res` itself.
+const handlerFor = (context, route) => async (req, res) => {
+  const caller = await admit(context, route.access, req);
+  const input = await readInput(route, req, res);
+  const answer = await route.handle(context, { ...caller, ...input, req, res });
+  if (res.headersSent) return;
+  if (answer === undefined) res.status(204).end();
+  else res.status(route.status ?? 200).json(answer);
+};
+
+export function apiRouter(context) {
+  const api = express.Router();
+  api.use((req, res, next) => {
+    res.setHeader('Cache-Control', 'no-store');
+    // Deadlines run on this clock, so the app follows it instead of the device's.
+    res.setHeader('Server-Time', context.now());
+    next();
+  });
+  for (const [segment, routes] of groupBy(ROUTES, (route) => firstSegment(route.path))) {
+    const router = express.Router();
+    for (const route of routes) {
+      if (!ACCESS_LEVELS.includes(route.access))
+        throw new Error(`${route.path} does not say who may call it`);
+      router[route.method](route.path.slice(segment.length + 1) || '/', handlerFor(context, route));
+    }
+    api.use(`/${segment}`, router);
+  }
+  return api;
+}

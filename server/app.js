@@ -1,0 +1,31 @@
+// The Express application: no listener and no timers, so tests run it as it is.
+import cors from 'cors';
+import express from 'express';
+import { apiRouter } from './api.js';
+import { notFound } from './lib/errors.js';
+import { reportErrors } from './middleware/errors.js';
+import { limitRequests, limitSignIns } from './middleware/limits.js';
+import { securityHeaders } from './middleware/security.js';
+import { webApp } from './middleware/webApp.js';
+
+const nothingHere = (req, res, next) => next(notFound('address'));
+
+export function buildApp(context) {
+  const { config, log } = context;
+  const app = express();
+  app.set('trust proxy', config.trustedProxies);
+  // Answers are not cached, so hashing each one would be wasted; the catalog sets its own ETag.
+  app.set('etag', false);
+
+  app.use(securityHeaders(config));
+  if (config.corsOrigins.length)
+    app.use('/api', cors({ origin: config.corsOrigins, exposedHeaders: ['ETag', 'Server-Time'] }));
+  if (config.rateLimited) {
+    app.use('/api', limitRequests(config));
+    app.use('/api/auth', limitSignIns());
+  }
+  app.use('/api', apiRouter(context), nothingHere);
+  app.use(webApp(config), nothingHere);
+  app.use(reportErrors(log));
+  return app;
+}

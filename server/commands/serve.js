@@ -1,0 +1,22 @@
+import { readServerConfig } from '../config.js';
+
+async function serve({ demo = false }) {
+  const config = readServerConfig(process.env, { demo });
+  // Loaded here, so that other commands start without the web server's libraries.
+  const { startServer } = await import('../index.js');
+  const seed = demo ? (await import('../demo/seed.js')).seedDemo : undefined;
+  const server = await startServer(config, { seed, announce: console.log });
+
+  console.log(`Wine Tasting Booking is running at ${server.url}`);
+  if (demo) console.log('This is the demo: no money moves, and sign-in codes are printed here.');
+
+  await new Promise((resolve) => process.once('SIGINT', resolve).once('SIGTERM', resolve));
+  await server.stop();
+}
+
+export default (program) =>
+  program
+    .command('serve')
+    .description('run the API and the web app')
+    .option('--demo', 'use a fictional catalog, demo cards and a mail outbox; needs no settings')
+    .action(serve);

@@ -1,0 +1,16 @@
+import { ownedByUser, required } from '../columns.js';
+
+export async function up(db) {
+  await db.schema
+    .createTable('tasteProfiles')
+    .addColumn('userId', 'text', (column) => ownedByUser(column).primaryKey())
+    .addColumn('sweetness', 'integer')
+    .addColumn('body', 'integer')
+    .addColumn('acidity', 'integer')
+    .addColumn('tannin', 'integer')
+    .addColumn('oak', 'integer')
+    .addColumn('styles', 'text', required)
+    .addColumn('byStyle', 'text', required)
+    .addColumn('updatedAt', 'text', required)
+    .execute();
+}

@@ -1,0 +1,24 @@
+import { ownedByUser, pointsTo, required } from '../columns.js';
+
+export async function up(db) {
+  // A deleted rating keeps its row, with no stars, so that an older edit from another phone cannot revive it.
+  await db.schema
+    .createTable('ratings')
+    .addColumn('userId', 'text', ownedByUser)
+    .addColumn('wineId', 'text', pointsTo('wines.id'))
+    .addColumn('id', 'text', required)
+    .addColumn('stars', 'integer')
+    .addColumn('note', 'text', required)
+    .addColumn('createdAt', 'text', required)
+    .addColumn('editedAt', 'text', required)
+    .addPrimaryKeyConstraint('ratings_key', ['userId', 'wineId'])
+    .execute();
+
+  await db.schema
+    .createTable('importedRatings')
+    .addColumn('rater', 'text', required)
+    .addColumn('wineId', 'text', pointsTo('wines.id'))
+    .addColumn('stars', 'integer', required)
+    .addPrimaryKeyConstraint('importedRatings_key', ['rater', 'wineId'])
+    .execute();
+}

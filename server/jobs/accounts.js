@@ -1,0 +1,8 @@
+import { HOUR } from '#core/valley/time.js';
+import { forgetOldCodes } from '../lib/accounts/codes.js';
+import { forgetIdleSessions } from '../lib/accounts/sessions.js';
+
+export default [
+  { name: 'forget old sign-in codes', every: HOUR, run: forgetOldCodes },
+  { name: 'forget idle sessions', every: HOUR, run: forgetIdleSessions },
+];

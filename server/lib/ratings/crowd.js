@@ -1,0 +1,1 @@
+export const openCrowd = async () => ({ close: async () => {} });

@@ -1,0 +1,22 @@
+// Large answers that rarely change: serialised, hashed and compressed once, then revalidated by ETag.
+import { hash } from 'node:crypto';
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
+
+export function cachedJson(value) {
+  const plain = Buffer.from(JSON.stringify(value));
+  const etag = `W/"${hash('sha1', plain, 'base64url')}"`;
+  let zipped;
+
+  return async (req, res) => {
+    res.set({ ETag: etag, 'Cache-Control': 'no-cache' }).vary('Accept-Encoding');
+    // Not `req.fresh`: browsers add `no-cache` to a request that carries its own If-None-Match.
+    if (req.headers['if-none-match'] === etag) res.status(304).end();
+    else if (!req.acceptsEncodings('gzip')) res.type('json').end(plain);
+    else
+      res
+        .type('json')
+        .set('Content-Encoding', 'gzip')
+        .end(await (zipped ??= promisify(gzip)(plain)));
+  };
+}

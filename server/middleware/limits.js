@@ -1,0 +1,23 @@
+// Limits per client address, sized for a hotel whose guests share one. Limits per email are in lib/accounts.
+import { rateLimit } from 'express-rate-limit';
+import { MINUTE } from '#core/valley/time.js';
+import { ApiError } from '../lib/errors.js';
+
+const SIGN_IN_WINDOW = 10 * MINUTE;
+const SIGN_IN_CALLS = 200;
+
+const limiter = (windowMs, limit) =>
+  rateLimit({
+    windowMs,
+    limit,
+    legacyHeaders: false,
+    // Its check of the proxy set-up logs whenever a client sends a header that we rightly ignore.
+    validate: false,
+    handler(req, res, next) {
+      res.set('Retry-After', String(Math.ceil((req.rateLimit.resetTime - Date.now()) / 1000)));
+      next(new ApiError(429, 'rate_limited', 'Too many requests. Wait a moment and try again.'));
+    },
+  });
+
+export const limitRequests = (config) => limiter(MINUTE, config.requestsPerMinute);
+export const limitSignIns = () => limiter(SIGN_IN_WINDOW, SIGN_IN_CALLS);

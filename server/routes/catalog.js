@@ -1,0 +1,15 @@
+import { packCatalog } from '#core/catalog/pack.js';
+import { oncePer } from '#core/collections.js';
+import { cachedJson } from '../middleware/cachedJson.js';
+
+const packedAnswer = oncePer((catalog) => cachedJson(packCatalog(catalog)));
+
+export default [
+  {
+    method: 'get',
+    path: '/catalog',
+    summary: "The app's compact copy of the public catalog, revalidated by ETag",
+    access: 'anyone',
+    handle: ({ catalog }, { req, res }) => packedAnswer(catalog.current)(req, res),
+  },
+];

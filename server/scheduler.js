@@ -1,0 +1,27 @@
+// Runs timed work. Each file in jobs/ exports a list of { name, every, run }, and each job is safe
+// to run in several servers at once.
+import { setMaxListeners } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { loadFolder } from './loadFolder.js';
+
+export const JOBS = (await loadFolder(new URL('jobs/', import.meta.url))).flatMap(([, file]) => file.default);
+
+/** Starts every job, and gives a function that stops them once the runs under way have finished. */
+export function startJobs(context) {
+  const stopping = new AbortController();
+  setMaxListeners(JOBS.length, stopping.signal);
+  const loops = JOBS.map(async ({ name, every, run }) => {
+    while (!stopping.signal.aborted) {
+      try {
+        await run(context);
+      } catch (error) {
+        context.log.error({ job: name, stack: error.stack }, 'Timed work failed, and will be tried again');
+      }
+      await sleep(every, null, { signal: stopping.signal }).catch(() => {});
+    }
+  });
+  return () => {
+    stopping.abort();
+    return Promise.all(loops);
+  };
+}

@@ -1,0 +1,69 @@
+// Runs the real command line in a child process, on a scratch data folder and database.
+import { execFile, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { scratchDatabase } from './database.js';
+
+const CLI = fileURLToPath(new URL('../../cli.js', import.meta.url));
+
+/** An empty installation. `remove` ends its servers and deletes it. */
+export async function scratchInstallation(settings = {}) {
+  const dataDir = mkdtempSync(join(tmpdir(), 'wine-cli-'));
+  const database = await scratchDatabase();
+  const env = {
+    PATH: process.env.PATH,
+    PORT: '0',
+    DATA_DIR: dataDir,
+    DATABASE_URL: database.url ?? '',
+    ...settings,
+  };
+  const servers = [];
+
+  const run = (args, more) =>
+    new Promise((resolve) => {
+      execFile(
+        process.execPath,
+        [CLI, ...args],
+        { cwd: dataDir, env: { ...env, ...more } },
+        (error, stdout, stderr) => resolve({ code: error?.code ?? 0, stdout, stderr }),
+      );
+    });
+
+  function serve(args = ['--demo'], more = {}) {
+    const child = spawn(process.execPath, [CLI, 'serve', ...args], {
+      cwd: dataDir,
+      env: { ...env, ...more },
+    });
+    const exited = once(child, 'close');
+    const server = { pid: child.pid, output: '', stop: (signal = 'SIGTERM') => (child.kill(signal), exited) };
+    servers.push(server);
+    return new Promise((resolve, reject) => {
+      const listen = (text) => {
+        server.output += text;
+        server.url ??= server.output.match(/running at (\S+)\n/)?.[1];
+        if (server.url) resolve(server);
+      };
+      child.stdout.on('data', listen);
+      child.stderr.on('data', listen);
+      exited.then(() => reject(new Error(`The server ended early:\n${server.output}`)));
+    });
+  }
+
+  async function remove() {
+    await Promise.all(servers.map((server) => server.stop('SIGKILL')));
+    await database.drop();
+    rmSync(dataDir, { recursive: true, force: true });
+  }
+
+  return { dataDir, databaseUrl: database.url, run, serve, remove };
+}
+
+/** An installation that is removed when the node:test context `t` ends. */
+export async function installationFor(t, settings) {
+  const installation = await scratchInstallation(settings);
+  t.after(installation.remove);
+  return installation;
+}
