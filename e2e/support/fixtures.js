@@ -1,0 +1,79 @@
+// Each browser test gets a real server of its own, and fails on a console error or a request to another host.
+import AxeBuilder from '@axe-core/playwright';
+import { test as base, expect } from '@playwright/test';
+import { startTestServer } from '../../server/test/support/server.js';
+
+// The browser logs every refused or unanswered API call, and tests provoke those on purpose.
+const EXPECTED_NOISE = /^Failed to load resource/;
+const LOCAL = /^(http:\/\/(localhost|127\.0\.0\.1)[:/]|data:|blob:)/;
+
+function watch(context, faults) {
+  context.on('weberror', (failure) => faults.push(failure.error().stack));
+  context.on(
+    'request',
+    (request) => LOCAL.test(request.url()) || faults.push(`Left the machine: ${request.url()}`),
+  );
+  context.on('console', (message) => {
+    if (message.type() === 'error' && !EXPECTED_NOISE.test(message.text())) faults.push(message.text());
+  });
+}
+
+export const test = base.extend({
+  /** Options for `startTestServer`. */
+  serverOptions: [{}, { option: true }],
+
+  async server({ serverOptions }, provide) {
+    const server = await startTestServer(serverOptions);
+    await provide(server);
+    await server.stop();
+  },
+
+  baseURL: ({ server }, provide) => provide(server.url),
+
+  async context({ context }, provide) {
+    const faults = [];
+    watch(context, faults);
+    await provide(context);
+    expect(faults).toEqual([]);
+  },
+
+  /** Opens a page on a second device. */
+  async newDevice({ browser, baseURL }, provide) {
+    const faults = [];
+    const contexts = [];
+    await provide(async (options) => {
+      const context = await browser.newContext({ baseURL, ...options });
+      contexts.push(context);
+      watch(context, faults);
+      return context.newPage();
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(faults).toEqual([]);
+  },
+});
+
+/** Opens `path` already signed in as an account from `server.signIn()`. */
+export async function openAs(page, { token, user }, path = '/') {
+  await page.goto('/api/health');
+  await page.evaluate(
+    (entries) => entries.forEach(([key, value]) => localStorage.setItem(key, value)),
+    [
+      ['session-token', token],
+      ['personal:account', JSON.stringify(user)],
+    ],
+  );
+  await page.goto(path);
+}
+
+/** The screen in view. Those beneath it stay in the page, so text is looked for here. */
+export const screenOf = (page) => page.getByRole('main');
+
+export async function expectAccessible(page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
+  expect(
+    serious.map(({ id, nodes }) => `${id}: ${nodes.map((node) => node.html.slice(0, 200)).join('\n')}`),
+  ).toEqual([]);
+}
+
+export { expect };

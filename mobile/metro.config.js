@@ -1,0 +1,20 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const CORE = path.resolve(__dirname, '../core');
+const config = getDefaultConfig(__dirname);
+
+config.watchFolders.push(CORE);
+config.resolver.assetExts.push('woff2');
+config.resolver.resolveRequest = (context, name, platform) => {
+  // Paper's own icon font is over a megabyte, and the theme gives it Ionicons instead.
+  if (
+    /MaterialCommunityIcons$|material-design-icons$/.test(name) &&
+    context.originModulePath.includes('react-native-paper')
+  ) {
+    return context.resolveRequest(context, '@expo/vector-icons/Ionicons', platform);
+  }
+  return context.resolveRequest(context, name.replace(/^#core/, CORE), platform);
+};
+
+module.exports = config;

@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import Svg, { Path } from 'react-native-svg';
+import { useColors } from '../../theme';
+import { Row, Text } from '../ui';
+import { BAND_SHAPES } from './bandShapes';
+
+export function BandMark({ band, size = 13 }) {
+  return (
+    <Svg width={size} height={size} viewBox="0 0 24 24" aria-hidden>
+      <Path d={BAND_SHAPES[band]} fill={useColors().band[band]} />
+    </Svg>
+  );
+}
+
+/** A match's band and its reason in words; nothing when there is no match. */
+export function MatchLine({ match }) {
+  const { t } = useTranslation('match');
+  const colors = useColors();
+  if (!match) return null;
+  return (
+    <Row gap="xs">
+      <BandMark band={match.band} />
+      <Text variant="label" color={colors.band[match.band]}>
+        {t(`band.${match.band}`)}
+      </Text>
+    </Row>
+  );
+}

@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { GUTTER, SPACE, themedStyles } from '../../theme';
+import { Icon, Row, Text } from '../ui';
+
+/** Puts the Offline banner above its children, which then no longer reach the status bar. */
+export function OfflineFrame({ offline, children }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <>
+      {offline && (
+        <Row role="alert" style={[styles.banner, { paddingTop: insets.top + SPACE.sm }]}>
+          <Icon name="cloud-offline" size={16} color="amberInk" />
+          <Text variant="label" color="amberInk">
+            {t('offline.title')}
+          </Text>
+          <Text variant="caption" style={styles.detail}>
+            {t('offline.detail')}
+          </Text>
+        </Row>
+      )}
+      <SafeAreaInsetsContext value={offline ? { ...insets, top: 0 } : insets}>
+        {children}
+      </SafeAreaInsetsContext>
+    </>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  banner: {
+    justifyContent: 'center',
+    paddingHorizontal: GUTTER,
+    paddingBottom: SPACE.sm,
+    borderBottomWidth: 1,
+    borderColor: colors.amberLine,
+    backgroundColor: colors.amberWash,
+  },
+  detail: { flexShrink: 1 },
+}));

@@ -1,0 +1,78 @@
+import { View } from 'react-native';
+import { RADIUS, SPACE, themedStyles } from '../../theme';
+import { Icon } from './Icon';
+import { Row, Stack } from './Stack';
+import { Tap } from './Tap';
+import { Text } from './Text';
+
+/** A raised surface; with `onPress`, the whole of it is one button. `flush` drops the padding. */
+export function Card({ flush, highlighted, style, ...props }) {
+  const styles = useStyles();
+  const look = [styles.card, flush ? styles.flush : styles.padded, highlighted && styles.highlighted, style];
+  return props.onPress ? <Tap sink={0.985} style={look} {...props} /> : <View style={look} {...props} />;
+}
+
+/** A list's card: a thumbnail or icon, a title, a caption, then children, and `end` or a chevron. */
+export function RowCard({ picture, icon, title, caption, children, end, style, ...props }) {
+  const styles = useStyles();
+  return (
+    <Card style={[styles.rowCard, style]} {...props}>
+      {picture && <View style={styles.picture}>{picture}</View>}
+      {icon && <IconTile icon={icon} />}
+      <Stack grow style={styles.words}>
+        <Text variant="strong">{title}</Text>
+        {Boolean(caption) && (
+          <Text variant="caption" color="softInk">
+            {caption}
+          </Text>
+        )}
+        {children}
+      </Stack>
+      {end ?? (props.onPress && <Icon name="chevron-forward" size={18} color="faintInk" />)}
+    </Card>
+  );
+}
+
+export function IconTile({ icon, size = 40 }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.tile, { width: size, height: size, borderRadius: size * 0.3 }]}>
+      <Icon name={icon} size={Math.round(size * 0.46)} color="amberInk" />
+    </View>
+  );
+}
+
+/** One line of a summary: what it is on the left, its value on the right. */
+export function Fact({ name, value, strong }) {
+  const styles = useStyles();
+  return (
+    <Row gap="lg" spread style={styles.fact}>
+      <Text color={strong ? 'ink' : 'softInk'} variant={strong ? 'strong' : 'body'} style={styles.factName}>
+        {name}
+      </Text>
+      <Text variant="strong" tabular style={styles.factValue}>
+        {value}
+      </Text>
+    </Row>
+  );
+}
+
+const useStyles = themedStyles(({ colors, lift }) => ({
+  card: {
+    backgroundColor: colors.card,
+    borderColor: colors.line,
+    borderWidth: 1,
+    borderRadius: RADIUS.card,
+    ...lift.low,
+  },
+  padded: { padding: SPACE.lg, gap: SPACE.md },
+  flush: { overflow: 'hidden' },
+  highlighted: { borderColor: colors.amber, backgroundColor: colors.amberWash },
+  rowCard: { flexDirection: 'row', alignItems: 'center', padding: SPACE.md },
+  picture: { width: 60, height: 60, borderRadius: RADIUS.control, overflow: 'hidden' },
+  words: { gap: 3 },
+  tile: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.amberWash },
+  fact: { alignItems: 'flex-start' },
+  factName: { maxWidth: '60%' },
+  factValue: { flex: 1, textAlign: 'right' },
+}));

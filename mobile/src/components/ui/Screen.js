@@ -1,0 +1,123 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
+import { use } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DOCK_CLEARANCE, GUTTER, READING_WIDTH, SPACE, TARGET, themedStyles, WIDE_WIDTH } from '../../theme';
+import { IconButton } from './Button';
+import { Row, Stack } from './Stack';
+import { Text } from './Text';
+
+const COVER_HEIGHT = 230;
+
+const useIsTab = () => use(BottomTabBarHeightContext) !== undefined;
+
+/** The room that scrolling content leaves below itself, for the home bar and, in a tab, the floating bar. */
+export function useBottomClearance() {
+  const { bottom } = useSafeAreaInsets();
+  return bottom + (useIsTab() ? DOCK_CLEARANCE : SPACE.xl);
+}
+
+/**
+ * A page. Tabs get a large title; other screens get Back, or Close when `modal`. `cover` replaces the header
+ * with a picture under floating buttons. With `scroll={false}` the children fill the page and scroll themselves.
+ */
+export function Screen({
+  title,
+  subtitle,
+  actions,
+  cover,
+  footer,
+  modal,
+  onBack,
+  wide,
+  scroll = true,
+  scrollProps,
+  children,
+}) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const isTab = useIsTab();
+  const clearance = useBottomClearance();
+  const column = [styles.column, { maxWidth: wide ? WIDE_WIDTH : READING_WIDTH }];
+  const leave =
+    onBack ?? (() => (navigation.canGoBack() ? navigation.goBack() : navigation.navigate('Tabs')));
+
+  const header = (
+    <View
+      pointerEvents="box-none"
+      style={[styles.header, { paddingTop: insets.top + SPACE.sm }, cover && styles.overCover]}
+    >
+      <Row pointerEvents="box-none" style={[column, styles.bar, !isTab && styles.barWithBack]}>
+        {!isTab && (
+          <IconButton
+            icon={modal ? 'close' : 'chevron-back'}
+            label={t(modal ? 'close' : 'back')}
+            floating={Boolean(cover)}
+            onPress={leave}
+          />
+        )}
+        <Stack grow gap="none" style={styles.titles}>
+          {Boolean(title) && !cover && (
+            <Text variant={isTab ? 'title' : 'heading'} level={1} numberOfLines={2}>
+              {title}
+            </Text>
+          )}
+          {Boolean(subtitle) && (
+            <Text variant="caption" color="softInk">
+              {subtitle}
+            </Text>
+          )}
+        </Stack>
+        {actions}
+      </Row>
+    </View>
+  );
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+      {header}
+      {scroll ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          tabIndex={0}
+          contentContainerStyle={styles.scrolled}
+          {...scrollProps}
+        >
+          {cover && (
+            <View style={[column, styles.cover, { height: COVER_HEIGHT + insets.top }]}>{cover}</View>
+          )}
+          <View style={[column, styles.content, { paddingBottom: footer ? SPACE.xl : clearance }]}>
+            {children}
+          </View>
+        </ScrollView>
+      ) : (
+        <View style={[column, styles.filling]}>{children}</View>
+      )}
+      {footer && (
+        <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, SPACE.md) }]}>
+          <View style={[column, styles.footerContent]}>{footer}</View>
+        </View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  column: { width: '100%', alignSelf: 'center' },
+  header: { paddingBottom: SPACE.xs },
+  overCover: { position: 'absolute', left: 0, right: 0, zIndex: 1 },
+  bar: { minHeight: TARGET, paddingHorizontal: GUTTER },
+  barWithBack: { paddingLeft: SPACE.sm },
+  titles: { pointerEvents: 'none' },
+  scrolled: { flexGrow: 1 },
+  cover: { overflow: 'hidden', marginBottom: SPACE.xs },
+  content: { flexGrow: 1, paddingHorizontal: GUTTER, paddingTop: SPACE.md, gap: SPACE.xl },
+  filling: { flex: 1 },
+  footer: { paddingTop: SPACE.md, borderTopWidth: 1, borderColor: colors.line, backgroundColor: colors.page },
+  footerContent: { paddingHorizontal: GUTTER, gap: SPACE.sm },
+}));

@@ -1,0 +1,53 @@
+import { Children } from 'react';
+import { ScrollView } from 'react-native';
+import { GUTTER, SPACE } from '../../theme';
+import { Row, Stack } from './Stack';
+import { Text } from './Text';
+
+export const SHELF_CARD_WIDTH = 176;
+
+/** A titled part of a screen. `minor` makes it a part of another section. */
+export function Section({ title, subtitle, action, minor, children }) {
+  return (
+    <Stack role="group" aria-label={title}>
+      <Row>
+        <Stack grow gap="none">
+          <Text variant={minor ? 'subheading' : 'heading'} level={minor ? 3 : 2}>
+            {title}
+          </Text>
+          {Boolean(subtitle) && (
+            <Text variant="caption" color="softInk">
+              {subtitle}
+            </Text>
+          )}
+        </Stack>
+        {action}
+      </Row>
+      {children}
+    </Stack>
+  );
+}
+
+/** A section of cards that scroll sideways to the screen's edges. With no cards it disappears. */
+export function Shelf({ children, ...section }) {
+  if (!Children.toArray(children).length) return null;
+  return (
+    <Section {...section}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        snapToInterval={SHELF_CARD_WIDTH + SPACE.md}
+        decelerationRate="fast"
+        style={styles.bleed}
+        contentContainerStyle={styles.cards}
+      >
+        {children}
+      </ScrollView>
+    </Section>
+  );
+}
+
+const styles = {
+  bleed: { marginHorizontal: -GUTTER, marginVertical: -SPACE.sm, flexGrow: 0 },
+  cards: { gap: SPACE.md, paddingHorizontal: GUTTER, paddingVertical: SPACE.sm },
+};

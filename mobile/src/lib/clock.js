@@ -1,0 +1,24 @@
+// The server's time, as near as the device can tell. A phone set to the wrong hour must not move a deadline.
+import { useEffect, useState } from 'react';
+
+const TICK_MS = 15_000;
+// Smaller differences are the network's delay, and following them would make time run backwards.
+const LEAST_DRIFT_MS = 5000;
+
+let offset = 0;
+
+export const serverNow = () => Date.now() + offset;
+
+export function followServerClock(serverTime) {
+  if (Math.abs(serverTime - serverNow()) > LEAST_DRIFT_MS) offset = serverTime - Date.now();
+}
+
+/** The server's time, drawing the caller again a few times a minute. */
+export function useNow() {
+  const [, tick] = useState(0);
+  useEffect(() => {
+    const timer = setInterval(() => tick((count) => count + 1), TICK_MS);
+    return () => clearInterval(timer);
+  }, []);
+  return serverNow();
+}

@@ -1,0 +1,3 @@
+const still = () => {};
+
+export const haptics = { tap: still, press: still, select: still, success: still };

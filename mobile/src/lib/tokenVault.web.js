@@ -1,0 +1,8 @@
+// Browsers have no keychain. The server's content security policy keeps other scripts away from this.
+const KEY = 'session-token';
+
+export const tokenVault = {
+  read: async () => localStorage.getItem(KEY),
+  write: async (token) => localStorage.setItem(KEY, token),
+  erase: async () => localStorage.removeItem(KEY),
+};

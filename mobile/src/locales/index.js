@@ -1,0 +1,46 @@
+// Every string that the app shows, one file per feature. A new language is a copy of the en folder.
+import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import account from './en/account.json';
+import booking from './en/booking.json';
+import common from './en/common.json';
+import concierge from './en/concierge.json';
+import catalogConsole from './en/console.json';
+import errors from './en/errors.json';
+import explore from './en/explore.json';
+import home from './en/home.json';
+import match from './en/match.json';
+import search from './en/search.json';
+import taste from './en/taste.json';
+import trip from './en/trip.json';
+import wine from './en/wine.json';
+
+const en = {
+  account,
+  booking,
+  common,
+  concierge,
+  console: catalogConsole,
+  errors,
+  explore,
+  home,
+  match,
+  search,
+  taste,
+  trip,
+  wine,
+};
+
+i18next.use(initReactI18next).init({
+  lng: 'en',
+  fallbackLng: 'en',
+  resources: { en },
+  defaultNS: 'common',
+  fallbackNS: 'common',
+  initAsync: false,
+  // React shows text as text, so escaping it here would show the escapes.
+  interpolation: { escapeValue: false },
+  saveMissing: true,
+  missingKeyHandler: (languages, namespace, key) =>
+    namespace !== 'errors' && console.error(`No string for ${namespace}:${key}`),
+});

@@ -1,0 +1,85 @@
+// What every screen gets: the Offline banner, its own error boundary, and a check of who may see it.
+import { useIsFocused } from '@react-navigation/native';
+import { lazy, Suspense } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { useTranslation } from 'react-i18next';
+import { Platform, View } from 'react-native';
+import { OfflineFrame } from '../components/shell/OfflineFrame';
+import { Button, Placeholder, Screen, Skeleton } from '../components/ui';
+import { SignInInvitation } from '../screens/account/SignInInvitation';
+import { useOffline } from '../stores/connection';
+import { useUser } from '../stores/session';
+
+export function framed({ screen, load, title, access, modal, tab }) {
+  let Content = screen ?? lazy(load);
+  // `lazy` remembers a failed download, so trying again needs a new one.
+  const reload = () => (Content = screen ?? lazy(load));
+
+  function Bare({ children }) {
+    const { t } = useTranslation();
+    return (
+      <Screen title={t(title)} modal={modal}>
+        {children}
+      </Screen>
+    );
+  }
+
+  function Crashed({ resetErrorBoundary }) {
+    const { t } = useTranslation();
+    return (
+      <Bare>
+        <Placeholder icon="alert-circle-outline" title={t('crashed.title')} message={t('crashed.message')}>
+          <Button title={t('retry')} onPress={resetErrorBoundary} />
+        </Placeholder>
+      </Bare>
+    );
+  }
+
+  function Guarded(props) {
+    const { t } = useTranslation();
+    const user = useUser();
+    if (!access || (user && (access === 'user' || user.role === access)))
+      return <Content key={access && user.id} {...props} />;
+    return (
+      <Bare>
+        {user ? (
+          <Placeholder
+            icon="lock-closed-outline"
+            title={t('staffOnly.title')}
+            message={t(`staffOnly.${access}`)}
+          />
+        ) : (
+          <SignInInvitation about={tab ? props.route.name : undefined} />
+        )}
+      </Bare>
+    );
+  }
+
+  return function Framed(props) {
+    const offline = useOffline();
+    const focused = useIsFocused();
+    // On the web a tab that is out of sight stays in the page, where the keyboard would still reach it.
+    return (
+      <View
+        role={focused ? 'main' : undefined}
+        style={[styles.fill, tab && !focused && Platform.OS === 'web' && styles.hidden]}
+      >
+        <OfflineFrame offline={offline && focused}>
+          <ErrorBoundary FallbackComponent={Crashed} onReset={reload}>
+            <Suspense
+              fallback={
+                <Bare>
+                  <Skeleton />
+                </Bare>
+              }
+            >
+              <Guarded {...props} />
+            </Suspense>
+          </ErrorBoundary>
+        </OfflineFrame>
+      </View>
+    );
+  };
+}
+
+const styles = { fill: { flex: 1 }, hidden: { visibility: 'hidden' } };

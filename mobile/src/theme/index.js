@@ -1,0 +1,60 @@
+// The app's look as a react-native-paper theme, following the system's light or dark setting.
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useColorScheme, useWindowDimensions } from 'react-native';
+import { configureFonts, MD3DarkTheme, MD3LightTheme, PaperProvider, useTheme } from 'react-native-paper';
+import { oncePer } from '#core/collections.js';
+import { DARK, LIGHT } from './palettes';
+import { DESK_WIDTH, TYPE } from './scale';
+
+export { WINE_COLOURS } from './palettes';
+export * from './scale';
+
+const themeOf = (base, palette) => ({
+  ...base,
+  fonts: configureFonts({ config: { fontFamily: TYPE.body.fontFamily } }),
+  colors: {
+    ...base.colors,
+    ...palette,
+    primary: palette.amberInk,
+    onPrimary: palette.card,
+    background: palette.page,
+    surface: palette.card,
+    surfaceVariant: palette.inset,
+    onSurface: palette.ink,
+    onSurfaceVariant: palette.softInk,
+    outline: palette.fieldLine,
+    outlineVariant: palette.line,
+    error: palette.dangerInk,
+    backdrop: palette.scrim,
+  },
+  lift: {
+    low: { boxShadow: `0 2px 6px ${palette.shadow}` },
+    mid: { boxShadow: `0 6px 14px ${palette.shadow}` },
+    high: { boxShadow: `0 12px 26px ${palette.shadow}` },
+  },
+});
+
+const THEMES = { light: themeOf(MD3LightTheme, LIGHT), dark: themeOf(MD3DarkTheme, DARK) };
+const PAPER_SETTINGS = {
+  icon: ({ name, size, color }) => <Ionicons name={name} size={size} color={color} />,
+};
+
+export function Themed({ children }) {
+  return (
+    <PaperProvider theme={THEMES[useColorScheme()] ?? THEMES.light} settings={PAPER_SETTINGS}>
+      {children}
+    </PaperProvider>
+  );
+}
+
+export { useTheme };
+export const useColors = () => useTheme().colors;
+export const useIsDesk = () => useWindowDimensions().width >= DESK_WIDTH;
+
+/** Makes a hook that gives `build(theme)`, built once for light and once for dark. */
+export function themedStyles(build) {
+  const stylesOf = oncePer(build);
+  return function useStyles() {
+    return stylesOf(useTheme());
+  };
+}

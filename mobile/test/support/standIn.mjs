@@ -1,0 +1,20 @@
+// The real server on an in-memory database, in a process of its own because Jest cannot load it.
+import { startTestServer } from '../../../server/test/support/server.js';
+
+const server = await startTestServer();
+
+const CALLS = {
+  url: () => server.url,
+  codeFor: server.codeFor,
+  addToCatalog: server.addToCatalog,
+  runJobs: server.runJobs,
+  setClock: server.clock.set,
+  signIn: async (fields) => {
+    const { token, user } = await server.signIn(fields);
+    return { token, user };
+  },
+};
+
+process.on('message', async ({ id, call, args }) => process.send({ id, result: await CALLS[call](...args) }));
+process.on('disconnect', server.stop);
+process.send({ ready: true });
