@@ -32,7 +32,7 @@ export default [
     languageOptions: { globals: globals.node },
   },
   {
-    files: ['{e2e,bench}/**', 'mobile/**/*.web.js', 'server/pages/**'],
+    files: ['{e2e,bench}/**', 'mobile/**/*.web.js'],
     languageOptions: { globals: globals.browser },
   },
   { files: ['mobile/test/**', 'mobile/**/*.test.js'], languageOptions: { globals: globals.jest } },

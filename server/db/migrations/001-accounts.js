@@ -43,7 +43,6 @@ export async function up(db) {
     .addColumn('userId', 'text', ownedByUser)
     .addColumn('publicKey', 'text', required)
     .addColumn('counter', 'bigint', required)
-    .addColumn('transports', 'text', required)
     .addColumn('createdAt', 'text', required)
     .addColumn('lastUsedAt', 'text')
     .execute();

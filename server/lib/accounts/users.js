@@ -1,6 +1,9 @@
 import { toIso } from '#core/valley/time.js';
 import { newId } from '../ids.js';
 
+export const findUser = (db, id) =>
+  db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst();
+
 export const findUserByEmail = (db, email) =>
   db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
 

@@ -1,15 +1,26 @@
-import { Screen } from '../../components/ui';
 import { NotFoundScreen } from './NotFoundScreen';
+import { PasskeyPage } from './PasskeyPage';
+import { PasskeysScreen } from './PasskeysScreen';
+import { ProfileScreen } from './ProfileScreen';
+import { SignInScreen } from './SignInScreen';
 
 export default [
   {
     name: 'Profile',
     path: 'profile',
     title: 'account:titles.profile',
-    screen: Screen,
+    screen: ProfileScreen,
     tab: 'person-circle',
     access: 'user',
   },
-  { name: 'SignIn', path: 'sign-in', title: 'account:titles.signIn', screen: Screen, modal: true },
+  { name: 'SignIn', path: 'sign-in', title: 'account:titles.signIn', screen: SignInScreen, modal: true },
+  {
+    name: 'Passkeys',
+    path: 'passkeys',
+    title: 'account:titles.passkeys',
+    screen: PasskeysScreen,
+    access: 'user',
+  },
+  { name: 'PasskeyPage', path: 'passkey', title: 'account:titles.passkeyPage', screen: PasskeyPage },
   { name: 'NotFound', path: '*', title: 'notFound.screen', screen: NotFoundScreen },
 ];

@@ -1,0 +1,71 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { codeRequest } from '#core/schemas/account.js';
+import { api } from '../../api';
+import { BirthDateBoxes } from '../../components/account/BirthDateBoxes';
+import { SignInPage } from '../../components/account/SignInPage';
+import { Button, Failure, FormField } from '../../components/ui';
+import { passkeysSupported, signInWithPasskey } from '../../lib/passkeys';
+import { useOffline } from '../../stores/connection';
+
+export function DetailsStep({ details, onCodeSent, onSession }) {
+  const { t } = useTranslation('account', { keyPrefix: 'details' });
+  const offline = useOffline();
+  const { control, handleSubmit } = useForm({ resolver: zodResolver(codeRequest), defaultValues: details });
+  const { field: birthDate, fieldState } = useController({ control, name: 'birthDate' });
+
+  const request = useMutation({
+    mutationFn: (entered) => api.post('/auth/code/request', entered),
+    onSuccess: (answer, entered) => onCodeSent(entered),
+  });
+  const passkey = useMutation({
+    mutationFn: () => signInWithPasskey(),
+    onSuccess: (session) => session && onSession(session),
+  });
+  const send = handleSubmit((entered) => {
+    passkey.reset();
+    request.mutate(entered);
+  });
+
+  const footer = (
+    <>
+      <Failure error={passkey.error ?? request.error} />
+      <Button title={t('send')} busy={request.isPending} disabled={offline} onPress={send} />
+      {passkeysSupported && (
+        <Button
+          compact
+          variant="quiet"
+          icon="finger-print"
+          title={t('passkey')}
+          busy={passkey.isPending}
+          disabled={offline}
+          onPress={() => passkey.mutate()}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <SignInPage illustrated title={t('title')} message={t('message')} footer={footer}>
+      <FormField
+        control={control}
+        name="email"
+        label={t('email')}
+        problem={t('emailProblem')}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        onSubmitEditing={send}
+      />
+      <BirthDateBoxes
+        value={birthDate.value}
+        onChange={birthDate.onChange}
+        wrong={fieldState.invalid}
+        onSubmit={send}
+      />
+    </SignInPage>
+  );
+}

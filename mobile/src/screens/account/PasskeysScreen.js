@@ -1,0 +1,113 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { valleyDate } from '#core/valley/time.js';
+import { api } from '../../api';
+import {
+  Button,
+  ConfirmDialog,
+  Failure,
+  IconButton,
+  Loaded,
+  Placeholder,
+  RowCard,
+  Screen,
+  Stack,
+  toast,
+} from '../../components/ui';
+import { formatDate } from '../../lib/format';
+import { createPasskey, passkeysSupported } from '../../lib/passkeys';
+import { useOffline } from '../../stores/connection';
+import { refreshQueries } from '../../stores/queries';
+
+const dayOf = (instant) => formatDate(valleyDate(Date.parse(instant)), { dateStyle: 'medium' });
+
+export function PasskeysScreen() {
+  const { t } = useTranslation('account');
+  const offline = useOffline();
+  const [doomed, setDoomed] = useState(null);
+  const query = useQuery({ queryKey: ['passkeys'], queryFn: () => api.get('/passkeys') });
+
+  const add = useMutation({
+    async mutationFn() {
+      const response = await createPasskey((await api.post('/passkeys/options')).options);
+      if (!response) return;
+      await api.post('/passkeys', { response });
+      await refreshQueries('passkeys');
+      toast(t('passkeys.added'));
+    },
+  });
+  const remove = useMutation({
+    async mutationFn() {
+      await api.delete(`/passkeys/${doomed.id}`);
+      await refreshQueries('passkeys');
+      setDoomed(null);
+      toast(t('passkeys.removed'));
+    },
+  });
+
+  const row = (passkey) => {
+    const date = dayOf(passkey.createdAt);
+    return (
+      <RowCard
+        key={passkey.id}
+        icon="finger-print"
+        title={t('passkeys.item', { date })}
+        caption={
+          passkey.lastUsedAt ? t('passkeys.used', { date: dayOf(passkey.lastUsedAt) }) : t('passkeys.unused')
+        }
+        end={
+          <IconButton
+            icon="trash-outline"
+            color="dangerInk"
+            label={t('passkeys.remove', { date })}
+            disabled={offline}
+            onPress={() => setDoomed(passkey)}
+          />
+        }
+      />
+    );
+  };
+
+  const footer = (
+    <>
+      <Failure error={passkeysSupported ? add.error : { message: t('passkeys.failed') }} />
+      <Button
+        icon="add"
+        title={t('passkeys.add')}
+        busy={add.isPending}
+        disabled={offline || !passkeysSupported}
+        onPress={() => add.mutate()}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t('titles.passkeys')} footer={footer}>
+      <Loaded query={query} shape="row">
+        {({ passkeys }) =>
+          passkeys.length ? (
+            <Stack>{passkeys.map(row)}</Stack>
+          ) : (
+            <Placeholder
+              icon="finger-print"
+              title={t('passkeys.emptyTitle')}
+              message={t('passkeys.emptyMessage')}
+            />
+          )
+        }
+      </Loaded>
+      <ConfirmDialog
+        danger
+        visible={Boolean(doomed)}
+        title={t('passkeys.removeTitle')}
+        message={t('passkeys.removeMessage')}
+        confirmTitle={t('remove')}
+        busy={remove.isPending}
+        error={remove.error}
+        onConfirm={() => remove.mutate()}
+        onClose={() => setDoomed(null)}
+      />
+    </Screen>
+  );
+}
