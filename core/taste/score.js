@@ -18,19 +18,24 @@ export const isEmptyProfile = (profile) => ATTRIBUTES.every((attribute) => profi
 export const wantedLevel = (profile, style, attribute) =>
   profile.byStyle?.[style]?.[attribute] ?? profile[attribute] ?? null;
 
+// Levels are the five attributes in order, with 0 for one that is unknown.
+export const wantedLevels = (profile, style) =>
+  ATTRIBUTES.map((attribute) => wantedLevel(profile, style, attribute) ?? 0);
+export const levelsOf = (wine) => ATTRIBUTES.map((attribute) => wine[attribute] ?? 0);
+
 /** Five minus the mean gap, over the attributes that both have; null when they share none. */
-export function fitPoints(profile, wine) {
+export function fitOfLevels(wanted, levels) {
   let gap = 0;
   let shared = 0;
-  for (const attribute of ATTRIBUTES) {
-    const wanted = wantedLevel(profile, wine.style, attribute);
-    if (wanted === null || wine[attribute] === null) continue;
-    gap += Math.abs(wanted - wine[attribute]);
+  for (let at = 0; at < wanted.length; at += 1) {
+    if (!wanted[at] || !levels[at]) continue;
+    gap += Math.abs(wanted[at] - levels[at]);
     shared += 1;
   }
-  return shared ? PERFECT_FIT - (gap * POINTS_PER_SCORE) / shared : null;
+  return shared ? PERFECT_FIT - gap * (POINTS_PER_SCORE / shared) : null;
 }
 
-export const stylePoints = (profile, wine) => (profile.styles.includes(wine.style) ? STYLE_BONUS : 0);
+export const fitPoints = (profile, wine) => fitOfLevels(wantedLevels(profile, wine.style), levelsOf(wine));
+export const stylePoints = (profile, { style }) => (profile.styles.includes(style) ? STYLE_BONUS : 0);
 export const varietalPoints = (likedCount) => Math.min(likedCount * VARIETAL_BONUS, MOST_VARIETAL_BONUS);
 export const dislikePoints = (stars) => (stars <= DISLIKED_STARS ? DISLIKE_PENALTY : 0);

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import Svg, { Path } from 'react-native-svg';
 import { useColors } from '../../theme';
-import { Row, Text } from '../ui';
+import { Row, Stack, Text } from '../ui';
 import { BAND_SHAPES } from './bandShapes';
 
 export function BandMark({ band, size = 13 }) {
@@ -18,11 +18,18 @@ export function MatchLine({ match }) {
   const colors = useColors();
   if (!match) return null;
   return (
-    <Row gap="xs">
-      <BandMark band={match.band} />
-      <Text variant="label" color={colors.band[match.band]}>
-        {t(`band.${match.band}`)}
-      </Text>
-    </Row>
+    <Stack gap="none">
+      <Row gap="xs">
+        <BandMark band={match.band} />
+        <Text variant="label" color={colors.band[match.band]}>
+          {t(`band.${match.band}`)}
+        </Text>
+      </Row>
+      {match.reason && (
+        <Text variant="caption" color="softInk">
+          {t(match.reason.key, match.reason.values)}
+        </Text>
+      )}
+    </Stack>
   );
 }
