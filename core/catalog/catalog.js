@@ -22,3 +22,9 @@ export function buildCatalog({ fictional = false, providers, wines, offerings })
 }
 
 export const wineTitle = ({ name, vintage }) => (vintage ? `${name} ${vintage}` : name);
+
+/** A wine as it was entered, with no value where one was estimated from its varietal. */
+export const withoutEstimates = (wine) => ({
+  ...wine,
+  ...Object.fromEntries(wine.estimated.map((attribute) => [attribute, null])),
+});

@@ -8,6 +8,7 @@ function recordKind(table, defaults, { json, flags }) {
   return {
     table,
     fields,
+    defaults,
     toRow: (record) =>
       Object.fromEntries(fields.map((field) => [field, encode(field, record[field] ?? defaults[field])])),
     fromRow(row) {

@@ -1,10 +1,13 @@
 // Every change to the catalog goes through here, inside `editCatalog`.
 import { scheduledSlotAt } from '#core/booking/schedule.js';
-import { byId } from '#core/collections.js';
+import { byId, chunks } from '#core/collections.js';
+import { toIso } from '#core/valley/time.js';
 import { nearestTown } from '#core/valley/towns.js';
 import { insertAll, takeOffered } from '../../db/queries.js';
 import { appellationFinder, readAppellations } from './appellations.js';
 import { OFFERINGS, PROVIDERS, readRecords, WINES } from './records.js';
+
+const IDS_PER_QUERY = 500;
 
 /** Moves the version first: that tells every server to rebuild, and makes concurrent editors take turns. */
 export const editCatalog = (db, edit) =>
@@ -30,7 +33,7 @@ export async function saveProviders(tx, providers) {
   const appellationAt = appellationFinder(await readAppellations(tx));
   const locate = (provider) =>
     provider.lat == null
-      ? provider
+      ? { ...provider, appellation: null }
       : {
           ...provider,
           town: provider.town ?? nearestTown(provider)?.name,
@@ -41,26 +44,38 @@ export async function saveProviders(tx, providers) {
 
 export const saveWines = (tx, wines) => upsert(tx, WINES, wines);
 
-export async function saveOfferings(tx, offerings) {
+/** Gives the slots after `now` whose bookings no longer fit their template. Those bookings stand. */
+export async function saveOfferings(tx, offerings, { now = 0 } = {}) {
   await upsert(tx, OFFERINGS, offerings);
-  await resizeStoredSlots(tx, byId(offerings));
+
+  const saved = byId(offerings);
+  const overbooked = [];
+  for (const ids of chunks([...saved.keys()], IDS_PER_QUERY)) {
+    const slots = await tx
+      .selectFrom('slots')
+      .selectAll()
+      .where('offeringId', 'in', ids)
+      .where('start', '>', toIso(now))
+      .orderBy('start')
+      .execute();
+    for (const { id, offeringId, start, booked, capacity: before } of slots) {
+      const capacity = scheduledSlotAt(saved.get(offeringId), start)?.capacity ?? 0;
+      if (capacity !== before) await resizeSlot(tx, id, capacity);
+      if (booked > capacity) overbooked.push({ id, start, booked, capacity });
+    }
+  }
+  return overbooked;
 }
 
-// A stored slot follows its template's capacity, but never drops below what is booked.
-async function resizeStoredSlots(tx, offerings) {
-  for (const slot of await tx.selectFrom('slots').selectAll().execute()) {
-    if (!offerings.has(slot.offeringId)) continue;
-    const capacity = scheduledSlotAt(offerings.get(slot.offeringId), slot.start)?.capacity ?? 0;
-    if (capacity === slot.capacity) continue;
-    await tx
-      .updateTable('slots')
-      .set((eb) => ({
-        capacity: eb.case().when('booked', '>', capacity).then(eb.ref('booked')).else(capacity).end(),
-      }))
-      .where('id', '=', slot.id)
-      .execute();
-  }
-}
+// A booking may land at any moment, so the floor is applied by the statement itself.
+const resizeSlot = (tx, id, capacity) =>
+  tx
+    .updateTable('slots')
+    .set((eb) => ({
+      capacity: eb.case().when('booked', '>', capacity).then(eb.ref('booked')).else(capacity).end(),
+    }))
+    .where('id', '=', id)
+    .execute();
 
 export async function saveAppellations(tx, appellations) {
   const rows = appellations.map(({ name, geometry }) => ({ name, geometry: JSON.stringify(geometry) }));

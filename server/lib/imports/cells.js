@@ -1,0 +1,75 @@
+// Readers that turn a cell, as people type it, into a value. The catalog's schemas then judge the value.
+import { parseDollars, parseTime } from '#core/catalog/typed.js';
+import { fold } from '#core/text.js';
+import { refuse } from './refusal.js';
+
+const DECIMAL = /^[-+]?\d+([.,]\d+)?$/;
+const THOUSANDS = /^\d{1,3}[.,]\d{3}$/;
+const YES = ['yes', 'y', 'true', 't', '1', 'x', '✓'];
+const NO = ['no', 'n', 'false', 'f', '0'];
+const WEEKDAYS = ['monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday', 'sunday'];
+const DAY_GROUPS = new Map([
+  ['daily', 'mon-sun'],
+  ['every day', 'mon-sun'],
+  ['everyday', 'mon-sun'],
+  ['all', 'mon-sun'],
+  ['weekdays', 'mon-fri'],
+  ['weekends', 'sat-sun'],
+]);
+
+export const asWritten = (cell) => cell;
+export const oneLine = (cell) => cell.replace(/\s+/g, ' ');
+
+const decimal = (cell) => (DECIMAL.test(cell) ? Number(cell.replace(',', '.')) : refuse('is not a number'));
+
+export const count = (cell) =>
+  THOUSANDS.test(cell) ? refuse('could be read two ways; write it with no separator') : decimal(cell);
+
+export function degrees(cell) {
+  const [, number, side] = /^(.*?)\s*°?\s*([NSEW])?$/is.exec(cell.replace(/^[−–]/, '-'));
+  return /[SW]/i.test(side ?? '') ? -Math.abs(decimal(number)) : decimal(number);
+}
+
+export const dollars = (cell, table) =>
+  parseDollars(cell, table) ?? refuse('is not an amount in dollars, such as 45 or $1,250.50');
+
+export const priceTier = (cell) => (/^\$+$/.test(cell) ? cell.length : count(cell));
+
+export const vintage = (cell) => (/^(n\.?v\.?|non.?vintage)$/i.test(cell) ? null : count(cell));
+
+export function yesOrNo(cell) {
+  const word = cell.toLowerCase();
+  return YES.includes(word) || (NO.includes(word) ? false : refuse('is not yes or no'));
+}
+
+/** Reads one of a closed list, in any case or spacing; `others` gives further names for its entries. */
+export function choice(values, others = {}) {
+  const key = (name) => fold(name).replaceAll(' ', '');
+  const names = [...values.map((value) => [value, value]), ...Object.entries(others)];
+  const byKey = new Map(names.map(([name, value]) => [key(name), value]));
+  return (cell) => byKey.get(key(cell)) ?? refuse(`must be one of: ${values.join(', ')}`);
+}
+
+export const listOf = (readItem) => (cell) =>
+  cell
+    .split(/[;|,\n]/)
+    .map((item) => item.trim())
+    .filter(Boolean)
+    .flatMap(readItem);
+
+export const times = listOf(
+  (item) => parseTime(item) ?? refuse('is not a list of times, such as 10:00;14:30 or 10am;2:30pm'),
+);
+
+function weekday(name) {
+  const start = fold(name).replace(/s$/, '');
+  const at = start.length > 1 ? WEEKDAYS.findIndex((day) => day.startsWith(start)) : -1;
+  return at >= 0 ? at : refuse('is not a list of days, such as Mon-Fri;Sun');
+}
+
+export const days = listOf((item) => {
+  const ends = (DAY_GROUPS.get(fold(item)) ?? item).split(/[-–]| to /i).map(weekday);
+  if (ends.length > 2) refuse('has a range with more than two ends');
+  const length = ((ends.at(-1) - ends[0] + 7) % 7) + 1;
+  return Array.from({ length }, (_, step) => ((ends[0] + step) % 7) + 1);
+});

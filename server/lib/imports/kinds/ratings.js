@@ -1,0 +1,39 @@
+import { id } from '#core/schemas/common.js';
+import { ratingEdit } from '#core/schemas/rating.js';
+import { saveImportedRatings } from '../../ratings/imported.js';
+import { asWritten, count } from '../cells.js';
+import { quoted, refuse } from '../refusal.js';
+
+const keyOf = ({ rater, wineId }) => `${rater}\0${wineId}`;
+
+async function prepare(tx) {
+  const wineIds = new Set((await tx.selectFrom('wines').select('id').execute()).map((wine) => wine.id));
+  const ratings = await tx.selectFrom('importedRatings').select(['rater', 'wineId', 'stars']).execute();
+  return {
+    stored: new Map(ratings.map((rating) => [keyOf(rating), rating])),
+    toRecord: ({ rater, wine, stars }) =>
+      wineIds.has(wine)
+        ? { rater, wineId: wine, stars }
+        : refuse(`${quoted(wine)} is not the id of any wine`, 'wine'),
+  };
+}
+
+export default {
+  mostRows: 2_000_000,
+  columns: {
+    rater: {
+      required: true,
+      aliases: ['rater id', 'user', 'user id', 'reviewer', 'taster'],
+      read: asWritten,
+      rule: id,
+    },
+    wine: { required: true, aliases: ['wine id'], read: asWritten, rule: id },
+    stars: { required: true, aliases: ['rating', 'score'], read: count, rule: ratingEdit.shape.stars },
+  },
+  prepare,
+  keyOf,
+  // As in the app, a person's later rating of a wine replaces the earlier one.
+  merge: (first, later) => later,
+  outsideCatalog: true,
+  save: async (tx, ratings) => void (await saveImportedRatings(tx, ratings)),
+};

@@ -1,0 +1,46 @@
+// Which winery a row without an id means. One name may have several sites, so the address counts too.
+import { groupBy } from '#core/collections.js';
+import { fold } from '#core/text.js';
+import { distanceKm } from '#core/valley/distance.js';
+import { idFrom, nameKey } from './names.js';
+import { quoted, refuse } from './refusal.js';
+
+const SAME_GROUNDS_KM = 1;
+const UNTELLING_WORDS = /\b(n|s|e|w|north|south|east|west|st|saint|mt|mount|state|hwy|highway)\b/g;
+
+// Spellings of an address agree on its number and first telling word: "2867 N St. Helena Hwy" is "2867 helena".
+const siteOf = (address = '') => fold(address).replace(UNTELLING_WORDS, '').trim().split(/ +/, 2).join(' ');
+
+export const isSameSite = (a, b) =>
+  nameKey(a.name) === nameKey(b.name) && siteOf(a.addressLine) === siteOf(b.addressLine);
+
+const isNear = (a, b) => a.lat != null && b.lat != null && distanceKm(a, b) <= SAME_GROUNDS_KM;
+
+/** A function that gives the id for a row's values: a stored winery's, or a new one. */
+export function wineryIdentifier(providers, rows) {
+  const storedByName = groupBy(
+    providers.filter(({ type }) => type === 'winery'),
+    ({ name }) => nameKey(name),
+  );
+  const sitesInFile = new Map();
+  for (const { values } of rows) {
+    const key = nameKey(values.name);
+    sitesInFile.set(key, (sitesInFile.get(key) ?? new Set()).add(siteOf(values.address)));
+  }
+
+  return (values) => {
+    const key = nameKey(values.name);
+    const site = siteOf(values.address);
+    const namesakes = storedByName.get(key) ?? [];
+    const atSite = namesakes.find(({ addressLine }) => siteOf(addressLine) === site);
+    if (atSite) return atSite.id;
+
+    const possible =
+      sitesInFile.get(key).size > 1
+        ? []
+        : namesakes.filter((winery) => !site || !winery.addressLine || isNear(winery, values));
+    if (possible.length > 1)
+      refuse(`${quoted(values.name)} has several sites; give the row an id or an address`, 'name');
+    return possible[0]?.id ?? idFrom('winery', key, site);
+  };
+}
