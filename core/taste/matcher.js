@@ -87,6 +87,8 @@ export function createMatcher(catalog, { profile, ratings = [] }) {
 
   return {
     personalized,
+    profile,
+    starsByWine,
     wantedByStyle,
     likedByVarietal,
     termsOf,

@@ -14,6 +14,9 @@ const votesOn = (db, wineIds) =>
         .where('wineId', 'in', wineIds),
     );
 
+/** The { wineId, rater, stars } rows for some wines. */
+export const readVotes = (db, wineIds) => votesOn(db, wineIds).execute();
+
 /** [raters, total stars] as the database has them now. */
 export async function tallyOf(db, wineId) {
   const { raters, stars } = await db

@@ -1,0 +1,46 @@
+import { affinityOf, alsoLoved, packAffinity } from '#core/recommend/affinity.js';
+import { forYou, ROW_LENGTH } from '#core/recommend/forYou.js';
+import { createMatcher } from '#core/taste/matcher.js';
+
+// What a device keeps must outlast some ratings made with no signal, and still be small.
+const KEPT_AFFINITIES = 3000;
+const KEPT_ALSO_LOVED = 2 * ROW_LENGTH;
+
+const NO_MATCH = { score: null, band: null, reason: null };
+
+/** The contract's three rows for a taster, who is { profile, ratings }. */
+export function recommend(catalog, { links, tallies }, taster) {
+  const matcher = createMatcher(catalog, taster);
+  const affinity = affinityOf(catalog, links, taster.ratings);
+  const { wines, wineries } = forYou(catalog, { matcher, tallies, affinity });
+
+  const wineEntry = (wine, becauseOf) => {
+    const { id, wineryId, producer, name, vintage, varietal, style } = wine;
+    const { score, band, reason } = matcher.wineMatch(wine) ?? NO_MATCH;
+    return { id, wineryId, producer, name, vintage, varietal, style, score, band, reason, becauseOf };
+  };
+  const wineryEntry = (winery) => {
+    const { score, band, reason } = matcher.wineryMatch(winery) ?? NO_MATCH;
+    return { id: winery.id, name: winery.name, score, band, reason };
+  };
+  return {
+    personalized: matcher.personalized,
+    wines: wines.map((wine) => wineEntry(wine)),
+    wineries: wineries.map(wineryEntry),
+    alsoLoved: alsoLoved(catalog, affinity, ROW_LENGTH).map(({ wine, becauseOf }) =>
+      wineEntry(wine, becauseOf.id),
+    ),
+  };
+}
+
+/** One person's share of what was learned, with which their device ranks as the server would. */
+export function learnedFor(catalog, { links }, ratings) {
+  const affinity = affinityOf(catalog, links, ratings);
+  return {
+    affinity: packAffinity(catalog, affinity, KEPT_AFFINITIES),
+    alsoLoved: alsoLoved(catalog, affinity, KEPT_ALSO_LOVED).map(({ wine, becauseOf }) => ({
+      id: wine.id,
+      becauseOf: becauseOf.id,
+    })),
+  };
+}

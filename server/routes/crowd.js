@@ -1,0 +1,26 @@
+import { oncePer } from '#core/collections.js';
+import { listStars } from '../lib/ratings/ratings.js';
+import { learnedFor } from '../lib/recommendations/recommend.js';
+import { cachedJson } from '../middleware/cachedJson.js';
+
+const talliesAnswer = oncePer((tallies) => cachedJson({ tallies: [...tallies] }));
+
+export default [
+  {
+    method: 'get',
+    path: '/crowd',
+    summary: '[wine id, [raters, total stars]] for each wine with three raters or more, revalidated by ETag',
+    access: 'anyone',
+    handle: ({ crowd }, { req, res }) => talliesAnswer(crowd.current.tallies)(req, res),
+  },
+  {
+    method: 'get',
+    path: '/crowd/mine',
+    summary: 'My tie-break values and second row, for the app to rank with when it has no signal',
+    access: 'user',
+    async handle({ db, catalog, crowd }, { user }) {
+      const ratings = await listStars(db, user.id);
+      return learnedFor(catalog.current, crowd.current, ratings);
+    },
+  },
+];
