@@ -1,5 +1,5 @@
-import { Screen } from '../../components/ui';
+import { SearchScreen } from './SearchScreen';
 
 export default [
-  { name: 'Search', path: 'search', title: 'search:titles.search', screen: Screen, tab: 'scan' },
+  { name: 'Search', path: 'search', title: 'search:titles.search', screen: SearchScreen, tab: 'scan' },
 ];
