@@ -1,21 +1,26 @@
-import { z } from 'zod';
-import { id, isoDate } from '#core/schemas/common.js';
+import { id, isoDate, queryFlag } from '#core/schemas/common.js';
+import { queryNear } from '#core/schemas/explore.js';
 import { valleyDate } from '#core/valley/time.js';
-import { found } from '../lib/errors.js';
-import { listSlots } from '../lib/slots/slots.js';
-
-const DAYS_WITHOUT_A_DATE = 14;
+import { found, invalidInput } from '../lib/errors.js';
+import { sameDayPieces } from '../lib/explore/availability.js';
+import { sendList } from '../lib/explore/jsonList.js';
+import { DAYS_AHEAD, listSlots } from '../lib/slots/slots.js';
 
 export default [
   {
     method: 'get',
     path: '/slots',
-    summary: "An offering's slots on a date, or over the next 14 days",
+    summary:
+      "An offering's slots on a date or over the next 14 days, or today's free slots at wineries nearby",
     access: 'anyone',
-    query: z.object({ offeringId: id, date: isoDate.optional() }),
-    async handle(context, { query: { offeringId, date } }) {
+    query: queryNear({ offeringId: id, date: isoDate, sameDay: queryFlag }),
+    async handle(context, { query: { offeringId, date, sameDay, ...position }, res }) {
+      if (Boolean(offeringId) === Boolean(sameDay))
+        throw invalidInput('offeringId', 'give either this or sameDay');
+      if (sameDay) return sendList(res, 'slots', await sameDayPieces(context, position));
+
       const offering = found(context.catalog.current.offeringById.get(offeringId), 'offering');
-      const span = date ? { date, days: 1 } : { date: valleyDate(context.now()), days: DAYS_WITHOUT_A_DATE };
+      const span = date ? { date, days: 1 } : { date: valleyDate(context.now()), days: DAYS_AHEAD };
       return { slots: await listSlots(context, offering, span) };
     },
   },

@@ -5,6 +5,8 @@ import { compareText } from '#core/text.js';
 import { addDays, datesFrom, toIso, valleyInstant } from '#core/valley/time.js';
 import { prepared } from '../../db/queries.js';
 
+export const DAYS_AHEAD = 14;
+
 const storedBetween = prepared((db, offeringId, from, until) =>
   db
     .selectFrom('slots')

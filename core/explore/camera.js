@@ -1,0 +1,93 @@
+// Web Mercator arithmetic for both maps. A camera is { lat, lng, zoom }, a size is { width, height } in points,
+// and `cover` is how many points of each edge lie under something else: { top, right, bottom, left }.
+export const LEAST_ZOOM = 4;
+export const MOST_ZOOM = 17;
+export const WORLD_SIZE = 256;
+
+const RADIANS = Math.PI / 180;
+const MOST_LATITUDE = 85;
+// A phone reports its zoom back through a region, a little off from what it was asked for.
+const ZOOM_SLACK = 0.05;
+
+export const clamp = (value, least, most) => Math.min(most, Math.max(least, value));
+export const clampZoom = (zoom) => clamp(zoom, LEAST_ZOOM, MOST_ZOOM);
+export const scaleAt = (zoom) => WORLD_SIZE * 2 ** zoom;
+
+/** The whole zoom whose clusters a camera shows. */
+export const levelOf = (zoom) => clampZoom(Math.floor(zoom + ZOOM_SLACK));
+
+/** A position on the unit square. */
+export const project = ({ lat, lng }) => ({
+  x: lng / 360 + 0.5,
+  y: 0.5 - Math.atanh(Math.sin(clamp(lat, -MOST_LATITUDE, MOST_LATITUDE) * RADIANS)) / (2 * Math.PI),
+});
+
+export const unproject = ({ x, y }) => ({
+  lat: Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) / RADIANS,
+  lng: (x - 0.5) * 360,
+});
+
+/** A function from a projected position to its place on the screen. */
+export function screenPlacer(camera, { width, height }) {
+  const centre = project(camera);
+  const scale = scaleAt(camera.zoom);
+  return ({ x, y }) => ({ x: (x - centre.x) * scale + width / 2, y: (y - centre.y) * scale + height / 2 });
+}
+
+export const isWithin = ({ x, y }, { width, height }, { top = 0, right = 0, bottom = 0, left = 0 } = {}) =>
+  x >= left && x <= width - right && y >= top && y <= height - bottom;
+
+/** A test of whether a position is in the uncovered part of the view. */
+export function viewTest(camera, size, cover) {
+  const place = screenPlacer(camera, size);
+  return (position) => isWithin(place(project(position)), size, cover);
+}
+
+/** The camera that shows a position in the middle of the uncovered part. */
+export function cameraOn(position, zoom, { top = 0, right = 0, bottom = 0, left = 0 } = {}) {
+  const { x, y } = project(position);
+  const scale = scaleAt(zoom);
+  return { ...unproject({ x: x + (right - left) / 2 / scale, y: y + (bottom - top) / 2 / scale }), zoom };
+}
+
+function spanOf(values) {
+  const least = values.reduce((a, b) => Math.min(a, b));
+  const most = values.reduce((a, b) => Math.max(a, b));
+  return { middle: (least + most) / 2, length: most - least };
+}
+
+/** The closest camera, within `zooms`, that shows every position uncovered. With none it gives null. */
+export function cameraAround(positions, size, cover, { least = LEAST_ZOOM, most = MOST_ZOOM } = {}) {
+  if (!positions.length) return null;
+  const points = positions.map(project);
+  const across = spanOf(points.map(({ x }) => x));
+  const down = spanOf(points.map(({ y }) => y));
+  const width = Math.max(1, size.width - cover.left - cover.right);
+  const height = Math.max(1, size.height - cover.top - cover.bottom);
+  const fitting = Math.log2(Math.min(width / across.length, height / down.length) / WORLD_SIZE);
+  const zoom = clamp(Math.floor(fitting * 4) / 4, least, most);
+  return cameraOn(unproject({ x: across.middle, y: down.middle }), zoom, cover);
+}
+
+/** A camera as react-native-maps takes it. */
+export function regionOf(camera, { width, height }) {
+  const { x, y } = project(camera);
+  const scale = scaleAt(camera.zoom);
+  const [north, south] = [-1, 1].map((side) => unproject({ x, y: y + (side * height) / 2 / scale }).lat);
+  return {
+    latitude: (north + south) / 2,
+    longitude: camera.lng,
+    latitudeDelta: north - south,
+    longitudeDelta: (360 * width) / scale,
+  };
+}
+
+export function cameraOf({ latitude, longitude, latitudeDelta, longitudeDelta }, { width }) {
+  const [north, south] = [1, -1].map((side) =>
+    project({ lat: latitude + (side * latitudeDelta) / 2, lng: longitude }),
+  );
+  return {
+    ...unproject({ x: north.x, y: (north.y + south.y) / 2 }),
+    zoom: clampZoom(Math.log2((360 * width) / longitudeDelta / WORLD_SIZE)),
+  };
+}

@@ -1,0 +1,99 @@
+// Clustering. Supercluster divides the whole catalog into cells once for each zoom, and a filter only decides
+// who is at home in each cell. So no index is rebuilt, and a cluster keeps its key as its members come and go.
+import Supercluster from 'supercluster';
+import { oncePer } from '../collections.js';
+import { LEAST_ZOOM, MOST_ZOOM, project, scaleAt, WORLD_SIZE } from './camera.js';
+
+const CELL_RADIUS = 52;
+/** No two groups are nearer than this many points, so every marker can be tapped. */
+export const LEAST_GAP = 46;
+
+const WHOLE_WORLD = [-180, -90, 180, 90];
+const ROWS = 2 ** 20;
+
+function cellsAt(index, wineries, level) {
+  const homes = new Map();
+  index.getClusters(WHOLE_WORLD, level).forEach((feature, cell) => {
+    const leaves = feature.properties.cluster ? index.getLeaves(feature.id, Infinity) : [feature];
+    const members = leaves.map((leaf) => wineries[leaf.properties.at]);
+    for (const winery of members) homes.set(winery, { cell, key: members[0].id, ...project(winery) });
+  });
+  return homes;
+}
+
+/** For a catalog's wineries, a function from a zoom level to each winery's cell and projected position. */
+const homesOf = oncePer((wineries) => {
+  const index = new Supercluster({
+    radius: CELL_RADIUS,
+    extent: WORLD_SIZE,
+    minZoom: LEAST_ZOOM,
+    maxZoom: MOST_ZOOM,
+  }).load(
+    wineries.map(({ lat, lng }, at) => ({
+      type: 'Feature',
+      properties: { at },
+      geometry: { type: 'Point', coordinates: [lng, lat] },
+    })),
+  );
+  const levels = [];
+  return (level) => (levels[level] ??= cellsAt(index, wineries, level));
+});
+
+function occupiedCells(homes, results) {
+  const cells = [];
+  for (const winery of results) {
+    const { cell, key, x, y } = homes.get(winery);
+    const group = (cells[cell] ??= { key, members: [], x: 0, y: 0 });
+    const count = group.members.push(winery);
+    group.x += (x - group.x) / count;
+    group.y += (y - group.y) / count;
+  }
+  return cells.filter(Boolean);
+}
+
+// What a filter leaves of two cells can lie side by side; the later one then joins the earlier.
+function joinCrowded(groups, gap) {
+  // Squares are two gaps wide, so whatever is within a gap lies in the four squares around the nearest corner.
+  const squares = new Map();
+  const side = 2 * gap;
+  const neighbourOf = ({ x, y }) => {
+    const corner = Math.round(x / side) * ROWS + Math.round(y / side);
+    for (let step = 0; step < 4; step += 1) {
+      const square = squares.get(corner - (step >> 1) * ROWS - (step & 1));
+      const near = square?.find((other) => Math.hypot(other.x - x, other.y - y) < gap);
+      if (near) return near;
+    }
+    return null;
+  };
+
+  return groups.filter((group) => {
+    const neighbour = neighbourOf(group);
+    if (neighbour) {
+      neighbour.members = neighbour.members.concat(group.members);
+      return false;
+    }
+    const square = Math.floor(group.x / side) * ROWS + Math.floor(group.y / side);
+    squares.set(square, squares.get(square)?.concat(group) ?? [group]);
+    return true;
+  });
+}
+
+/** Divides `results`, which are some of `wineries`, into groups { key, members, x, y } at a zoom level. */
+export const groupWineries = (wineries, results, level) =>
+  joinCrowded(occupiedCells(homesOf(wineries)(level), results), LEAST_GAP / scaleAt(level));
+
+/** The first level past `level` at which a group comes apart, or null if it never does. */
+export function partingLevel(wineries, members, level) {
+  for (let closer = level + 1; closer <= MOST_ZOOM; closer += 1)
+    if (groupWineries(wineries, members, closer).length > 1) return closer;
+  return null;
+}
+
+/** The first level from `level` on, but not past `most`, at which a result has a pin to itself. */
+export function loneLevel(wineries, results, winery, level, most) {
+  const isAlone = (at) =>
+    groupWineries(wineries, results, at).some(({ members }) => members.length === 1 && members[0] === winery);
+  let lone = level;
+  while (lone < most && !isAlone(lone)) lone += 1;
+  return lone;
+}

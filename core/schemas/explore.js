@@ -1,0 +1,35 @@
+// The explorer's filters as a query string holds them, for the API and for the app's own links.
+import { z } from 'zod';
+import { AMENITIES, PRICE_TIERS, TASTING_TYPES } from '../catalog/vocabulary.js';
+import { isoDate, latitude, longitude, queryFlag, queryList, queryNumber } from './common.js';
+
+export const MOST_GUESTS = 100;
+export const LONGEST_SEARCH = 100;
+
+export const FILTER_FIELDS = {
+  q: z.string().max(LONGEST_SEARCH),
+  sameDay: queryFlag,
+  date: isoDate,
+  partySize: queryNumber(z.int().min(1).max(MOST_GUESTS)),
+  priceTier: queryList(queryNumber(z.literal(PRICE_TIERS))),
+  tastingType: queryList(z.enum(TASTING_TYPES)),
+  amenity: queryList(z.enum(AMENITIES)),
+  maxKm: queryNumber(z.number().positive()),
+  appellation: queryList(z.string().max(200)),
+};
+
+/** A query of these optional fields, and of a position that is given whole or not at all. */
+export const queryNear = (fields) =>
+  z
+    .object({ ...fields, lat: queryNumber(latitude), lng: queryNumber(longitude) })
+    .partial()
+    .refine(({ lat, lng }) => lat !== undefined || lng === undefined, {
+      path: ['lat'],
+      error: 'is required with lng',
+    })
+    .refine(({ lat, lng }) => lng !== undefined || lat === undefined, {
+      path: ['lng'],
+      error: 'is required with lat',
+    });
+
+export const wineriesQuery = queryNear(FILTER_FIELDS);

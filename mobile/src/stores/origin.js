@@ -1,0 +1,74 @@
+// Where distances are measured from: the device, a chosen town, or the valley centre. The position never leaves the device.
+import { useEffect, useMemo } from 'react';
+import { AppState } from 'react-native';
+import { create } from 'zustand';
+import { distanceKm, NEARBY_KM, VALLEY_CENTRE } from '#core/valley/distance.js';
+import { TOWNS } from '#core/valley/towns.js';
+import { findDevice } from '../lib/location';
+import { useCatalog } from './catalog';
+import { personalStore } from './device';
+
+export const DEVICE = 'device';
+export const CENTRE = 'centre';
+
+const useChoice = personalStore('origin', { choice: DEVICE });
+const useDevice = create(() => ({ status: 'locating', position: null }));
+
+let users = 0;
+let foreground;
+
+async function look({ ask }) {
+  const { status, position = null } = await findDevice({ ask });
+  // A device that has not moved keeps its position's identity, so nothing is sorted again.
+  useDevice.setState((before) => ({
+    status,
+    position:
+      position && before.position && !distanceKm(position, before.position) ? before.position : position,
+  }));
+  return position;
+}
+
+function watchDevice() {
+  if ((users += 1) === 1) {
+    look({ ask: false });
+    foreground = AppState.addEventListener('change', (state) => state === 'active' && look({ ask: false }));
+  }
+  return () => void ((users -= 1) || foreground.remove());
+}
+
+/** `choice` is CENTRE or a town's name. */
+export const chooseOrigin = (choice) => useChoice.setState({ choice });
+
+/** Measures from the device, asking for permission if need be. Gives its position, or null. */
+export function locateDevice() {
+  chooseOrigin(DEVICE);
+  useDevice.setState({ status: 'locating' });
+  return look({ ask: true });
+}
+
+export const isFarFrom = (wineries, position) =>
+  wineries.length > 0 && !wineries.some((winery) => distanceKm(position, winery) <= NEARBY_KM);
+
+/**
+ * `position` is always usable, and `source` (DEVICE, CENTRE or a town's name) says what it is. `nearbyKm` is the
+ * cut-off for "nearby", which the centre does not have. `problem` says why the device is of no use, when it is
+ * wanted: 'unasked', 'denied', 'failed' or 'far'.
+ */
+export function useOrigin() {
+  const choice = useChoice((chosen) => chosen.choice);
+  const { status, position: device } = useDevice();
+  const wineries = useCatalog()?.wineries;
+  useEffect(watchDevice, []);
+
+  return useMemo(() => {
+    const town = TOWNS.find(({ name }) => name === choice);
+    const known = { status, device };
+    if (town) return { ...known, source: choice, position: town, nearbyKm: NEARBY_KM };
+    if (choice === DEVICE && device) {
+      const problem = isFarFrom(wineries ?? [], device) ? 'far' : undefined;
+      return { ...known, source: DEVICE, position: device, nearbyKm: NEARBY_KM, problem };
+    }
+    const problem = choice === DEVICE && status !== 'locating' ? status : undefined;
+    return { ...known, source: CENTRE, position: VALLEY_CENTRE, problem };
+  }, [choice, status, device, wineries]);
+}

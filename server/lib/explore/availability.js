@@ -1,0 +1,47 @@
+import { SAME_DAY_NOTICE } from '#core/booking/schedule.js';
+import { groupBy, oncePer } from '#core/collections.js';
+import { filterWineries } from '#core/explore/filters.js';
+import { openingsOf } from '#core/explore/openings.js';
+import { nearestFirst } from '#core/explore/order.js';
+import { compareText } from '#core/text.js';
+import { NEARBY_KM, VALLEY_CENTRE } from '#core/valley/distance.js';
+import { toIso, valleyDate } from '#core/valley/time.js';
+import { freeSlots } from '../slots/day.js';
+import { DAYS_AHEAD, listSlots } from '../slots/slots.js';
+import { pieceOf } from './jsonList.js';
+
+/** One winery's openings over the coming days, from an hour ahead. */
+export async function comingOpenings(context, catalog, winery) {
+  const span = { date: valleyDate(context.now()), days: DAYS_AHEAD };
+  const earliest = toIso(context.now() + SAME_DAY_NOTICE);
+  const lists = await Promise.all(
+    catalog.offeringsOf(winery.id).map((offering) => listSlots(context, offering, span)),
+  );
+  return lists
+    .flatMap((slots) =>
+      openingsOf(
+        slots.filter(({ start }) => start >= earliest),
+        catalog,
+      ),
+    )
+    .sort((a, b) => compareText(a.start, b.start));
+}
+
+const piecesByWinery = oncePer((catalog) =>
+  oncePer((slots) => {
+    const groups = groupBy(slots, (slot) => catalog.offeringById.get(slot.offeringId).providerId);
+    return new Map(Array.from(groups, ([id, own]) => [id, pieceOf(own)]));
+  }),
+);
+
+/**
+ * Today's free slots as pieces for `sendList`, nearest winery first: those near a position, or without one,
+ * all of them from the valley centre.
+ */
+export async function sameDayPieces(context, { lat, lng }) {
+  const catalog = context.catalog.current;
+  const pieces = piecesByWinery(catalog)(await freeSlots(context, catalog, { sameDay: true }));
+  const [origin, maxKm] = lat === undefined ? [VALLEY_CENTRE] : [{ lat, lng }, NEARBY_KM];
+  const open = catalog.wineries.filter(({ id }) => pieces.has(id));
+  return nearestFirst(filterWineries(open, { maxKm }, { origin }), origin).map(({ id }) => pieces.get(id));
+}

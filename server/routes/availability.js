@@ -1,0 +1,39 @@
+import { z } from 'zod';
+import { oncePer } from '#core/collections.js';
+import { openingsOf } from '#core/explore/openings.js';
+import { idParams } from '#core/schemas/common.js';
+import { FILTER_FIELDS } from '#core/schemas/explore.js';
+import { found } from '../lib/errors.js';
+import { comingOpenings } from '../lib/explore/availability.js';
+import { freeSlots } from '../lib/slots/day.js';
+import { cachedJson } from '../middleware/cachedJson.js';
+
+const answerFor = oncePer((catalog) =>
+  oncePer((slots) => cachedJson({ openings: openingsOf(slots, catalog) })),
+);
+
+export default [
+  {
+    method: 'get',
+    path: '/availability',
+    summary: "Each winery offering's first free times on a date (by default today), and the room at each",
+    access: 'anyone',
+    query: z.object({ sameDay: FILTER_FIELDS.sameDay, date: FILTER_FIELDS.date }).partial(),
+    async handle(context, { query, req, res }) {
+      const catalog = context.catalog.current;
+      await answerFor(catalog)(await freeSlots(context, catalog, query))(req, res);
+    },
+  },
+  {
+    method: 'get',
+    path: '/availability/:id',
+    summary: "One winery's first free times over the next 14 days, and the room at each",
+    access: 'anyone',
+    params: idParams,
+    async handle(context, { params }) {
+      const catalog = context.catalog.current;
+      const winery = found(catalog.providerById.get(params.id), 'winery');
+      return { openings: await comingOpenings(context, catalog, winery) };
+    },
+  },
+];

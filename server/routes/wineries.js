@@ -1,0 +1,21 @@
+import { oncePer } from '#core/collections.js';
+import { wineriesQuery } from '#core/schemas/explore.js';
+import { pieceOf, sendList } from '../lib/explore/jsonList.js';
+import { findWineries } from '../lib/explore/wineries.js';
+
+const summaryOf = oncePer(({ id, name, lat, lng, town, appellation, priceTier, tastingTypes, amenities }) =>
+  pieceOf([{ id, name, lat, lng, town, appellation, priceTier, tastingTypes, amenities }]),
+);
+
+export default [
+  {
+    method: 'get',
+    path: '/wineries',
+    summary: 'Every winery that passes the filters: nearest first from a position, otherwise by name',
+    access: 'anyone',
+    query: wineriesQuery,
+    async handle(context, { query, res }) {
+      sendList(res, 'wineries', (await findWineries(context, query)).map(summaryOf));
+    },
+  },
+];
