@@ -13,4 +13,12 @@ export async function up(db) {
     .addColumn('byStyle', 'text', required)
     .addColumn('updatedAt', 'text', required)
     .execute();
+
+  await db.schema
+    .createTable('tasteDismissals')
+    .addColumn('userId', 'text', ownedByUser)
+    .addColumn('attribute', 'text', required)
+    .addColumn('wineIds', 'text', required)
+    .addPrimaryKeyConstraint('tasteDismissals_key', ['userId', 'attribute'])
+    .execute();
 }

@@ -1,0 +1,59 @@
+// What can be said about one palate: its blank form, what its ratings show, and the wines that fit it.
+import { ATTRIBUTES } from '../catalog/vocabulary.js';
+import { groupBy, sum } from '../collections.js';
+import { bandOf } from './bands.js';
+import { fitPoints, LIKED_STARS, POINTS_PER_SCORE, stylePoints } from './score.js';
+
+export const LEVELS = [1, 2, 3, 4, 5];
+export const MIDDLE_LEVEL = 3;
+
+export const byAttribute = (valueOf) =>
+  Object.fromEntries(ATTRIBUTES.map((attribute, at) => [attribute, valueOf(attribute, at)]));
+
+export const BLANK_PROFILE = { ...byAttribute(() => null), styles: [], byStyle: {} };
+
+/** Ratings as { wine, stars }, without those of wines that have left the catalog. */
+export const tastingsOf = (catalog, ratings) =>
+  ratings
+    .map(({ wineId, stars }) => ({ wine: catalog.wineById.get(wineId), stars }))
+    .filter(({ wine }) => wine);
+
+export const likedWines = (tastings) =>
+  tastings.filter(({ stars }) => stars >= LIKED_STARS).map(({ wine }) => wine);
+
+/** The mean level of each attribute among these wines; null where none of them has it. */
+export const meanLevels = (wines) =>
+  byAttribute((attribute) => {
+    const levels = wines.map((wine) => wine[attribute]).filter((level) => level !== null);
+    return levels.length ? sum(levels) / levels.length : null;
+  });
+
+// By the profile alone: a preview should move with the answers, and not with past ratings.
+function fitsOf(profile, wines) {
+  return wines.flatMap((wine) => {
+    const fit = fitPoints(profile, wine);
+    return fit === null ? [] : { wine, points: fit + stylePoints(profile, wine) };
+  });
+}
+
+const bestOf = (fits) => fits.reduce((best, fit) => (fit.points > best.points ? fit : best));
+const matchOf = (points) => ({ score: points / POINTS_PER_SCORE, band: bandOf(points / POINTS_PER_SCORE) });
+
+/** The wine that fits a profile best, as { wine, match }; null when none has a score. */
+export function bestFit(profile, wines) {
+  const fits = fitsOf(profile, wines);
+  if (!fits.length) return null;
+  const { wine, points } = bestOf(fits);
+  return { wine, match: matchOf(points) };
+}
+
+/** Varietals by the mean fit of their wines, best first, each as { wine, match } with its best wine. */
+export function bestVarietals(profile, wines) {
+  const kinds = groupBy(fitsOf(profile, wines), ({ wine }) => `${wine.style} ${wine.varietal}`);
+  return [...kinds.values()]
+    .map((fits) => ({
+      wine: bestOf(fits).wine,
+      match: matchOf(sum(fits.map((fit) => fit.points)) / fits.length),
+    }))
+    .sort((a, b) => b.match.score - a.match.score);
+}

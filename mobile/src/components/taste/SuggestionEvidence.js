@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { wineTitle } from '#core/catalog/catalog.js';
+import { joinWords } from '../../lib/words';
+import { RADIUS, themedStyles } from '../../theme';
+import { WineArt } from '../catalog/WineArt';
+import { Row, Text } from '../ui';
+
+const MOST_NAMED = 3;
+
+/** The wines behind a suggestion, as a fan of bottles and their names. */
+export function SuggestionEvidence({ wines }) {
+  const { t } = useTranslation('taste');
+  const styles = useStyles();
+  const named = wines.slice(0, MOST_NAMED);
+  const more = wines.length - named.length;
+  return (
+    <Row gap="lg">
+      <Row gap="none">
+        {named.map((wine) => (
+          <View key={wine.id} style={styles.bottle}>
+            <WineArt wine={wine} />
+          </View>
+        ))}
+      </Row>
+      <Text variant="caption" color="softInk" style={styles.names}>
+        {joinWords([...named.map(wineTitle), ...(more ? [t('suggestion.more', { count: more })] : [])])}
+      </Text>
+    </Row>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  bottle: {
+    width: 44,
+    height: 44,
+    marginRight: -10,
+    overflow: 'hidden',
+    borderRadius: RADIUS.pill,
+    borderWidth: 2,
+    borderColor: colors.card,
+    backgroundColor: colors.card,
+  },
+  names: { flex: 1 },
+}));
