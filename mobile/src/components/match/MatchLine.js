@@ -12,19 +12,21 @@ export function BandMark({ band, size = 13 }) {
   );
 }
 
-/** A match's band and its reason in words; nothing when there is no match. */
+/** A match's band and its reason in words, whichever it has. */
 export function MatchLine({ match }) {
   const { t } = useTranslation('match');
   const colors = useColors();
   if (!match) return null;
   return (
     <Stack gap="none">
-      <Row gap="xs">
-        <BandMark band={match.band} />
-        <Text variant="label" color={colors.band[match.band]}>
-          {t(`band.${match.band}`)}
-        </Text>
-      </Row>
+      {match.band && (
+        <Row gap="xs">
+          <BandMark band={match.band} />
+          <Text variant="label" color={colors.band[match.band]}>
+            {t(`band.${match.band}`)}
+          </Text>
+        </Row>
+      )}
       {match.reason && (
         <Text variant="caption" color="softInk">
           {t(match.reason.key, match.reason.values)}

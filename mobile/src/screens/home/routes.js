@@ -1,3 +1,3 @@
-import { Screen } from '../../components/ui';
+import { HomeScreen } from './HomeScreen';
 
-export default [{ name: 'Home', path: '', title: 'home:titles.home', screen: Screen, tab: 'home' }];
+export default [{ name: 'Home', path: '', title: 'home:titles.home', screen: HomeScreen, tab: 'home' }];

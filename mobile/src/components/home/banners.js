@@ -1,0 +1,68 @@
+// The picture that opens Home, with its words on a plate so that they read over any photo.
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { formatTier, joinFacts } from '../../lib/format';
+import { RADIUS, SPACE, themedStyles, useIsDesk } from '../../theme';
+import { PlaceArt } from '../catalog/PlaceArt';
+import { Button, Card, Icon, Row, Stack, Text } from '../ui';
+
+const VALLEY = { id: 'napa valley' };
+
+function Frame({ provider = VALLEY, onPress, children }) {
+  const styles = useStyles();
+  const isDesk = useIsDesk();
+  return (
+    <Card flush onPress={onPress} style={[styles.frame, isDesk && styles.deskFrame]}>
+      <View style={StyleSheet.absoluteFill}>
+        <PlaceArt provider={provider} />
+      </View>
+      {children && <View style={[styles.plate, isDesk && styles.deskPlate]}>{children}</View>}
+    </Card>
+  );
+}
+
+export function WaitingBanner() {
+  return <Frame />;
+}
+
+export function WineryBanner({ winery, match, isGroup, onPress }) {
+  const { t } = useTranslation('home');
+  return (
+    <Frame provider={winery} onPress={onPress}>
+      <Row>
+        <Stack grow gap="none">
+          <Text variant="eyebrow" color="softInk">
+            {t(isGroup ? 'banner.bestForGroup' : 'banner.best')}
+          </Text>
+          <Text variant="heading">{winery.name}</Text>
+          <Text variant="caption" color="softInk">
+            {joinFacts(winery.town, formatTier(winery.priceTier), t(match.reason.key, match.reason.values))}
+          </Text>
+        </Stack>
+        <Icon name="chevron-forward" size={18} color="faintInk" />
+      </Row>
+    </Frame>
+  );
+}
+
+export function InvitationBanner({ isGuest, onAccept }) {
+  const { t } = useTranslation('home');
+  return (
+    <Frame>
+      <Stack gap="xs">
+        <Text variant="heading" level={2}>
+          {t('banner.invitation')}
+        </Text>
+        <Text color="softInk">{t('banner.promise')}</Text>
+      </Stack>
+      <Button title={t(isGuest ? 'banner.signIn' : 'banner.quiz')} onPress={onAccept} />
+    </Frame>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  frame: { minHeight: 224, justifyContent: 'flex-end', padding: SPACE.sm, paddingTop: 128 },
+  deskFrame: { minHeight: 280, padding: SPACE.lg, paddingTop: SPACE.lg },
+  plate: { gap: SPACE.md, padding: SPACE.md, borderRadius: RADIUS.control, backgroundColor: colors.card },
+  deskPlate: { width: 340, padding: SPACE.lg },
+}));

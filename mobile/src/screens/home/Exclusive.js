@@ -1,0 +1,19 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { exclusives } from '#core/recommend/rows.js';
+import { OfferingCard } from '../../components/catalog/cards';
+import { Shelf } from '../../components/ui';
+import { useMatches } from '../../stores/matches';
+
+export function Exclusive({ catalog }) {
+  const { t } = useTranslation('home');
+  const { forWinery } = useMatches();
+  const entries = useMemo(() => exclusives(catalog, forWinery), [catalog, forWinery]);
+  return (
+    <Shelf title={t('exclusive')} subtitle={t('exclusiveAbout')}>
+      {entries.map(({ offering, provider }) => (
+        <OfferingCard key={offering.id} as="shelf" offering={offering} provider={provider} />
+      ))}
+    </Shelf>
+  );
+}
