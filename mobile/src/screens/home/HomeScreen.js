@@ -10,6 +10,9 @@ import { formatDate } from '../../lib/format';
 import { refreshCatalog, useCatalog } from '../../stores/catalog';
 import { queryClient } from '../../stores/queries';
 import { useUser } from '../../stores/session';
+import { OpenToday } from '../explore/OpenToday';
+import { PartySwitch } from '../taste/PartySwitch';
+import { SuggestionCard } from '../taste/SuggestionCard';
 import { Exclusive } from './Exclusive';
 import { Favourites } from './Favourites';
 import { ForYou } from './ForYou';
@@ -62,6 +65,9 @@ function Recommended() {
   return (
     <>
       <Opening ranking={query.data} />
+      <Contained>
+        <SuggestionCard />
+      </Contained>
       <ForYou query={query} />
     </>
   );
@@ -74,7 +80,13 @@ export function HomeScreen() {
   return (
     <Greeted>
       <Contained>
+        <PartySwitch />
+      </Contained>
+      <Contained>
         <Recommended />
+      </Contained>
+      <Contained>
+        <OpenToday />
       </Contained>
       <Contained>{catalog && <Exclusive catalog={catalog} />}</Contained>
       <Contained>{catalog && <Favourites catalog={catalog} />}</Contained>
