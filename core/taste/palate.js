@@ -2,15 +2,32 @@
 import { ATTRIBUTES } from '../catalog/vocabulary.js';
 import { groupBy, sum } from '../collections.js';
 import { bandOf } from './bands.js';
-import { fitPoints, LIKED_STARS, POINTS_PER_SCORE, stylePoints } from './score.js';
+import {
+  fitPoints,
+  isEmptyProfile,
+  LIKED_STARS,
+  POINTS_PER_SCORE,
+  stylePoints,
+  wantedLevel,
+} from './score.js';
 
 export const LEVELS = [1, 2, 3, 4, 5];
 export const MIDDLE_LEVEL = 3;
+
+const MOST_FAVOURITES = 4;
 
 export const byAttribute = (valueOf) =>
   Object.fromEntries(ATTRIBUTES.map((attribute, at) => [attribute, valueOf(attribute, at)]));
 
 export const BLANK_PROFILE = { ...byAttribute(() => null), styles: [], byStyle: {} };
+
+export const hasOwnSliders = (profile, style) => !isEmptyProfile(profile.byStyle?.[style]);
+
+/** The profile that scores one style of wine. */
+export const profileFor = (profile, style) => ({
+  ...byAttribute((attribute) => wantedLevel(profile, style, attribute)),
+  styles: [style],
+});
 
 /** Ratings as { wine, stars }, without those of wines that have left the catalog. */
 export const tastingsOf = (catalog, ratings) =>
@@ -27,6 +44,18 @@ export const meanLevels = (wines) =>
     const levels = wines.map((wine) => wine[attribute]).filter((level) => level !== null);
     return levels.length ? sum(levels) / levels.length : null;
   });
+
+export function typicalLevels(wines) {
+  const means = meanLevels(wines);
+  return byAttribute((attribute) => means[attribute] && Math.round(means[attribute]));
+}
+
+/** The commonest varietals among these wines, each as { varietal, levels }. */
+export const favouritesOf = (wines) =>
+  [...groupBy(wines, (wine) => wine.varietal)]
+    .sort(([, a], [, b]) => b.length - a.length)
+    .slice(0, MOST_FAVOURITES)
+    .map(([varietal, its]) => ({ varietal, levels: typicalLevels(its) }));
 
 // By the profile alone: a preview should move with the answers, and not with past ratings.
 function fitsOf(profile, wines) {

@@ -2,7 +2,7 @@
 import { ATTRIBUTES, WINE_STYLES } from '../catalog/vocabulary.js';
 import { sum } from '../collections.js';
 import { inferLevels } from './inference.js';
-import { LEVELS, likedWines, meanLevels } from './palate.js';
+import { LEVELS, likedWines, typicalLevels } from './palate.js';
 import { isEmptyProfile } from './score.js';
 
 const LATEST_RATINGS = 100;
@@ -33,14 +33,14 @@ function changeOf(profile, liked, attribute, chances) {
 }
 
 function wholeProfile(profile, liked) {
-  const levels = meanLevels(liked);
+  const levels = typicalLevels(liked);
   const isFavourite = (style) =>
     liked.filter((wine) => wine.style === style).length >= liked.length * LEAST_STYLE_SHARE;
   return {
     suggestions: ATTRIBUTES.filter((attribute) => levels[attribute] !== null).map((attribute) => ({
       attribute,
       from: null,
-      to: Math.round(levels[attribute]),
+      to: levels[attribute],
       wineIds: idsOf(liked),
     })),
     styles: profile?.styles.length ? profile.styles : WINE_STYLES.filter(isFavourite),

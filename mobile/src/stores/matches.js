@@ -1,27 +1,88 @@
-import { useMemo } from 'react';
-import { bandOf } from '#core/taste/bands.js';
+import i18next from 'i18next';
+import { groupBy, oncePer } from '#core/collections.js';
+import { suits } from '#core/taste/bands.js';
+import { createGroupMatcher } from '#core/taste/group.js';
 import { createMatcher } from '#core/taste/matcher.js';
+import { BLANK_PROFILE } from '#core/taste/palate.js';
+import { joinWords } from '../lib/words';
 import { useCatalog } from './catalog';
+import { useParty } from './companions';
 import { useTasteProfile } from './palate';
 import { useMyRatings } from './ratings';
+import { useUser } from './session';
 
-const NO_MATCHES = { personalized: false, isGroup: false, forWine: () => null, forWinery: () => null };
+const NO_MATCHES = {
+  personalized: false,
+  isGroup: false,
+  mine: null,
+  forWine: () => null,
+  forWinery: () => null,
+};
 
-const matchOf = (score) => (score === null ? null : { score, band: bandOf(score) });
+const reasonOf = (key, values) => ({ key: `taste:group.${key}`, values });
+const namesOf = (pours) => joinWords(pours.map(({ name }) => name ?? i18next.t('taste:group.you')));
 
-/** How wines and wineries suit whoever the app is choosing for. Each match is { score, band, reason }, or null. */
+function wineReason({ pours }) {
+  const suited = pours.filter(({ score }) => suits(score));
+  if (suited.length === pours.length && pours.length > 1) return reasonOf('suitsAll');
+  return suited.length ? reasonOf('suitsSome', { names: namesOf(suited) }) : reasonOf('suitsNone');
+}
+
+function wineryReason({ pours, leastHappy }) {
+  if (leastHappy.band === 'stretch') return reasonOf('littleFor', { names: namesOf([leastHappy]) });
+  const glasses = [...groupBy(pours, ({ wine }) => wine.varietal)].map(([varietal, drinkers]) =>
+    i18next.t('taste:group.glass', { varietal, names: namesOf(drinkers) }),
+  );
+  return reasonOf('pours', { glasses: glasses.join(i18next.t('taste:list.between')) });
+}
+
+const explained = (matchOf, explain) =>
+  oncePer((record) => {
+    const match = matchOf(record);
+    return match && { ...match, reason: explain(match) };
+  });
+
+function groupMatches(catalog, mine, party) {
+  const group = createGroupMatcher(catalog, [
+    ...(mine.personalized ? [{ id: 'me', name: null, matcher: mine }] : []),
+    ...party.map(({ id, name, profile }) => ({ id, name, matcher: createMatcher(catalog, { profile }) })),
+  ]);
+  return {
+    personalized: true,
+    isGroup: true,
+    mine,
+    forWine: explained(group.wineMatch, wineReason),
+    forWinery: explained(group.wineryMatch, wineryReason),
+  };
+}
+
+// Every mounted screen asks, so each answer is built once and lives as long as what it was built from.
+const matchesFor = oncePer((catalog) =>
+  oncePer((profile) =>
+    oncePer((ratings) => {
+      const mine = createMatcher(catalog, { profile, ratings });
+      const alone = {
+        personalized: mine.personalized,
+        isGroup: false,
+        mine,
+        forWine: oncePer(mine.wineMatch),
+        forWinery: oncePer(mine.wineryMatch),
+      };
+      const together = oncePer((party) => groupMatches(catalog, mine, party));
+      return (party) => (party?.length ? together(party) : alone);
+    }),
+  ),
+);
+
+/**
+ * How wines and wineries suit whoever the app is choosing for. Each match is { score, band, reason }, or null;
+ * a group's also has `pours`, in which my own name is null. `mine` is my own matcher, whatever the switch says.
+ */
 export function useMatches() {
   const catalog = useCatalog();
-  const profile = useTasteProfile().data;
+  const profile = useTasteProfile().data ?? BLANK_PROFILE;
   const ratings = useMyRatings();
-  return useMemo(() => {
-    if (!catalog) return NO_MATCHES;
-    const matcher = createMatcher(catalog, { profile, ratings });
-    return {
-      personalized: matcher.personalized,
-      isGroup: false,
-      forWine: (wine) => matchOf(matcher.wineScore(wine)),
-      forWinery: (winery) => matchOf(matcher.wineryScore(winery)),
-    };
-  }, [catalog, profile, ratings]);
+  const party = useParty();
+  const user = useUser();
+  return catalog ? matchesFor(catalog)(profile)(ratings)(user ? party : null) : NO_MATCHES;
 }

@@ -33,7 +33,7 @@ async function editProfile(changes) {
   // A read that set out before the edit must not land after it.
   await queryClient.cancelQueries({ queryKey: PROFILE_KEY });
   queryClient.setQueryData(PROFILE_KEY, profile);
-  refreshQueries('taste-suggestions', 'recommendations');
+  refreshQueries('suggestions', 'recommendations');
 }
 
 /** A mutation that changes the given fields of my profile, after which every match follows. */

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Section, Text } from '../ui';
 import { WineCard } from '../catalog/cards';
+import { Section, Text } from '../ui';
 
 /** What each of a group would drink at a winery; nothing for any other match. */
 export function GroupPours({ match }) {

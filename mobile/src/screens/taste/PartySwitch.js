@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { IconButton, Row, Segments } from '../../components/ui';
 import { setTogether, useCompanions, useParty } from '../../stores/companions';
@@ -8,12 +8,13 @@ import { useUser } from '../../stores/session';
 export function PartySwitch() {
   const { t } = useTranslation('taste');
   const navigation = useNavigation();
+  const route = useRoute();
   const user = useUser();
   const isGroup = useParty().length > 0;
   const hasCompany = useCompanions(({ companions }) => companions.some(({ coming }) => coming));
   if (!user) return null;
 
-  const openCompanions = () => navigation.navigate('Companions');
+  const openCompanions = () => navigation.navigate('Companions', { from: route.name });
   const choose = (together) => {
     setTogether(together);
     if (together && !hasCompany) openCompanions();

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { api } from '../../api';
 import { useProfileEdit, useTasteProfile } from '../../stores/palate';
 import { refreshQueries } from '../../stores/queries';
-import { useMyRatings, useUnsentRatingCount } from '../../stores/ratings';
+import { useMyRatings } from '../../stores/ratings';
 
 /** The strongest suggestion, or the whole profile on offer, with the edits that take and reverse it. */
 function offerOf({ suggestions, styles }, profile) {
@@ -23,19 +23,17 @@ function offerOf({ suggestions, styles }, profile) {
 
 async function dismissOffer({ changes }) {
   await api.post('/taste-profile/dismissals', { attributes: changes.map(({ attribute }) => attribute) });
-  await refreshQueries('taste-suggestions');
+  await refreshQueries('suggestions');
 }
 
 /** What my ratings suggest (`offer`), or what I just accepted and may still undo (`taken`). */
 export function useSuggestion() {
   const profile = useTasteProfile().data;
   const ratings = useMyRatings();
-  const allSent = useUnsentRatingCount() === 0;
   const { data } = useQuery({
-    queryKey: ['taste-suggestions', ratings.map(({ wineId, stars }) => `${wineId}:${stars}`).join()],
+    queryKey: ['suggestions'],
     queryFn: () => api.get('/taste-profile/suggestions'),
-    enabled: ratings.length > 0 && allSent,
-    gcTime: 0,
+    enabled: ratings.length > 0,
   });
   const { mutateAsync: editProfile } = useProfileEdit();
   const [accepted, setAccepted] = useState(null);

@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { LEVELS, MIDDLE_LEVEL } from '#core/taste/palate.js';
+import { haptics } from '../../lib/haptics';
+import { Slider } from '../../lib/Slider';
+import { useColors } from '../../theme';
+import { Row, Tap, Text } from '../ui';
+import { levelName } from './wording';
+
+/** One attribute from 1 to 5, with every stop named. While `value` is null the thumb rests, grey, at `resting`. */
+export function LevelSlider({ attribute, value, resting = MIDDLE_LEVEL, restingText, onChange }) {
+  const { t } = useTranslation('taste');
+  const colors = useColors();
+  const name = levelName(attribute, value);
+
+  function choose(level) {
+    if (level === value) return;
+    haptics.select();
+    onChange(level);
+  }
+
+  return (
+    <View>
+      <View style={styles.track}>
+        <View style={styles.overhang}>
+          <Slider
+            label={t(`attribute.${attribute}`)}
+            value={value ?? resting}
+            valueText={value === null ? (restingText ?? name) : t('level', { name, level: value })}
+            least={LEVELS[0]}
+            most={LEVELS.at(-1)}
+            colour={value === null ? colors.fieldLine : colors.amber}
+            trackColour={colors.firmLine}
+            onChange={choose}
+          />
+        </View>
+      </View>
+      {/* For the finger only: keyboards and screen readers get the same names from the slider. */}
+      <Row gap="none" aria-hidden style={styles.stops}>
+        {LEVELS.map((level) => (
+          <Tap key={level} tabIndex={-1} haptic="select" onPress={() => onChange(level)} style={styles.stop}>
+            <View
+              style={[styles.tick, { backgroundColor: level === value ? colors.amber : colors.fieldLine }]}
+            />
+            <Text
+              variant={level === value ? 'label' : 'caption'}
+              color={level === value ? 'amberInk' : 'softInk'}
+              centered
+            >
+              {levelName(attribute, level)}
+            </Text>
+          </Tap>
+        ))}
+      </Row>
+    </View>
+  );
+}
+
+const styles = {
+  // The thumb's centre travels from the middle of the first name to the middle of the last.
+  track: { paddingHorizontal: '10%' },
+  overhang: { marginHorizontal: -15 },
+  stops: { alignItems: 'stretch' },
+  stop: { flex: 1, alignItems: 'center', gap: 4 },
+  tick: { width: 2, height: 6, borderRadius: 1 },
+};

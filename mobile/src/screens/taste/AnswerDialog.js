@@ -1,0 +1,59 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MIDDLE_LEVEL } from '#core/taste/palate.js';
+import { BestMatch } from '../../components/taste/BestMatch';
+import { LevelQuestion } from '../../components/taste/LevelQuestion';
+import { StyleChoice } from '../../components/taste/StyleChoice';
+import { Button, Chip, Dialog, Failure, Row, toast } from '../../components/ui';
+import { useCatalog } from '../../stores/catalog';
+import { useOffline } from '../../stores/connection';
+import { dropQuizDraft, useProfileEdit } from '../../stores/palate';
+
+/** Asks one of the quiz's questions again. */
+export function AnswerDialog({ question, profile, onClose }) {
+  const { t } = useTranslation('taste');
+  const catalog = useCatalog();
+  const offline = useOffline();
+  const edit = useProfileEdit();
+  const [answer, setAnswer] = useState(profile[question]);
+  const change = { [question]: answer };
+
+  function onSuccess() {
+    // A retake left half done still holds the old answer.
+    dropQuizDraft('me');
+    toast(t('quiz.saved'));
+    onClose();
+  }
+
+  return (
+    <Dialog visible title={t(`${question}.question`)} onClose={onClose}>
+      {question === 'styles' ? (
+        <StyleChoice value={answer} onChange={setAnswer} />
+      ) : (
+        <>
+          <LevelQuestion attribute={question} value={answer} onChange={setAnswer} artHeight={96} />
+          <Chip
+            title={t('notSure')}
+            selected={answer === null}
+            onPress={() => setAnswer(answer === null ? (profile[question] ?? MIDDLE_LEVEL) : null)}
+            style={styles.unsure}
+          />
+        </>
+      )}
+      <BestMatch title={t('preview.edit')} profile={{ ...profile, ...change }} wines={catalog?.wines} />
+      <Failure error={edit.error} />
+      <Row>
+        <Button grow variant="secondary" title={t('cancel')} onPress={onClose} />
+        <Button
+          grow
+          title={t(offline ? 'offline.title' : 'save')}
+          busy={edit.isPending}
+          disabled={offline}
+          onPress={() => edit.mutate(change, { onSuccess })}
+        />
+      </Row>
+    </Dialog>
+  );
+}
+
+const styles = { unsure: { alignSelf: 'center', marginTop: -16 } };

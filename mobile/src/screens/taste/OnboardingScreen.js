@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { isEmptyProfile } from '#core/taste/score.js';
+import { Button, Failure, Notice, Screen, Skeleton, toast } from '../../components/ui';
+import { haptics } from '../../lib/haptics';
+import { useOffline } from '../../stores/connection';
+import { dropQuizDraft, useProfileEdit, useQuizDrafts, useTasteProfile } from '../../stores/palate';
+import { useFinishFlow } from '../account/flow';
+import { Quiz } from './Quiz';
+import { useQuiz } from './useQuiz';
+
+export function OnboardingScreen() {
+  const { t } = useTranslation('taste');
+  const leave = useFinishFlow();
+  const offline = useOffline();
+  const hydrated = useQuizDrafts((store) => store.hydrated);
+  const { data: profile, isLoading } = useTasteProfile();
+  const quiz = useQuiz('me', profile);
+  const edit = useProfileEdit();
+
+  function onSuccess() {
+    haptics.success();
+    toast(t(isEmptyProfile(quiz.answers) ? 'quiz.savedEmpty' : 'quiz.saved'));
+    leave();
+    dropQuizDraft('me');
+  }
+
+  if (!hydrated || isLoading)
+    return (
+      <Screen modal title={t('titles.onboarding')} onBack={leave}>
+        <Skeleton />
+      </Screen>
+    );
+
+  return (
+    <Quiz
+      quiz={quiz}
+      title={t('titles.onboarding')}
+      onLeave={leave}
+      actions={<Button compact variant="quiet" title={t('quiz.skip')} onPress={leave} />}
+      notice={offline ? <Notice tone="amber" message={t('quiz.offline')} /> : <Failure error={edit.error} />}
+      finish={{
+        title: t('quiz.finish'),
+        busy: edit.isPending,
+        disabled: offline,
+        onPress: () => edit.mutate(quiz.answers, { onSuccess }),
+      }}
+    />
+  );
+}

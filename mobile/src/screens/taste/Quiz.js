@@ -1,0 +1,95 @@
+// The six questions, for me or for a companion.
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, BackHandler, Platform, useWindowDimensions } from 'react-native';
+import { isEmptyProfile } from '#core/taste/score.js';
+import { Arriving } from '../../components/taste/Arriving';
+import { BestMatch } from '../../components/taste/BestMatch';
+import { LevelQuestion } from '../../components/taste/LevelQuestion';
+import { PalateSummary } from '../../components/taste/PalateSummary';
+import { StepProgress } from '../../components/taste/StepProgress';
+import { StyleChoice } from '../../components/taste/StyleChoice';
+import { Button, Row, Screen, Stack, Text } from '../../components/ui';
+import { useCatalog } from '../../stores/catalog';
+import { SPACE } from '../../theme';
+import { QUESTIONS } from './useQuiz';
+
+const TALL_WINDOW = 780;
+
+function useHardwareBack(goBack) {
+  useEffect(() => {
+    if (!goBack || Platform.OS !== 'android') return undefined;
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+      goBack();
+      return true;
+    });
+    return () => listener.remove();
+  }, [goBack]);
+}
+
+/** `quiz` is from `useQuiz`; `finish` is the last button's props, and `notice` stands above that button. */
+export function Quiz({ quiz, title, actions, onLeave, finish, notice }) {
+  const { t } = useTranslation('taste');
+  const catalog = useCatalog();
+  const isTall = useWindowDimensions().height >= TALL_WINDOW;
+  const { step, question, answers } = quiz;
+  const isLast = question === 'styles';
+  const place = { step: step + 1, total: QUESTIONS.length };
+  const wording = t(`${question}.question`);
+
+  useHardwareBack(quiz.back);
+  useEffect(() => void AccessibilityInfo.announceForAccessibility(wording), [wording]);
+
+  return (
+    <Screen
+      title={title}
+      subtitle={t('quiz.progress', place)}
+      modal={!quiz.back}
+      onBack={quiz.back ?? onLeave}
+      actions={actions}
+      footer={
+        <>
+          {isLast && notice}
+          <Row>
+            {!isLast && <Button variant="secondary" title={t('notSure')} onPress={quiz.pass} />}
+            <Button grow {...(isLast ? finish : { title: t('quiz.next'), onPress: quiz.next })} />
+          </Row>
+        </>
+      }
+    >
+      <Stack gap="lg" style={styles.page}>
+        <StepProgress {...place} label={t('quiz.progress', place)} />
+        <Arriving cue={step} style={styles.step}>
+          <Stack gap="xs" aria-live={Platform.OS === 'web' ? 'polite' : undefined}>
+            <Text variant={isTall ? 'title' : 'heading'} level={2}>
+              {wording}
+            </Text>
+            <Text color="softInk">{t(`${question}.hint`)}</Text>
+          </Stack>
+          <Stack gap="lg" style={styles.answer}>
+            {isLast ? (
+              <>
+                <StyleChoice value={answers.styles} onChange={quiz.answer} />
+                {!isEmptyProfile(answers) && <PalateSummary profile={answers} />}
+              </>
+            ) : (
+              <LevelQuestion
+                attribute={question}
+                value={answers[question]}
+                onChange={quiz.answer}
+                artHeight={isTall ? 156 : 84}
+              />
+            )}
+          </Stack>
+        </Arriving>
+        <BestMatch title={t('preview.title')} profile={quiz.soFar} wines={catalog?.wines} />
+      </Stack>
+    </Screen>
+  );
+}
+
+const styles = {
+  page: { flexGrow: 1, marginTop: -SPACE.sm, marginBottom: -SPACE.sm },
+  step: { flexGrow: 1, gap: SPACE.lg },
+  answer: { flexGrow: 1, justifyContent: 'center' },
+};
