@@ -102,18 +102,22 @@ test.describe('passkeys', () => {
 
   test("a phone's page hands back a single-use code that needs the PKCE verifier", async ({
     page,
-    context,
     server,
   }) => {
-    const devtools = await context.newCDPSession(page);
-    await devtools.send('Page.enable');
     const codeVerifier = 'v'.repeat(50);
     async function visit(fragment = '') {
       await page.goto('/api/health');
       await page.goto(`/passkey?state=s&code_challenge=${sha256(codeVerifier)}${fragment}`);
-      const leaving = new Promise((resolve) => devtools.once('Page.frameRequestedNavigation', resolve));
+      // No app is installed to take the link, so it is caught on its way out.
+      await page.evaluate(() =>
+        navigation.addEventListener('navigate', (event) => {
+          if (event.destination.sameDocument) return;
+          event.preventDefault();
+          window.appLink = event.destination.url;
+        }),
+      );
       await button(page, 'Continue').click();
-      const { url } = await leaving;
+      const url = await (await page.waitForFunction(() => window.appLink)).jsonValue();
       expect(url).toMatch(/^winetasting:\/\/passkey-done\?.*state=s$/);
       return Object.fromEntries(new URL(url).searchParams);
     }

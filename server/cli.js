@@ -1,13 +1,13 @@
 #!/usr/bin/env node
 // Each file in commands/ adds its commands to the program.
-import { readFileSync } from 'node:fs';
 import { Command } from 'commander';
 import dotenv from 'dotenv';
 import { isOutage } from './db/outage.js';
 import { OperatorError } from './lib/errors.js';
 import { loadFolder } from './loadFolder.js';
+import { PACKAGE } from './package.js';
 
-const { name, description, version } = JSON.parse(readFileSync(new URL('../package.json', import.meta.url)));
+const { name, description, version } = PACKAGE;
 
 dotenv.config({ quiet: true });
 

@@ -5,7 +5,7 @@ import { startTestServer } from '../../server/test/support/server.js';
 
 // The browser logs every refused or unanswered API call, and tests provoke those on purpose.
 const EXPECTED_NOISE = /^Failed to load resource/;
-const LOCAL = /^(http:\/\/(localhost|127\.0\.0\.1)[:/]|data:|blob:|winetasting:)/;
+const LOCAL = /^(http:\/\/(localhost|127\.0\.0\.1)[:/]|data:|blob:)/;
 
 function watch(context, faults) {
   context.on('weberror', (failure) => faults.push(failure.error().stack));

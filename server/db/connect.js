@@ -3,9 +3,18 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { CompiledQuery, Kysely, PostgresDialect, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
+import {
+  CompiledQuery,
+  Kysely,
+  PostgresAdapter,
+  PostgresDialect,
+  SqliteAdapter,
+  SqliteDialect,
+  SqliteDriver,
+} from 'kysely';
 import { LRUCache } from 'lru-cache';
 import pg from 'pg';
+import Cursor from 'pg-cursor';
 
 export const SQLITE_FILE = 'wine-tasting-booking.sqlite';
 
@@ -49,12 +58,16 @@ function postgresDialect(connectionString) {
   // A dropped connection fails the query that meets it; unheard, its event would end the process.
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', () => {}));
-  return new PostgresDialect({ pool });
+  return new PostgresDialect({ pool, cursor: Cursor });
 }
+
+export const isPostgres = (db) => db.getExecutor().adapter instanceof PostgresAdapter;
+
+export const openSqlite = (file) => new Kysely({ dialect: sqliteDialect(file) });
 
 export function connect({ databaseUrl, dataDir, inMemory = false }) {
   if (databaseUrl) return new Kysely({ dialect: postgresDialect(databaseUrl) });
-  if (inMemory) return new Kysely({ dialect: sqliteDialect(':memory:') });
+  if (inMemory) return openSqlite(':memory:');
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  return new Kysely({ dialect: sqliteDialect(join(dataDir, SQLITE_FILE)) });
+  return openSqlite(join(dataDir, SQLITE_FILE));
 }

@@ -1,10 +1,11 @@
 // Runs the real command line in a child process, on a scratch data folder and database.
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { apiClient } from './client.js';
 import { scratchDatabase } from './database.js';
 
 const CLI = fileURLToPath(new URL('../../cli.js', import.meta.url));
@@ -66,4 +67,15 @@ export async function installationFor(t, settings) {
   const installation = await scratchInstallation(settings);
   t.after(installation.remove);
   return installation;
+}
+
+/** Signs in to a running demo as its user would, reading the code from the outbox. Gives an API client. */
+export async function signInThrough({ dataDir }, { url }, email) {
+  await apiClient(url).post('/auth/code/request', { email, birthDate: '1990-01-01' });
+  const outbox = join(dataDir, 'outbox');
+  const [, code] = readFileSync(join(outbox, readdirSync(outbox).sort().at(-1)), 'utf8').match(
+    /^Subject: (\d{6})/m,
+  );
+  const { body } = await apiClient(url).post('/auth/code/verify', { email, code });
+  return { ...apiClient(url, body.token), ...body };
 }

@@ -1,0 +1,54 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import { readStorageConfig } from '../config.js';
+import { SQLITE_FILE } from '../db/connect.js';
+import { copyIntoEmpty, holdAlone, restoreBackup, writeBackup } from '../lib/backups.js';
+import { OperatorError } from '../lib/errors.js';
+import { withDatabase } from '../withDatabase.js';
+
+// Run from the wrong folder, a command would otherwise create an empty database and copy that.
+function withExistingDatabase(work, env = process.env) {
+  const { dataDir, databaseUrl } = readStorageConfig(env);
+  if (databaseUrl || existsSync(join(dataDir, SQLITE_FILE))) return withDatabase(work, env);
+  throw new OperatorError(`There is no database in ${dataDir}. Set DATA_DIR.`);
+}
+
+async function backup(file) {
+  const rows = await withExistingDatabase((db) => writeBackup(db, file));
+  console.log(`Wrote ${rows} rows to ${file}.`);
+}
+
+async function restore(file) {
+  const rows = await withDatabase((db) => restoreBackup(db, file));
+  console.log(`Restored ${rows} rows from ${file}.`);
+}
+
+async function moveToPostgres() {
+  if (!process.env.DATABASE_URL)
+    throw new OperatorError('Set DATABASE_URL to the PostgreSQL database to move to.');
+  const rows = await withExistingDatabase(
+    async (sqlite) => {
+      await holdAlone(sqlite);
+      return withDatabase((postgres) => copyIntoEmpty(sqlite, postgres));
+    },
+    { DATA_DIR: process.env.DATA_DIR },
+  );
+  console.log(`Copied ${rows} rows. Keep DATABASE_URL set from now on; the SQLite file is unchanged.`);
+}
+
+export default (program) => {
+  program
+    .command('backup')
+    .description('write the whole database, photos included, to a new file')
+    .argument('<file>')
+    .action(backup);
+  program
+    .command('restore')
+    .description('load a backup into an empty database')
+    .argument('<file>')
+    .action(restore);
+  program
+    .command('move-to-postgres')
+    .description('copy the SQLite database in DATA_DIR into the empty PostgreSQL database at DATABASE_URL')
+    .action(moveToPostgres);
+};
