@@ -7,7 +7,8 @@ import { lastPerWine } from '#core/wine/edits.js';
 import { accountKey } from './device';
 import { keptQueries } from './queries';
 
-export const useRatingQueue = create(() => ({ userId: null, edits: [], reading: null }));
+/** `stalled` says that the last try at sending left something behind. */
+export const useRatingQueue = create(() => ({ userId: null, edits: [], reading: null, stalled: false }));
 
 const folderOf = (userId) => accountKey(userId, 'rating:');
 const keyOf = ({ userId, editedAt, wineId }) => `${folderOf(userId)}${editedAt}:${wineId}`;

@@ -7,7 +7,7 @@ import { useSession } from './session';
 
 export const SAVED_RATINGS = ['ratings'];
 
-const SHAPED_BY_RATINGS = ['ratings', 'wine', 'recommendations', 'suggestions'];
+const SHAPED_BY_RATINGS = ['ratings', 'wine', 'recommendations', 'taste-suggestions'];
 const FAULT_IN_ONE_REQUEST = 500;
 
 const isSignedInAs = (userId) => useSession.getState().user?.id === userId;
@@ -31,6 +31,7 @@ async function settle(edit, standing) {
 async function sendAll() {
   await useRatingQueue.getState().reading;
   let delivered = false;
+  let stalled = false;
   for (const edit of useRatingQueue.getState().edits.filter(isUnsent)) {
     // Replaced since this round began, or its account has signed out.
     if (!isQueued(edit)) continue;
@@ -40,9 +41,13 @@ async function sendAll() {
     } catch (error) {
       if (isRefusedForGood(error.status)) {
         if (isQueued(edit)) await enqueue({ ...edit, refusal: error.message });
-      } else if (error.status !== FAULT_IN_ONE_REQUEST) break;
+        continue;
+      }
+      stalled = true;
+      if (error.status !== FAULT_IN_ONE_REQUEST) break;
     }
   }
+  useRatingQueue.setState({ stalled });
   if (delivered) refreshQueries(...SHAPED_BY_RATINGS);
 }
 

@@ -30,8 +30,8 @@ export const useSavedRatings = () =>
 /** My ratings, latest first: [{ wineId, stars, note, editedAt, unsent? }], the same array until one changes. */
 export function useMyRatings() {
   const saved = useSavedRatings().data;
-  const { userId, edits } = useRatingQueue();
-  return userId ? overlayOn(saved ?? NONE)(edits) : NONE;
+  const edits = useRatingQueue((queue) => queue.edits);
+  return useUser() ? overlayOn(saved ?? NONE)(edits) : NONE;
 }
 
 export const useUnsentRatingCount = () => useRatingQueue(({ edits }) => edits.filter(isUnsent).length);

@@ -1,40 +1,71 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import Svg, { Circle, Path, Rect } from 'react-native-svg';
-import { seededRandom } from '#core/random.js';
-import { useTheme, WINE_COLOURS } from '../../theme';
+import Svg, { Circle, G, Path, Rect, Text as SvgText } from 'react-native-svg';
+import { TYPE, useTheme, WINE_COLOURS } from '../../theme';
+import { bottleOf } from './bottle';
 
-const SHOULDERED = 'M46 8h8v22c0 5 8 6 8 15v46q0 3-3 3H41q-3 0-3-3V45c0-9 8-10 8-15Z';
-const SLOPED = 'M46 8h8v17c0 12 9 17 9 30v36q0 3-3 3H40q-3 0-3-3V55c0-13 9-18 9-30Z';
-const SLOPED_VARIETALS = ['Pinot Noir', 'Chardonnay', 'Syrah', 'Grenache', 'Viognier', 'Riesling'];
-const FOILS = ['#2A1B1B', '#C8A04A', '#8C1D40', '#33472F', '#24405F'];
-const PAPERS = ['#FBF4E4', '#F0E3C6', '#FFFFFF'];
-
-/** Fills its parent with a bottle in the wine's colour. A producer's bottles share one foil and label. */
-export const WineArt = memo(function WineArt({ wine }) {
+/** Fills its parent with a bottle on a table. `large` pours a glass beside it and prints the vintage. */
+export const WineArt = memo(function WineArt({ wine, large }) {
   const { dark } = useTheme();
-  const random = seededRandom(wine.producer);
-  const [foil, paper] = [random.pick(FOILS), random.pick(PAPERS)];
+  const { outline, glass, capsule, emblem, paper, ink, stemware } = bottleOf(wine);
   const colour = WINE_COLOURS[wine.style];
-  const sparkling = wine.style === 'sparkling';
+  const edge = dark ? '#FFFFFF59' : '#1E191340';
+  const printed = large && wine.vintage;
   return (
-    <View aria-hidden style={{ flex: 1, backgroundColor: colour + (dark ? '38' : '22') }}>
-      <Svg width="100%" height="100%" viewBox="0 0 100 100">
-        <Circle cx={50} cy={56} r={37} fill={dark ? '#FFFFFF' : colour} opacity={0.13} />
-        <Path d={sparkling || SLOPED_VARIETALS.includes(wine.varietal) ? SLOPED : SHOULDERED} fill={colour} />
-        <Rect
-          x={45.4}
-          y={6}
-          width={9.2}
-          height={sparkling ? 24 : 15}
-          rx={sparkling ? 3.5 : 1.2}
-          fill={foil}
-        />
-        <Rect x={40} y={58} width={20} height={26} rx={1} fill={paper} />
-        <Circle cx={50} cy={66} r={3.2} fill={foil} />
-        <Path d="M44 74h12M46 78h8" stroke="#5D5343" strokeWidth={1} />
-        <Path d="M42 47v8" stroke="#FFFFFF" strokeWidth={1.6} strokeLinecap="round" opacity={0.35} />
+    <View aria-hidden style={[styles.wall, { backgroundColor: colour + (dark ? '40' : '24') }]}>
+      <View style={[styles.table, { backgroundColor: colour + (dark ? '30' : '24') }]} />
+      <Svg width="100%" height="100%" viewBox={large ? '0 -10 100 110' : '0 0 100 100'} style={styles.art}>
+        <Circle cx={50} cy={48} r={35} fill="#FFFFFF" opacity={dark ? 0.1 : 0.55} />
+        <G transform={large ? 'translate(-10 0)' : undefined}>
+          <Path d={outline} fill={glass} stroke={edge} strokeWidth={0.4} />
+          <Path {...capsule} />
+          <Rect x={40.5} y={57} width={19} height={26} rx={0.8} fill={paper} />
+          <Path d={emblem} fill={ink} />
+          <Path
+            d={printed ? 'M44 72h12' : 'M44 73h12M46.5 77h7'}
+            stroke={ink}
+            strokeWidth={large ? 0.4 : 1}
+          />
+          {Boolean(printed) && (
+            <SvgText
+              x={50}
+              y={78.6}
+              textAnchor="middle"
+              fontSize={4.6}
+              fontFamily={TYPE.label.fontFamily}
+              fill={ink}
+            >
+              {wine.vintage}
+            </SvgText>
+          )}
+          <Path
+            d="M42.6 53q0-6 2-10"
+            fill="none"
+            stroke="#FFFFFF"
+            strokeWidth={1.3}
+            strokeLinecap="round"
+            opacity={0.35}
+          />
+        </G>
+        {large && (
+          <G transform="translate(67 0)">
+            <Path
+              d={stemware.outline}
+              fill="#FFFFFF40"
+              stroke={edge}
+              strokeWidth={0.6}
+              strokeLinejoin="round"
+            />
+            <Path d={stemware.wine} fill={colour} />
+          </G>
+        )}
       </Svg>
     </View>
   );
 });
+
+const styles = {
+  wall: { flex: 1 },
+  table: { position: 'absolute', left: 0, right: 0, bottom: 0, height: '14%' },
+  art: { position: 'absolute' },
+};

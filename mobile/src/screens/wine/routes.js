@@ -1,14 +1,24 @@
-import { Screen } from '../../components/ui';
+import { GuideScreen } from './GuideScreen';
+import { RateFlightScreen } from './RateFlightScreen';
+import { WineryScreen } from './WineryScreen';
+import { WineScreen } from './WineScreen';
 
 export default [
-  { name: 'Wine', path: 'wines/:id', title: 'wine:titles.wine', screen: Screen },
-  { name: 'Winery', path: 'wineries/:id', title: 'wine:titles.winery', screen: Screen },
-  { name: 'MyRatings', path: 'ratings', title: 'wine:titles.myRatings', screen: Screen, access: 'user' },
+  { name: 'Wine', path: 'wines/:id', title: 'wine:titles.wine', screen: WineScreen },
+  { name: 'Winery', path: 'wineries/:id', title: 'wine:titles.winery', screen: WineryScreen },
+  { name: 'Guide', path: 'help-me-choose', title: 'wine:titles.guide', screen: GuideScreen, modal: true },
+  {
+    name: 'MyRatings',
+    path: 'ratings',
+    title: 'wine:titles.myRatings',
+    load: () => import('./MyRatingsScreen'),
+    access: 'user',
+  },
   {
     name: 'RateFlight',
     path: 'offerings/:id/rate',
     title: 'wine:titles.rateFlight',
-    screen: Screen,
+    screen: RateFlightScreen,
     access: 'user',
   },
 ];

@@ -1,0 +1,49 @@
+import { Children } from 'react';
+import { View } from 'react-native';
+import { RADIUS, SPACE, themedStyles } from '../../theme';
+import { Row, Text } from '../ui';
+
+/** One figure with its caption. `mark` stands before it: a star, or a band's shape. */
+export function Figure({ value, caption, mark, color }) {
+  const styles = useStyles();
+  return (
+    <View accessible style={styles.figure}>
+      <Row gap="xs">
+        {mark}
+        <Text variant="heading" color={color} tabular centered style={styles.value}>
+          {value}
+        </Text>
+      </Row>
+      <Text variant="caption" color="softInk" centered>
+        {caption}
+      </Text>
+    </View>
+  );
+}
+
+/** The few figures that sum up a wine or a winery, side by side. */
+export function FigureStrip({ children }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.strip}>
+      {Children.toArray(children).map((figure, at) => (
+        <View key={figure.key} style={[styles.cell, at > 0 && styles.ruled]}>
+          {figure}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  strip: {
+    flexDirection: 'row',
+    paddingVertical: SPACE.md,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.inset,
+  },
+  cell: { flex: 1, minWidth: 0, paddingHorizontal: SPACE.sm },
+  ruled: { borderLeftWidth: 1, borderColor: colors.firmLine },
+  figure: { alignItems: 'center' },
+  value: { flexShrink: 1 },
+}));

@@ -1,0 +1,85 @@
+import { useTranslation } from 'react-i18next';
+import { formatDuration, formatPrice, joinFacts } from '../../lib/format';
+import { SPACE, themedStyles, WINE_COLOURS } from '../../theme';
+import { Button, Card, Icon, Row, Stack, Tag, Tap, Text } from '../ui';
+
+const MOST_GLASSES = 6;
+
+function Glasses({ wines, suited }) {
+  const { t } = useTranslation('wine');
+  const total = wines.length;
+  return (
+    <Row wrap>
+      <Row gap="none">
+        {wines.slice(0, MOST_GLASSES).map((wine) => (
+          <Icon key={wine.id} name="wine" size={16} color={WINE_COLOURS[wine.style]} />
+        ))}
+      </Row>
+      <Text variant="caption" color={suited ? 'claretInk' : 'softInk'}>
+        {suited ? t('tasting.suited', { count: suited, total }) : t('tasting.wines', { count: total })}
+      </Text>
+    </Row>
+  );
+}
+
+/** One of `flightsAt`: an offering with what it pours, its price and its own Book button. */
+export function TastingCard({ offering, wines, suited, best, offline, onOpen, onBook }) {
+  const { t } = useTranslation('wine');
+  const styles = useStyles();
+  const { title, tastingType, durationMin, maxParty, description, exclusive, instantBook } = offering;
+  return (
+    <Card style={best && styles.best}>
+      <Tap sink={0.985} onPress={onOpen} style={styles.summary}>
+        {(best || exclusive) && (
+          <Row wrap>
+            {best && <Tag tone="claret" icon="wine" title={t('tasting.best')} />}
+            {exclusive && <Tag tone="amber" icon="sparkles" title={t('exclusive')} />}
+          </Row>
+        )}
+        <Row>
+          <Stack grow gap="none">
+            <Text variant="subheading">{title}</Text>
+            <Text variant="caption" color="softInk">
+              {joinFacts(
+                tastingType && t(`tastingType.${tastingType}`),
+                formatDuration(durationMin),
+                t('tasting.upTo', { count: maxParty }),
+              )}
+            </Text>
+          </Stack>
+          <Icon name="chevron-forward" size={18} color="faintInk" />
+        </Row>
+        {Boolean(description) && (
+          <Text color="softInk" numberOfLines={2}>
+            {description}
+          </Text>
+        )}
+        {wines.length > 0 && <Glasses wines={wines} suited={suited} />}
+      </Tap>
+      <Row style={styles.foot}>
+        <Stack grow gap="none">
+          <Text variant="strong">{formatPrice(offering)}</Text>
+          <Text variant="caption" color="softInk">
+            {t(instantBook ? 'tasting.instant' : 'tasting.onRequest')}
+          </Text>
+        </Stack>
+        <Button
+          compact
+          variant="secondary"
+          title={t('book')}
+          label={t('tasting.book', { title })}
+          disabled={offline}
+          onPress={onBook}
+          style={styles.book}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  best: { borderColor: colors.claret },
+  summary: { gap: SPACE.sm },
+  foot: { paddingTop: SPACE.md, borderTopWidth: 1, borderColor: colors.hairline },
+  book: { minWidth: 88 },
+}));

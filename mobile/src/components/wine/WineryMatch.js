@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { wineTitle } from '#core/catalog/catalog.js';
+import { bandOf, suits } from '#core/taste/bands.js';
+import { RADIUS, useColors } from '../../theme';
+import { MatchLine } from '../match/MatchLine';
+import { Card, Row, Text } from '../ui';
+import { Working, WorkingLine } from './Working';
+
+/** How much of a winery's list suits me, and the mean that is its score. `ranked` is [{ wine, score }], best first. */
+export function WineryMatch({ score, ranked }) {
+  const { t } = useTranslation('wine');
+  const colors = useColors();
+  const scored = ranked.filter((entry) => entry.score !== null);
+  const suited = scored.filter((entry) => suits(entry.score)).length;
+  return (
+    <Card>
+      <Row spread wrap>
+        <Text variant="heading" level={2}>
+          {t('winery.suited', { count: suited, total: ranked.length })}
+        </Text>
+        <MatchLine match={{ band: bandOf(score) }} />
+      </Row>
+      <Row aria-hidden style={styles.bars}>
+        {ranked.map((entry) => (
+          <View
+            key={entry.wine.id}
+            style={[styles.bar, { backgroundColor: suits(entry.score) ? colors.claret : colors.line }]}
+          />
+        ))}
+      </Row>
+      <Working note={t('working.wineryNote')}>
+        {scored.map((entry) => (
+          <WorkingLine key={entry.wine.id} name={wineTitle(entry.wine)} value={t('score', entry)} />
+        ))}
+        <WorkingLine total name={t('working.mean', { count: scored.length })} value={t('score', { score })} />
+      </Working>
+    </Card>
+  );
+}
+
+const styles = { bars: { gap: 3 }, bar: { flex: 1, height: 8, borderRadius: RADIUS.pill } };

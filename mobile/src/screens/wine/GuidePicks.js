@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { chooseWines } from '#core/guide/choose.js';
+import { bandOf } from '#core/taste/bands.js';
+import { Button, Notice, Placeholder, Stack } from '../../components/ui';
+import { GuidePick } from '../../components/wine/GuidePick';
+import { useMatches } from '../../stores/matches';
+import { useMyRatings } from '../../stores/ratings';
+
+/** The wines that a set of answers leads to. They hold still, so that rating one does not whisk it away. */
+export function GuidePicks({ catalog, answers, onTurn }) {
+  const { t } = useTranslation('wine');
+  const navigation = useNavigation();
+  const ratings = useMyRatings();
+  const scoreOf = useMatches().mine.wineScore;
+  const choose = (passed) => ({ ...chooseWines(catalog, answers, { ratings, scoreOf, passed }), passed });
+  const [{ picks, more, passed }, setChoice] = useState(() => choose([]));
+  if (!picks.length)
+    return <Placeholder icon="wine-outline" title={t('guide.none')} message={t('guide.noneHint')} />;
+
+  const { purpose, style } = answers;
+  const showOthers = () => {
+    setChoice(choose([...passed, ...picks.map(({ wine }) => wine.id)]));
+    onTurn();
+  };
+  return (
+    <Stack>
+      {style && picks.some(({ wine }) => wine.style !== style) && (
+        <Notice tone="neutral" message={t('guide.otherStyles', { wines: t(`taste:plural.${style}`) })} />
+      )}
+      {picks.map((pick) => {
+        const { wine, tasting } = pick;
+        const place = catalog.providerById.get(tasting?.providerId ?? wine.wineryId);
+        return (
+          <GuidePick
+            key={wine.id}
+            pick={pick}
+            purpose={purpose}
+            band={bandOf(scoreOf(wine))}
+            place={place}
+            onWine={() => navigation.push('Wine', { id: wine.id })}
+            onPlace={() => navigation.push(tasting ? 'Offering' : 'Winery', { id: (tasting ?? place).id })}
+          />
+        );
+      })}
+      {more && <Button variant="secondary" icon="refresh" title={t('guide.more')} onPress={showOthers} />}
+    </Stack>
+  );
+}

@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import * as Linking from 'expo-linking';
+import { useTranslation } from 'react-i18next';
+import { Button, Row, Stack, Text, toast } from '../../components/ui';
+import { Figure, FigureStrip } from '../../components/wine/FigureStrip';
+import { formatMoney, formatTier, joinFacts } from '../../lib/format';
+import { useShortlist } from '../../stores/shortlist';
+
+function Actions({ winery }) {
+  const { t } = useTranslation('wine');
+  const navigation = useNavigation();
+  const shortlist = useShortlist();
+  const saved = shortlist.ids.includes(winery.id);
+  const call = () =>
+    Linking.openURL(`tel:${winery.phone.replace(/[^+\d]/g, '')}`).catch(() =>
+      toast(t('winery.cannotCall', winery), { tone: 'info' }),
+    );
+  const action = { compact: true, variant: 'secondary', style: styles.action };
+  return (
+    <Row wrap>
+      <Button
+        {...action}
+        icon={saved ? 'bookmark' : 'bookmark-outline'}
+        title={t(saved ? 'winery.saved' : 'save')}
+        label={t(saved ? 'winery.unsave' : 'winery.save')}
+        onPress={() => shortlist.toggle(winery.id)}
+      />
+      <Button
+        {...action}
+        icon="map-outline"
+        title={t('winery.map')}
+        label={t('winery.showOnMap')}
+        onPress={() => navigation.popTo('Tabs', { screen: 'Explore', params: { winery: winery.id } })}
+      />
+      {Boolean(winery.phone) && (
+        <Button {...action} icon="call-outline" title={t('winery.call')} onPress={call} />
+      )}
+    </Row>
+  );
+}
+
+/** Where the winery is, its figures, and what can be done with it. A figure that is unknown is left out. */
+export function WineryHeading({ winery, wines, offerings }) {
+  const { t } = useTranslation('wine');
+  const place = joinFacts(winery.town, winery.appellation !== winery.town && winery.appellation);
+  const least = Math.min(...offerings.map(({ price }) => price));
+  const figures = [
+    winery.priceTier && {
+      value: formatTier(winery.priceTier),
+      caption: t(`winery.tier.${winery.priceTier}`),
+    },
+    offerings.length && {
+      value: least ? formatMoney(least) : t('price.free'),
+      caption: t('winery.leastPrice', { count: offerings.length }),
+    },
+    wines.length && { value: wines.length, caption: t('winery.wineCount', { count: wines.length }) },
+  ].filter(Boolean);
+  return (
+    <Stack>
+      <Stack gap="xs">
+        {Boolean(place) && (
+          <Text variant="eyebrow" color="softInk">
+            {place}
+          </Text>
+        )}
+        <Text variant="title" level={1}>
+          {winery.name}
+        </Text>
+        {Boolean(winery.addressLine) && <Text color="softInk">{winery.addressLine}</Text>}
+      </Stack>
+      {figures.length > 0 && (
+        <FigureStrip>
+          {figures.map((figure) => (
+            <Figure key={figure.caption} {...figure} />
+          ))}
+        </FigureStrip>
+      )}
+      <Actions winery={winery} />
+    </Stack>
+  );
+}
+
+const styles = { action: { flexGrow: 1, flexBasis: 96 } };

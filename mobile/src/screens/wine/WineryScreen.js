@@ -1,0 +1,148 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { flightsAt, inOrderOfScore } from '#core/wine/flights.js';
+import { WineCard } from '../../components/catalog/cards';
+import { GroupPours } from '../../components/taste/GroupPours';
+import { Button, Notice, Row, Screen, Section, Stack, Tag, Text } from '../../components/ui';
+import { Amenities } from '../../components/wine/Amenities';
+import { PhotoCover } from '../../components/wine/PhotoCover';
+import { TastingCard } from '../../components/wine/TastingCard';
+import { WineryMatch } from '../../components/wine/WineryMatch';
+import { formatPrice, joinFacts } from '../../lib/format';
+import { useOffline } from '../../stores/connection';
+import { useMatches } from '../../stores/matches';
+import { CatalogRecord } from './CatalogRecord';
+import { QuizInvitation } from './QuizInvitation';
+import { WineryHeading } from './WineryHeading';
+
+const WINES_AT_FIRST = 6;
+
+function About({ winery: { description, tastingTypes, isPartner } }) {
+  const { t } = useTranslation('wine');
+  if (!description && !tastingTypes.length && !isPartner) return null;
+  return (
+    <Stack>
+      {Boolean(description) && <Text>{description}</Text>}
+      <Row wrap>
+        {isPartner && <Tag tone="amber" icon="ribbon-outline" title={t('winery.partner')} />}
+        {tastingTypes.map((type) => (
+          <Tag key={type} title={t(`tastingType.${type}`)} />
+        ))}
+      </Row>
+    </Stack>
+  );
+}
+
+function WineList({ ranked, matcher }) {
+  const { t } = useTranslation('wine');
+  const [whole, setWhole] = useState(false);
+  if (!ranked.length) return null;
+  const shown = whole ? ranked : ranked.slice(0, WINES_AT_FIRST);
+  return (
+    <Section title={t('winery.wines')} subtitle={matcher.personalized && t('winery.winesInOrder')}>
+      {shown.map(({ wine }) => (
+        <WineCard
+          key={wine.id}
+          wine={wine}
+          caption={joinFacts(t(`style.${wine.style}`), wine.varietal)}
+          match={matcher.wineMatch(wine)}
+        />
+      ))}
+      {shown.length < ranked.length && (
+        <Button
+          variant="secondary"
+          title={t('winery.allWines', { total: ranked.length })}
+          onPress={() => setWhole(true)}
+        />
+      )}
+    </Section>
+  );
+}
+
+function BookingBar({ offering, disabled, onBook }) {
+  const { t } = useTranslation('wine');
+  return (
+    <Row gap="md">
+      <Stack grow gap="none">
+        <Text variant="strong">{formatPrice(offering)}</Text>
+        <Text variant="caption" color="softInk" numberOfLines={1}>
+          {offering.title}
+        </Text>
+      </Stack>
+      <Button title={t('book')} disabled={disabled} onPress={onBook} style={styles.book} />
+    </Row>
+  );
+}
+
+function WineryPage({ winery, catalog }) {
+  const { t } = useTranslation('wine');
+  const navigation = useNavigation();
+  const offline = useOffline();
+  const { mine, isGroup, forWinery } = useMatches();
+  const wines = catalog.winesOf(winery.id);
+  const ranked = inOrderOfScore(wines, mine.wineScore);
+  const score = mine.wineryScore(winery);
+  const flights = flightsAt(catalog, winery, mine.wineScore);
+  const open =
+    (screen, { id }) =>
+    () =>
+      navigation.push(screen, { id });
+  const first = flights[0]?.offering;
+  return (
+    <Screen
+      cover={<PhotoCover provider={winery} />}
+      footer={first && <BookingBar offering={first} disabled={offline} onBook={open('Book', first)} />}
+    >
+      <WineryHeading winery={winery} wines={wines} offerings={catalog.offeringsOf(winery.id)} />
+      {isGroup && <GroupPours match={forWinery(winery)} />}
+      {score !== null && <WineryMatch score={score} ranked={ranked} />}
+      <About winery={winery} />
+      <Section title={t('winery.tastings')}>
+        {flights.map((flight) => (
+          <TastingCard
+            key={flight.offering.id}
+            {...flight}
+            offline={offline}
+            onOpen={open('Offering', flight.offering)}
+            onBook={open('Book', flight.offering)}
+          />
+        ))}
+        {!first && (
+          <Notice
+            tone="neutral"
+            icon="calendar-outline"
+            title={t('winery.noTastings')}
+            message={t(winery.phone ? 'winery.noTastingsCall' : 'winery.noTastingsAsk', winery)}
+          />
+        )}
+      </Section>
+      {!mine.personalized && wines.length > 0 && (
+        <QuizInvitation title={t('winery.quiz')} caption={t('quizHint')} />
+      )}
+      <WineList ranked={ranked} matcher={mine} />
+      {winery.amenities.length > 0 && (
+        <Section title={t('winery.amenities')}>
+          <Amenities amenities={winery.amenities} />
+        </Section>
+      )}
+      {catalog.fictional && (
+        <Text variant="caption" color="faintInk" centered>
+          {t('fictional')}
+        </Text>
+      )}
+    </Screen>
+  );
+}
+
+export function WineryScreen({ route }) {
+  const { t } = useTranslation('wine');
+  const find = (catalog) => catalog.wineries.find(({ id }) => id === route.params.id);
+  return (
+    <CatalogRecord title={t('titles.winery')} find={find}>
+      {(winery, catalog) => <WineryPage key={winery.id} winery={winery} catalog={catalog} />}
+    </CatalogRecord>
+  );
+}
+
+const styles = { book: { minWidth: 132 } };
