@@ -3,8 +3,9 @@
 // which also feeds the OpenAPI document and the tests that walk every route.
 import express from 'express';
 import { groupBy } from '#core/collections.js';
+import { logStaffWrite } from './lib/staffLog.js';
 import { loadFolder } from './loadFolder.js';
-import { ACCESS_LEVELS, admit } from './middleware/access.js';
+import { ACCESS_LEVELS, admit, STAFF_ROLES } from './middleware/access.js';
 import { readInput } from './middleware/input.js';
 
 export const ROUTES = (await loadFolder(new URL('routes/', import.meta.url))).flatMap(([resource, file]) =>
@@ -18,6 +19,12 @@ const handlerFor = (context, route) => async (req, res) => {
   const caller = await admit(context, route.access, req);
   const input = await readInput(route, req, res);
   const answer = await route.handle(context, { ...caller, ...input, req, res });
+  if (route.method !== 'get' && STAFF_ROLES.includes(route.access)) {
+    const path = [req.originalUrl.slice('/api'.length).split('?')[0], res.locals.createdId]
+      .filter(Boolean)
+      .join('/');
+    await logStaffWrite(context, { userId: caller.user.id, method: req.method, path });
+  }
   if (res.headersSent) return;
   if (answer === undefined) res.status(204).end();
   else res.status(route.status ?? 200).json(answer);

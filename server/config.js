@@ -39,6 +39,7 @@ const productionSettings = demoSettings.extend({
   MAIL_FROM: z.string().includes('@', 'must hold an email address'),
   STRIPE_SECRET_KEY: z.string().regex(/^[sr]k_/, 'must be a secret or restricted key (sk_ or rk_)'),
   STRIPE_API_URL: origin.optional(),
+  STRIPE_TIMEOUT_MS: whole(100, 60_000).default(6000),
 });
 
 function check(schema, env) {
@@ -74,6 +75,7 @@ export function readServerConfig(env, { demo }) {
     smtpUrl: settings.SMTP_URL,
     mailFrom: settings.MAIL_FROM ?? 'Wine Tasting Booking <demo@wine-tasting-booking.example>',
     stripeSecretKey: settings.STRIPE_SECRET_KEY,
+    stripeTimeoutMs: settings.STRIPE_TIMEOUT_MS,
     stripeApiUrl: settings.STRIPE_API_URL,
   };
 }

@@ -2,7 +2,8 @@
 import { resumeSession } from '../lib/accounts/sessions.js';
 import { ApiError } from '../lib/errors.js';
 
-export const ACCESS_LEVELS = ['anyone', 'optional', 'user', 'concierge', 'editor'];
+export const STAFF_ROLES = ['concierge', 'editor'];
+export const ACCESS_LEVELS = ['anyone', 'optional', 'user', ...STAFF_ROLES];
 
 const GUEST = { user: null, sessionId: null };
 
@@ -11,7 +12,7 @@ export async function admit(context, access, { headers: { authorization } }) {
 
   const session = await resumeSession(context, authorization?.replace(/^Bearer /i, ''));
   if (!session) throw new ApiError(401, 'signed_out', 'Sign in to continue.');
-  if (access !== 'optional' && access !== 'user' && session.user.role !== access) {
+  if (STAFF_ROLES.includes(access) && session.user.role !== access) {
     throw new ApiError(403, 'forbidden', `This needs the ${access} role.`);
   }
   return session;

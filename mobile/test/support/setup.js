@@ -2,6 +2,10 @@
 import 'react-native-gesture-handler/jestSetup';
 import { configure } from '@testing-library/react-native';
 
+// Answers from the real server arrive when they arrive, so no test can wrap them in act().
+const logError = console.error;
+console.error = (message, ...rest) => /not wrapped in act/.test(message) || logError(message, ...rest);
+
 configure({ asyncUtilTimeout: 20_000 });
 
 jest.mock('@react-native-async-storage/async-storage', () =>
