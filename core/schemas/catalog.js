@@ -8,7 +8,7 @@ import {
   TASTING_TYPES,
   WINE_STYLES,
 } from '../catalog/vocabulary.js';
-import { clockTime, id } from './common.js';
+import { clockTime, id, queryNumber } from './common.js';
 
 export const MOST_PHOTOS = 8;
 export const MOST_PHOTO_MB = 15;
@@ -132,3 +132,13 @@ export function offeringFault(offering, provider) {
     return fault('slotTemplates', 'must not give the same day and time twice');
   return undefined;
 }
+
+export const RECORD_STATES = ['live', 'awaitingPin', 'hidden', 'archived'];
+
+export const revision = z.int().min(1);
+export const pageQuery = z.object({ page: queryNumber(z.int().min(1).max(100_000)).default(1) });
+export const recordSearch = pageQuery.extend({
+  q: text(200).default(''),
+  state: z.enum(RECORD_STATES).optional(),
+  type: z.enum(PROVIDER_TYPES).optional(),
+});

@@ -3,7 +3,7 @@ import { parseDollars, parseTime } from '#core/catalog/typed.js';
 import { fold } from '#core/text.js';
 import { refuse } from './refusal.js';
 
-const DECIMAL = /^[-+]?\d+([.,]\d+)?$/;
+const DECIMAL = /^[-+]?\d+([.,]\d+)?(e[-+]?\d+)?$/i;
 const THOUSANDS = /^\d{1,3}[.,]\d{3}$/;
 const YES = ['yes', 'y', 'true', 't', '1', 'x', '✓'];
 const NO = ['no', 'n', 'false', 'f', '0'];
@@ -31,7 +31,8 @@ export function degrees(cell) {
 }
 
 export const dollars = (cell, table) =>
-  parseDollars(cell, table) ?? refuse('is not an amount in dollars, such as 45 or $1,250.50');
+  parseDollars(/e[-+]?\d+$/i.test(cell) ? String(decimal(cell)) : cell, table) ??
+  refuse('is not an amount in dollars, such as 45 or $1,250.50');
 
 export const priceTier = (cell) => (/^\$+$/.test(cell) ? cell.length : count(cell));
 

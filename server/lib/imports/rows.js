@@ -7,6 +7,7 @@ import { quoted, Refusal } from './refusal.js';
 
 // What exports write for "no value". A required cell is always taken at its word.
 const NOTHING = /^(n\/a|#n\/a|na|null|none|nan|[-–—])$/i;
+const CONTROL_CHARACTER = /(?![\t\n\r\v])\p{Cc}/u;
 
 function readTable(text, kind, named) {
   if (!text.trim()) throw new OperatorError('The file is empty.');
@@ -24,6 +25,7 @@ function readCell(raw, { read, rule, required }, table) {
     .normalize();
   if (!cell && required) return new Refusal('is empty');
   if (!cell || (!required && NOTHING.test(cell))) return rule.safeParse(undefined).data ?? null;
+  if (CONTROL_CHARACTER.test(cell)) return new Refusal(`${quoted(cell)} holds a control character`);
   try {
     const { success, data, error } = rule.safeParse(read(cell, table));
     return success ? data : new Refusal(`${quoted(cell)} ${error.issues[0].message}`);

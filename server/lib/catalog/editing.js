@@ -1,0 +1,78 @@
+// An editor's changes. Each names the revision that it was made on, so that nobody's work is overwritten.
+import { offeringFault } from '#core/schemas/catalog.js';
+import { completeWine } from '#core/taste/varietals.js';
+import { ApiError, found, invalidInput } from '../errors.js';
+import { newId } from '../ids.js';
+import { hasPhotos } from './photos.js';
+import { PROVIDERS, readRecord, WINES } from './records.js';
+import { editCatalog, saveOfferings, saveProviders, saveWines } from './write.js';
+
+// Each checks what a schema cannot, saves, and gives whatever else the editor should be told.
+const WRITERS = {
+  async providers(tx, provider, { before }) {
+    if (before && before.type !== provider.type) throw invalidInput('type', 'cannot be changed');
+    const added = provider.photos.filter((photo) => !before?.photos.includes(photo));
+    if (!(await hasPhotos(tx, added))) throw invalidInput('photos', 'must be uploaded again');
+    await saveProviders(tx, [provider]);
+  },
+
+  async wines(tx, wine) {
+    if (wine.wineryId && (await readRecord(tx, PROVIDERS, wine.wineryId))?.type !== 'winery')
+      throw invalidInput('wineryId', 'is not a winery');
+    await saveWines(tx, [completeWine(wine)]);
+  },
+
+  async offerings(tx, offering, { before, now }) {
+    if (before && before.providerId !== offering.providerId)
+      throw invalidInput('providerId', 'cannot be changed');
+    const provider = await readRecord(tx, PROVIDERS, offering.providerId);
+    if (!provider) throw invalidInput('providerId', 'is not a provider');
+    const fault = offeringFault(offering, provider);
+    if (fault) throw invalidInput(fault.field, fault.problem);
+    for (const wineId of offering.wineIds)
+      if (!(await readRecord(tx, WINES, wineId))) throw invalidInput('wineIds', `${wineId} is not a wine`);
+    return { overbookedSlots: await saveOfferings(tx, [offering], { now }) };
+  },
+};
+
+async function changeRecord({ db, catalog }, kind, id, change) {
+  const answer = await editCatalog(db, async (tx) => {
+    const told = await change(tx);
+    return { record: await readRecord(tx, kind, id), ...told };
+  });
+  // Other servers follow within a second; this one shows the editor their own change at once.
+  await catalog.refresh();
+  return answer;
+}
+
+async function readAtRevision(tx, kind, id, revision) {
+  const current = found(await readRecord(tx, kind, id), 'record');
+  if (current.revision === revision) return current;
+  throw new ApiError(409, 'edited_elsewhere', 'Someone else changed this record after you opened it.', {
+    current,
+  });
+}
+
+export function createRecord(context, kind, fields) {
+  const id = newId();
+  return changeRecord(context, kind, id, (tx) =>
+    WRITERS[kind.table](tx, { ...fields, id }, { now: context.now() }),
+  );
+}
+
+export const updateRecord = (context, kind, id, { revision, ...fields }) =>
+  changeRecord(context, kind, id, async (tx) => {
+    const before = await readAtRevision(tx, kind, id, revision);
+    return WRITERS[kind.table](tx, { ...before, ...fields }, { before, now: context.now() });
+  });
+
+/** Archives or restores. Bookings and ratings that point at the record stand either way. */
+export const setActive = (context, kind, id, { active, revision }) =>
+  changeRecord(context, kind, id, async (tx) => {
+    await readAtRevision(tx, kind, id, revision);
+    await tx
+      .updateTable(kind.table)
+      .set({ active: Number(active), revision: revision + 1 })
+      .where('id', '=', id)
+      .execute();
+  });
