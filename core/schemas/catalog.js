@@ -68,7 +68,7 @@ export const providerEdit = providerFields.refine(({ lat, lng }) => (lat === nul
 export const wineEdit = z.object({
   wineryId: id.nullable().default(null),
   producer: requiredText(120),
-  name: requiredText(160),
+  name: requiredText(120),
   vintage: whole(1800, 2100).nullable().default(null),
   varietal: requiredText(120),
   style: oneOf(WINE_STYLES),
@@ -81,6 +81,14 @@ export const slotTemplate = z.object({
   times: setOf(clockTime, 96).min(1, 'needs at least one time'),
   capacity: whole(1, 1000),
 });
+
+// The capacity of a start that two templates both give would be unclear.
+function startsDiffer(templates) {
+  const starts = templates.flatMap(({ days, times }) =>
+    days.flatMap((day) => times.map((time) => day + time)),
+  );
+  return new Set(starts).size === starts.length;
+}
 
 const balloonDetails = z.object({
   launchSite: requiredText(200),
@@ -106,17 +114,13 @@ export const offeringEdit = z.object({
   instantBook: z.boolean().default(true),
   cancelHours: whole(0, 2160).default(24),
   wineIds: setOf(id, 50).default([]),
-  slotTemplates: z.array(slotTemplate).max(20, 'must have at most 20 entries').default([]),
+  slotTemplates: z
+    .array(slotTemplate)
+    .max(20, 'must have at most 20 entries')
+    .refine(startsDiffer, 'must not give the same day and time twice')
+    .default([]),
   balloon: balloonDetails.nullable().default(null),
 });
-
-/** Whether two templates give the same start, whose capacity would be unclear. */
-export function hasClashingTemplates(templates) {
-  const starts = templates.flatMap(({ days, times }) =>
-    days.flatMap((day) => times.map((time) => day + time)),
-  );
-  return new Set(starts).size < starts.length;
-}
 
 /** What an offering may not be, given its provider: { field, problem }, or undefined if all is well. */
 export function offeringFault(offering, provider) {
@@ -128,8 +132,6 @@ export function offeringFault(offering, provider) {
   if (provider.type === 'balloon' && !offering.balloon)
     return fault('balloon', 'needs flight details and a safety sheet, which are entered in the console');
   if (provider.type !== 'balloon' && offering.balloon) return fault('balloon', 'is only for balloon flights');
-  if (hasClashingTemplates(offering.slotTemplates))
-    return fault('slotTemplates', 'must not give the same day and time twice');
   return undefined;
 }
 

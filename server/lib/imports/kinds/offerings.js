@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { EVERY_DAY, PRICE_UNITS, TASTING_TYPES } from '#core/catalog/vocabulary.js';
 import { byId } from '#core/collections.js';
-import { offeringEdit, offeringFault, slotTemplate, hasClashingTemplates } from '#core/schemas/catalog.js';
+import { offeringEdit, offeringFault, slotTemplate } from '#core/schemas/catalog.js';
 import { id } from '#core/schemas/common.js';
 import { OFFERINGS, PROVIDERS, readRecords } from '../../catalog/records.js';
 import { saveOfferings } from '../../catalog/write.js';
@@ -68,7 +68,7 @@ async function prepare(tx) {
 function merge(first, later) {
   const slotTemplates = [...first.slotTemplates, ...later.slotTemplates];
   const merged = { ...first, slotTemplates };
-  const fits = !hasClashingTemplates(slotTemplates) && rules.slotTemplates.safeParse(slotTemplates).success;
+  const fits = rules.slotTemplates.safeParse(slotTemplates).success;
   return fits && isDeepStrictEqual(merged, { ...later, slotTemplates }) ? merged : undefined;
 }
 

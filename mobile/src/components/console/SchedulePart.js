@@ -1,0 +1,65 @@
+import { Info } from 'luxon';
+import { useFieldArray, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { EVERY_DAY } from '#core/catalog/vocabulary.js';
+import { SPACE } from '../../theme';
+import { Button, Card, Row, Section } from '../ui';
+import { Beside, Choice, Entry, Note, NumberEntry } from './fields';
+
+/** The offering's slot templates. `blank` is what a new one starts as; `inRooms` words capacity for a stay. */
+export function SchedulePart({ blank, inRooms }) {
+  const { t, i18n } = useTranslation('console');
+  const { fields: templates, append, remove } = useFieldArray({ name: 'slotTemplates' });
+  const error = useFormState().errors.slotTemplates;
+  const weekdays = Info.weekdays('short', { locale: i18n.language });
+
+  return (
+    <Section title={t('field.slotTemplates.label')} subtitle={t('schedule.about')}>
+      {templates.map(({ id }, at) => (
+        <Card
+          key={id}
+          role="group"
+          aria-label={t('schedule.name', { number: at + 1 })}
+          style={styles.template}
+        >
+          <Choice
+            multiple
+            name={`slotTemplates.${at}.days`}
+            values={EVERY_DAY}
+            titleOf={(day) => weekdays[day - 1]}
+          />
+          <Beside>
+            <Entry name={`slotTemplates.${at}.times`} autoCorrect={false} autoCapitalize="none" />
+            <NumberEntry
+              name={`slotTemplates.${at}.capacity`}
+              hint={t(inRooms ? 'schedule.rooms' : 'schedule.guests')}
+            />
+          </Beside>
+          <Button
+            compact
+            variant="quiet"
+            title={t('schedule.remove')}
+            onPress={() => remove(at)}
+            style={styles.remove}
+          />
+        </Card>
+      ))}
+      <Note
+        error={error?.root ?? (error?.type && error)}
+        problem={t('schedule.clash')}
+        hint={!templates.length && t('schedule.none')}
+      />
+      <Row>
+        <Button
+          compact
+          variant="secondary"
+          icon="add"
+          title={t('schedule.add')}
+          onPress={() => append(blank)}
+        />
+      </Row>
+    </Section>
+  );
+}
+
+const styles = { template: { gap: SPACE.lg, paddingBottom: SPACE.sm }, remove: { alignSelf: 'flex-end' } };

@@ -1,0 +1,124 @@
+// What the three editors share: loading the record, the Save bar, archiving, and the question before leaving.
+import { useState } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button, ConfirmDialog, Failure, Loaded, Notice, Row, Screen, Text } from '../../components/ui';
+import { useOffline } from '../../stores/connection';
+import { LeaveGuard } from './LeaveGuard';
+import { NEW, useRecord } from './records';
+
+/** Calls `children` with the record to edit, or with nothing for a new one. */
+export function OpenedRecord({ kind, id, children }) {
+  const { t } = useTranslation('console');
+  // A new record gains its id when saved, and its form carries on.
+  const [firstId] = useState(id);
+  const query = useRecord(kind, firstId);
+  if (firstId === NEW || query.data) return children(query.data?.record);
+  return (
+    <Screen title={t(`titles.${kind}`)}>
+      <Loaded query={query} />
+    </Screen>
+  );
+}
+
+function Conflict({ fields, keepMine, takeTheirs }) {
+  const { t } = useTranslation('console');
+  const changed = fields.map((name) => t(`field.${name}.label`)).join(', ');
+  return (
+    <Notice
+      tone="danger"
+      title={t('conflict.title')}
+      message={t(changed ? 'conflict.changed' : 'conflict.message', { changed })}
+    >
+      <Button compact variant="secondary" title={t('conflict.keepMine')} onPress={keepMine} />
+      <Button compact variant="secondary" title={t('conflict.takeTheirs')} onPress={takeTheirs} />
+    </Notice>
+  );
+}
+
+/** `notice` stands above the Save button, where the editor is looking. */
+export function EditorFrame({ editor, title, subtitle, notice, children }) {
+  const { t } = useTranslation('console');
+  const offline = useOffline();
+  const [askingToArchive, setAskingToArchive] = useState(false);
+  const { kind, form, record, busy, conflict } = editor;
+  const { isDirty, errors } = form.formState;
+  const hasErrors = Object.keys(errors).length > 0;
+  const status =
+    (hasErrors && 'invalid') || (offline && 'offline') || (isDirty ? 'unsaved' : record.id && 'saved');
+  const blocked = offline || Boolean(conflict);
+
+  const archive = () => {
+    setAskingToArchive(false);
+    editor.setActive(false);
+  };
+
+  const footer = (
+    <>
+      {notice}
+      {conflict && <Conflict {...conflict} />}
+      <Failure error={editor.error} />
+      <Row gap="md">
+        <Text
+          variant="caption"
+          color={hasErrors ? 'dangerInk' : 'softInk'}
+          aria-live="polite"
+          style={styles.status}
+        >
+          {status && t(`status.${status}`)}
+        </Text>
+        <Button
+          title={t('save')}
+          busy={busy}
+          disabled={blocked || (Boolean(record.id) && !isDirty)}
+          onPress={editor.save}
+          style={styles.save}
+        />
+      </Row>
+    </>
+  );
+
+  return (
+    <Screen
+      title={title ?? t(`new.${kind}`)}
+      subtitle={subtitle}
+      footer={footer}
+      actions={
+        record.active && (
+          <Button
+            compact
+            variant="quiet"
+            title={t('archive.action')}
+            disabled={busy || blocked}
+            onPress={() => setAskingToArchive(true)}
+          />
+        )
+      }
+    >
+      {record.active === false && (
+        <Notice tone="amber" title={t('state.archived')} message={t('archive.notice')}>
+          <Button
+            compact
+            variant="secondary"
+            title={t('restore')}
+            disabled={busy || blocked}
+            onPress={() => editor.setActive(true)}
+          />
+        </Notice>
+      )}
+      <FormProvider {...form}>{children}</FormProvider>
+      <ConfirmDialog
+        danger
+        visible={askingToArchive}
+        title={t('archive.title', { name: title })}
+        message={t(`archive.${kind}`)}
+        confirmTitle={t('archive.action')}
+        onConfirm={archive}
+        onClose={() => setAskingToArchive(false)}
+      />
+      <LeaveGuard when={isDirty} />
+    </Screen>
+  );
+}
+
+const styles = { status: { flex: 1 }, save: { minWidth: 140 } };

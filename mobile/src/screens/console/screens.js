@@ -1,0 +1,4 @@
+export { ConsoleScreen } from './ConsoleScreen';
+export { EditOfferingScreen } from './EditOfferingScreen';
+export { EditProviderScreen } from './EditProviderScreen';
+export { EditWineScreen } from './EditWineScreen';
