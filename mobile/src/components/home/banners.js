@@ -45,7 +45,8 @@ export function WineryBanner({ winery, match, isGroup, onPress }) {
   );
 }
 
-export function InvitationBanner({ isGuest, onAccept }) {
+/** `step` is what stands between the person and a profile: 'signIn', 'quiz' or 'resume'. */
+export function InvitationBanner({ step, onAccept }) {
   const { t } = useTranslation('home');
   return (
     <Frame>
@@ -55,7 +56,7 @@ export function InvitationBanner({ isGuest, onAccept }) {
         </Text>
         <Text color="softInk">{t('banner.promise')}</Text>
       </Stack>
-      <Button title={t(isGuest ? 'banner.signIn' : 'banner.quiz')} onPress={onAccept} />
+      <Button title={t(`banner.${step}`)} onPress={onAccept} />
     </Frame>
   );
 }

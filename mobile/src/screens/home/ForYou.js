@@ -44,7 +44,10 @@ function Rows({ ranking: { wines, wineries, alsoLoved, matches, tallies } }) {
 export function ForYou({ query }) {
   const { t } = useTranslation('home');
   return (
-    <Section title={t('forYou.title')} subtitle={t(`forYou.about.${wordingFor(query.data)}`)}>
+    <Section
+      title={t(query.data?.matches.isGroup ? 'forYou.groupTitle' : 'forYou.title')}
+      subtitle={t(`forYou.about.${wordingFor(query.data)}`)}
+    >
       <Loaded query={query} shape="shelf">
         {(ranking) => <Rows ranking={ranking} />}
       </Loaded>

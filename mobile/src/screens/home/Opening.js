@@ -4,17 +4,25 @@ import { useTranslation } from 'react-i18next';
 import { InvitationBanner, WaitingBanner, WineryBanner } from '../../components/home/banners';
 import { Shortcut } from '../../components/home/Shortcut';
 import { Stack } from '../../components/ui';
+import { useHasUnfinishedQuiz } from '../../stores/palate';
 import { useUser } from '../../stores/session';
 import { useIsDesk } from '../../theme';
 
 function Banner({ ranking }) {
   const navigation = useNavigation();
   const user = useUser();
-  if (!user) return <InvitationBanner isGuest onAccept={() => navigation.navigate('SignIn')} />;
+  const hasBegun = useHasUnfinishedQuiz();
+  if (!user) return <InvitationBanner step="signIn" onAccept={() => navigation.navigate('SignIn')} />;
   if (!ranking) return <WaitingBanner />;
 
   const { wineries, matches } = ranking;
-  if (!matches.personalized) return <InvitationBanner onAccept={() => navigation.navigate('Onboarding')} />;
+  if (!matches.personalized)
+    return (
+      <InvitationBanner
+        step={hasBegun ? 'resume' : 'quiz'}
+        onAccept={() => navigation.navigate('Onboarding')}
+      />
+    );
   const match = wineries.length > 0 && matches.forWinery(wineries[0]);
   if (!match) return <WaitingBanner />;
   return (

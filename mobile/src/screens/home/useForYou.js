@@ -2,12 +2,11 @@ import { useMemo } from 'react';
 import { unpackAffinity } from '#core/recommend/affinity.js';
 import { forYou } from '#core/recommend/forYou.js';
 import { standingAlsoLoved } from '#core/recommend/rows.js';
-import { createMatcher } from '#core/taste/matcher.js';
 import { useCatalogQuery } from '../../stores/catalog';
 import { useLearnedForMe, useTallies } from '../../stores/crowd';
 import { useMatches } from '../../stores/matches';
 import { useTasteProfile } from '../../stores/palate';
-import { useMyRatings, useSavedRatings } from '../../stores/ratings';
+import { useSavedRatings } from '../../stores/ratings';
 import { useUser } from '../../stores/session';
 
 /** "For you", ranked on the device so that a rating counts at once. Shaped like a query, for `Loaded`. */
@@ -16,25 +15,19 @@ export function useForYou() {
   const catalogQuery = useCatalogQuery();
   const profileQuery = useTasteProfile();
   const savedRatings = useSavedRatings();
-  const ratings = useMyRatings();
   const matches = useMatches();
   const { tallies, settled: talliesSettled } = useTallies();
   const { learned, settled: learnedSettled } = useLearnedForMe();
 
   const catalog = catalogQuery.data;
-  const profile = user ? profileQuery.data : null;
   // The crowd's part may fail, but is waited for once, so that the cards do not reshuffle under a thumb.
-  const ready =
-    Boolean(catalog) &&
-    profile !== undefined &&
-    talliesSettled &&
-    learnedSettled &&
-    (!user || savedRatings.isFetched);
+  const knowsMe = !user || (profileQuery.data !== undefined && savedRatings.isFetched);
+  const ready = Boolean(catalog) && knowsMe && talliesSettled && learnedSettled;
 
   const data = useMemo(() => {
     if (!ready) return undefined;
-    const matcher = createMatcher(catalog, { profile, ratings });
-    const group = matches.isGroup && matches.personalized ? matches : undefined;
+    const matcher = matches.mine;
+    const group = matches.isGroup ? matches : undefined;
     return {
       ...forYou(catalog, { matcher, group, tallies, affinity: unpackAffinity(catalog, learned.affinity) }),
       // The second row follows one person's ratings, so a group has none.
@@ -42,7 +35,7 @@ export function useForYou() {
       matches,
       tallies,
     };
-  }, [ready, catalog, profile, ratings, matches, tallies, learned]);
+  }, [ready, catalog, matches, tallies, learned]);
 
   const { error, refetch } = catalog ? profileQuery : catalogQuery;
   return { data, error, refetch };
