@@ -14,6 +14,9 @@ config.resolver.resolveRequest = (context, name, platform) => {
   ) {
     return context.resolveRequest(context, '@expo/vector-icons/Ionicons', platform);
   }
+  if (process.env.ICON_SUBSET && name.endsWith('/Ionicons.ttf')) {
+    return context.resolveRequest(context, process.env.ICON_SUBSET, platform);
+  }
   return context.resolveRequest(context, name.replace(/^#core/, CORE), platform);
 };
 

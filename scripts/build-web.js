@@ -8,12 +8,13 @@ import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import { copyLabelReader } from './copy-label-reader.js';
 import { ROOT, run } from './run.js';
+import { subsetIcons } from './subset-icons.js';
 
 const SOURCES = ['core', 'scripts', 'mobile/src', 'mobile/assets', 'mobile/public'];
 const WEB = join(ROOT, 'web');
 const BUILDING = join(ROOT, 'web.building');
 const STAMP = 'build.txt';
-const COMPRESSIBLE = /\.(js|css|html|ttf)$/;
+const COMPRESSIBLE = /\.(js|css|html)$/;
 const quick = process.argv.includes('--quick');
 
 const filesIn = (folder, recursive = true) =>
@@ -22,15 +23,16 @@ const filesIn = (folder, recursive = true) =>
     .filter((file) => statSync(file).isFile())
     .sort();
 
+const sources = [
+  ...SOURCES.flatMap((folder) => filesIn(join(ROOT, folder))),
+  ...filesIn(join(ROOT, 'mobile'), false),
+].filter((file) => !file.endsWith('.test.js'));
+
 function fingerprint() {
-  const files = [
-    ...SOURCES.flatMap((folder) => filesIn(join(ROOT, folder))),
-    ...filesIn(join(ROOT, 'mobile'), false),
-  ];
   const hash = createHash('sha256')
     .update(String(quick))
     .update(readFileSync(join(ROOT, 'package-lock.json')));
-  for (const file of files.filter((name) => !name.endsWith('.test.js'))) hash.update(readFileSync(file));
+  for (const file of sources) hash.update(readFileSync(file));
   return hash.digest('hex');
 }
 
@@ -49,11 +51,12 @@ const wanted = fingerprint();
 if (!existsSync(join(WEB, STAMP)) || readFileSync(join(WEB, STAMP), 'utf8') !== wanted) {
   console.error('Building the web app…');
   const expo = createRequire(join(ROOT, 'mobile', 'index.js')).resolve('expo/bin/cli');
+  const ICON_SUBSET = await subsetIcons(sources.filter((file) => file.endsWith('.js')));
   // Its report goes to stderr, so that `npm pack` prints only the package's name.
   run(process.execPath, [expo, 'export', '--platform', 'web', '--output-dir', BUILDING], {
     cwd: join(ROOT, 'mobile'),
     stdio: ['ignore', process.stderr, 'inherit'],
-    env: { ...process.env, EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1', NODE_ENV: 'production' },
+    env: { ...process.env, EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1', NODE_ENV: 'production', ICON_SUBSET },
   });
   if (!quick)
     await Promise.all(
