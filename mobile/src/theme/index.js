@@ -1,7 +1,7 @@
 // The app's look as a react-native-paper theme, following the system's light or dark setting.
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useColorScheme, useWindowDimensions } from 'react-native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, PaperProvider, useTheme } from 'react-native-paper';
+import { configureFonts, PaperProvider, useTheme } from 'react-native-paper';
 import { oncePer } from '#core/collections.js';
 import { DARK, LIGHT } from './palettes';
 import { DESK_WIDTH, TYPE } from './scale';
@@ -9,11 +9,12 @@ import { DESK_WIDTH, TYPE } from './scale';
 export { WINE_COLOURS } from './palettes';
 export * from './scale';
 
-const themeOf = (base, palette) => ({
-  ...base,
+// Not spread from Paper's own themes: importing those brings all of Paper into the bundle.
+const themeOf = (palette) => ({
+  version: 3,
+  dark: palette === DARK,
   fonts: configureFonts({ config: { fontFamily: TYPE.body.fontFamily } }),
   colors: {
-    ...base.colors,
     ...palette,
     primary: palette.amberInk,
     onPrimary: palette.card,
@@ -26,6 +27,7 @@ const themeOf = (base, palette) => ({
     outlineVariant: palette.line,
     error: palette.dangerInk,
     backdrop: palette.scrim,
+    elevation: { level0: palette.page, level1: palette.card },
   },
   lift: {
     low: { boxShadow: `0 2px 6px ${palette.shadow}` },
@@ -34,7 +36,7 @@ const themeOf = (base, palette) => ({
   },
 });
 
-const THEMES = { light: themeOf(MD3LightTheme, LIGHT), dark: themeOf(MD3DarkTheme, DARK) };
+const THEMES = { light: themeOf(LIGHT), dark: themeOf(DARK) };
 const PAPER_SETTINGS = {
   icon: ({ name, size, color }) => <Ionicons name={name} size={size} color={color} />,
 };
