@@ -1,6 +1,6 @@
 import { chunks, oncePer } from '#core/collections.js';
 
-const ROWS_PER_STATEMENT = 500;
+const ROWS_PER_STATEMENT = 200;
 
 /**
  * Compiles a hot query once per database handle. `build` gets the handle and one placeholder for each
@@ -18,10 +18,23 @@ export function prepared(build) {
   };
 }
 
-/** Inserts any number of rows; `refine` may add an `onConflict` to each statement. */
+/** Inserts any number of rows that all have the same columns; `refine` may add an `onConflict`. */
 export async function insertAll(db, table, rows, refine = (insert) => insert) {
-  for (const chunk of chunks(rows, ROWS_PER_STATEMENT))
-    await refine(db.insertInto(table).values(chunk)).execute();
+  const columns = Object.keys(rows[0] ?? {});
+  const blank = Object.fromEntries(columns.map((column) => [column, 0]));
+  let statement;
+  let statementRows;
+  for (const chunk of chunks(rows, ROWS_PER_STATEMENT)) {
+    // Building a statement costs more than running it, so one is built for each size of chunk.
+    if (chunk.length !== statementRows) {
+      statementRows = chunk.length;
+      statement = refine(db.insertInto(table).values(chunk.map(() => blank))).compile();
+    }
+    const parameters = [...statement.parameters];
+    let at = 0;
+    for (const row of chunk) for (const column of columns) parameters[at++] = row[column] ?? null;
+    await db.executeQuery({ ...statement, parameters });
+  }
 }
 
 /** An `onConflict` update that takes these columns from the row that was offered. */

@@ -1,7 +1,8 @@
 // One import: read the rows, work out what each changes, then write all of it or none in one transaction.
 //
 // A kind (see kinds/) has `columns`, `mostRows`, `save(tx, records)`, and `prepare(tx, rows)`, which gives
-// the `stored` records by key and `toRecord(values)`. It may add `keyOf`, `merge`, `notes` and `outsideCatalog`.
+// the `stored` records by key and `toRecord(values)`. It may add `keyOf(record)`, `isSame(stored, record)`,
+// `merge(first, later)` for two rows with one key, `notes(changed, stored)` and `outsideCatalog`.
 import { isDeepStrictEqual } from 'node:util';
 import { editCatalog } from '../catalog/write.js';
 import { Refusal, refuse } from './refusal.js';
@@ -36,11 +37,12 @@ function gatherRecords({ keyOf = ({ id }) => id, merge }, { unit, rows, problems
 
 async function plan(tx, kind, file) {
   const { stored, toRecord } = await kind.prepare(tx, file.rows);
+  const { isSame = isDeepStrictEqual } = kind;
   const counts = { added: 0, updated: 0, unchanged: 0 };
   const changed = [];
   for (const [key, { record }] of gatherRecords(kind, file, toRecord)) {
     const before = stored.get(key);
-    const outcome = before ? (isDeepStrictEqual(before, record) ? 'unchanged' : 'updated') : 'added';
+    const outcome = before ? (isSame(before, record) ? 'unchanged' : 'updated') : 'added';
     counts[outcome] += 1;
     if (outcome !== 'unchanged') changed.push(record);
   }

@@ -32,8 +32,9 @@ export default {
   },
   prepare,
   keyOf,
+  isSame: (stored, { stars }) => stored.stars === stars,
   // As in the app, a person's later rating of a wine replaces the earlier one.
   merge: (first, later) => later,
   outsideCatalog: true,
-  save: async (tx, ratings) => void (await saveImportedRatings(tx, ratings)),
+  save: saveImportedRatings,
 };

@@ -1,0 +1,49 @@
+// A county's address points, in the columns of OpenAddresses.
+import { z } from 'zod';
+import { providerFields } from '#core/schemas/catalog.js';
+import { saveAddressPoints } from '../../geocode/addressPoints.js';
+import { parseStreet, townKey } from '../../geocode/address.js';
+import { oneLine } from '../cells.js';
+import { checkPosition, positionColumns } from '../position.js';
+import { refuse } from '../refusal.js';
+
+// "1451-C" and "12 1/2" stand at their number.
+const houseNumber = (cell) =>
+  Number(/^\d{1,6}(?!\d|[.,]\d*[1-9])/.exec(cell)?.[0] ?? refuse('is not a house number'));
+
+const storedKey = ({ street, side, town, number }) => [street, side, town, number].join();
+
+async function prepare(tx) {
+  const points = await tx.selectFrom('addressPoints').selectAll().execute();
+  return {
+    stored: new Map(points.map((point) => [storedKey(point), point])),
+    toRecord(point) {
+      checkPosition(point);
+      return { town: null, ...point };
+    },
+  };
+}
+
+export default {
+  mostRows: 500_000,
+  columns: {
+    ...positionColumns({ required: true }),
+    number: { required: true, aliases: ['house number', 'street number'], read: houseNumber, rule: z.int() },
+    street: {
+      required: true,
+      aliases: ['street name', 'road'],
+      read: oneLine,
+      rule: providerFields.shape.addressLine,
+    },
+    town: { aliases: ['city'], read: oneLine, rule: providerFields.shape.town },
+  },
+  prepare,
+  keyOf: ({ street, town, number }) => storedKey({ ...parseStreet(street), town: townKey(town), number }),
+  isSame: (stored, { lat, lng }) => stored.lat === lat && stored.lng === lng,
+  // The flats of one building repeat its address.
+  merge: (first) => first,
+  outsideCatalog: true,
+  async save(tx, points) {
+    await saveAddressPoints(tx, points);
+  },
+};
