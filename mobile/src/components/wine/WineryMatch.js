@@ -31,7 +31,11 @@ export function WineryMatch({ score, ranked }) {
       </Row>
       <Working note={t('working.wineryNote')}>
         {scored.map((entry) => (
-          <WorkingLine key={entry.wine.id} name={wineTitle(entry.wine)} value={t('score', entry)} />
+          <WorkingLine
+            key={entry.wine.id}
+            name={wineTitle(entry.wine)}
+            value={t('score', { score: entry.score })}
+          />
         ))}
         <WorkingLine total name={t('working.mean', { count: scored.length })} value={t('score', { score })} />
       </Working>

@@ -19,7 +19,11 @@ export function RefusedRatings({ wineIds }) {
         key={edit.wineId}
         tone="danger"
         title={t('refused.title', { wine: wine ? wineTitle(wine) : t('journal.delisted') })}
-        message={t(edit.note ? 'refused.withNote' : 'refused.plain', { ...edit, what })}
+        message={t(edit.note ? 'refused.withNote' : 'refused.plain', {
+          refusal: edit.refusal,
+          note: edit.note,
+          what,
+        })}
       >
         <Button compact variant="secondary" title={t('retry')} onPress={() => rate(edit.wineId, edit)} />
         <Button compact variant="secondary" title={t('refused.discard')} onPress={() => dequeue(edit)} />

@@ -13,7 +13,7 @@ function Actions({ winery }) {
   const saved = shortlist.ids.includes(winery.id);
   const call = () =>
     Linking.openURL(`tel:${winery.phone.replace(/[^+\d]/g, '')}`).catch(() =>
-      toast(t('winery.cannotCall', winery), { tone: 'info' }),
+      toast(t('winery.cannotCall', { phone: winery.phone }), { tone: 'info' }),
     );
   const action = { compact: true, variant: 'secondary', style: styles.action };
   return (

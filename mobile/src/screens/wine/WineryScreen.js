@@ -113,7 +113,9 @@ function WineryPage({ winery, catalog }) {
             tone="neutral"
             icon="calendar-outline"
             title={t('winery.noTastings')}
-            message={t(winery.phone ? 'winery.noTastingsCall' : 'winery.noTastingsAsk', winery)}
+            message={t(winery.phone ? 'winery.noTastingsCall' : 'winery.noTastingsAsk', {
+              phone: winery.phone,
+            })}
           />
         )}
       </Section>

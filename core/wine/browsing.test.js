@@ -1,0 +1,96 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { catalogOf, wineOf } from './test/catalogs.js';
+import { flightsAt, inOrderOfScore, tastingsPouring } from './flights.js';
+import { journalOf, searchJournal } from './journal.js';
+import { similarWines } from './similar.js';
+import { vintagesOf } from './vintages.js';
+
+const idsOf = (records) => records.map(({ id }) => id);
+
+test('similar wines share the style, come one to a cellar, and tie by distance', () => {
+  const providers = [38.4, 38.41, 38.6].map((lat, at) => ({
+    id: `p${at}`,
+    type: 'winery',
+    lat,
+    lng: -122.4,
+  }));
+  const at = (wineryId) => ({ wineryId, producer: wineryId });
+  const wines = [
+    wineOf('this', 'Cabernet Sauvignon', at('p0')),
+    wineOf('older', 'Cabernet Sauvignon', { ...at('p0'), vintage: 2018 }),
+    wineOf('far', 'Cabernet Sauvignon', at('p2')),
+    wineOf('near', 'Cabernet Sauvignon', at('p1')),
+    wineOf('near-second', 'Syrah', at('p1')),
+    wineOf('cousin', 'Petit Verdot'),
+    wineOf('light', 'Gamay'),
+    wineOf('pink', 'Cabernet Sauvignon', { style: 'rosé' }),
+  ];
+  const catalog = catalogOf(wines, { providers });
+  assert.deepEqual(idsOf(similarWines(catalog, wines[0])), ['near', 'far', 'cousin']);
+  assert.deepEqual(idsOf(vintagesOf(catalog, wines[1])), ['this', 'older']);
+});
+
+test('a wine with no attributes is similar only to its own grape', () => {
+  const wines = [
+    wineOf('a', 'Saperavi', { style: 'red' }),
+    wineOf('b', 'saperavi', { style: 'red' }),
+    wineOf('c', 'Merlot'),
+  ];
+  assert.deepEqual(idsOf(similarWines(catalogOf(wines), wines[0])), ['b']);
+});
+
+test('the flight that scores best leads, the cheaper on a tie, and none does if nothing suits', () => {
+  const wines = ['love', 'like', 'meh'].map((id) => wineOf(id, 'Merlot'));
+  const offering = (id, price, ...wineIds) => ({ id, providerId: 'p', price, wineIds });
+  const offerings = [
+    offering('dear', 90, 'like', 'love'),
+    offering('reserve', 80, 'love', 'like'),
+    offering('walk', 10),
+    offering('classic', 40, 'love', 'meh'),
+  ];
+  const catalog = catalogOf(wines, { offerings });
+  const listed = (scoreOf) =>
+    flightsAt(catalog, { id: 'p' }, scoreOf).map(({ offering, suited, best }) => [offering.id, suited, best]);
+
+  assert.deepEqual(
+    listed(({ id }) => ({ love: 5.5, like: 4.4, meh: 3 })[id]),
+    [
+      ['reserve', 2, true],
+      ['walk', null, undefined],
+      ['classic', 1, undefined],
+      ['dear', 2, undefined],
+    ],
+  );
+  for (const score of [3, null]) assert.ok(listed(() => score).every(([, , best]) => !best));
+  assert.deepEqual(idsOf(tastingsPouring(catalog, wines[0])), ['classic', 'reserve', 'dear']);
+  assert.deepEqual(
+    inOrderOfScore(wines, ({ id }) => ({ love: null, like: 0, meh: 3 })[id]).map(({ wine }) => wine.id),
+    ['meh', 'like', 'love'],
+  );
+});
+
+test('my ratings are found by the start of any word, accents aside, and a delisted wine keeps its note', () => {
+  const catalog = catalogOf([
+    wineOf('g', 'Gewürztraminer', { producer: 'Stag’s Run' }),
+    wineOf('c', 'Chardonnay'),
+  ]);
+  const journal = journalOf(catalog, [
+    { wineId: 'g', stars: 5, note: 'Lychee', editedAt: '2027-01-01' },
+    { wineId: 'gone', stars: 3, note: 'Anniversary', editedAt: '2027-01-03' },
+    { wineId: 'c', stars: 1, note: '', editedAt: '2027-01-02' },
+  ]);
+  const found = (typed, order = 'latest') =>
+    searchJournal(journal, { typed, order })
+      .map(({ rating }) => rating.wineId)
+      .join();
+
+  assert.deepEqual(
+    ['stags gewurz', 'LYCH', 'anniv', 'white 2021', 'donnay', ''].map((typed) => found(typed)),
+    ['g', 'g', 'gone', 'c,g', '', 'gone,c,g'],
+  );
+  assert.deepEqual(
+    ['highest', 'lowest', 'name'].map((order) => found('', order)),
+    ['g,gone,c', 'c,gone,g', 'c,g,gone'],
+  );
+});

@@ -1,0 +1,63 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { toIso } from '../valley/time.js';
+import { editTime, isRefusedForGood, lastPerWine, standingRatings } from './edits.js';
+
+const edit = (wineId, stars, at, fields) => ({ wineId, stars, note: '', editedAt: toIso(at), ...fields });
+const starsOf = (ratings) => Object.fromEntries(ratings.map(({ wineId, stars }) => [wineId, stars]));
+
+test('a queued edit shows at once, unless another phone edited later or the server refused it', () => {
+  const saved = [
+    edit('changed', 2, 10),
+    edit('deleted', 3, 10),
+    edit('later', 5, 30),
+    edit('refused', 4, 10),
+  ];
+  const queued = [
+    edit('changed', 4, 20),
+    edit('deleted', null, 20),
+    edit('later', 1, 20),
+    edit('refused', 1, 20, { refusal: 'No.' }),
+    edit('new', 3, 40),
+  ];
+  assert.deepEqual(
+    standingRatings(saved, queued).map(({ wineId, stars, unsent }) => [wineId, stars, unsent]),
+    [
+      ['new', 3, true],
+      ['later', 5, undefined],
+      ['changed', 4, true],
+      ['refused', 4, undefined],
+    ],
+  );
+});
+
+test('what I did last stands, however the clock jumps between edits', () => {
+  const step = fc.record({
+    wineId: fc.constantFrom('a', 'b', 'c'),
+    stars: fc.option(fc.integer({ min: 1, max: 5 })),
+    clock: fc.integer({ min: 0, max: 100 }),
+  });
+  const saved = [edit('a', 3, 50), edit('b', 3, 500)];
+  fc.assert(
+    fc.property(fc.array(step), (steps) => {
+      const expected = starsOf(saved);
+      let queue = [];
+      for (const { wineId, stars, clock } of steps) {
+        const replaced = [...saved, ...queue].findLast((rating) => rating.wineId === wineId);
+        queue = lastPerWine([...queue, { wineId, stars, editedAt: editTime(clock, replaced) }]);
+        if (stars) expected[wineId] = stars;
+        else delete expected[wineId];
+      }
+      assert.deepEqual(starsOf(standingRatings(saved, queue)), expected);
+    }),
+    { seed: 4 },
+  );
+});
+
+test('no signal, an ended session, a rate limit or a server fault is never a refusal', () => {
+  assert.deepEqual(
+    [undefined, 400, 401, 404, 408, 413, 429, 500, 503].filter(isRefusedForGood),
+    [400, 404, 413],
+  );
+});
