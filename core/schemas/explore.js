@@ -15,7 +15,11 @@ export const FILTER_FIELDS = {
   tastingType: queryList(z.enum(TASTING_TYPES)),
   amenity: queryList(z.enum(AMENITIES)),
   maxKm: queryNumber(z.number().positive()),
-  appellation: queryList(z.string().max(200)),
+  // A name may hold a comma, so these are separated by bars.
+  appellation: z
+    .string()
+    .max(2000)
+    .transform((names) => names.split('|').filter(Boolean)),
 };
 
 /** A query of these optional fields, and of a position that is given whole or not at all. */

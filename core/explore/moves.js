@@ -1,0 +1,36 @@
+// Where the camera goes. A scene is { wineries, results, camera, size, cover }.
+import { distanceKm, VALLEY_CENTRE } from '../valley/distance.js';
+import { cameraAround, cameraOn, levelOf, viewTest } from './camera.js';
+import { loneLevel, partingLevel } from './clusters.js';
+
+export const TOWN_ZOOM = 13;
+
+const VALLEY_ZOOM = 10;
+const CLOSEST_UNASKED = 15;
+const VALLEY_REACH_KM = 60;
+
+/** Shows all of some wineries, or the whole valley when there are none. */
+export const cameraForAll = ({ size, cover }, wineries) =>
+  cameraAround(wineries, size, cover, { most: CLOSEST_UNASKED }) ??
+  cameraOn(VALLEY_CENTRE, VALLEY_ZOOM, cover);
+
+/** The opening view, which one winery on another continent must not spoil. */
+export const openingCamera = (scene) =>
+  cameraForAll(
+    scene,
+    scene.wineries.filter((winery) => distanceKm(VALLEY_CENTRE, winery) <= VALLEY_REACH_KM),
+  );
+
+/** Shows a cluster's members, close enough that they part. Null if no zoom would part them. */
+export function cameraForCluster({ wineries, camera, size, cover }, members) {
+  const least = partingLevel(wineries, members, levelOf(camera.zoom));
+  return least && cameraAround(members, size, cover, { least });
+}
+
+/** Brings a winery out of its cluster and into the uncovered part of the view. Null if it is there already. */
+export function cameraForWinery({ wineries, results, camera, size, cover }, winery) {
+  const level = levelOf(camera.zoom);
+  const lone = loneLevel(wineries, results, winery, level, CLOSEST_UNASKED);
+  if (lone > level) return cameraOn(winery, lone, cover);
+  return viewTest(camera, size, cover)(winery) ? null : cameraOn(winery, camera.zoom, cover);
+}

@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { LEAST_ZOOM, MOST_ZOOM } from '#core/explore/camera.js';
+import { RADIUS, themedStyles } from '../../theme';
+import { IconButton } from '../ui';
+
+export function ZoomButtons({ zoom, onZoom, style }) {
+  const { t } = useTranslation('explore');
+  const styles = useStyles();
+  return (
+    <View style={[styles.pair, style]}>
+      <IconButton icon="add" label={t('map.zoomIn')} disabled={zoom >= MOST_ZOOM} onPress={() => onZoom(1)} />
+      <IconButton
+        icon="remove"
+        label={t('map.zoomOut')}
+        disabled={zoom <= LEAST_ZOOM}
+        onPress={() => onZoom(-1)}
+      />
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors, lift }) => ({
+  pair: { borderRadius: RADIUS.pill, backgroundColor: colors.card, ...lift.mid },
+}));

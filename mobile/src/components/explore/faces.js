@@ -1,0 +1,188 @@
+// What markers look like, on both maps. Each face is a 44-point square; lettering keeps its size, as on any map.
+import { memo } from 'react';
+import { View } from 'react-native';
+import Svg, { Circle, G, Path } from 'react-native-svg';
+import { sum } from '#core/collections.js';
+import { NAME } from '#core/explore/markers.js';
+import { BANDS } from '#core/taste/bands.js';
+import { TARGET, TYPE, useTheme } from '../../theme';
+import { landColours } from '../../theme/mapPalettes';
+import { BAND_SHAPES } from '../match/bandShapes';
+import { Text } from '../ui';
+
+const MIDDLE = TARGET / 2;
+const CENTRE = { cx: MIDDLE, cy: MIDDLE };
+const PIN_SIZE = { top: 29, good: 22, fair: 20, stretch: 19 };
+const RING_WIDTH = 3.5;
+const GLASS = 'M8 6h8c.6 4.3-.8 6.7-3.3 7.1V17H15v1.3H9V17h2.3v-3.9C8.8 12.7 7.4 10.3 8 6Z';
+const HEART = 'M12 21C5 16 2 12.5 2 8.5a5.2 5.2 0 0 1 10-2 5.2 5.2 0 0 1 10 2c0 4-3 7.5-10 12.5Z';
+
+/** A 24-point shape at a size and place, with a rim that lifts it off the map. */
+function Glyph({ shape, size, x = MIDDLE, y = MIDDLE, fill, rim }) {
+  const { colors } = useTheme();
+  const outline = (points) => ({ strokeWidth: (points * 24) / size, strokeLinejoin: 'round' });
+  return (
+    <G transform={`translate(${x - size / 2} ${y - size / 2}) scale(${size / 24})`}>
+      {rim && (
+        <Path d={shape} transform="translate(0 1)" stroke={colors.shadow} fill="none" {...outline(rim + 2)} />
+      )}
+      {rim && <Path d={shape} stroke={colors.card} fill={colors.card} {...outline(rim)} />}
+      <Path d={shape} fill={fill} />
+    </G>
+  );
+}
+
+function Face({ drawing, children }) {
+  return (
+    <View aria-hidden style={styles.face}>
+      <Svg width={TARGET} height={TARGET}>
+        {drawing}
+      </Svg>
+      {children}
+    </View>
+  );
+}
+
+function Name({ name, side, chosen }) {
+  const land = landColours(useTheme());
+  const away = MIDDLE + NAME.gap + (chosen ? 6 : 0);
+  return (
+    <Text
+      numberOfLines={2}
+      allowFontScaling={false}
+      centered
+      color={land.townInk}
+      style={[styles.name, side === 'above' ? { bottom: away } : { top: away }, haloOf(land.floor)]}
+    >
+      {name}
+    </Text>
+  );
+}
+
+/** A winery: its band's shape and colour, larger for a better match, or a plain glass when it has no band. */
+export const PinFace = memo(function PinFace({ band, chosen, lit, saved, name, side }) {
+  const { colors } = useTheme();
+  const drawing = (
+    <>
+      {(chosen || lit) && (
+        <Circle {...CENTRE} r={20} fill={colors.card} stroke={colors.amber} strokeWidth={chosen ? 3.5 : 2} />
+      )}
+      {band ? (
+        <Glyph shape={BAND_SHAPES[band]} size={PIN_SIZE[band]} fill={colors.band[band]} rim={4} />
+      ) : (
+        <>
+          <Glyph shape={BAND_SHAPES.fair} size={34} fill={colors.softInk} rim={4} />
+          <Glyph shape={GLASS} size={24} fill={colors.card} />
+        </>
+      )}
+      {saved && <Glyph shape={HEART} size={13} x={34} y={10} fill={colors.amber} rim={3} />}
+    </>
+  );
+  return <Face drawing={drawing}>{side && <Name name={name} side={side} chosen={chosen} />}</Face>;
+});
+
+function BandRing({ counts, count, radius }) {
+  const { colors } = useTheme();
+  const round = 2 * Math.PI * radius;
+  return BANDS.map((band, at) => {
+    const length = (counts[at] / count) * round;
+    const gap = counts[at] < count ? Math.min(1.5, length / 2) : 0;
+    return (
+      length > 0 && (
+        <Circle
+          key={band}
+          {...CENTRE}
+          r={radius}
+          fill="none"
+          stroke={colors.band[band]}
+          strokeOpacity={1 - at * 0.2}
+          strokeWidth={RING_WIDTH}
+          strokeDasharray={[length - gap, round]}
+          transform={`rotate(${(360 * sum(counts.slice(0, at))) / count - 45} ${MIDDLE} ${MIDDLE})`}
+        />
+      )
+    );
+  });
+}
+
+/** Several wineries: their count, a ring divided among their bands, and the best band's shape. */
+export const ClusterFace = memo(function ClusterFace({ count, counts, band, lit }) {
+  const { colors } = useTheme();
+  const radius = Math.min(20, 14.5 + 2.8 * Math.log10(count));
+  const corner = radius * 0.68;
+  const drawing = (
+    <>
+      <Circle {...CENTRE} cy={MIDDLE + 1} r={radius + 1} fill={colors.shadow} />
+      <Circle
+        {...CENTRE}
+        r={radius}
+        fill={colors.card}
+        stroke={lit ? colors.amber : 'none'}
+        strokeWidth={4}
+      />
+      {band ? (
+        <>
+          <BandRing counts={counts} count={count} radius={radius - 1.5 - RING_WIDTH / 2} />
+          <Glyph
+            shape={BAND_SHAPES[band]}
+            size={13}
+            x={MIDDLE + corner}
+            y={MIDDLE - corner}
+            fill={colors.band[band]}
+            rim={3}
+          />
+        </>
+      ) : (
+        <Circle {...CENTRE} r={radius - 2} fill={colors.softInk} />
+      )}
+    </>
+  );
+  return (
+    <Face drawing={drawing}>
+      <Text
+        allowFontScaling={false}
+        centered
+        tabular
+        color={band ? 'ink' : 'card'}
+        style={[styles.count, count > 999 && styles.longCount]}
+      >
+        {count}
+      </Text>
+    </Face>
+  );
+});
+
+export function HereFace() {
+  const theme = useTheme();
+  const { here } = landColours(theme);
+  const drawing = (
+    <>
+      <Circle {...CENTRE} r={20} fill={here} opacity={0.18} />
+      <Circle {...CENTRE} r={7.5} fill={here} stroke={theme.colors.card} strokeWidth={3} />
+    </>
+  );
+  return <Face drawing={drawing} />;
+}
+
+const haloOf = (textShadowColor) => ({ textShadowColor, textShadowRadius: 3 });
+
+const styles = {
+  face: { width: TARGET, height: TARGET, pointerEvents: 'none' },
+  name: {
+    position: 'absolute',
+    left: (TARGET - NAME.width) / 2,
+    width: NAME.width,
+    maxWidth: NAME.width,
+    fontFamily: TYPE.label.fontFamily,
+    fontSize: 11,
+    lineHeight: NAME.lineHeight,
+  },
+  count: {
+    position: 'absolute',
+    width: TARGET,
+    fontFamily: TYPE.title.fontFamily,
+    fontSize: 12.5,
+    lineHeight: TARGET,
+  },
+  longCount: { fontSize: 10 },
+};

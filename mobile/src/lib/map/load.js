@@ -1,0 +1,2 @@
+/** The only import of the map: any other would pull it into the code that every screen waits for. */
+export const loadSurface = () => import('./surface');

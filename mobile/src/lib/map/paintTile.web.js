@@ -1,0 +1,151 @@
+// Paints one square of the web map's base, from the facts in core/valley.
+import { oncePer } from '#core/collections.js';
+import { WORLD_SIZE } from '#core/explore/camera.js';
+import { ROADS } from '#core/valley/roads.js';
+import { RIVERS, TOWN_FOOTPRINTS, VALLEY_FLOORS, WATERS } from '#core/valley/terrain.js';
+import { contourLines, noise, RELIEF_BOX, reliefPicture } from './relief';
+import { inPieces, lineThrough, onSheet, pointsPerUnit, roundedShape, toSheet } from './sheet';
+
+const SHOWN_FROM = { localRoads: 11, contours: 12, plots: 13, vines: 15 };
+const ROAD_BEND = 0.8;
+const VALLEY_TILT = -0.63;
+const PLOT = { width: 1.7, length: 2.1, headland: 0.07, vineGap: 0.11 };
+const [, MARSH_BEGINS] = onSheet({ lat: 38.215, lng: -122.3 });
+
+function shapesOf(features) {
+  const all = new Path2D();
+  for (const { outline } of features) all.addPath(roundedShape(outline.map(onSheet)));
+  return all;
+}
+
+const roadsOf = (kind) =>
+  ROADS.filter((road) => road.class === kind).map(({ path }) => lineThrough(path.map(onSheet), ROAD_BEND));
+
+const FLOORS = shapesOf(VALLEY_FLOORS);
+const TOWNS = shapesOf(TOWN_FOOTPRINTS);
+const LAKES = shapesOf(WATERS);
+const [RIVER, ...CREEKS] = RIVERS.map(({ path }) => lineThrough(path.map(onSheet)));
+const ROAD_KINDS = [
+  { lines: roadsOf('local'), width: 0.7, from: SHOWN_FROM.localRoads, fill: 'road', edge: 'roadEdge' },
+  { lines: roadsOf('main'), width: 1.3, from: 0, fill: 'road', edge: 'roadEdge' },
+  { lines: roadsOf('highway'), width: 1.8, from: 0, fill: 'highway', edge: 'highwayEdge' },
+];
+
+const boundariesOf = oncePer((outlines) =>
+  outlines
+    .flatMap(({ rings }) => rings)
+    .flatMap((ring) =>
+      inPieces(
+        ring.map(([lng, lat]) => onSheet({ lat, lng })),
+        ROAD_BEND,
+      ),
+    ),
+);
+
+function fill({ pen }, shape, colour) {
+  pen.fillStyle = colour;
+  pen.fill(shape);
+}
+
+// As one path, so that where translucent lines meet they do not darken.
+function stroke({ pen, left, top, side, scale }, lines, colour, width) {
+  const reach = width / scale;
+  const crossing = new Path2D();
+  for (const line of lines) {
+    const across = line.right > left - reach && line.left < left + side + reach;
+    if (across && line.bottom > top - reach && line.top < top + side + reach) crossing.addPath(line.path);
+  }
+  Object.assign(pen, { strokeStyle: colour, lineWidth: reach });
+  pen.stroke(crossing);
+}
+
+function paintVines(pen, [x, y, width, length], lengthwise) {
+  pen.beginPath();
+  for (let at = PLOT.vineGap; at < (lengthwise ? width : length) - PLOT.headland; at += PLOT.vineGap) {
+    pen.moveTo(...(lengthwise ? [x + at, y + PLOT.headland] : [x + PLOT.headland, y + at]));
+    pen.lineTo(...(lengthwise ? [x + at, y + length - PLOT.headland] : [x + width - PLOT.headland, y + at]));
+  }
+  pen.stroke();
+}
+
+// A patchwork that lies along the valley. It is a symbol for vineyards, and shows no real parcel.
+function paintPlots({ pen, left, top, side, scale, zoom }, land) {
+  const [cos, sin] = [Math.cos(VALLEY_TILT), Math.sin(VALLEY_TILT)];
+  const [x, y] = [left + side / 2, top + side / 2];
+  const [across, along] = [x * cos + y * sin, y * cos - x * sin];
+  const reach = side * 0.75;
+  pen.save();
+  pen.clip(FLOORS);
+  pen.rotate(VALLEY_TILT);
+  Object.assign(pen, { strokeStyle: land.vines, lineWidth: (zoom - 14) / 1.5 / scale });
+  for (
+    let strip = Math.floor((across - reach) / PLOT.width);
+    strip * PLOT.width < across + reach;
+    strip += 1
+  ) {
+    const endOf = (plot) => (plot + 0.4 * noise(strip * 7.3, plot * 5.1)) * PLOT.length;
+    for (let plot = Math.floor((along - reach) / PLOT.length) - 1; endOf(plot) < along + reach; plot += 1) {
+      const luck = Math.floor(Math.abs(noise(strip * 3.7 + 0.5, plot * 9.1)) * 1000);
+      const box = [strip * PLOT.width, endOf(plot), PLOT.width, endOf(plot + 1) - endOf(plot)];
+      if (luck % 7 === 0 || box[0] * sin + box[1] * cos > MARSH_BEGINS) continue;
+      pen.fillStyle = land.plots[luck % land.plots.length];
+      pen.fillRect(box[0], box[1], box[2] - PLOT.headland, box[3] - PLOT.headland);
+      if (zoom >= SHOWN_FROM.vines) paintVines(pen, box, luck % 3 === 0);
+    }
+  }
+  pen.restore();
+}
+
+function paintLand(tile, land) {
+  const { pen, zoom } = tile;
+  pen.drawImage(reliefPicture(land), ...RELIEF_BOX);
+  if (zoom >= SHOWN_FROM.contours) stroke(tile, contourLines(), land.contour, 0.8);
+  fill(tile, FLOORS, land.floor);
+  if (zoom >= SHOWN_FROM.plots) paintPlots(tile, land);
+  fill(tile, TOWNS, land.town);
+}
+
+function paintWater(tile, land) {
+  stroke(tile, CREEKS, land.water, 0.7 * tile.weight);
+  stroke(tile, [RIVER], land.water, 1.5 * tile.weight);
+  fill(tile, LAKES, land.water);
+  Object.assign(tile.pen, { strokeStyle: land.shore, lineWidth: 0.75 / tile.scale });
+  tile.pen.stroke(LAKES);
+}
+
+function paintBoundaries(tile, land, outlines) {
+  for (const [width, opacity] of [
+    [2.6 * tile.weight, 0.07],
+    [0.9, tile.zoom > 10 ? 0.5 : 0.32],
+  ]) {
+    tile.pen.globalAlpha = opacity;
+    stroke(tile, boundariesOf(outlines), land.boundary, width);
+  }
+  tile.pen.globalAlpha = 1;
+}
+
+function paintRoads(tile, land) {
+  const kinds = ROAD_KINDS.filter(({ from }) => tile.zoom >= from);
+  for (const { lines, width, edge } of kinds) stroke(tile, lines, land[edge], width * tile.weight + 1.3);
+  for (const kind of kinds) stroke(tile, kind.lines, land[kind.fill], kind.width * tile.weight);
+}
+
+/** Paints tile { x, y, z } on a canvas with `density` pixels to the point. */
+export function paintTile(canvas, { x, y, z: zoom }, { land, outlines, density }) {
+  const pen = canvas.getContext('2d', { alpha: false });
+  pen.fillStyle = land.paper;
+  pen.fillRect(0, 0, canvas.width, canvas.height);
+
+  const scale = pointsPerUnit(zoom);
+  const [left, top] = toSheet({ x: x / 2 ** zoom, y: y / 2 ** zoom });
+  pen.scale(scale * density, scale * density);
+  pen.translate(-left, -top);
+  Object.assign(pen, { lineCap: 'round', lineJoin: 'round' });
+
+  // Lines thicken as the map comes closer, but more slowly than the land grows.
+  const tile = { pen, zoom, scale, left, top, side: WORLD_SIZE / scale, weight: 1.4 ** (zoom - 10) };
+  paintLand(tile, land);
+  paintWater(tile, land);
+  paintBoundaries(tile, land, outlines);
+  paintRoads(tile, land);
+}

@@ -1,0 +1,126 @@
+// The map in a browser: Leaflet for the camera and gestures, over a base of our own.
+import L from 'leaflet';
+import 'leaflet/dist/leaflet.css';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { LEAST_ZOOM, MOST_ZOOM } from '#core/explore/camera.js';
+import { TARGET } from '../../theme';
+import { useReducedMotion } from '../motion';
+import { Anchored } from './Anchored';
+import { ValleyBase } from './ValleyBase';
+
+const FLIGHT_SECONDS = 0.45;
+
+function MarkerButton({ map, marker, onPress, onHover }) {
+  function press({ detail: clicks }) {
+    if (clicks && map.dragging.moved()) return;
+    // A cluster is about to dissolve, and must not take the keyboard's place on the page with it.
+    if (!clicks && marker.dissolves) map.getContainer().focus();
+    onPress?.(marker);
+  }
+  function reveal({ target }) {
+    if (target.matches(':focus-visible')) map.panInside(marker, { padding: [TARGET, 3 * TARGET] });
+  }
+  return (
+    <button
+      type="button"
+      aria-label={marker.label}
+      aria-pressed={marker.chosen}
+      onClick={press}
+      onFocus={reveal}
+      onMouseEnter={() => onHover?.(marker)}
+      onMouseLeave={() => onHover?.(null)}
+      style={styles.button}
+    >
+      {marker.face}
+    </button>
+  );
+}
+
+export default function Surface({
+  label,
+  land,
+  camera,
+  flight,
+  size,
+  markers,
+  outlines,
+  occupied = [],
+  onCameraChange,
+  onPress,
+  onMarkerPress,
+  onMarkerHover,
+}) {
+  const element = useRef();
+  const flown = useRef(flight);
+  const still = useReducedMotion();
+  const [map, setMap] = useState(null);
+
+  const report = useEffectEvent(({ target }) =>
+    onCameraChange({ ...target.getCenter().wrap(), zoom: target.getZoom() }),
+  );
+  const press = useEffectEvent(({ latlng }) => onPress({ ...latlng.wrap() }));
+  const create = useEffectEvent(() =>
+    L.map(element.current, {
+      center: camera,
+      zoom: camera.zoom,
+      minZoom: LEAST_ZOOM,
+      maxZoom: MOST_ZOOM,
+      zoomSnap: 0.25,
+      zoomControl: false,
+      attributionControl: false,
+      trackResize: false,
+      worldCopyJump: true,
+      inertia: !still,
+      zoomAnimation: !still,
+      fadeAnimation: !still,
+    }),
+  );
+
+  useEffect(() => {
+    const created = create().on({ moveend: (event) => report(event), click: (event) => press(event) });
+    setMap(created);
+    return () => void created.off('moveend').remove();
+  }, []);
+
+  useEffect(() => void map?.invalidateSize(), [map, size]);
+
+  useEffect(() => {
+    if (!map || flight === flown.current) return;
+    flown.current = flight;
+    map.flyTo(flight, flight.zoom, { animate: !still, duration: FLIGHT_SECONDS });
+  }, [map, flight, still]);
+
+  return (
+    <div ref={element} role="group" aria-label={label} style={{ ...styles.map, background: land.paper }}>
+      {map && <ValleyBase {...{ map, land, outlines, camera, size, occupied }} />}
+      {map &&
+        markers.map((marker) => (
+          <Anchored
+            key={marker.key}
+            map={map}
+            lat={marker.lat}
+            lng={marker.lng}
+            layer={marker.layer}
+            interactive={!marker.inert}
+            onDrop={marker.onDrop}
+          >
+            {marker.inert ? (
+              <div role="img" aria-label={marker.label} style={styles.place}>
+                {marker.face}
+              </div>
+            ) : (
+              <MarkerButton map={map} marker={marker} onPress={onMarkerPress} onHover={onMarkerHover} />
+            )}
+          </Anchored>
+        ))}
+    </div>
+  );
+}
+
+const place = { position: 'absolute', left: -TARGET / 2, top: -TARGET / 2, width: TARGET, height: TARGET };
+
+const styles = {
+  map: { position: 'absolute', inset: 0, zIndex: 0, outlineOffset: -2 },
+  place,
+  button: { ...place, padding: 0, border: 0, borderRadius: '50%', background: 'none', cursor: 'pointer' },
+};
