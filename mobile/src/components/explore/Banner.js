@@ -10,7 +10,7 @@ export function Banner({ icon, message, action, onPress, floating }) {
       <Text variant="caption" style={styles.message}>
         {message}
       </Text>
-      <Button compact variant="quiet" title={action} onPress={onPress} style={styles.action} />
+      {action && <Button compact variant="quiet" title={action} onPress={onPress} style={styles.action} />}
     </Row>
   );
 }

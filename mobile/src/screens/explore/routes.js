@@ -1,5 +1,9 @@
-import { Screen } from '../../components/ui';
+import { loadSurface } from '../../lib/map/load';
 
-export default [
-  { name: 'Explore', path: 'explore', title: 'explore:titles.explore', screen: Screen, tab: 'map' },
-];
+// The map is fetched with its screen, so that it is there when the signal has gone. The list works without it.
+async function load() {
+  Promise.resolve(loadSurface()).catch(() => {});
+  return import('./ExploreScreen');
+}
+
+export default [{ name: 'Explore', path: 'explore', title: 'explore:titles.explore', load, tab: 'map' }];

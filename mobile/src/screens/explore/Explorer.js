@@ -1,0 +1,119 @@
+// The list and the map over one result set: side by side at a desk, one at a time on a phone.
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, View } from 'react-native';
+import { cameraOn } from '#core/explore/camera.js';
+import { TOWN_ZOOM } from '#core/explore/moves.js';
+import { Screen, Segments, useBottomClearance } from '../../components/ui';
+import { isFarFrom, locateDevice } from '../../stores/origin';
+import { GUTTER, RADIUS, SPACE, themedStyles, useIsDesk } from '../../theme';
+import { FilterBar } from './FilterBar';
+import { MapPane } from './MapPane';
+import { OriginDialog } from './OriginDialog';
+import { ResultList } from './ResultList';
+import { useCamera } from './useCamera';
+import { useFollowing } from './useFollowing';
+import { useLink } from './useLink';
+import { useResults } from './useResults';
+import { useSelection } from './useSelection';
+
+const EDGE = 32;
+const KEY_HEIGHT = 44;
+const USUAL_CARD_HEIGHT = 210;
+// A notice may lie across the top, and a chosen pin needs room below it for its name.
+const AROUND_A_CHOSEN_PIN = { top: 84, left: 56, right: 76, aboveCard: 72 };
+
+function ViewSwitch({ link }) {
+  const { t } = useTranslation('explore');
+  return (
+    <Segments
+      label={t('view.label')}
+      options={[
+        { value: 'map', title: t('view.map'), icon: 'map-outline' },
+        { value: 'list', title: t('view.list'), icon: 'list' },
+      ]}
+      value={link.view ?? 'map'}
+      onChange={(view) => link.change({ view })}
+    />
+  );
+}
+
+export function Explorer({ catalog }) {
+  const { t } = useTranslation('explore');
+  const styles = useStyles();
+  const desk = useIsDesk();
+  const dock = useBottomClearance() - SPACE.sm;
+  const link = useLink();
+  const found = useResults(catalog, link);
+  const selection = useSelection(found.results, link);
+  const [lit, setLit] = useState([]);
+  const [cardHeight, setCardHeight] = useState(USUAL_CARD_HEIGHT);
+  const [choosingOrigin, setChoosingOrigin] = useState(false);
+
+  // Google's logo must stay in sight, so only the web map runs on under the tab bar.
+  const underDock = !desk && Platform.OS === 'web';
+  const bottom = underDock ? dock : SPACE.xxl;
+  const cover = { top: EDGE, left: EDGE, right: EDGE, bottom: bottom + KEY_HEIGHT + SPACE.lg };
+  const { wineries } = catalog;
+  const { results, origin, filters } = found;
+  const view = useCamera({ wineries, results, link, cover });
+  const { chosen } = selection;
+  const cardCover = { ...AROUND_A_CHOSEN_PIN, bottom: bottom + cardHeight + AROUND_A_CHOSEN_PIN.aboveCard };
+  useFollowing(view, { chosen, cardCover, filters, linkedCamera: link.at });
+
+  const showPlace = (position) =>
+    position && !isFarFrom(wineries, position) && view.flyTo(cameraOn(position, TOWN_ZOOM, cover));
+  const onChooseOrigin = () => setChoosingOrigin(true);
+  const onLocate = origin.device ? () => locateDevice().then(showPlace) : onChooseOrigin;
+
+  const showsMap = desk || link.view !== 'list';
+  const pairing = desk ? { chosen, lit, onChoose: selection.choose, onHover: setLit } : undefined;
+  return (
+    <Screen
+      wide
+      scroll={false}
+      title={t('titles.explore')}
+      subtitle={found.checking ? t('availability.checking') : t('count', { count: results.length })}
+      actions={!desk && <ViewSwitch link={link} />}
+    >
+      <View style={[styles.fill, desk && styles.sideBySide]}>
+        <View style={desk ? styles.column : !showsMap && styles.fill}>
+          <FilterBar found={found} onChange={link.change} />
+          {(desk || !showsMap) && (
+            <ResultList {...{ found, link, pairing, onChooseOrigin }} scene={view.scene} />
+          )}
+        </View>
+        {showsMap && (
+          <View style={[styles.map, desk && styles.framed, !underDock && { marginBottom: dock - SPACE.sm }]}>
+            <MapPane
+              {...{ found, link, view, selection, lit, bottom, onLocate, onChooseOrigin }}
+              alone={!desk}
+              onHover={setLit}
+              onCardHeight={setCardHeight}
+            />
+          </View>
+        )}
+      </View>
+      <OriginDialog
+        visible={choosingOrigin}
+        origin={origin}
+        onChosen={showPlace}
+        onClose={() => setChoosingOrigin(false)}
+      />
+    </Screen>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  fill: { flex: 1 },
+  sideBySide: { flexDirection: 'row' },
+  column: { width: 400 },
+  map: { flex: 1, borderTopWidth: 1, borderColor: colors.line },
+  framed: {
+    marginTop: SPACE.xs,
+    marginRight: GUTTER,
+    borderWidth: 1,
+    borderRadius: RADIUS.card,
+    overflow: 'hidden',
+  },
+}));

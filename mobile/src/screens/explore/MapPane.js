@@ -1,0 +1,143 @@
+// The map with everything that lies over it.
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+import { clampZoom } from '#core/explore/camera.js';
+import { cameraForAll, cameraForCluster } from '#core/explore/moves.js';
+import { HOUR } from '#core/valley/time.js';
+import { api } from '../../api';
+import { MapSurface, reloadSurface } from '../../components/explore/MapSurface';
+import { ZoomButtons } from '../../components/explore/ZoomButtons';
+import { Button, IconButton, Placeholder, Stack } from '../../components/ui';
+import { SPACE, themedStyles } from '../../theme';
+import { PartySwitch } from '../taste/PartySwitch';
+import { MapKey } from './MapKey';
+import { MapNotice } from './MapNotice';
+import { PreviewCard } from './PreviewCard';
+import { SameSpotDialog } from './SameSpotDialog';
+import { useMarkers } from './useMarkers';
+
+const OUTLINES = {
+  queryKey: ['appellations'],
+  queryFn: async () => (await api.get('/appellations')).appellations,
+  staleTime: HOUR,
+};
+
+function MapFailure({ resetErrorBoundary }) {
+  const { t } = useTranslation('explore');
+  return (
+    <Placeholder icon="map-outline" title={t('map.failed')} message={t('map.useList')}>
+      <Button variant="secondary" title={t('retry')} onPress={resetErrorBoundary} />
+    </Placeholder>
+  );
+}
+
+/** `bottom` is how much of its foot the tab bar hides. It is `alone` when the list is not beside it. */
+export function MapPane({
+  found,
+  link,
+  view,
+  selection,
+  lit,
+  bottom,
+  alone,
+  onHover,
+  onCardHeight,
+  onLocate,
+  onChooseOrigin,
+}) {
+  const { t } = useTranslation('explore');
+  const styles = useStyles();
+  const outlines = useQuery(OUTLINES).data;
+  const [sameSpot, setSameSpot] = useState(null);
+  const { scene, flight, flyTo } = view;
+  const { camera, size } = scene;
+  const { chosen, choose } = selection;
+  const { markers, occupied } = useMarkers(scene, found, { chosen, lit });
+
+  const showAll = () => flyTo(cameraForAll(scene, found.results));
+  function press(marker) {
+    Keyboard.dismiss();
+    onHover([]);
+    choose(marker?.winery);
+    if (!marker || marker.winery) return;
+    const closer = cameraForCluster(scene, marker.members);
+    if (closer) flyTo(closer);
+    else setSameSpot(marker.members);
+  }
+
+  return (
+    <View style={styles.pane} onLayout={view.onLayout}>
+      <ErrorBoundary FallbackComponent={MapFailure} onReset={reloadSurface}>
+        {view.measured && (
+          <MapSurface
+            label={t('map.label')}
+            {...{ camera, flight, size, markers, occupied, outlines }}
+            onCameraChange={view.onCameraChange}
+            onPress={() => press(null)}
+            onMarkerPress={press}
+            onMarkerHover={alone ? undefined : (marker) => onHover(marker?.members ?? [])}
+          />
+        )}
+        <Stack gap="sm" pointerEvents="box-none" style={styles.top}>
+          <MapNotice
+            {...{ found, scene, alone, onChooseOrigin }}
+            onChange={link.change}
+            onShowAll={showAll}
+          />
+          <View pointerEvents="box-none" style={styles.corners}>
+            <View>{found.matches.personalized && <PartySwitch />}</View>
+            <Stack gap="sm">
+              <IconButton
+                floating
+                icon={found.origin.device ? 'navigate' : 'navigate-outline'}
+                size={20}
+                label={t('map.locate')}
+                onPress={onLocate}
+              />
+              <IconButton floating icon="scan-outline" size={20} label={t('map.whole')} onPress={showAll} />
+              <ZoomButtons
+                zoom={camera.zoom}
+                onZoom={(by) => flyTo({ ...camera, zoom: clampZoom(camera.zoom + by) })}
+              />
+            </Stack>
+          </View>
+        </Stack>
+        {!chosen && (
+          <View pointerEvents="box-none" style={[styles.foot, { bottom }]}>
+            <View pointerEvents="box-none" style={styles.key}>
+              <MapKey personalized={found.matches.personalized} />
+            </View>
+          </View>
+        )}
+      </ErrorBoundary>
+      {chosen && view.measured && (
+        <PreviewCard
+          key={selection.walkNumber}
+          {...{ found, selection, bottom }}
+          width={size.width}
+          onHeight={onCardHeight}
+          onClose={() => choose(null)}
+        />
+      )}
+      {sameSpot && (
+        <SameSpotDialog
+          wineries={sameSpot}
+          matches={found.matches}
+          onChoose={choose}
+          onClose={() => setSameSpot(null)}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  pane: { flex: 1, overflow: 'hidden', backgroundColor: colors.inset },
+  top: { position: 'absolute', top: SPACE.md, left: SPACE.md, right: SPACE.md },
+  corners: { flexDirection: 'row', alignItems: 'flex-start', justifyContent: 'space-between' },
+  foot: { position: 'absolute', left: SPACE.md, right: SPACE.md, alignItems: 'center' },
+  key: { width: '100%', maxWidth: 420 },
+}));

@@ -1,0 +1,35 @@
+// The winery on the preview card, and the walk from it to its neighbours.
+import { useMemo, useState } from 'react';
+import { nearestFirst } from '#core/explore/order.js';
+
+export function useSelection(results, { winery: chosenId, change }) {
+  // A walk keeps the order of distance from where it began, so Next never doubles back.
+  const [walk, setWalk] = useState({ number: 0, fromId: chosenId, atId: chosenId });
+  if (chosenId && chosenId !== walk.atId)
+    setWalk({ number: walk.number + 1, fromId: chosenId, atId: chosenId });
+
+  const chosen = results.find(({ id }) => id === chosenId);
+  const start = chosen && (results.find(({ id }) => id === walk.fromId) ?? chosen);
+  const route = useMemo(
+    () => (start ? [start, ...nearestFirst(results, start).filter((winery) => winery !== start)] : []),
+    [results, start],
+  );
+  const at = route.indexOf(chosen);
+
+  return {
+    chosen,
+    at,
+    total: route.length,
+    /** Changes with each new choice, but not with a step. */
+    walkNumber: walk.number,
+    choose(winery) {
+      if (winery) setWalk({ number: walk.number + 1, fromId: winery.id, atId: winery.id });
+      change({ winery: winery?.id });
+    },
+    step(by) {
+      const { id } = route.at((at + by) % route.length);
+      setWalk({ ...walk, atId: id });
+      change({ winery: id });
+    },
+  };
+}
