@@ -1,47 +1,52 @@
 // Which palate would have given these ratings? There are only 5^5 palates, so every one is weighed, by Bayes' rule.
 import { ATTRIBUTES } from '../catalog/vocabulary.js';
-import { sum } from '../collections.js';
 import { byAttribute, LEVELS } from './palate.js';
 
-const MOST_GAP = ATTRIBUTES.length * (LEVELS.length - 1);
+const STARS = [1, 2, 3, 4, 5];
+const GAPS = Array.from({ length: ATTRIBUTES.length * (LEVELS.length - 1) + 1 }, (_, gap) => gap);
 
-// How likely a level is before any rating, by its distance from what the person said.
-const TRUST = [1, 0.06, 0.1, 0.05, 0.03];
+// A level's weight before any rating, by its distance from what the person said. One step weighs less than two,
+// because a single step is hard to tell from noise and hardly worth a question.
+const TRUST = [1, 0.12, 0.4, 0.1, 0.06];
+// A profile that is right in every answer counts this many times over, so that noise alone seldom moves it.
+const BENEFIT_OF_DOUBT = 9;
 
 // People use stars differently. Each kind of rater has the stars that they feel for a perfect fit,
 // the stars that they take off per step of mean gap, and how much they waver.
-const RATERS = [5, 5.6, 6.4].flatMap((best) =>
-  [0.9, 1.4, 2].flatMap((slope) => [0.22, 0.45].map((waver) => ({ best, slope, waver }))),
+const RATERS = [5, 5.5, 6.2].flatMap((best) =>
+  [1, 1.4, 2].flatMap((slope) => [0.25, 0.5].map((waver) => ({ best, slope, waver }))),
 );
 // The share of ratings that have nothing to do with the five attributes: a corked bottle, a lovely view.
-const WHIM = 0.03;
+const WHIM = 0.02;
 
-function chanceOfStars({ best, slope, waver }, gap, stars) {
+function chanceOfStars({ best, slope, waver }, stars, gap) {
   const felt = best - (slope * gap) / ATTRIBUTES.length;
   const above = (mark) => 1 / (1 + Math.exp((mark - felt) / waver));
   const chance = (stars === 1 ? 1 : above(stars - 0.5)) - (stars === 5 ? 0 : above(stars + 0.5));
-  return (1 - WHIM) * chance + WHIM / 5;
+  return (1 - WHIM) * chance + WHIM / STARS.length;
 }
 
-// By stars, then by total gap: the chance under each kind of rater.
-const CHANCES = [1, 2, 3, 4, 5].map((stars) =>
-  Array.from({ length: MOST_GAP + 1 }, (_, gap) => RATERS.map((rater) => chanceOfStars(rater, gap, stars))),
+// For each kind of rater, a table with a row for each number of stars and a column for each total gap.
+const CHANCES = RATERS.map((rater) =>
+  Float64Array.from(STARS.flatMap((stars) => GAPS.map((gap) => chanceOfStars(rater, stars, gap)))),
 );
+const rowOf = ({ stars }) => (stars - 1) * GAPS.length;
 
-/** A wine's gap on one attribute for each level that might be wanted. A style's own slider is taken as given. */
-function gapsOf(profile, wine, attribute) {
-  const own = profile.byStyle?.[wine.style]?.[attribute];
-  return LEVELS.map((level) => (wine[attribute] === null ? 0 : Math.abs((own ?? level) - wine[attribute])));
+/** The chance of all the ratings, each given as its cell in the tables, summed over the kinds of rater. */
+function likelihood(cells) {
+  let total = 0;
+  for (const table of CHANCES) {
+    let chance = 1;
+    for (let at = 0; at < cells.length; at += 1) chance *= table[cells[at]];
+    total += chance;
+  }
+  return total;
 }
 
-/** The chance of all the ratings, given each wine's total gap, summed over the kinds of rater. */
-function likelihood(evidence, gaps, byRater) {
-  byRater.fill(1);
-  for (let at = 0; at < evidence.length; at += 1) {
-    const chances = evidence[at].chances[Math.round(gaps[at] * evidence[at].scale)];
-    for (let rater = 0; rater < chances.length; rater += 1) byRater[rater] *= chances[rater];
-  }
-  return sum(byRater);
+/** A style's own slider is taken as given. Where a wine's level is unknown, it is taken to be one step off. */
+function gapOf(profile, wine, attribute, level) {
+  const wanted = profile.byStyle?.[wine.style]?.[attribute] ?? level;
+  return wine[attribute] === null ? 1 : Math.abs(wanted - wine[attribute]);
 }
 
 /**
@@ -49,32 +54,29 @@ function likelihood(evidence, gaps, byRater) {
  * what they said and up to a hundred { wine, stars }; the product of more chances could round to zero.
  */
 export function inferLevels(profile, tastings) {
-  const evidence = tastings.flatMap(({ wine, stars }) => {
-    const known = ATTRIBUTES.filter((attribute) => wine[attribute] !== null).length;
-    const gaps = ATTRIBUTES.map((attribute) => gapsOf(profile, wine, attribute));
-    return known ? { gaps, scale: ATTRIBUTES.length / known, chances: CHANCES[stars - 1] } : [];
-  });
-  const weights = ATTRIBUTES.map(() => LEVELS.map(() => 0));
-  const byRater = RATERS.map(() => 1);
+  const choices = ATTRIBUTES.map((attribute) =>
+    LEVELS.map((level) => ({
+      gaps: Uint8Array.from(tastings, ({ wine }) => gapOf(profile, wine, attribute, level)),
+      distance: Math.abs(level - (profile[attribute] ?? level)),
+      weight: 0,
+    })),
+  );
+  const cellsByDepth = ATTRIBUTES.map(() => new Uint8Array(tastings.length));
 
   // Fixes one attribute at a time, and gives the weight of all the palates that begin this way.
-  function weigh(depth, gaps, prior) {
-    if (depth === ATTRIBUTES.length) return prior * likelihood(evidence, gaps, byRater);
-    const said = profile[ATTRIBUTES[depth]];
+  function weigh(depth, cells, prior) {
+    if (depth === ATTRIBUTES.length) return likelihood(cells) * (prior === 1 ? BENEFIT_OF_DOUBT : prior);
+    const wider = cellsByDepth[depth];
     let total = 0;
-    for (const level of LEVELS) {
-      const wider = gaps.map((gap, at) => gap + evidence[at].gaps[depth][level - 1]);
-      const weight = weigh(depth + 1, wider, prior * (said === null ? 1 : TRUST[Math.abs(level - said)]));
-      weights[depth][level - 1] += weight;
+    for (const choice of choices[depth]) {
+      for (let at = 0; at < cells.length; at += 1) wider[at] = cells[at] + choice.gaps[at];
+      const weight = weigh(depth + 1, wider, prior * TRUST[choice.distance]);
+      choice.weight += weight;
       total += weight;
     }
     return total;
   }
 
-  const total = weigh(
-    0,
-    evidence.map(() => 0),
-    1,
-  );
-  return byAttribute((attribute, at) => weights[at].map((weight) => weight / total));
+  const total = weigh(0, Uint8Array.from(tastings, rowOf), 1);
+  return byAttribute((attribute, at) => choices[at].map(({ weight }) => weight / total));
 }

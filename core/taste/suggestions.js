@@ -2,34 +2,60 @@
 import { ATTRIBUTES, WINE_STYLES } from '../catalog/vocabulary.js';
 import { sum } from '../collections.js';
 import { inferLevels } from './inference.js';
-import { LEVELS, likedWines, typicalLevels } from './palate.js';
+import { LEVELS, likedWines, meanLevels, typicalLevels } from './palate.js';
 import { isEmptyProfile } from './score.js';
 
 const LATEST_RATINGS = 100;
 const LEAST_RATINGS = 3;
 const LEAST_EVIDENCE = 2;
-const LEAST_NEW_EVIDENCE = 2;
-const LEAST_CERTAINTY = 0.7;
 const LEAST_STYLE_SHARE = 1 / 4;
 
+const LEAST_PLAIN_EVIDENCE = 3;
+const NEARLY_ALL = 0.8;
+// How sure the inference must be: by itself, and where it only has to allow a plain case.
+const LEAST_CERTAINTY = { inferred: 0.55, plain: 0.05 };
+
+const NOTHING = { suggestions: [] };
+
 const idsOf = (wines) => wines.map(({ id }) => id);
+const stepsBetween = (level, other) => Math.abs(level - (other ?? Infinity));
 
-/** The level with the least expected error: the median of its chances. */
-const likeliest = (chances) => LEVELS.find((level) => sum(chances.slice(0, level)) >= 0.5);
-
-function changeOf(profile, liked, attribute, chances) {
-  const from = profile[attribute];
-  const to = likeliest(chances);
-  const favours = (level) => Math.abs(level - to) < (from === null ? 2 : Math.abs(level - from));
-  const witnesses = liked.filter(
-    (wine) => wine[attribute] !== null && profile.byStyle?.[wine.style]?.[attribute] == null,
+/** The level that the liked wines share, when it is far from `from` and such wines are nearly always liked. */
+function plainLevel({ attribute, from, tastings, liked }) {
+  const shared = liked.map((wine) => wine[attribute]).sort((a, b) => a - b)[liked.length >> 1];
+  const alike = tastings.filter(
+    ({ wine }) => stepsBetween(wine[attribute], shared) <= 1 && stepsBetween(wine[attribute], from) >= 2,
   );
-  const evidence = witnesses.filter((wine) => favours(wine[attribute]));
-  const certainty = sum(LEVELS.filter(favours).map((level) => chances[level - 1]));
-  const isShared = evidence.length >= LEAST_EVIDENCE && evidence.length * 2 >= witnesses.length;
-  return isShared && certainty >= LEAST_CERTAINTY
-    ? { attribute, from, to, wineIds: idsOf(evidence), certainty }
-    : [];
+  const least = Math.max(LEAST_PLAIN_EVIDENCE, NEARLY_ALL * liked.length, NEARLY_ALL * alike.length);
+  return likedWines(alike).length >= least ? shared : null;
+}
+
+/** The level with the least expected error, when the liked wines lie on its side of `from`. */
+function inferredLevel({ attribute, from, liked, chances }) {
+  const level = LEVELS.find((upTo) => sum(chances.slice(0, upTo)) >= 0.5);
+  return from === null || (meanLevels(liked)[attribute] - from) * (level - from) > 0 ? level : null;
+}
+
+function changeTo(to, leastCertainty, { attribute, from, liked, chances }) {
+  if (to === null) return null;
+  const supports = (level) => stepsBetween(level, to) <= (from === null ? 1 : stepsBetween(level, from));
+  const wineIds = idsOf(liked.filter((wine) => supports(wine[attribute])));
+  const certainty = sum(LEVELS.filter(supports).map((level) => chances[level - 1]));
+  return wineIds.length >= LEAST_EVIDENCE && certainty >= leastCertainty
+    ? { attribute, from, to, wineIds, certainty }
+    : null;
+}
+
+function changeOf(profile, allTastings, attribute, chances) {
+  // A wine that is scored by its style's own slider says nothing about the general one.
+  const tastings = allTastings.filter(
+    ({ wine }) => wine[attribute] !== null && profile.byStyle?.[wine.style]?.[attribute] == null,
+  );
+  const facts = { attribute, from: profile[attribute], tastings, liked: likedWines(tastings), chances };
+  return (
+    changeTo(plainLevel(facts), LEAST_CERTAINTY.plain, facts) ??
+    changeTo(inferredLevel(facts), LEAST_CERTAINTY.inferred, facts)
+  );
 }
 
 function wholeProfile(profile, liked) {
@@ -54,20 +80,18 @@ function wholeProfile(profile, liked) {
 export function suggestChanges({ profile, tastings, dismissed = {} }) {
   const latest = tastings.slice(0, LATEST_RATINGS);
   const liked = likedWines(latest);
-  if (latest.length < LEAST_RATINGS || liked.length < LEAST_EVIDENCE) return { suggestions: [] };
+  if (latest.length < LEAST_RATINGS || liked.length < LEAST_EVIDENCE) return NOTHING;
 
-  const isWelcome = ({ attribute, wineIds }) =>
-    wineIds.filter((id) => !dismissed[attribute]?.includes(id)).length >= LEAST_NEW_EVIDENCE;
+  const hasNewEvidence = ({ attribute, wineIds }) =>
+    wineIds.filter((id) => !dismissed[attribute]?.includes(id)).length >= LEAST_EVIDENCE;
   if (isEmptyProfile(profile)) {
     const whole = wholeProfile(profile, liked);
-    return whole.suggestions.some(isWelcome) ? whole : { suggestions: [] };
+    return whole.suggestions.some(hasNewEvidence) ? whole : NOTHING;
   }
 
   const chances = inferLevels(profile, latest);
-  const suggestions = ATTRIBUTES.flatMap((attribute) =>
-    changeOf(profile, liked, attribute, chances[attribute]),
-  )
-    .filter(isWelcome)
+  const suggestions = ATTRIBUTES.map((attribute) => changeOf(profile, latest, attribute, chances[attribute]))
+    .filter((change) => change && hasNewEvidence(change))
     .sort((a, b) => b.certainty - a.certainty)
     .map(({ certainty, ...suggestion }) => suggestion);
   return { suggestions };

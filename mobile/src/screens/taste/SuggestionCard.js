@@ -7,10 +7,15 @@ import { useCatalog } from '../../stores/catalog';
 import { useOffline } from '../../stores/connection';
 import { useSuggestion } from './useSuggestion';
 
-function questionOf(t, { attribute, from, to, wineIds }) {
+function questionOf(t, { attribute, from, to }, wines) {
   const direction = from === null ? 'set' : to < from ? 'lower' : 'raise';
+  const levels = [...new Set(wines.map((wine) => wine[attribute]))];
+  const count = wines.length;
   return t('suggestion.question', {
-    evidence: t(`${attribute}.loved.${direction}`, { count: wineIds.length }),
+    evidence:
+      levels.length === 1
+        ? t(`${attribute}.loved.alike`, { count, phrase: t(`${attribute}.phrases.${levels[0]}`) })
+        : t(`${attribute}.loved.${direction}`, { count }),
     change: t(`suggestion.${direction}`, { attribute: t(`${attribute}.name`), to }),
   });
 }
@@ -52,7 +57,7 @@ export function SuggestionCard() {
 
   const { isWhole, changes, edit } = offer;
   const [change] = changes;
-  const wineIds = [...new Set(changes.flatMap((each) => each.wineIds))];
+  const wines = change.wineIds.flatMap((id) => catalog.wineById.get(id) ?? []);
   const button = (action) => ({
     busy: pending === action,
     disabled: offline || Boolean(pending),
@@ -66,11 +71,11 @@ export function SuggestionCard() {
           {t('suggestion.eyebrow')}
         </Text>
         <Text variant="subheading">
-          {isWhole ? t('suggestion.whole', { count: wineIds.length }) : questionOf(t, change)}
+          {isWhole ? t('suggestion.whole', { count: wines.length }) : questionOf(t, change, wines)}
         </Text>
       </Stack>
       {isWhole && <PalateSummary profile={edit} />}
-      <SuggestionEvidence wines={wineIds.flatMap((id) => catalog.wineById.get(id) ?? [])} />
+      <SuggestionEvidence wines={wines} />
       <Failure error={error} />
       <Row wrap>
         <Button
