@@ -2,6 +2,7 @@
 // and `cover` is how many points of each edge lie under something else: { top, right, bottom, left }.
 export const LEAST_ZOOM = 4;
 export const MOST_ZOOM = 17;
+export const LEVEL_STEP = 0.5;
 export const WORLD_SIZE = 256;
 
 const RADIANS = Math.PI / 180;
@@ -13,8 +14,8 @@ export const clamp = (value, least, most) => Math.min(most, Math.max(least, valu
 export const clampZoom = (zoom) => clamp(zoom, LEAST_ZOOM, MOST_ZOOM);
 export const scaleAt = (zoom) => WORLD_SIZE * 2 ** zoom;
 
-/** The whole zoom whose clusters a camera shows. */
-export const levelOf = (zoom) => clampZoom(Math.floor(zoom + ZOOM_SLACK));
+/** The zoom, in steps of LEVEL_STEP, whose clusters a camera shows. */
+export const levelOf = (zoom) => clampZoom(Math.floor((zoom + ZOOM_SLACK) / LEVEL_STEP) * LEVEL_STEP);
 
 /** A position on the unit square. */
 export const project = ({ lat, lng }) => ({

@@ -2,9 +2,9 @@
 // who is at home in each cell. So no index is rebuilt, and a cluster keeps its key as its members come and go.
 import Supercluster from 'supercluster';
 import { oncePer } from '../collections.js';
-import { LEAST_ZOOM, MOST_ZOOM, project, scaleAt, WORLD_SIZE } from './camera.js';
+import { LEAST_ZOOM, LEVEL_STEP, MOST_ZOOM, project, scaleAt, WORLD_SIZE } from './camera.js';
 
-const CELL_RADIUS = 52;
+const CELL_RADIUS = 46;
 /** No two groups are nearer than this many points, so every marker can be tapped. */
 export const LEAST_GAP = 46;
 
@@ -21,10 +21,10 @@ function cellsAt(index, wineries, level) {
   return homes;
 }
 
-/** For a catalog's wineries, a function from a zoom level to each winery's cell and projected position. */
-const homesOf = oncePer((wineries) => {
-  const index = new Supercluster({
-    radius: CELL_RADIUS,
+// Supercluster knows only whole zooms, so the levels between them come from an index with a smaller radius.
+const indexFor = (wineries, fraction) =>
+  new Supercluster({
+    radius: CELL_RADIUS / 2 ** fraction,
     extent: WORLD_SIZE,
     minZoom: LEAST_ZOOM,
     maxZoom: MOST_ZOOM,
@@ -35,8 +35,13 @@ const homesOf = oncePer((wineries) => {
       geometry: { type: 'Point', coordinates: [lng, lat] },
     })),
   );
-  const levels = [];
-  return (level) => (levels[level] ??= cellsAt(index, wineries, level));
+
+/** For a catalog's wineries, a function from a zoom level to each winery's cell and projected position. */
+const homesOf = oncePer((wineries) => {
+  const indexes = {};
+  const levels = {};
+  return (level) =>
+    (levels[level] ??= cellsAt((indexes[level % 1] ??= indexFor(wineries, level % 1)), wineries, level));
 });
 
 function occupiedCells(homes, results) {
@@ -84,7 +89,7 @@ export const groupWineries = (wineries, results, level) =>
 
 /** The first level past `level` at which a group comes apart, or null if it never does. */
 export function partingLevel(wineries, members, level) {
-  for (let closer = level + 1; closer <= MOST_ZOOM; closer += 1)
+  for (let closer = level + LEVEL_STEP; closer <= MOST_ZOOM; closer += LEVEL_STEP)
     if (groupWineries(wineries, members, closer).length > 1) return closer;
   return null;
 }
@@ -94,6 +99,6 @@ export function loneLevel(wineries, results, winery, level, most) {
   const isAlone = (at) =>
     groupWineries(wineries, results, at).some(({ members }) => members.length === 1 && members[0] === winery);
   let lone = level;
-  while (lone < most && !isAlone(lone)) lone += 1;
+  while (lone < most && !isAlone(lone)) lone += LEVEL_STEP;
   return lone;
 }

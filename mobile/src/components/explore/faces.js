@@ -179,6 +179,7 @@ const styles = {
   },
   count: {
     position: 'absolute',
+    top: 0,
     width: TARGET,
     fontFamily: TYPE.title.fontFamily,
     fontSize: 12.5,

@@ -1,16 +1,28 @@
 // Paints one square of the web map's base, from the facts in core/valley.
 import { oncePer } from '#core/collections.js';
-import { WORLD_SIZE } from '#core/explore/camera.js';
+import { clamp, WORLD_SIZE } from '#core/explore/camera.js';
 import { ROADS } from '#core/valley/roads.js';
 import { RIVERS, TOWN_FOOTPRINTS, VALLEY_FLOORS, WATERS } from '#core/valley/terrain.js';
 import { contourLines, noise, RELIEF_BOX, reliefPicture } from './relief';
-import { inPieces, lineThrough, onSheet, pointsPerUnit, roundedShape, toSheet } from './sheet';
+import {
+  inPieces,
+  lineThrough,
+  onSheet,
+  pointsPerUnit,
+  roundedShape,
+  SHEET_HEIGHT,
+  SHEET_WIDTH,
+  toSheet,
+} from './sheet';
 
 const SHOWN_FROM = { localRoads: 11, contours: 12, plots: 13, vines: 15 };
 const ROAD_BEND = 0.8;
 const VALLEY_TILT = -0.63;
 const PLOT = { width: 1.7, length: 2.1, headland: 0.07, vineGap: 0.11 };
-const [, MARSH_BEGINS] = onSheet({ lat: 38.215, lng: -122.3 });
+
+const rowOf = (lat) => onSheet({ lat, lng: 0 })[1];
+const MARSH_BEGINS = rowOf(38.215);
+const BAY_FADES = [38.14, 38.04].map(rowOf);
 
 function shapesOf(features) {
   const all = new Path2D();
@@ -98,8 +110,13 @@ function paintPlots({ pen, left, top, side, scale, zoom }, land) {
 
 function paintLand(tile, land) {
   const { pen, zoom } = tile;
+  // Close up the picture is only a blur, so it pales and the contours take over.
+  pen.globalAlpha = clamp(1 - (zoom - 11) * 0.13, 0.6, 1);
+  pen.imageSmoothingQuality = 'high';
   pen.drawImage(reliefPicture(land), ...RELIEF_BOX);
-  if (zoom >= SHOWN_FROM.contours) stroke(tile, contourLines(), land.contour, 0.8);
+  pen.globalAlpha = 1;
+  if (zoom >= SHOWN_FROM.contours)
+    stroke(tile, contourLines(), land.contour, Math.min(1.4, 0.4 * tile.weight));
   fill(tile, FLOORS, land.floor);
   if (zoom >= SHOWN_FROM.plots) paintPlots(tile, land);
   fill(tile, TOWNS, land.town);
@@ -111,6 +128,13 @@ function paintWater(tile, land) {
   fill(tile, LAKES, land.water);
   Object.assign(tile.pen, { strokeStyle: land.shore, lineWidth: 0.75 / tile.scale });
   tile.pen.stroke(LAKES);
+
+  // The bay runs on past the facts, so it fades into the paper as the hills do.
+  const mist = tile.pen.createLinearGradient(0, BAY_FADES[0], 0, BAY_FADES[1]);
+  mist.addColorStop(0, `${land.paper}00`);
+  mist.addColorStop(1, land.paper);
+  tile.pen.fillStyle = mist;
+  tile.pen.fillRect(0, BAY_FADES[0], SHEET_WIDTH, SHEET_HEIGHT);
 }
 
 function paintBoundaries(tile, land, outlines) {

@@ -10,13 +10,15 @@ import { TOWNS } from '#core/valley/towns.js';
 // `letter` is the width of an average letter, and `from` the zoom at which the kind appears.
 const KINDS = {
   town: { letter: 7.6, height: 18, from: 9 },
-  region: { letter: 8.4, height: 16, from: 10 },
+  region: { letter: 8.4, height: 16, from: 10.5 },
   route: { letter: 12, height: 20, from: 11 },
-  water: { letter: 6, height: 14, from: 10 },
+  water: { letter: 6, height: 14, from: 10.5 },
   peak: { letter: 6, height: 14, from: 11 },
   road: { letter: 6, height: 14, from: 13 },
 };
 const ROUTE_NUMBER = /^Highway (\d+)$/;
+const HAMLETS = ['Oakville', 'Rutherford', 'Angwin', 'Pope Valley'];
+const HAMLETS_FROM = 10.5;
 const NAME_EVERY = 130;
 const SMALL_LAKES_FROM = 12;
 const LARGE_LAKE_DEGREES = 0.1;
@@ -26,15 +28,13 @@ const spotAt = (position) => ({ ...project(position), dx: 0, dy: 0, angle: 0 });
 // A town's centre is where its wineries cluster, so its name steps aside as far as it must.
 function aroundTown(town) {
   const half = (town.name.length * KINDS.town.letter) / 2;
-  const steps = [8, 24, 40].flatMap((gap) => [
-    [half + gap, 0],
+  const steps = [8, 18, 28, 40, 54].flatMap((gap) => [
     [-half - gap, 0],
-    [0, gap + 10],
-    [0, -gap - 10],
-    [half + gap, -20],
-    [-half - gap, 20],
+    [half + gap, 0],
+    [-half - gap, 14],
+    [half + gap, -14],
   ]);
-  return [[0, 0], ...steps].map(([dx, dy]) => ({ ...spotAt(town), dx, dy }));
+  return [[0, 0], [0, 26], [0, -26], ...steps].map(([dx, dy]) => ({ ...spotAt(town), dx, dy }));
 }
 
 /** Evenly spaced spots on the stretches of a line that are long enough to carry a name. */
@@ -78,7 +78,11 @@ const regionsOf = (outlines) =>
 /** Every name that a zoom level could show, most important first, each with the spots that would suit it. */
 export const namesAt = (level, outlines) =>
   [
-    ...TOWNS.map((town) => ({ kind: 'town', text: town.name, spots: aroundTown(town) })),
+    ...TOWNS.filter(({ name }) => level >= HAMLETS_FROM || !HAMLETS.includes(name)).map((town) => ({
+      kind: 'town',
+      text: town.name,
+      spots: aroundTown(town),
+    })),
     ...regionsOf(outlines)
       .filter(({ name }) => name !== APPELLATIONS[0].name)
       .map(({ name, places }) => ({ kind: 'region', text: name, spots: places.map(spotAt) })),

@@ -71,6 +71,7 @@ function survey() {
     const fold = folds(cell % COLUMNS, Math.floor(cell / COLUMNS));
     return present * rise * (0.36 + 0.64 * highland[cell]) * (0.3 + 0.85 * fold);
   });
+  blur2({ data: heights, width: COLUMNS }, 0.5);
   return { heights, presence };
 }
 

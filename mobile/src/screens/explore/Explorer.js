@@ -17,7 +17,7 @@ import { useLink } from './useLink';
 import { useResults } from './useResults';
 import { useSelection } from './useSelection';
 
-const EDGE = 32;
+const EDGE = 24;
 const KEY_HEIGHT = 44;
 const USUAL_CARD_HEIGHT = 210;
 // A notice may lie across the top, and a chosen pin needs room below it for its name.

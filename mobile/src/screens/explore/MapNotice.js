@@ -13,7 +13,7 @@ export function MapNotice({ found, scene, alone, onChange, onShowAll, onChooseOr
     return (
       <Banner
         floating
-        icon="scan-outline"
+        icon="map-outline"
         message={t('none.inView')}
         action={t('none.showAll')}
         onPress={onShowAll}

@@ -19,6 +19,7 @@ import { PreviewCard } from './PreviewCard';
 import { SameSpotDialog } from './SameSpotDialog';
 import { useMarkers } from './useMarkers';
 
+const BUTTONS = { width: 60, height: 210 };
 const OUTLINES = {
   queryKey: ['appellations'],
   queryFn: async () => (await api.get('/appellations')).appellations,
@@ -74,7 +75,8 @@ export function MapPane({
         {view.measured && (
           <MapSurface
             label={t('map.label')}
-            {...{ camera, flight, size, markers, occupied, outlines }}
+            {...{ camera, flight, size, markers, outlines }}
+            occupied={[...occupied, { ...BUTTONS, x: size.width - BUTTONS.width / 2, y: BUTTONS.height / 2 }]}
             onCameraChange={view.onCameraChange}
             onPress={() => press(null)}
             onMarkerPress={press}
@@ -97,7 +99,7 @@ export function MapPane({
                 label={t('map.locate')}
                 onPress={onLocate}
               />
-              <IconButton floating icon="scan-outline" size={20} label={t('map.whole')} onPress={showAll} />
+              <IconButton floating icon="expand-outline" size={20} label={t('map.whole')} onPress={showAll} />
               <ZoomButtons
                 zoom={camera.zoom}
                 onZoom={(by) => flyTo({ ...camera, zoom: clampZoom(camera.zoom + by) })}

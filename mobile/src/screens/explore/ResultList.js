@@ -51,7 +51,7 @@ function Controls({ found: { sort, matches, origin }, link, onChooseOrigin }) {
       <OriginBanner origin={origin} onChoose={onChooseOrigin} />
       <Row wrap spread gap="none">
         <Chip
-          icon="scan-outline"
+          icon="map-outline"
           title={t('list.inArea')}
           selected={Boolean(link.inArea)}
           onPress={() => link.change({ inArea: !link.inArea })}
@@ -120,7 +120,7 @@ export function ResultList({ found, link, scene, pairing, onChooseOrigin }) {
         ListEmptyComponent={
           results.length ? (
             <Banner
-              icon="scan-outline"
+              icon="map-outline"
               message={t('none.inView')}
               action={t('none.showAll')}
               onPress={() => link.change({ inArea: false })}
