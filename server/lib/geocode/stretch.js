@@ -1,0 +1,55 @@
+// A stretch is a length of road whose house numbers run one way. Its marks tie numbers to distances along it.
+import CheapRuler from 'cheap-ruler';
+import { VALLEY_CENTRE } from '#core/valley/distance.js';
+import { points } from '#core/valley/points.js';
+import { ROAD_BY_NAME } from '#core/valley/roads.js';
+import { parseStreet } from './address.js';
+
+const ruler = new CheapRuler(VALLEY_CENTRE.lat);
+const toPair = ({ lat, lng }) => [lng, lat];
+
+/** How far along a stretch a position lies, and how far to the side of it. */
+export function project({ line }, position) {
+  const { point, index } = ruler.pointOnLine(line, toPair(position));
+  return {
+    km: ruler.lineDistance([...line.slice(0, index + 1), point]),
+    asideKm: ruler.distance(point, toPair(position)),
+  };
+}
+
+/** The position at a distance along a stretch, and optionally to the right of it. */
+export function positionAt({ line }, km, asideKm = 0) {
+  const bearing = ruler.bearing(ruler.along(line, km - 0.05), ruler.along(line, km + 0.05));
+  const [lng, lat] = ruler.destination(ruler.along(line, km), asideKm, bearing + 90);
+  return { lat, lng };
+}
+
+/** Reads one field off the marks at a value of another. Past the ends, the overall rate carries on. */
+export function interpolate(marks, known, value, wanted) {
+  const sorted = marks.toSorted((a, b) => a[known] - b[known]);
+  const below = sorted.findLast((mark) => mark[known] <= value);
+  const above = sorted.find((mark) => mark[known] > value);
+  const [from, to] = below && above ? [below, above] : [sorted[0], sorted.at(-1)];
+  const start = below ?? above;
+  return start[wanted] + ((value - start[known]) * (to[wanted] - from[wanted])) / (to[known] - from[known]);
+}
+
+/** `anchors` is "number@lat,lng …", `along` names the roads that it follows, and `also` its other names. */
+export function stretchOf(name, { towns, anchors, along = [name], also = [] }) {
+  const line = along.flatMap((road) => ROAD_BY_NAME.get(road).path).map(toPair);
+  const marks = anchors
+    .trim()
+    .split(/\s+/)
+    .map((anchor) => {
+      const [number, text] = anchor.split('@');
+      const [position] = points(text);
+      return { number: Number(number), ...position, km: project({ line }, position).km };
+    });
+  const { street, side } = parseStreet(name);
+  const streets = [street, ...also.map((other) => parseStreet(other).street)];
+  return { name, streets, side, towns, line, lengthKm: ruler.lineDistance(line), marks };
+}
+
+/** Stretches for roads that keep one name and one run of numbers, from a table of their anchors. */
+export const stretchesIn = (towns, table) =>
+  Object.entries(table).map(([name, anchors]) => stretchOf(name, { towns, anchors }));
