@@ -27,8 +27,10 @@ export function Anchored({
   const drop = useEffectEvent(() => onDrop({ ...marker.getLatLng().wrap() }));
 
   useLayoutEffect(() => {
-    marker.addTo(map).on('dragend', () => drop());
-    return () => void marker.off('dragend').remove();
+    // Leaflet hands a click to the map unless the marker listens for it.
+    const listeners = { click: () => {}, dragend: () => drop() };
+    marker.addTo(map).on(listeners);
+    return () => void marker.off(listeners).remove();
   }, [map, marker]);
 
   useEffect(

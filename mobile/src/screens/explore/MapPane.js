@@ -11,7 +11,7 @@ import { api } from '../../api';
 import { MapSurface, reloadSurface } from '../../components/explore/MapSurface';
 import { ZoomButtons } from '../../components/explore/ZoomButtons';
 import { Button, IconButton, Placeholder, Stack } from '../../components/ui';
-import { SPACE, themedStyles } from '../../theme';
+import { RADIUS, SPACE, themedStyles } from '../../theme';
 import { PartySwitch } from '../taste/PartySwitch';
 import { MapKey } from './MapKey';
 import { MapNotice } from './MapNotice';
@@ -89,26 +89,28 @@ export function MapPane({
             onChange={link.change}
             onShowAll={showAll}
           />
-          <View pointerEvents="box-none" style={styles.corners}>
-            <View>{found.matches.personalized && <PartySwitch />}</View>
-            <Stack gap="sm">
-              <IconButton
-                floating
-                icon={found.origin.device ? 'navigate' : 'navigate-outline'}
-                size={20}
-                label={t('map.locate')}
-                onPress={onLocate}
-              />
-              <IconButton floating icon="expand-outline" size={20} label={t('map.whole')} onPress={showAll} />
-              <ZoomButtons
-                zoom={camera.zoom}
-                onZoom={(by) => flyTo({ ...camera, zoom: clampZoom(camera.zoom + by) })}
-              />
-            </Stack>
-          </View>
+          <Stack gap="sm" style={styles.buttons}>
+            <IconButton
+              floating
+              icon={found.origin.device ? 'navigate' : 'navigate-outline'}
+              size={20}
+              label={t('map.locate')}
+              onPress={onLocate}
+            />
+            <IconButton floating icon="expand-outline" size={20} label={t('map.whole')} onPress={showAll} />
+            <ZoomButtons
+              zoom={camera.zoom}
+              onZoom={(by) => flyTo({ ...camera, zoom: clampZoom(camera.zoom + by) })}
+            />
+          </Stack>
         </Stack>
         {!chosen && (
           <View pointerEvents="box-none" style={[styles.foot, { bottom }]}>
+            {found.matches.personalized && (
+              <View style={styles.party}>
+                <PartySwitch />
+              </View>
+            )}
             <View pointerEvents="box-none" style={styles.key}>
               <MapKey personalized={found.matches.personalized} />
             </View>
@@ -136,10 +138,16 @@ export function MapPane({
   );
 }
 
-const useStyles = themedStyles(({ colors }) => ({
+const useStyles = themedStyles(({ colors, lift }) => ({
   pane: { flex: 1, overflow: 'hidden', backgroundColor: colors.inset },
   top: { position: 'absolute', top: SPACE.md, left: SPACE.md, right: SPACE.md },
-  corners: { flexDirection: 'row', alignItems: 'flex-start', justifyContent: 'space-between' },
-  foot: { position: 'absolute', left: SPACE.md, right: SPACE.md, alignItems: 'center' },
+  buttons: { alignSelf: 'flex-end' },
+  foot: { position: 'absolute', left: SPACE.md, right: SPACE.md, alignItems: 'center', gap: SPACE.sm },
+  party: {
+    alignSelf: 'flex-start',
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.inset,
+    ...lift.mid,
+  },
   key: { width: '100%', maxWidth: 420 },
 }));
