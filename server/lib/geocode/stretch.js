@@ -1,8 +1,9 @@
 // A stretch is a length of road whose house numbers run one way. Its marks tie numbers to distances along it.
 import CheapRuler from 'cheap-ruler';
-import { VALLEY_CENTRE } from '#core/valley/distance.js';
+import { distanceKm, VALLEY_CENTRE } from '#core/valley/distance.js';
 import { points } from '#core/valley/points.js';
 import { ROAD_BY_NAME } from '#core/valley/roads.js';
+import { TOWNS } from '#core/valley/towns.js';
 import { parseStreet } from './address.js';
 
 const ruler = new CheapRuler(VALLEY_CENTRE.lat);
@@ -23,6 +24,12 @@ export function positionAt({ line }, km, asideKm = 0) {
   const [lng, lat] = ruler.destination(ruler.along(line, km), asideKm, bearing + 90);
   return { lat, lng };
 }
+
+/** The nearest of the towns that a stretch's mail goes to. */
+export const townOn = ({ towns }, position) =>
+  TOWNS.filter(({ name }) => towns.includes(name)).sort(
+    (a, b) => distanceKm(position, a) - distanceKm(position, b),
+  )[0].name;
 
 /** Reads one field off the marks at a value of another. Past the ends, the overall rate carries on. */
 export function interpolate(marks, known, value, wanted) {
