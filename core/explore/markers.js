@@ -62,7 +62,8 @@ function nameWhereThereIsRoom(markers, chosen) {
  */
 export function markersInView(groups, { camera, size, bandFor, chosen }) {
   const place = screenPlacer(camera, size);
-  const most = MOST_MARKERS_ON_A_PHONE * Math.max(1, (size.width * size.height) / PHONE_AREA);
+  // One place is kept for the traveller's own dot.
+  const most = MOST_MARKERS_ON_A_PHONE * Math.max(1, (size.width * size.height) / PHONE_AREA) - 1;
   const near = groups.filter((group) => isWithin(place(group), size, BEYOND_THE_EDGE));
   const inView = [];
   const outside = [];

@@ -23,8 +23,7 @@ export function Legend() {
 
 const useStyles = themedStyles(({ colors, lift }) => ({
   legend: {
-    alignSelf: 'center',
-    justifyContent: 'center',
+    alignSelf: 'flex-start',
     rowGap: 0,
     paddingHorizontal: SPACE.md,
     paddingVertical: 6,

@@ -35,9 +35,12 @@ function Glyph({ shape, size, x = MIDDLE, y = MIDDLE, fill, rim }) {
 function Face({ drawing, children }) {
   return (
     <View aria-hidden style={styles.face}>
-      <Svg width={TARGET} height={TARGET}>
-        {drawing}
-      </Svg>
+      {/* In a view of its own, or Leaflet's styles would lift the drawing over the lettering. */}
+      <View>
+        <Svg width={TARGET} height={TARGET}>
+          {drawing}
+        </Svg>
+      </View>
       {children}
     </View>
   );

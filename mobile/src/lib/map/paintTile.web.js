@@ -138,13 +138,11 @@ function paintWater(tile, land) {
 }
 
 function paintBoundaries(tile, land, outlines) {
-  for (const [width, opacity] of [
-    [2.6 * tile.weight, 0.07],
-    [0.9, tile.zoom > 10 ? 0.5 : 0.32],
-  ]) {
-    tile.pen.globalAlpha = opacity;
-    stroke(tile, boundariesOf(outlines), land.boundary, width);
-  }
+  const strength = clamp((tile.zoom - 9) / 3, 0.3, 1);
+  tile.pen.globalAlpha = 0.07 * strength;
+  stroke(tile, boundariesOf(outlines), land.boundary, 2.6 * tile.weight);
+  tile.pen.globalAlpha = 0.55 * strength;
+  stroke(tile, boundariesOf(outlines), land.boundary, 0.9);
   tile.pen.globalAlpha = 1;
 }
 

@@ -28,13 +28,15 @@ const spotAt = (position) => ({ ...project(position), dx: 0, dy: 0, angle: 0 });
 // A town's centre is where its wineries cluster, so its name steps aside as far as it must.
 function aroundTown(town) {
   const half = (town.name.length * KINDS.town.letter) / 2;
-  const steps = [8, 18, 28, 40, 54].flatMap((gap) => [
+  const steps = [8, 20, 32, 46].flatMap((gap) => [
+    [0, -gap - 12],
     [-half - gap, 0],
+    [0, gap + 12],
     [half + gap, 0],
-    [-half - gap, 14],
-    [half + gap, -14],
+    [-half - gap, gap / 2],
+    [half + gap, -gap / 2],
   ]);
-  return [[0, 0], [0, 26], [0, -26], ...steps].map(([dx, dy]) => ({ ...spotAt(town), dx, dy }));
+  return [[0, 0], ...steps].map(([dx, dy]) => ({ ...spotAt(town), dx, dy }));
 }
 
 /** Evenly spaced spots on the stretches of a line that are long enough to carry a name. */

@@ -1,7 +1,7 @@
 // The list and the map over one result set: side by side at a desk, one at a time on a phone.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 import { cameraOn } from '#core/explore/camera.js';
 import { TOWN_ZOOM } from '#core/explore/moves.js';
 import { Screen, Segments, useBottomClearance } from '../../components/ui';
@@ -17,7 +17,9 @@ import { useLink } from './useLink';
 import { useResults } from './useResults';
 import { useSelection } from './useSelection';
 
+const HAS_GOOGLE_LOGO = Platform.OS !== 'web';
 const EDGE = 24;
+const SHORT_SCREEN = 700;
 const KEY_HEIGHT = 44;
 const USUAL_CARD_HEIGHT = 210;
 // A notice may lie across the top, and a chosen pin needs room below it for its name.
@@ -42,6 +44,7 @@ export function Explorer({ catalog }) {
   const { t } = useTranslation('explore');
   const styles = useStyles();
   const desk = useIsDesk();
+  const { height } = useWindowDimensions();
   const dock = useBottomClearance() - SPACE.sm;
   const link = useLink();
   const found = useResults(catalog, link);
@@ -51,8 +54,8 @@ export function Explorer({ catalog }) {
   const [choosingOrigin, setChoosingOrigin] = useState(false);
 
   // Google's logo must stay in sight, so only the web map runs on under the tab bar.
-  const underDock = !desk && Platform.OS === 'web';
-  const bottom = underDock ? dock : SPACE.xxl;
+  const underDock = !desk && !HAS_GOOGLE_LOGO;
+  const bottom = underDock ? dock : HAS_GOOGLE_LOGO ? SPACE.xxl : SPACE.md;
   const cover = { top: EDGE, left: EDGE, right: EDGE, bottom: bottom + KEY_HEIGHT + SPACE.lg };
   const { wineries } = catalog;
   const { results, origin, filters } = found;
@@ -67,6 +70,8 @@ export function Explorer({ catalog }) {
   const onLocate = origin.device ? () => locateDevice().then(showPlace) : onChooseOrigin;
 
   const showsMap = desk || link.view !== 'list';
+  // A short screen has room for the card and its pin only if the search steps aside.
+  const cramped = !desk && showsMap && Boolean(chosen) && height < SHORT_SCREEN;
   const pairing = desk ? { chosen, lit, onChoose: selection.choose, onHover: setLit } : undefined;
   return (
     <Screen
@@ -78,7 +83,7 @@ export function Explorer({ catalog }) {
     >
       <View style={[styles.fill, desk && styles.sideBySide]}>
         <View style={desk ? styles.column : !showsMap && styles.fill}>
-          <FilterBar found={found} onChange={link.change} />
+          {!cramped && <FilterBar found={found} onChange={link.change} />}
           {(desk || !showsMap) && (
             <ResultList {...{ found, link, pairing, onChooseOrigin }} scene={view.scene} />
           )}

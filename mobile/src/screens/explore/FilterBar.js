@@ -5,7 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { activeFilters, withoutFilter } from '#core/explore/filters.js';
 import { LONGEST_SEARCH } from '#core/schemas/explore.js';
 import { Chip, Field, Icon, IconButton, Row, Tap, Text } from '../../components/ui';
-import { GUTTER, RADIUS, SPACE, themedStyles } from '../../theme';
+import { GUTTER, RADIUS, SPACE, themedStyles, useIsDesk } from '../../theme';
 import { filterName } from './filterNames';
 import { FilterSheet } from './FilterSheet';
 
@@ -15,6 +15,27 @@ function shortcutsFor({ filters, matches, shortlist }) {
     matches.personalized && { name: 'band', value: 'top', icon: 'star-outline' },
     shortlist.ids.length > 0 && { name: 'saved', value: true, icon: 'heart-outline' },
   ].filter((shortcut) => shortcut && !filters[shortcut.name]);
+}
+
+// A mouse cannot swipe, so at a desk the chips wrap.
+function ChipLine({ children }) {
+  const styles = useStyles();
+  if (useIsDesk())
+    return (
+      <Row wrap style={styles.chips}>
+        {children}
+      </Row>
+    );
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.chips}
+    >
+      {children}
+    </ScrollView>
+  );
 }
 
 export function FilterBar({ found, onChange }) {
@@ -64,12 +85,7 @@ export function FilterBar({ found, onChange }) {
           )}
         </Tap>
       </Row>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.chips}
-      >
+      <ChipLine>
         {active.map((filter) => (
           <Chip
             key={`${filter.name}:${filter.value}`}
@@ -98,7 +114,7 @@ export function FilterBar({ found, onChange }) {
             onPress={() => setOpen(true)}
           />
         )}
-      </ScrollView>
+      </ChipLine>
       {open && <FilterSheet found={found} onChange={onChange} onClose={() => setOpen(false)} />}
     </View>
   );
@@ -122,5 +138,5 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.card,
   },
   inUse: { borderColor: colors.amber, backgroundColor: colors.amberWash },
-  chips: { gap: SPACE.sm, paddingHorizontal: GUTTER, paddingVertical: SPACE.xs },
+  chips: { columnGap: SPACE.sm, rowGap: 0, paddingHorizontal: GUTTER, paddingVertical: SPACE.xs },
 }));

@@ -19,12 +19,17 @@ import { PreviewCard } from './PreviewCard';
 import { SameSpotDialog } from './SameSpotDialog';
 import { useMarkers } from './useMarkers';
 
-const BUTTONS = { width: 60, height: 210 };
 const OUTLINES = {
   queryKey: ['appellations'],
   queryFn: async () => (await api.get('/appellations')).appellations,
   staleTime: HOUR,
 };
+
+// Roughly where the buttons and the key lie, for the base's names to keep clear of.
+const controlBoxes = ({ width, height }, bottom) => [
+  { x: width - 30, y: 105, width: 60, height: 210 },
+  { x: 190, y: height - bottom / 2, width: 380, height: bottom + 80 },
+];
 
 function MapFailure({ resetErrorBoundary }) {
   const { t } = useTranslation('explore');
@@ -76,7 +81,7 @@ export function MapPane({
           <MapSurface
             label={t('map.label')}
             {...{ camera, flight, size, markers, outlines }}
-            occupied={[...occupied, { ...BUTTONS, x: size.width - BUTTONS.width / 2, y: BUTTONS.height / 2 }]}
+            occupied={[...occupied, ...controlBoxes(size, bottom)]}
             onCameraChange={view.onCameraChange}
             onPress={() => press(null)}
             onMarkerPress={press}
@@ -142,7 +147,7 @@ const useStyles = themedStyles(({ colors, lift }) => ({
   pane: { flex: 1, overflow: 'hidden', backgroundColor: colors.inset },
   top: { position: 'absolute', top: SPACE.md, left: SPACE.md, right: SPACE.md },
   buttons: { alignSelf: 'flex-end' },
-  foot: { position: 'absolute', left: SPACE.md, right: SPACE.md, alignItems: 'center', gap: SPACE.sm },
+  foot: { position: 'absolute', left: SPACE.md, right: SPACE.md, gap: SPACE.sm },
   party: {
     alignSelf: 'flex-start',
     borderRadius: RADIUS.control,

@@ -43,11 +43,10 @@ function ResultRow({ winery, found, ...card }) {
   );
 }
 
-function Controls({ found: { sort, matches, origin }, link, onChooseOrigin }) {
+function Whereabouts({ origin, link, onChooseOrigin }) {
   const { t } = useTranslation('explore');
-  const sorts = SORTS.filter((value) => value !== 'match' || matches.personalized);
   return (
-    <Stack gap="xs" style={styles.controls}>
+    <Stack gap="xs" style={styles.whereabouts}>
       <OriginBanner origin={origin} onChoose={onChooseOrigin} />
       <Row wrap spread gap="none">
         <Chip
@@ -66,12 +65,6 @@ function Controls({ found: { sort, matches, origin }, link, onChooseOrigin }) {
           />
         )}
       </Row>
-      <Segments
-        label={t('list.sort')}
-        options={sorts.map((value) => ({ value, title: t(`list.sorts.${value}`) }))}
-        value={sort}
-        onChange={(value) => link.change({ sort: value })}
-      />
     </Stack>
   );
 }
@@ -81,7 +74,8 @@ export function ResultList({ found, link, scene, pairing, onChooseOrigin }) {
   const { t } = useTranslation('explore');
   const list = useRef();
   const paddingBottom = useBottomClearance();
-  const { results, sort, filters, origin } = found;
+  const { results, sort, filters, origin, matches } = found;
+  const sorts = SORTS.filter((value) => value !== 'match' || matches.personalized);
   const rows = link.inArea ? results.filter(viewTest(scene.camera, scene.size)) : results;
 
   useEffect(() => {
@@ -105,9 +99,14 @@ export function ResultList({ found, link, scene, pairing, onChooseOrigin }) {
 
   return (
     <View role="group" aria-label={t('list.label')} style={styles.fill}>
-      <View style={styles.gutter}>
-        <Controls found={found} link={link} onChooseOrigin={onChooseOrigin} />
-      </View>
+      <Segments
+        label={t('list.sort')}
+        options={sorts.map((value) => ({ value, title: t(`list.sorts.${value}`) }))}
+        value={sort}
+        style={styles.sorts}
+        onChange={(value) => link.change({ sort: value })}
+      />
+
       <FlashList
         ref={list}
         data={rows}
@@ -117,6 +116,7 @@ export function ResultList({ found, link, scene, pairing, onChooseOrigin }) {
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={{ ...styles.gutter, paddingBottom }}
+        ListHeaderComponent={<Whereabouts {...{ origin, link, onChooseOrigin }} />}
         ListEmptyComponent={
           results.length ? (
             <Banner
@@ -137,7 +137,8 @@ export function ResultList({ found, link, scene, pairing, onChooseOrigin }) {
 const styles = {
   fill: { flex: 1 },
   gutter: { paddingHorizontal: GUTTER },
-  controls: { paddingBottom: SPACE.sm },
+  sorts: { marginHorizontal: GUTTER, marginBottom: SPACE.sm },
+  whereabouts: { paddingBottom: SPACE.xs },
   row: { paddingBottom: 10 },
   roomToSave: { width: TARGET - SPACE.xl },
   save: { position: 'absolute', top: SPACE.xs, right: SPACE.xs },

@@ -8,7 +8,10 @@ const TYPING_PAUSE_MS = 400;
 export function useFollowing({ scene, measured, flyTo }, { chosen, cardCover, filters, linkedCamera }) {
   const reveal = useEffectEvent(() => flyTo(cameraForWinery({ ...scene, cover: cardCover }, chosen)));
   const chosenId = chosen?.id;
-  useEffect(() => void (measured && chosenId && reveal()), [measured, chosenId, cardCover.bottom]);
+  useEffect(
+    () => void (measured && chosenId && reveal()),
+    [measured, chosenId, cardCover.bottom, scene.size.height],
+  );
 
   // These two filters name a place. A link that brings its own camera keeps it.
   const place = [filters.q, filters.appellation].flat().join('');

@@ -1,0 +1,95 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+import { regionOf } from '#core/explore/camera.js';
+import { openApp, withStandIn } from './support/app';
+
+const mockAnimateToRegion = jest.fn();
+
+jest.mock('react-native-maps', () => {
+  const { useImperativeHandle } = require('react');
+  const { View } = require('react-native');
+  function MapView({ ref, ...props }) {
+    useImperativeHandle(ref, () => ({ animateToRegion: mockAnimateToRegion }));
+    return <View testID="map" {...props} />;
+  }
+  const Marker = (props) => <View testID="marker" {...props} />;
+  return { __esModule: true, default: MapView, Marker, Polyline: View, PROVIDER_GOOGLE: 'google' };
+});
+jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
+jest.mock('expo-location', () => ({
+  Accuracy: {},
+  getForegroundPermissionsAsync: async () => ({ status: 'denied' }),
+}));
+
+const server = withStandIn();
+const SIZE = { width: 390, height: 600 };
+
+const markerNames = () =>
+  screen
+    .queryAllByTestId('marker')
+    .map(({ props }) => props.accessibilityLabel)
+    .sort();
+const lastRegion = () => mockAnimateToRegion.mock.lastCall[0];
+
+async function openMap(path, account) {
+  Dimensions.set({ window: { width: 390, height: 844, scale: 2, fontScale: 1 } });
+  await openApp(path, account);
+  fireEvent(await screen.findByLabelText('Zoom in'), 'layout', { nativeEvent: { layout: SIZE } });
+  const map = await screen.findByTestId('map');
+  fireEvent(map, 'mapReady');
+  return map;
+}
+
+test("Google's map draws the markers, and follows presses with its camera", async () => {
+  const map = await openMap('/explore?at=38.44,-122.4,8.5');
+  expect(map.props).toMatchObject({
+    provider: 'google',
+    initialRegion: regionOf({ lat: 38.44, lng: -122.4, zoom: 8.5 }, SIZE),
+  });
+  expect(
+    await screen.findByText('Location is off, so distances are from the valley centre.'),
+  ).toBeOnTheScreen();
+  expect(mockAnimateToRegion).not.toHaveBeenCalled();
+
+  fireEvent.press(screen.getByLabelText(/^\d wineries near/));
+  expect(lastRegion().longitudeDelta).toBeLessThan(map.props.initialRegion.longitudeDelta / 2);
+  expect(lastRegion().latitudeDelta).toBeGreaterThan(0);
+  expect(markerNames()).toEqual(expect.arrayContaining(['Larkspur Bench Cellars', 'Quail Gate Winery']));
+
+  // Android reports a marker's press to the map as well, which must not close the card.
+  const coordinate = { latitude: 38.459, longitude: -122.42 };
+  fireEvent.press(screen.getByLabelText('Larkspur Bench Cellars'));
+  fireEvent(map, 'press', { nativeEvent: { action: 'marker-press', coordinate } });
+  expect(await screen.findByText(/^Next free: Today, 10:00 AM/)).toBeOnTheScreen();
+  fireEvent(map, 'press', { nativeEvent: { coordinate } });
+  expect(screen.queryByText(/^Next free/)).toBeNull();
+
+  fireEvent(map, 'regionChangeComplete', regionOf({ lat: 38.256, lng: -122.35, zoom: 15 }, SIZE));
+  expect(markerNames()).toEqual(['Fog Hollow Vineyards']);
+  fireEvent.press(screen.getByLabelText('Zoom in'));
+  expect(lastRegion().longitudeDelta).toBeCloseTo(
+    regionOf({ lat: 38.256, lng: -122.35, zoom: 16 }, SIZE).longitudeDelta,
+    8,
+  );
+});
+
+test('a pin carries its band, and is redrawn only just after its look changes', async () => {
+  const traveller = await server.signIn();
+  await traveller.http.put('/taste-profile', {
+    sweetness: 1,
+    body: 5,
+    acidity: 3,
+    tannin: 5,
+    oak: 4,
+    styles: ['red'],
+  });
+  await openMap('/explore?winery=larkspur', traveller);
+  const pin = await screen.findByLabelText('Larkspur Bench Cellars, Top match');
+  expect(pin.props.coordinate).toEqual({ latitude: 38.459, longitude: -122.42 });
+  await waitFor(() => expect(pin.props.tracksViewChanges).toBe(false));
+
+  await act(async () => fireEvent.press(screen.getByLabelText('Save Larkspur Bench Cellars')));
+  expect(screen.getByLabelText('Larkspur Bench Cellars, Top match, Saved').props.tracksViewChanges).toBe(
+    true,
+  );
+});
