@@ -17,6 +17,46 @@ function shortcutsFor({ filters, matches, shortlist }) {
   ].filter((shortcut) => shortcut && !filters[shortcut.name]);
 }
 
+// The link learns of a keystroke a moment late, which would throw the caret, so the field keeps its own text.
+function SearchField({ linked, onSearch }) {
+  const { t } = useTranslation('explore');
+  const styles = useStyles();
+  const [{ text, seen }, setState] = useState({ text: linked, seen: linked });
+  if (linked !== seen) setState({ text: linked, seen: linked });
+
+  function type(typed) {
+    setState({ text: typed, seen });
+    onSearch(typed);
+  }
+
+  return (
+    <Field
+      hideLabel
+      label={t('search.label')}
+      placeholder={t('search.placeholder')}
+      icon="search"
+      value={text}
+      maxLength={LONGEST_SEARCH}
+      autoCorrect={false}
+      returnKeyType="search"
+      onChangeText={type}
+      end={
+        Boolean(text) && (
+          <IconButton
+            icon="close-circle"
+            size={18}
+            color="faintInk"
+            label={t('search.clear')}
+            onPress={() => type('')}
+            style={styles.clear}
+          />
+        )
+      }
+      style={styles.field}
+    />
+  );
+}
+
 // A mouse cannot swipe, so at a desk the chips wrap.
 function ChipLine({ children }) {
   const styles = useStyles();
@@ -48,30 +88,7 @@ export function FilterBar({ found, onChange }) {
   return (
     <View>
       <Row style={styles.search}>
-        <Field
-          hideLabel
-          label={t('search.label')}
-          placeholder={t('search.placeholder')}
-          icon="search"
-          value={filters.q ?? ''}
-          maxLength={LONGEST_SEARCH}
-          autoCorrect={false}
-          returnKeyType="search"
-          onChangeText={(q) => onChange({ q })}
-          end={
-            Boolean(filters.q) && (
-              <IconButton
-                icon="close-circle"
-                size={18}
-                color="faintInk"
-                label={t('search.clear')}
-                onPress={() => onChange({ q: '' })}
-                style={styles.clear}
-              />
-            )
-          }
-          style={styles.field}
-        />
+        <SearchField linked={filters.q ?? ''} onSearch={(q) => onChange({ q })} />
         <Tap
           label={t('filters.open', { count: active.length })}
           onPress={() => setOpen(true)}

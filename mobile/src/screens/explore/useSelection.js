@@ -5,8 +5,11 @@ import { nearestFirst } from '#core/explore/order.js';
 export function useSelection(results, { winery: chosenId, change }) {
   // A walk keeps the order of distance from where it began, so Next never doubles back.
   const [walk, setWalk] = useState({ number: 0, fromId: chosenId, atId: chosenId });
-  if (chosenId && chosenId !== walk.atId)
-    setWalk({ number: walk.number + 1, fromId: chosenId, atId: chosenId });
+  if (chosenId !== walk.atId) {
+    const stepped = chosenId && chosenId === walk.nextId;
+    const next = stepped ? walk : { number: walk.number + 1, fromId: chosenId };
+    setWalk({ ...next, atId: chosenId, nextId: null });
+  }
 
   const chosen = results.find(({ id }) => id === chosenId);
   const start = chosen && (results.find(({ id }) => id === walk.fromId) ?? chosen);
@@ -22,13 +25,10 @@ export function useSelection(results, { winery: chosenId, change }) {
     total: route.length,
     /** Changes with each new choice, but not with a step. */
     walkNumber: walk.number,
-    choose(winery) {
-      if (winery) setWalk({ number: walk.number + 1, fromId: winery.id, atId: winery.id });
-      change({ winery: winery?.id });
-    },
+    choose: (winery) => change({ winery: winery?.id }),
     step(by) {
       const { id } = route.at((at + by) % route.length);
-      setWalk({ ...walk, atId: id });
+      setWalk({ ...walk, nextId: id });
       change({ winery: id });
     },
   };
