@@ -3,7 +3,7 @@ import { distanceKm } from '#core/valley/distance.js';
 import { nearestTown } from '#core/valley/towns.js';
 import { withoutKind } from './address.js';
 import { STRETCHES } from './gazetteer.js';
-import { interpolate, positionAt, project, townOn } from './stretch.js';
+import { interpolate, positionAt, project, setbackOf, townOn } from './stretch.js';
 
 // Two known addresses this close have only a straight line between them.
 const NEXT_DOOR_KM = 0.4;
@@ -29,14 +29,11 @@ export const streetKeysFor = ({ street }) => [
   ]),
 ];
 
-/** The stretches that an address may lie on, first those whose name it gives most exactly. */
-function stretchesFor({ street, side, town }) {
-  const misfit = (stretch) => Number(stretch.streets[0] !== street) * 2 + Number(stretch.side !== side);
-  return STRETCHES.filter(
+const stretchesFor = ({ street, side, town }) =>
+  STRETCHES.filter(
     (stretch) =>
       isNamed(stretch, street) && agree(stretch.side, side) && (!town || stretch.towns.includes(town)),
-  ).sort((a, b) => misfit(a) - misfit(b));
-}
+  );
 
 /** On the line between the nearest known numbers either side, where those stand within `mostKm`. */
 function betweenNeighbours(number, known, mostKm) {
@@ -58,7 +55,7 @@ function alongRoad(stretch, number, marks) {
     Math.max(...distances) + MOST_PAST_LAST_MARK_KM,
     stretch.lengthKm + MOST_PAST_ROAD_END_KM,
   );
-  return km >= from && km <= to ? positionAt(stretch, km) : undefined;
+  return km >= from && km <= to ? positionAt(stretch, km, setbackOf(marks, number)) : undefined;
 }
 
 function onStretch(stretch, number, known) {
@@ -66,12 +63,13 @@ function onStretch(stretch, number, known) {
   const learned = known
     .filter((point) => stretch.streets.includes(point.street) && agree(stretch.side, point.side))
     .filter((point) => distanceKm(point, expectedAt(point)) <= SAME_STRETCH_KM)
-    .map((point) => ({ ...point, km: project(stretch, point).km }));
+    .map((point) => ({ ...point, ...project(stretch, point) }));
   const marks = [...learned, ...stretch.marks];
   const exact = marks.find((mark) => mark.number === number);
   const position =
     exact ?? betweenNeighbours(number, marks, NEXT_DOOR_KM) ?? alongRoad(stretch, number, marks);
-  return position && { ...position, stretch, exact: learned.includes(exact) };
+  const numberGap = Math.min(...marks.map((mark) => Math.abs(mark.number - number)));
+  return position && { ...position, stretch, numberGap, exact: learned.includes(exact) };
 }
 
 function nameOf({ street, side }) {
@@ -91,9 +89,13 @@ export function locate(address, known) {
   const recorded = neighbours
     .filter((point) => point.number === number)
     .map((point) => ({ ...point, exact: true }));
+  const byAlias = ({ stretch }) => Number(stretch.streets[0] !== street);
   const onRoads = stretchesFor(address)
     .map((stretch) => onStretch(stretch, number, known))
-    .filter(Boolean);
+    .filter(Boolean)
+    // A road's own name beats an alias. After that, as numbering skips most of each thousand,
+    // the stretch with the nearest known number is the likeliest.
+    .sort((a, b) => byAlias(a) - byAlias(b) || a.numberGap - b.numberGap);
   const offRoads = onRoads.length ? undefined : betweenNeighbours(number, neighbours, SAME_STREET_KM);
 
   const places = [...recorded, ...onRoads, offRoads]

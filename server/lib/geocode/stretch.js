@@ -1,20 +1,25 @@
 // A stretch is a length of road whose house numbers run one way. Its marks tie numbers to distances along it.
 import CheapRuler from 'cheap-ruler';
+import { sum } from '#core/collections.js';
 import { distanceKm, VALLEY_CENTRE } from '#core/valley/distance.js';
 import { points } from '#core/valley/points.js';
 import { ROAD_BY_NAME } from '#core/valley/roads.js';
 import { TOWNS } from '#core/valley/towns.js';
 import { parseStreet } from './address.js';
 
+// Out here a building stands behind its vines.
+const USUAL_SETBACK_KM = 0.2;
+
 const ruler = new CheapRuler(VALLEY_CENTRE.lat);
 const toPair = ({ lat, lng }) => [lng, lat];
 
-/** How far along a stretch a position lies, and how far to the side of it. */
+/** How far along a stretch a position lies, and how far to the right of it (negative for the left). */
 export function project({ line }, position) {
   const { point, index } = ruler.pointOnLine(line, toPair(position));
+  const turn = ruler.bearing(point, toPair(position)) - ruler.bearing(line[index], line[index + 1]);
   return {
     km: ruler.lineDistance([...line.slice(0, index + 1), point]),
-    asideKm: ruler.distance(point, toPair(position)),
+    asideKm: ruler.distance(point, toPair(position)) * Math.sin((turn * Math.PI) / 180),
   };
 }
 
@@ -30,6 +35,15 @@ export const townOn = ({ towns }, position) =>
   TOWNS.filter(({ name }) => towns.includes(name)).sort(
     (a, b) => distanceKm(position, a) - distanceKm(position, b),
   )[0].name;
+
+/**
+ * How far to the right of the road a number's building is likely to stand. Odd and even numbers face each
+ * other, and the marks vote on which way round; a split vote leaves it on the road.
+ */
+export function setbackOf(marks, number) {
+  const votes = marks.map((mark) => Math.sign(mark.asideKm) * ((mark.number - number) % 2 ? -1 : 1));
+  return (USUAL_SETBACK_KM * sum(votes)) / votes.length;
+}
 
 /** Reads one field off the marks at a value of another. Past the ends, the overall rate carries on. */
 export function interpolate(marks, known, value, wanted) {
@@ -50,7 +64,7 @@ export function stretchOf(name, { towns, anchors, along = [name], also = [] }) {
     .map((anchor) => {
       const [number, text] = anchor.split('@');
       const [position] = points(text);
-      return { number: Number(number), ...position, km: project({ line }, position).km };
+      return { number: Number(number), ...position, ...project({ line }, position) };
     });
   const { street, side } = parseStreet(name);
   const streets = [street, ...also.map((other) => parseStreet(other).street)];
