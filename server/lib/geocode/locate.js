@@ -89,13 +89,14 @@ export function locate(address, known) {
   const recorded = neighbours
     .filter((point) => point.number === number)
     .map((point) => ({ ...point, exact: true }));
-  const byAlias = ({ stretch }) => Number(stretch.streets[0] !== street);
+  const misnamed = ({ stretch }) =>
+    Number(stretch.streets[0] !== street) + Number(side !== '' && side !== stretch.side);
   const onRoads = stretchesFor(address)
     .map((stretch) => onStretch(stretch, number, known))
     .filter(Boolean)
-    // A road's own name beats an alias. After that, as numbering skips most of each thousand,
+    // The name as given, side and all, comes first. After that, as numbering skips most of each thousand,
     // the stretch with the nearest known number is the likeliest.
-    .sort((a, b) => byAlias(a) - byAlias(b) || a.numberGap - b.numberGap);
+    .sort((a, b) => misnamed(a) - misnamed(b) || a.numberGap - b.numberGap);
   const offRoads = onRoads.length ? undefined : betweenNeighbours(number, neighbours, SAME_STREET_KM);
 
   const places = [...recorded, ...onRoads, offRoads]
