@@ -1,4 +1,5 @@
 // Paints one square of the web map's base, from the facts in core/valley.
+import { range } from 'd3-array';
 import { oncePer } from '#core/collections.js';
 import { clamp, WORLD_SIZE } from '#core/explore/camera.js';
 import { ROADS } from '#core/valley/roads.js';
@@ -18,6 +19,8 @@ import {
 const SHOWN_FROM = { localRoads: 11, contours: 12, plots: 13, vines: 15 };
 const ROAD_BEND = 0.8;
 const VALLEY_TILT = -0.63;
+const [COS, SIN] = [Math.cos(VALLEY_TILT), Math.sin(VALLEY_TILT)];
+const BLOCK = { pitch: 0.9, side: 0.76, greensAbove: 0.68 };
 const PLOT = { width: 1.7, length: 2.1, headland: 0.07, vineGap: 0.11 };
 
 const rowOf = (lat) => onSheet({ lat, lng: 0 })[1];
@@ -80,15 +83,32 @@ function paintVines(pen, [x, y, width, length], lengthwise) {
   pen.stroke();
 }
 
-// A patchwork that lies along the valley. It is a symbol for vineyards, and shows no real parcel.
-function paintPlots({ pen, left, top, side, scale, zoom }, land) {
-  const [cos, sin] = [Math.cos(VALLEY_TILT), Math.sin(VALLEY_TILT)];
+/** Calls `paint` with the pen turned to lie along the valley and kept inside `shape`, and with the tile's place. */
+function alongTheValley(tile, shape, paint) {
+  const { pen, left, top, side } = tile;
   const [x, y] = [left + side / 2, top + side / 2];
-  const [across, along] = [x * cos + y * sin, y * cos - x * sin];
-  const reach = side * 0.75;
   pen.save();
-  pen.clip(FLOORS);
+  pen.clip(shape);
   pen.rotate(VALLEY_TILT);
+  paint({ ...tile, across: x * COS + y * SIN, along: y * COS - x * SIN, reach: side * 0.75 });
+  pen.restore();
+}
+
+// Plots and blocks are symbols for vineyard and town, and show no real parcel or street.
+function paintBlocks({ pen, across, along, reach }, land) {
+  const startsNear = (middle) =>
+    range(Math.floor((middle - reach) / BLOCK.pitch), (middle + reach) / BLOCK.pitch).map(
+      (at) => at * BLOCK.pitch,
+    );
+  pen.beginPath();
+  for (const x of startsNear(across))
+    for (const y of startsNear(along))
+      if (noise(x * 1.7, y * 1.7) < BLOCK.greensAbove) pen.rect(x, y, BLOCK.side, BLOCK.side);
+  pen.fillStyle = land.block;
+  pen.fill();
+}
+
+function paintPlots({ pen, across, along, reach, scale, zoom }, land) {
   Object.assign(pen, { strokeStyle: land.vines, lineWidth: (zoom - 14) / 1.5 / scale });
   for (
     let strip = Math.floor((across - reach) / PLOT.width);
@@ -99,13 +119,12 @@ function paintPlots({ pen, left, top, side, scale, zoom }, land) {
     for (let plot = Math.floor((along - reach) / PLOT.length) - 1; endOf(plot) < along + reach; plot += 1) {
       const luck = Math.floor(Math.abs(noise(strip * 3.7 + 0.5, plot * 9.1)) * 1000);
       const box = [strip * PLOT.width, endOf(plot), PLOT.width, endOf(plot + 1) - endOf(plot)];
-      if (luck % 7 === 0 || box[0] * sin + box[1] * cos > MARSH_BEGINS) continue;
+      if (luck % 7 === 0 || box[0] * SIN + box[1] * COS > MARSH_BEGINS) continue;
       pen.fillStyle = land.plots[luck % land.plots.length];
       pen.fillRect(box[0], box[1], box[2] - PLOT.headland, box[3] - PLOT.headland);
       if (zoom >= SHOWN_FROM.vines) paintVines(pen, box, luck % 3 === 0);
     }
   }
-  pen.restore();
 }
 
 function paintLand(tile, land) {
@@ -118,8 +137,9 @@ function paintLand(tile, land) {
   if (zoom >= SHOWN_FROM.contours)
     stroke(tile, contourLines(), land.contour, Math.min(1.4, 0.4 * tile.weight));
   fill(tile, FLOORS, land.floor);
-  if (zoom >= SHOWN_FROM.plots) paintPlots(tile, land);
+  if (zoom >= SHOWN_FROM.plots) alongTheValley(tile, FLOORS, (turned) => paintPlots(turned, land));
   fill(tile, TOWNS, land.town);
+  if (zoom >= SHOWN_FROM.plots) alongTheValley(tile, TOWNS, (turned) => paintBlocks(turned, land));
 }
 
 function paintWater(tile, land) {
