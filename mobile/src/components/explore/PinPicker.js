@@ -49,7 +49,7 @@ export function PinPicker({ position, onChange, label }) {
     key: 'pin',
     lat,
     lng,
-    label: t('picker.pin', { lat, lng }),
+    label: t('picker.pin', { latitude: lat, longitude: lng }),
     face: <PinFace chosen />,
     onDrop: move,
   };
