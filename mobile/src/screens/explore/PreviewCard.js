@@ -42,6 +42,7 @@ function Preview({ found, selection: { chosen: winery, at, total, step }, onClos
   const panel = usePanel(onClose);
   const { matches, origin, shortlist, filters } = found;
   const { opening, offering, words } = useNextTasting(found, winery);
+  const match = matches.forWinery(winery);
   const km = distanceKm(origin.position, winery);
 
   const book = () =>
@@ -64,7 +65,13 @@ function Preview({ found, selection: { chosen: winery, at, total, step }, onClos
           <Text variant="caption" color="softInk">
             {joinFacts(winery.appellation ?? winery.town, formatTier(winery.priceTier), formatMiles(km))}
           </Text>
-          <MatchLine match={matches.forWinery(winery)} />
+          {match ? (
+            <MatchLine match={match} />
+          ) : (
+            <Text variant="caption" color="faintInk" numberOfLines={2}>
+              {winery.description}
+            </Text>
+          )}
         </Stack>
         <View style={styles.corner}>
           <IconButton icon="close" size={20} color="softInk" label={t('close')} onPress={onClose} />

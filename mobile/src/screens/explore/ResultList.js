@@ -15,6 +15,7 @@ import { GUTTER, SPACE, TARGET } from '../../theme';
 import { NoResults } from './NoResults';
 import { OriginBanner } from './OriginBanner';
 import { originName } from './OriginDialog';
+import { useKeptPlace } from './useKeptPlace';
 
 // A ranked list must follow its ranking, and not hold on to the row that happened to be on top.
 const FOLLOW_THE_ORDER = { disabled: true };
@@ -73,6 +74,7 @@ function Whereabouts({ origin, link, onChooseOrigin }) {
 export function ResultList({ found, link, scene, pairing, onChooseOrigin }) {
   const { t } = useTranslation('explore');
   const list = useRef();
+  const { onScroll, onLayout } = useKeptPlace(list);
   const paddingBottom = useBottomClearance();
   const { results, sort, filters, origin, matches } = found;
   const sorts = SORTS.filter((value) => value !== 'match' || matches.personalized);
@@ -98,7 +100,7 @@ export function ResultList({ found, link, scene, pairing, onChooseOrigin }) {
     };
 
   return (
-    <View role="group" aria-label={t('list.label')} style={styles.fill}>
+    <View role="group" aria-label={t('list.label')} onLayout={onLayout} style={styles.fill}>
       <Segments
         label={t('list.sort')}
         options={sorts.map((value) => ({ value, title: t(`list.sorts.${value}`) }))}
@@ -110,6 +112,7 @@ export function ResultList({ found, link, scene, pairing, onChooseOrigin }) {
       <FlashList
         ref={list}
         data={rows}
+        onScroll={onScroll}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <ResultRow winery={item} found={found} {...pairedWith(item)} />}
         maintainVisibleContentPosition={FOLLOW_THE_ORDER}
