@@ -1,6 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { regionOf } from '#core/explore/camera.js';
+// Loaded here, so that compiling them on a cold cache does not count against a test's wait.
+import '../src/lib/map/surface';
+import '../src/screens/explore/ExplorerTab';
 import { openApp, withStandIn } from './support/app';
 
 const mockAnimateToRegion = jest.fn();

@@ -3,7 +3,7 @@ import { loadSurface } from '../../lib/map/load';
 // The map is fetched with its screen, so that it is there when the signal has gone. The list works without it.
 async function load() {
   Promise.resolve(loadSurface()).catch(() => {});
-  return import('./ExploreScreen');
+  return import('./ExplorerTab');
 }
 
 export default [{ name: 'Explore', path: 'explore', title: 'explore:titles.explore', load, tab: 'map' }];

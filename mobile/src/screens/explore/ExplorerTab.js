@@ -4,7 +4,7 @@ import { Loaded, Screen } from '../../components/ui';
 import { useCatalogQuery } from '../../stores/catalog';
 import { Explorer } from './Explorer';
 
-export default function ExploreScreen() {
+export default function ExplorerTab() {
   const { t } = useTranslation('explore');
   const catalog = useCatalogQuery();
   // The gesture root is here and not around the app, so that the first screen does not wait for its code.
