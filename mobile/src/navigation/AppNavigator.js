@@ -7,6 +7,7 @@ import { PortalHost } from '@rn-primitives/portal';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Toasts } from '../components/ui';
 import { FONT_FILES } from '../lib/fonts';
@@ -28,13 +29,13 @@ const SCREENS = Object.fromEntries(ROUTES.map((route) => [route.name, framed(rou
 SplashScreen.preventAutoHideAsync();
 
 // A traveller's screens are fetched soon after the first one, so that they open when the signal has gone.
-function onReady() {
-  SplashScreen.hide();
+function preloadScreens() {
   const forTravellers = ROUTES.filter(({ load, access = 'user' }) => load && access === 'user');
-  setTimeout(
-    () => forTravellers.forEach(({ load }) => Promise.resolve(load()).catch(() => {})),
+  const timer = setTimeout(
+    () => forTravellers.forEach(({ load }) => load().catch(() => {})),
     PRELOAD_AFTER_MS,
   );
+  return () => clearTimeout(timer);
 }
 
 function Tabs() {
@@ -57,12 +58,13 @@ export function AppNavigator() {
   const { colors, dark } = useTheme();
   const [fontsLoaded, fontError] = useFonts({ ...FONT_FILES, ...Ionicons.font });
   const started = useStartup();
+  useEffect(preloadScreens, []);
   if (!started || !(fontsLoaded || fontError)) return null;
 
   return (
     <NavigationContainer
       linking={linking}
-      onReady={onReady}
+      onReady={() => SplashScreen.hide()}
       theme={{
         ...DefaultTheme,
         dark,

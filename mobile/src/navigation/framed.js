@@ -60,10 +60,7 @@ export function framed({ screen, load, title, access, modal, tab }) {
     const focused = useIsFocused();
     // On the web a tab that is out of sight stays in the page, where the keyboard would still reach it.
     return (
-      <View
-        role={focused ? 'main' : undefined}
-        style={[styles.fill, tab && !focused && Platform.OS === 'web' && styles.hidden]}
-      >
+      <View role="main" style={[styles.fill, tab && !focused && Platform.OS === 'web' && styles.hidden]}>
         <OfflineFrame offline={offline && focused}>
           <ErrorBoundary FallbackComponent={Crashed} onReset={reload}>
             <Suspense
