@@ -21,7 +21,7 @@ export async function buildContext({ config, db, now, announce }) {
     mailer: createMailer({ config, log, announce }),
     catalog: await openCatalog(db),
   };
-  context.processor = createProcessor(context);
+  context.processor = await createProcessor(context);
   context.crowd = await openCrowd(context);
   return context;
 }

@@ -1,1 +1,21 @@
-export const createProcessor = () => ({});
+// The card processor: Stripe, or the demo's stand-in. Each `ref` is the processor's own id for a thing.
+// A call that throws has an unknown outcome, so every one may be repeated.
+//
+//   patience                                      ms after which work that was begun is taken over
+//   addCustomer(email) -> ref                     removeCustomer(ref)
+//   startCardSetup({ customer, returnUrl })       -> { setupId, url }
+//   collectCard({ customer, setupId, demoCard })  -> { ref, brand, last4, expMonth, expYear }
+//   removeCard(ref)
+//   openPayment({ customer, card, amount, chargeId }) -> ref; moves no money
+//   confirmPayment(ref, key)                      -> null if paid, or else a refusal; pays at most once
+//   cancelPayment(ref)                            -> true if it can never be paid, false if it has been
+//   listRefunds(ref)                              -> [{ amount, status: pending | refunded | failed, reason }]
+//   refundPayment(ref, key)                       -> one of those, for all that is left of the payment
+//
+// A refusal is 'payment_refused', 'authentication_required', or 'payment_unavailable' when the card is
+// not at fault.
+import { demoProcessor } from './demoProcessor.js';
+
+// Stripe's SDK is large, and the demo has no use for it.
+export const createProcessor = async ({ config, db }) =>
+  config.demo ? demoProcessor(db) : (await import('./stripeProcessor.js')).stripeProcessor(config);

@@ -1,0 +1,38 @@
+import { z } from 'zod';
+import { MOST_NIGHTS } from '../booking/terms.js';
+import { id, text } from './common.js';
+
+export const MOST_NOTES = 500;
+export const DEMO_CARDS = ['approved', 'declined'];
+
+const cents = z.int().min(0);
+
+export const partySize = z.int().min(1);
+export const nights = z.int().min(1).max(MOST_NIGHTS);
+
+export const bookingOrder = z.object({
+  slotId: z.string().min(1).max(220),
+  partySize,
+  nights: nights.optional(),
+  notes: text(MOST_NOTES).default(''),
+  paymentMethodId: id.nullish(),
+  expectedAmount: cents.optional(),
+});
+
+export const cancellation = z.object({ expectedRefund: cents.optional() });
+
+/** What staff tell the traveller when they decline or cancel. */
+export const staffExplanation = z.object({ note: text(MOST_NOTES).default('') });
+
+export const cardSetup = z.object({
+  returnPath: z
+    .string()
+    .max(1000)
+    .regex(/^\/[!-~]*$/, 'must be a path on this server')
+    .optional(),
+});
+
+export const newCard = z.object({ demoCard: z.enum(DEMO_CARDS).optional(), setupId: id.optional() });
+
+/** Where the card page sends a phone when it is done, which closes the in-app browser. */
+export const CARD_RETURN_LINK = 'winetasting://card-return';

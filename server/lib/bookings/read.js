@@ -1,0 +1,96 @@
+// Bookings in the shape that the API gives them. An attempt whose payment is unsettled is not one yet.
+import { prepared } from '../../db/queries.js';
+
+const OWN_COLUMNS = [
+  'id',
+  'userId',
+  'offeringId',
+  'slotId',
+  'title',
+  'start',
+  'end',
+  'nights',
+  'partySize',
+  'amount',
+  'cancelDeadline',
+  'status',
+  'expiresAt',
+  'declineReason',
+  'cancelledBy',
+  'notes',
+  'itineraryNotes',
+  'staffNote',
+  'ratePromptedAt',
+  'createdBy',
+  'createdAt',
+];
+
+const selectBookings = (db) =>
+  db
+    .selectFrom('bookings')
+    .innerJoin('offerings', 'offerings.id', 'bookings.offeringId')
+    .innerJoin('providers', 'providers.id', 'offerings.providerId')
+    .leftJoin('charges', (join) =>
+      join.onRef('charges.bookingId', '=', 'bookings.id').on('charges.status', '=', 'paid'),
+    )
+    .leftJoin('refunds', 'refunds.bookingId', 'bookings.id')
+    .leftJoin('balloonCheckIns', 'balloonCheckIns.bookingId', 'bookings.id')
+    .select(OWN_COLUMNS.map((column) => `bookings.${column}`))
+    .select([
+      'charges.id as paymentId',
+      'refunds.amount as refundAmount',
+      'refunds.status as refundStatus',
+      'offerings.providerId',
+      'offerings.wineIds',
+      'offerings.balloon',
+      'providers.type as providerType',
+      'providers.name as providerName',
+      'providers.addressLine',
+      'providers.phone',
+      'balloonCheckIns.passengers',
+      'balloonCheckIns.safetyAcknowledgedAt',
+      'balloonCheckIns.checkedInAt',
+    ])
+    .where('bookings.status', '!=', 'attempt')
+    .orderBy('bookings.start')
+    .orderBy('bookings.createdAt')
+    .orderBy('bookings.id');
+
+const asBooking = ({ passengers, safetyAcknowledgedAt, checkedInAt, ...row }) => ({
+  ...row,
+  status: row.status === 'confirming' ? 'requested' : row.status,
+  paymentPending: row.status === 'confirming',
+  currency: 'USD',
+  refundAmount: row.refundAmount ?? 0,
+  refundedAmount: row.refundStatus === 'refunded' ? row.refundAmount : 0,
+  wineIds: JSON.parse(row.wineIds),
+  balloon: JSON.parse(row.balloon),
+  checkIn: passengers && {
+    bookingId: row.id,
+    passengers: JSON.parse(passengers),
+    safetyAcknowledgedAt,
+    checkedInAt,
+  },
+});
+
+const ofUser = prepared((db, userId) => selectBookings(db).where('bookings.userId', '=', userId));
+const withId = prepared((db, id) => selectBookings(db).where('bookings.id', '=', id));
+
+/** A person's bookings, earliest first. */
+export const listBookings = async ({ db }, userId) => (await ofUser(db, userId)).map(asBooking);
+
+/** Anyone's booking, or undefined. */
+export const readBooking = async ({ db }, id) => (await withId(db, id)).map(asBooking)[0];
+
+export async function readOwnBooking(context, userId, id) {
+  const booking = await readBooking(context, id);
+  return booking?.userId === userId ? booking : undefined;
+}
+
+/** The bookings that `narrow` leaves of the query, earliest first. Name columns as `bookings.status`. */
+export const findBookings = async ({ db }, narrow) =>
+  (await narrow(selectBookings(db)).execute()).map(asBooking);
+
+/** Every request that awaits an answer or its payment. */
+export const listRequests = (context) =>
+  findBookings(context, (query) => query.where('bookings.status', 'in', ['requested', 'confirming']));

@@ -1,0 +1,91 @@
+// A refund is written down with the cancellation that owes it, and then pursued until it is paid.
+import { byId, sum } from '#core/collections.js';
+import { DAY, HOUR, toIso } from '#core/valley/time.js';
+import { findBookings } from './read.js';
+import { claimDue, leaseEnd } from './rows.js';
+
+const LONGEST_WAIT = 6 * HOUR;
+// A bank can send back a refund that it had accepted.
+const WATCHED_FOR = 30 * DAY;
+
+/** Records that a booking's payment, if it has one, is owed back in full. */
+export async function oweRefund(context, tx, bookingId) {
+  const charge = await tx
+    .selectFrom('charges')
+    .select(['bookingId', 'paymentRef', 'amount'])
+    .where('bookingId', '=', bookingId)
+    .where('status', '=', 'paid')
+    .executeTakeFirst();
+  if (!charge) return undefined;
+  return tx
+    .insertInto('refunds')
+    .values({ ...charge, status: 'pending', dueAt: leaseEnd(context), createdAt: toIso(context.now()) })
+    .returningAll()
+    .executeTakeFirst();
+}
+
+// The processor's list comes first, since an earlier try may have worked without our hearing of it.
+async function askProcessor(processor, { bookingId, paymentRef, amount, tries, failuresSeen }) {
+  const sent = await processor.listRefunds(paymentRef);
+  const failures = () => sent.filter(({ status }) => status === 'failed');
+  const covers = (...statuses) =>
+    sum(sent.filter(({ status }) => statuses.includes(status)).map((refund) => refund.amount)) >= amount;
+
+  // A failure that is news is shown to staff for a while before the next try.
+  if (!covers('refunded', 'pending') && failures().length <= failuresSeen) {
+    sent.unshift(await processor.refundPayment(paymentRef, `refund-${bookingId}-${tries}`));
+  }
+  const seen = { failuresSeen: failures().length };
+  if (covers('refunded')) return { ...seen, status: 'refunded' };
+  if (covers('refunded', 'pending')) return { ...seen, status: 'pending' };
+  return { ...seen, status: 'failed', lastFailure: failures()[0]?.reason ?? 'unknown' };
+}
+
+function nextLook({ now, processor }, { status, tries, refundedAt }) {
+  if (status !== 'refunded') {
+    return {
+      refundedAt: null,
+      dueAt: toIso(now() + Math.min(processor.patience * 2 ** tries, LONGEST_WAIT)),
+    };
+  }
+  const since = refundedAt ?? toIso(now());
+  return { refundedAt: since, dueAt: now() < Date.parse(since) + WATCHED_FOR ? toIso(now() + DAY) : null };
+}
+
+export async function sendRefund(context, refund) {
+  const outcome = await askProcessor(context.processor, refund).catch((error) => ({
+    status: refund.status === 'refunded' ? 'refunded' : 'failed',
+    lastFailure: error.message,
+  }));
+  await context.db
+    .updateTable('refunds')
+    .set({ ...outcome, ...nextLook(context, { ...refund, ...outcome }), tries: refund.tries + 1 })
+    .where('bookingId', '=', refund.bookingId)
+    .where('tries', '=', refund.tries)
+    .execute();
+}
+
+export async function pursueRefunds(context) {
+  const refunds = await claimDue(context, 'refunds', 'bookingId');
+  await Promise.all(refunds.map((refund) => sendRefund(context, refund)));
+}
+
+/** Refunds that have failed or have been pending for over a day, oldest first, each with its booking. */
+export async function listTroubledRefunds(context) {
+  const dayAgo = toIso(context.now() - DAY);
+  const isTroubled = (eb) =>
+    eb('refunds.status', '=', 'failed').or(
+      eb('refunds.status', '=', 'pending').and('refunds.createdAt', '<', dayAgo),
+    );
+  const refunds = await context.db
+    .selectFrom('refunds')
+    .select(['bookingId', 'paymentRef', 'amount', 'status', 'tries', 'lastFailure', 'createdAt'])
+    .select('dueAt as nextTryAt')
+    .where(isTroubled)
+    .orderBy('createdAt')
+    .execute();
+  const bookings = byId(await findBookings(context, (query) => query.where(isTroubled)));
+  return refunds
+    .filter(({ bookingId }) => bookings.has(bookingId))
+    .map((refund) => ({ ...refund, booking: bookings.get(refund.bookingId) }));
+}

@@ -1,0 +1,56 @@
+// A request holds its seats until a concierge answers it or it expires.
+import { toIso } from '#core/valley/time.js';
+import { ApiError, found } from '../errors.js';
+import { collectCharge, openCharge, paymentError } from './charges.js';
+import { readBooking } from './read.js';
+import { updateBooking, withBooking } from './rows.js';
+import { releaseSeats } from './seats.js';
+
+async function decline(tx, booking, reason) {
+  await updateBooking(tx, booking, { status: 'declined', ...reason });
+  await releaseSeats(tx, booking);
+}
+
+const answerRequest = ({ db, now }, id, answer) =>
+  withBooking(db, id, (tx, booking) => {
+    if (found(booking, 'booking').status !== 'requested') {
+      throw new ApiError(409, 'already_handled', 'This request has already been handled.');
+    }
+    if (booking.expiresAt <= toIso(now())) {
+      throw new ApiError(409, 'request_expired', 'This request has expired.');
+    }
+    return answer(tx, booking);
+  });
+
+/** Gives the booking confirmed, or declined if its card was refused. */
+export async function confirmRequest(context, id) {
+  const charge = await answerRequest(context, id, async (tx, booking) => {
+    const isFree = booking.amount === 0;
+    await updateBooking(tx, booking, { status: isFree ? 'confirmed' : 'confirming' });
+    return isFree ? null : openCharge(context, tx, booking);
+  });
+  const failure = charge && (await collectCharge(context, charge));
+  if (failure === 'payment_pending' || failure === 'payment_unavailable') throw paymentError(failure);
+  return readBooking(context, id);
+}
+
+export async function declineRequest(context, id, { note = '' } = {}) {
+  await answerRequest(context, id, (tx, booking) =>
+    decline(tx, booking, { declineReason: 'concierge', staffNote: note }),
+  );
+  return readBooking(context, id);
+}
+
+export async function expireRequests({ db, now }) {
+  const expired = await db
+    .selectFrom('bookings')
+    .select('id')
+    .where('status', '=', 'requested')
+    .where('expiresAt', '<=', toIso(now()))
+    .execute();
+  for (const { id } of expired) {
+    await withBooking(db, id, async (tx, booking) => {
+      if (booking.status === 'requested') await decline(tx, booking, { declineReason: 'expired' });
+    });
+  }
+}

@@ -1,0 +1,47 @@
+// Row locks and leases, written so that SQLite and PostgreSQL treat them alike.
+import { toIso } from '#core/valley/time.js';
+
+const CLAIMED_PER_RUN = 20;
+
+// Writing a column to itself locks the row until the transaction ends, and reads it as it now stands.
+const lock = (tx, table, id, column) =>
+  tx
+    .updateTable(table)
+    .set((eb) => ({ [column]: eb.ref(column) }))
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirst();
+
+export const lockOffering = (tx, id) => lock(tx, 'offerings', id, 'revision');
+
+/** Runs `change` in a transaction on a booking that nobody else can change meanwhile; undefined if none. */
+export const withBooking = (db, id, change) =>
+  db.transaction().execute(async (tx) => change(tx, await lock(tx, 'bookings', id, 'createdBy')));
+
+export const updateBooking = (tx, { id, status }, changes) =>
+  tx.updateTable('bookings').set(changes).where('id', '=', id).where('status', '=', status).execute();
+
+/** Until when a charge or refund that is begun now is left to whoever began it. */
+export const leaseEnd = ({ now, processor }) => toIso(now() + processor.patience);
+
+/** Takes rows whose `dueAt` has come by moving it on, so that of several servers only one gets each. */
+export async function claimDue(context, table, key) {
+  const isDue = (eb) => eb('dueAt', '<=', toIso(context.now()));
+  const due = await context.db
+    .selectFrom(table)
+    .select(key)
+    .where(isDue)
+    .orderBy('dueAt')
+    .limit(CLAIMED_PER_RUN)
+    .execute();
+  const claims = due.map((row) =>
+    context.db
+      .updateTable(table)
+      .set({ dueAt: leaseEnd(context) })
+      .where(key, '=', row[key])
+      .where(isDue)
+      .returningAll()
+      .execute(),
+  );
+  return (await Promise.all(claims)).flat();
+}

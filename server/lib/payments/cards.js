@@ -1,0 +1,118 @@
+// Saved cards. The processor holds the card; we hold its reference and what a person knows it by.
+import { toIso } from '#core/valley/time.js';
+import { ApiError, found } from '../errors.js';
+import { newId } from '../ids.js';
+
+const MOST_CARDS = 20;
+const FORGOTTEN_PER_RUN = 20;
+const SHOWN = ['id', 'brand', 'last4', 'expMonth', 'expYear', 'createdAt'];
+
+const cardsOf = (db, userId) => db.selectFrom('paymentMethods').where('userId', '=', userId);
+
+/** Waits for the processor, and words its failure for the traveller. */
+async function answerOf({ log }, call) {
+  try {
+    return await call;
+  } catch (error) {
+    if (error instanceof ApiError) throw error;
+    log.warn({ cause: error.message }, 'The card processor failed');
+    throw new ApiError(502, 'payment_unavailable', 'The card processor is not answering. Try again shortly.');
+  }
+}
+
+async function customerFor(context, user) {
+  const { db, processor } = context;
+  const known = db.selectFrom('processorCustomers').select('ref').where('userId', '=', user.id);
+  if (!(await known.executeTakeFirst())) {
+    const ref = await answerOf(context, processor.addCustomer(user.email));
+    const remember = (userId) =>
+      db
+        .insertInto('processorCustomers')
+        .values({ ref, userId })
+        .onConflict((conflict) => conflict.doNothing())
+        .executeTakeFirst();
+    // The loser of a race is kept without a user, so that it gets forgotten.
+    if (!(await remember(user.id)).numInsertedOrUpdatedRows) await remember(null);
+  }
+  return (await known.executeTakeFirstOrThrow()).ref;
+}
+
+export const listCards = ({ db }, userId) =>
+  cardsOf(db, userId).select(SHOWN).orderBy('createdAt', 'desc').orderBy('id').execute();
+
+export const findCard = (db, userId, id) =>
+  cardsOf(db, userId).selectAll().where('id', '=', id).executeTakeFirst();
+
+async function insistOnRoom(context, user) {
+  if ((await listCards(context, user.id)).length < MOST_CARDS) return;
+  throw new ApiError(409, 'too_many_cards', `You can keep ${MOST_CARDS} cards. Remove one first.`);
+}
+
+export async function startCardSetup(context, user, returnPath) {
+  await insistOnRoom(context, user);
+  const customer = await customerFor(context, user);
+  const returnUrl = context.publicUrl + returnPath;
+  return answerOf(context, context.processor.startCardSetup({ customer, returnUrl }));
+}
+
+/** Saves the card from a finished setup, or a demo card. Saving one setup twice gives the same card. */
+export async function saveCard(context, user, source) {
+  const { db, now, processor } = context;
+  await insistOnRoom(context, user);
+  const customer = await customerFor(context, user);
+  const card = await answerOf(context, processor.collectCard({ customer, ...source }));
+  await db
+    .insertInto('paymentMethods')
+    .values({ ...card, id: newId(), userId: user.id, createdAt: toIso(now()) })
+    .onConflict((conflict) => conflict.column('ref').doNothing())
+    .execute();
+  return cardsOf(db, user.id).select(SHOWN).where('ref', '=', card.ref).executeTakeFirstOrThrow();
+}
+
+export async function removeCard(context, userId, id) {
+  const { db, processor } = context;
+  const card = found(await findCard(db, userId, id), 'card');
+  const waiting = await db
+    .selectFrom('bookings')
+    .select('title')
+    .where('paymentMethodId', '=', id)
+    .where('status', 'in', ['attempt', 'requested', 'confirming'])
+    .executeTakeFirst();
+  if (waiting) {
+    throw new ApiError(409, 'card_in_use', `This card is to pay for ${waiting.title}. Cancel that first.`);
+  }
+  await answerOf(context, processor.removeCard(card.ref));
+  await db.deleteFrom('paymentMethods').where('id', '=', id).execute();
+}
+
+async function forgetCustomer({ db, log, processor }, { ref }) {
+  try {
+    await processor.removeCustomer(ref);
+    await db.deleteFrom('processorCustomers').where('ref', '=', ref).execute();
+  } catch (error) {
+    log.warn({ cause: error.message }, 'The card processor kept a customer, and will be asked again');
+  }
+}
+
+/** Removes all of a person's cards: here at once, and at the processor as soon as it answers. */
+export async function removeAllCards(context, userId) {
+  const { db } = context;
+  await db.deleteFrom('paymentMethods').where('userId', '=', userId).execute();
+  const customer = await db
+    .updateTable('processorCustomers')
+    .set({ userId: null })
+    .where('userId', '=', userId)
+    .returning('ref')
+    .executeTakeFirst();
+  if (customer) await forgetCustomer(context, customer);
+}
+
+export async function forgetFormerCustomers(context) {
+  const former = await context.db
+    .selectFrom('processorCustomers')
+    .select('ref')
+    .where('userId', 'is', null)
+    .limit(FORGOTTEN_PER_RUN)
+    .execute();
+  await Promise.all(former.map((customer) => forgetCustomer(context, customer)));
+}

@@ -1,0 +1,116 @@
+// Stripe behind the interface that processor.js describes. Cards are typed into Stripe's own Checkout page.
+import Stripe from 'stripe';
+import { ApiError, found, invalidInput } from '../errors.js';
+
+// Longer than the few calls that one charge or refund makes in a row.
+const PATIENCE_IN_TIMEOUTS = 5;
+const REFUND_STATUS = { succeeded: 'refunded', failed: 'failed', canceled: 'failed' };
+
+function addressOf(apiUrl) {
+  if (!apiUrl) return {};
+  const { protocol, hostname, port } = new URL(apiUrl);
+  const scheme = protocol.slice(0, -1);
+  return { protocol: scheme, host: hostname, port: port || { http: 80, https: 443 }[scheme] };
+}
+
+function unlessMissing(error) {
+  if (error.code !== 'resource_missing') throw error;
+}
+
+function refusalOf(error) {
+  // With no answer, or with the same request still running, the card may yet be charged.
+  if (!error.statusCode || error.statusCode === 409) throw error;
+  if (error.code === 'authentication_required') return 'authentication_required';
+  return error.statusCode === 402 ? 'payment_refused' : 'payment_unavailable';
+}
+
+const refundOf = (refund) => ({
+  amount: refund.amount,
+  status: REFUND_STATUS[refund.status] ?? 'pending',
+  reason: refund.failure_reason,
+});
+
+export function stripeProcessor({ stripeSecretKey, stripeApiUrl, stripeTimeoutMs }) {
+  const stripe = new Stripe(stripeSecretKey, {
+    ...addressOf(stripeApiUrl),
+    timeout: stripeTimeoutMs,
+    maxNetworkRetries: 0,
+    telemetry: false,
+  });
+
+  return {
+    patience: stripeTimeoutMs * PATIENCE_IN_TIMEOUTS,
+    addCustomer: async (email) => (await stripe.customers.create({ email })).id,
+    removeCustomer: (ref) => stripe.customers.del(ref).catch(unlessMissing),
+
+    async startCardSetup({ customer, returnUrl }) {
+      const { id, url } = await stripe.checkout.sessions.create({
+        mode: 'setup',
+        customer,
+        allowed_payment_method_types: ['card'],
+        success_url: returnUrl,
+        cancel_url: returnUrl,
+      });
+      return { setupId: id, url };
+    },
+
+    async collectCard({ customer, setupId }) {
+      if (!setupId) throw invalidInput('setupId', 'is required');
+      const session = await stripe.checkout.sessions
+        .retrieve(setupId, { expand: ['setup_intent.payment_method'] })
+        .catch(unlessMissing);
+      found(session?.customer === customer, 'card setup');
+      const method = session.setup_intent?.payment_method;
+      // A card that has been removed since belongs to no customer.
+      if (session.setup_intent?.status !== 'succeeded' || method.customer !== customer) {
+        throw new ApiError(409, 'setup_unfinished', 'No card was saved on the card page.');
+      }
+      const { brand, last4, exp_month: expMonth, exp_year: expYear } = method.card;
+      return { ref: method.id, brand, last4, expMonth, expYear };
+    },
+
+    async removeCard(ref) {
+      const method = await stripe.paymentMethods.retrieve(ref).catch(unlessMissing);
+      if (method?.customer) await stripe.paymentMethods.detach(ref);
+    },
+
+    async openPayment({ customer, card, amount, chargeId }) {
+      const intent = await stripe.paymentIntents.create({
+        amount,
+        currency: 'usd',
+        customer,
+        payment_method: card,
+        allowed_payment_method_types: ['card'],
+        metadata: { chargeId },
+      });
+      return intent.id;
+    },
+
+    async confirmPayment(ref, idempotencyKey) {
+      let intent;
+      try {
+        intent = await stripe.paymentIntents.confirm(ref, { off_session: true }, { idempotencyKey });
+      } catch (error) {
+        return refusalOf(error);
+      }
+      if (intent.status === 'succeeded') return null;
+      return intent.status === 'requires_action' ? 'authentication_required' : 'payment_unavailable';
+    },
+
+    async cancelPayment(ref) {
+      const { status } = await stripe.paymentIntents.retrieve(ref);
+      if (status === 'succeeded') return false;
+      // Stripe refuses this if the payment has gone through meanwhile, and the next try finds it paid.
+      if (status !== 'canceled') await stripe.paymentIntents.cancel(ref);
+      return true;
+    },
+
+    async listRefunds(ref) {
+      const refunds = stripe.refunds.list({ payment_intent: ref, limit: 100 });
+      return (await refunds.autoPagingToArray({ limit: 10_000 })).map(refundOf);
+    },
+
+    refundPayment: async (ref, idempotencyKey) =>
+      refundOf(await stripe.refunds.create({ payment_intent: ref }, { idempotencyKey })),
+  };
+}

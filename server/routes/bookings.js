@@ -1,0 +1,72 @@
+import { z } from 'zod';
+import { bookingOrder, cancellation, staffExplanation } from '#core/schemas/booking.js';
+import { idParams } from '#core/schemas/common.js';
+import { cancelBooking } from '../lib/bookings/endings.js';
+import { placeBooking } from '../lib/bookings/place.js';
+import { listBookings, readOwnBooking } from '../lib/bookings/read.js';
+import { confirmRequest, declineRequest } from '../lib/bookings/requests.js';
+import { found } from '../lib/errors.js';
+
+export default [
+  {
+    method: 'post',
+    path: '/bookings',
+    summary: 'Book and pay, or send a request. The same Idempotency-Key gives the same booking',
+    access: 'user',
+    status: 201,
+    headers: z.object({ 'idempotency-key': z.string().min(1).max(255).optional() }),
+    body: bookingOrder,
+    async handle(context, { user, body, headers: { 'idempotency-key': key } }) {
+      // The prefix keeps a caller's keys apart from those that the server makes.
+      const order = { ...body, userId: user.id, idempotencyKey: key && `caller:${key}` };
+      return { booking: await placeBooking(context, order) };
+    },
+  },
+  {
+    method: 'get',
+    path: '/bookings',
+    summary: 'My bookings, earliest first',
+    access: 'user',
+    handle: async (context, { user }) => ({ bookings: await listBookings(context, user.id) }),
+  },
+  {
+    method: 'get',
+    path: '/bookings/:id',
+    summary: 'One of my bookings',
+    access: 'user',
+    params: idParams,
+    handle: async (context, { user, params }) => ({
+      booking: found(await readOwnBooking(context, user.id, params.id), 'booking'),
+    }),
+  },
+  {
+    method: 'post',
+    path: '/bookings/:id/cancel',
+    summary: 'Cancel my booking, with a full refund up to its deadline',
+    access: 'user',
+    params: idParams,
+    body: cancellation,
+    handle: async (context, { user, params, body }) => ({
+      booking: await cancelBooking(context, user.id, params.id, body),
+    }),
+  },
+  {
+    method: 'post',
+    path: '/bookings/:id/confirm',
+    summary: 'Charge and confirm a request. If its card is refused, it comes back declined',
+    access: 'concierge',
+    params: idParams,
+    handle: async (context, { params }) => ({ booking: await confirmRequest(context, params.id) }),
+  },
+  {
+    method: 'post',
+    path: '/bookings/:id/decline',
+    summary: 'Decline a request and free its seats',
+    access: 'concierge',
+    params: idParams,
+    body: staffExplanation,
+    handle: async (context, { params, body }) => ({
+      booking: await declineRequest(context, params.id, body),
+    }),
+  },
+];

@@ -1,0 +1,48 @@
+import { CARD_RETURN_LINK, cardSetup, newCard } from '#core/schemas/booking.js';
+import { idParams } from '#core/schemas/common.js';
+import { listCards, removeCard, saveCard, startCardSetup } from '../lib/payments/cards.js';
+
+const RETURN_TO_APP = '/payment-methods/return';
+
+export default [
+  {
+    method: 'get',
+    path: '/payment-methods',
+    summary: 'My saved cards, newest first',
+    access: 'user',
+    handle: async (context, { user }) => ({ paymentMethods: await listCards(context, user.id) }),
+  },
+  {
+    method: 'post',
+    path: '/payment-methods/setup',
+    summary: "Open the processor's card page, which ends at returnPath or else in the phone app",
+    access: 'user',
+    body: cardSetup,
+    handle: (context, { user, body }) =>
+      startCardSetup(context, user, body.returnPath ?? `/api${RETURN_TO_APP}`),
+  },
+  {
+    method: 'get',
+    path: RETURN_TO_APP,
+    summary: 'Sends a phone from the card page back to the app',
+    access: 'anyone',
+    handle: (context, { res }) => res.redirect(CARD_RETURN_LINK),
+  },
+  {
+    method: 'post',
+    path: '/payment-methods',
+    summary: 'Save the card of a finished setup or, in the demo, a demo card',
+    access: 'user',
+    status: 201,
+    body: newCard,
+    handle: async (context, { user, body }) => ({ paymentMethod: await saveCard(context, user, body) }),
+  },
+  {
+    method: 'delete',
+    path: '/payment-methods/:id',
+    summary: 'Remove a saved card',
+    access: 'user',
+    params: idParams,
+    handle: (context, { user, params }) => removeCard(context, user.id, params.id),
+  },
+];
