@@ -1,0 +1,64 @@
+import { z } from 'zod';
+import { readClockFace } from '../trip/clockFace.js';
+import { LEAST_KG, MOST_KG, poundsToKg } from '../trip/balloon.js';
+import { clockTime, isoDate, requiredText, text } from './common.js';
+
+export const MOST_TITLE = 120;
+export const MOST_PLACE = 200;
+export const MOST_NOTES = 1000;
+export const MOST_NAME = 100;
+
+const WEIGHT_RULE = `must be a whole number from ${LEAST_KG} to ${MOST_KG}`;
+
+const plan = z.object({
+  date: isoDate,
+  start: clockTime,
+  title: requiredText(MOST_TITLE),
+  place: text(MOST_PLACE)
+    .transform((place) => place || null)
+    .nullable(),
+  notes: text(MOST_NOTES),
+});
+
+export const newPlan = plan.extend({
+  place: plan.shape.place.default(null),
+  notes: plan.shape.notes.default(''),
+});
+export const itemChange = plan
+  .partial()
+  .refine((change) => Object.keys(change).length > 0, 'has nothing to change');
+
+export const notesForm = plan.pick({ notes: true });
+export const planForm = plan.extend({
+  start: z
+    .object({ time: z.string(), half: z.enum(['am', 'pm']) })
+    .transform(readClockFace)
+    .pipe(clockTime),
+});
+
+export const checkIn = z.object({
+  passengers: z
+    .array(
+      z.object({
+        name: requiredText(MOST_NAME),
+        weightKg: z.int(WEIGHT_RULE).min(LEAST_KG, WEIGHT_RULE).max(MOST_KG, WEIGHT_RULE),
+      }),
+    )
+    .min(1),
+  safetyAcknowledged: z.literal(true, 'the safety sheet must be read and confirmed'),
+});
+
+/** A typed weight in kg. Pounds are rounded to whole kg; kilograms must be typed whole. */
+export function typedKg(typed, unit) {
+  const amount = Number(typed.replace(',', '.'));
+  return unit === 'lb' ? poundsToKg(amount) : amount;
+}
+
+/** The same rules over a form whose weights are text, in its `unit`. */
+export const checkInForm = z.preprocess(
+  ({ unit, passengers, safetyAcknowledged }) => ({
+    passengers: passengers.map(({ name, weightKg }) => ({ name, weightKg: typedKg(weightKg, unit) })),
+    safetyAcknowledged,
+  }),
+  checkIn,
+);

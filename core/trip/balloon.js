@@ -1,0 +1,30 @@
+// When a balloon flight may be checked in, and how its passengers are weighed.
+import { HOUR, MINUTE } from '../valley/time.js';
+
+export const LEAST_KG = 20;
+export const MOST_KG = 180;
+
+const OPENS_BEFORE_FLIGHT = 24 * HOUR;
+const KG_PER_POUND = 0.45359237;
+
+export const isFlight = (booking) => booking.providerType === 'balloon';
+
+export const meetingTime = ({ start, balloon }) =>
+  Date.parse(start) - (balloon?.meetMinutesBefore ?? 0) * MINUTE;
+
+/** Both ends belong to the window. */
+export const checkInWindow = (booking) => ({
+  opensAt: Date.parse(booking.start) - OPENS_BEFORE_FLIGHT,
+  closesAt: meetingTime(booking),
+});
+
+/** 'open', or why not: 'early', 'closed' or 'unconfirmed'. */
+export function checkInState(booking, now) {
+  const { opensAt, closesAt } = checkInWindow(booking);
+  if (now > closesAt) return 'closed';
+  if (booking.status !== 'confirmed') return 'unconfirmed';
+  return now < opensAt ? 'early' : 'open';
+}
+
+export const poundsToKg = (pounds) => Math.round(pounds * KG_PER_POUND);
+export const kgToPounds = (kg) => Math.round(kg / KG_PER_POUND);

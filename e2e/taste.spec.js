@@ -1,0 +1,197 @@
+import { aWine } from '../server/test/support/factories.js';
+import { expect, expectAccessible, openAs, screenOf, test } from './support/fixtures.js';
+
+const BOLD = { sweetness: 1, body: 5, acidity: 3, tannin: 5, oak: 4, styles: ['red'] };
+const CRISP = { sweetness: 1, body: 2, acidity: 5, tannin: 1, oak: 1, styles: ['white'] };
+
+const button = (scope, name) => scope.getByRole('button', { name });
+const profileOf = async (person) => (await person.get('/taste-profile')).body.profile;
+const firstOn = (screen, shelf) =>
+  screen.getByRole('group', { name: shelf, exact: true }).getByRole('button').first();
+
+async function personWith(server, profile) {
+  const person = await server.signIn();
+  await person.put('/taste-profile', profile);
+  return person;
+}
+
+async function loveCrispWhites(server, person, ...numbers) {
+  const wines = numbers.map((at) =>
+    aWine({ id: `crisp-${at}`, name: `Steel Tank ${at}`, varietal: 'Albariño', style: 'white' }),
+  );
+  await server.addToCatalog({ wines });
+  for (const { id } of wines) await person.post('/ratings', { wineId: id, stars: 5 });
+}
+
+test('the quiz works by keyboard and touch, previews a match, and resumes after a restart', async ({
+  page,
+  context,
+  server,
+}) => {
+  const person = await server.signIn();
+  const screen = screenOf(page);
+  const preview = screen.getByRole('group', { name: 'Best match so far' });
+  await openAs(page, person, '/quiz');
+
+  await expect(preview).toContainText('Zinfandel');
+  await screen.getByRole('slider', { name: 'Sweetness' }).press('Home');
+  await expect(screen.getByRole('slider')).toHaveAttribute('aria-valuetext', 'Bone dry, 1 of 5');
+  await expectAccessible(page);
+  await button(screen, 'Next').press('Enter');
+
+  await screen.getByText('Very full', { exact: true }).click();
+  await expect(preview).toContainText('Cabernet');
+  await screen.getByText('Light', { exact: true }).click();
+  await expect(preview).not.toContainText('Cabernet');
+  await button(screen, 'Next').click();
+  await screen.getByRole('slider', { name: 'Acidity' }).press('End');
+  await expect(preview).toContainText('Morning Sauvignon Blanc');
+  await button(screen, 'Next').click();
+  await button(screen, 'Not sure').click();
+  await button(screen, 'Back').click();
+  await expect(screen.getByRole('slider', { name: 'Tannin' })).toHaveAttribute('aria-valuetext', 'Not sure');
+
+  await button(screen, 'Skip').click();
+  await expect(screen.getByText('Not personalised yet')).toBeVisible();
+  expect(await profileOf(person)).toBeNull();
+  await page.reload();
+  await button(screen, 'Resume the quiz').click();
+  await expect(screen.getByText('Question 4 of 6')).toBeVisible();
+  await button(screen, 'Next').click();
+  await screen.getByText('Unoaked', { exact: true }).click();
+  await button(screen, 'Next').click();
+  await screen.getByRole('checkbox', { name: 'White' }).press('Space');
+  await expect(screen.getByText('Bone-dry, light-bodied, zesty whites with no oak.')).toBeVisible();
+  await expectAccessible(page);
+
+  await context.setOffline(true);
+  await expect(button(screen, 'See my matches')).toBeDisabled();
+  await context.setOffline(false);
+  await button(screen, 'See my matches').click();
+  await expect(firstOn(screen, 'Wines')).toContainText('Morning Sauvignon Blanc');
+  expect(await profileOf(person)).toMatchObject({ ...CRISP, tannin: null });
+});
+
+test('the palate page edits one value, gives whites their own sliders, and Home follows', async ({
+  page,
+  server,
+}) => {
+  const person = await personWith(server, { ...BOLD, styles: ['red', 'white'] });
+  await person.post('/ratings', { wineId: 'quail-zin', stars: 4 });
+  const screen = screenOf(page);
+  await openAs(page, person, '/palate');
+
+  await expect(
+    screen.getByText('Bone-dry, very full-bodied, fresh reds and whites with grippy tannin and toasty oak.'),
+  ).toBeVisible();
+  await expect(screen.getByRole('img', { name: /Chart of your palate.*Tannin: Grippy/ })).toBeVisible();
+  await expect(firstOn(screen, 'Grapes that fit you')).toContainText('Cabernet Sauvignon');
+  await expect(button(screen, /^Tannin/)).toContainText('Your ratings: Gentle');
+  await expectAccessible(page);
+
+  await button(screen, /^Tannin/).click();
+  const dialog = page.getByRole('dialog');
+  await dialog.getByRole('slider').fill('2');
+  await expectAccessible(page);
+  await button(dialog, 'Save').click();
+  await expect(firstOn(screen, 'Grapes that fit you')).toContainText('Chardonnay');
+
+  await button(screen, /^White/).click();
+  await screen.getByRole('radio', { name: 'Sauvignon Blanc' }).click();
+  await expect(screen.getByRole('slider', { name: 'Acidity' })).toHaveValue('5');
+  await expectAccessible(page);
+  await button(screen, 'Save').click();
+  await expect(button(screen, /^White/)).toContainText('zesty whites');
+  await button(screen, 'Back').click();
+  await expect(firstOn(screen, 'Wines')).toContainText('Morning Sauvignon Blanc');
+  expect(await profileOf(person)).toMatchObject({
+    tannin: 2,
+    body: 5,
+    byStyle: { white: { body: 2, oak: 1 } },
+  });
+});
+
+test('a suggestion can be accepted, undone and dismissed, and returns only with new evidence', async ({
+  page,
+  server,
+}) => {
+  const person = await personWith(server, { ...CRISP, oak: 5 });
+  await loveCrispWhites(server, person, 1, 2, 3, 4);
+  const screen = screenOf(page);
+  const card = screen.getByRole('group', { name: 'From your ratings' });
+  await openAs(page, person);
+
+  await expect(card).toContainText('You loved 4 wines with no oak. Lower oak to 1?');
+  await expect(card).toContainText('Steel Tank');
+  await expectAccessible(page);
+  await button(card, 'Change to “Unoaked”').click();
+  await expect(screen.getByText('Oak is now 1: Unoaked')).toBeVisible();
+  expect((await profileOf(person)).oak).toBe(1);
+  await button(screen, 'Undo').click();
+  await expect(screen.getByText('Oak is now')).toBeHidden();
+  await expect(card).toBeHidden();
+  expect((await profileOf(person)).oak).toBe(5);
+
+  await loveCrispWhites(server, person, 5, 6);
+  await page.reload();
+  await expect(card).toContainText('You loved 6 wines');
+  await button(card, 'No thanks').click();
+  await expect(card).toBeHidden();
+  expect((await profileOf(person)).oak).toBe(5);
+});
+
+test('someone who skipped the quiz is offered a whole palate', async ({ page, server }) => {
+  const person = await server.signIn();
+  await loveCrispWhites(server, person, 1, 2, 3);
+  const screen = screenOf(page);
+  await openAs(page, person);
+
+  await expect(screen.getByText('You loved 3 wines. Is this your palate?')).toBeVisible();
+  await button(screen, 'Use this palate').click();
+  await expect(screen.getByText('Matched to your palate')).toBeVisible();
+  expect(await profileOf(person)).toMatchObject(CRISP);
+});
+
+test('a red lover and a white lover get the winery that pours both', async ({ page, server }) => {
+  await server.addToCatalog({
+    wines: [
+      aWine({ wineryId: 'bare', name: 'Hill Syrah', varietal: 'Syrah' }),
+      aWine({ wineryId: 'bare', name: 'Creek Albariño', varietal: 'Albariño', style: 'white' }),
+    ],
+  });
+  const person = await personWith(server, BOLD);
+  const screen = screenOf(page);
+  const sent = [];
+  page.on('request', (request) => sent.push(`${request.url()} ${request.postData()}`));
+  await openAs(page, person);
+  await expect(firstOn(screen, 'Wineries')).toContainText('Larkspur');
+
+  await screen.getByRole('radio', { name: 'Us' }).click();
+  await button(screen, 'Add a companion').click();
+  await button(screen, 'Start').click();
+  await expect(screen.getByRole('alert')).toContainText('Type a name');
+  await screen.getByRole('textbox', { name: 'Name' }).fill('Samira');
+  await expectAccessible(page);
+  await button(screen, 'Start').click();
+  const { styles, ...levels } = CRISP;
+  for (const [attribute, level] of Object.entries(levels)) {
+    await screen.getByRole('slider', { name: attribute }).fill(String(level));
+    await button(screen, 'Next').click();
+  }
+  await screen.getByRole('checkbox', { name: styles[0] }).click();
+  await button(screen, 'Save my palate').click();
+  await expect(screen.getByRole('group', { name: 'Samira' })).toContainText('zesty whites');
+  await expectAccessible(page);
+  await button(screen, 'Choose for us').click();
+
+  await page.reload();
+  await expect(firstOn(screen, 'Wineries')).toContainText('Syrah for you, Albariño for Samira');
+  await firstOn(screen, 'Wineries').click();
+  const pours = screen.getByRole('group', { name: 'What each of you would drink' });
+  await expect(button(pours, /For Samira/)).toContainText('Creek Albariño');
+  await button(screen, 'Back').click();
+
+  await screen.getByRole('radio', { name: 'Me' }).click();
+  await expect(firstOn(screen, 'Wineries')).toContainText('Larkspur');
+  expect(sent.join()).not.toContain('Samira');
+});

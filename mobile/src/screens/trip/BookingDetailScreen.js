@@ -1,0 +1,104 @@
+import * as Linking from 'expo-linking';
+import { useTranslation } from 'react-i18next';
+import { checkInState, isFlight } from '#core/trip/balloon.js';
+import { isCalledOff } from '#core/trip/itinerary.js';
+import { PlaceArt } from '../../components/catalog/PlaceArt';
+import { BookingFacts, BookingOutcome } from '../../components/trip/BookingSummary';
+import { KIND_ICONS } from '../../components/trip/kindIcons';
+import { StatusTag } from '../../components/trip/StatusTag';
+import { RowCard, Screen, Stack, Text, toast } from '../../components/ui';
+import { useNow } from '../../lib/clock';
+import { useCatalog } from '../../stores/catalog';
+import { useBookings } from '../../stores/trip';
+import { Absent } from './Absent';
+import { CancelBooking } from './CancelBooking';
+import { useRefreshOnFocus } from './useRefreshOnFocus';
+
+function FlightLink({ booking, navigation }) {
+  const { t } = useTranslation('trip');
+  const state = checkInState(booking, useNow());
+  return (
+    <RowCard
+      icon={KIND_ICONS.balloon}
+      title={t('booking.flight')}
+      caption={t(booking.checkIn ? 'checkIn.done' : `checkIn.state.${state}`)}
+      highlighted={state === 'open' && !booking.checkIn}
+      onPress={() => navigation.navigate('Flight', { id: booking.id })}
+    />
+  );
+}
+
+function BookingPage({ booking, navigation }) {
+  const { t } = useTranslation('trip');
+  const catalog = useCatalog();
+  const { id, offeringId, providerId, providerType, providerName, phone } = booking;
+  // A booking outlives its place in the catalog.
+  const isListed = catalog?.offeringById.has(offeringId);
+  const provider = catalog?.providerById.get(providerId) ?? {
+    id: providerId,
+    type: providerType,
+    photos: [],
+  };
+  const call = () =>
+    Linking.openURL(`tel:${phone.replace(/[^+\d]/g, '')}`).catch(() =>
+      toast(t('booking.cannotCall'), { tone: 'danger' }),
+    );
+
+  return (
+    <Screen cover={<PlaceArt provider={provider} />}>
+      <Stack gap="sm">
+        <StatusTag status={booking.status} />
+        <Stack gap="none">
+          <Text variant="title" level={1}>
+            {booking.title}
+          </Text>
+          <Text color="softInk">{providerName}</Text>
+        </Stack>
+      </Stack>
+      <Stack>
+        <BookingOutcome booking={booking} />
+        {isFlight(booking) && !isCalledOff(booking) && (
+          <FlightLink booking={booking} navigation={navigation} />
+        )}
+        <BookingFacts booking={booking} />
+        {isListed && booking.status === 'completed' && booking.wineIds.length > 0 && (
+          <RowCard
+            icon="star-outline"
+            title={t('prompt.rate')}
+            onPress={() => navigation.navigate('RateFlight', { id: offeringId })}
+          />
+        )}
+        <RowCard
+          icon="create-outline"
+          title={t('booking.myNotes')}
+          caption={booking.itineraryNotes || t('booking.noNotes')}
+          onPress={() => navigation.navigate('Plan', { id })}
+        />
+        {Boolean(phone) && (
+          <RowCard
+            icon="call-outline"
+            title={t('booking.call', { name: providerName })}
+            caption={phone}
+            onPress={call}
+          />
+        )}
+        {isListed && (
+          <RowCard
+            icon="information-circle-outline"
+            title={t(isCalledOff(booking) ? 'booking.again' : 'booking.about')}
+            onPress={() => navigation.push('Offering', { id: offeringId })}
+          />
+        )}
+      </Stack>
+      <CancelBooking booking={booking} />
+    </Screen>
+  );
+}
+
+export function BookingDetailScreen({ navigation, route }) {
+  const { t } = useTranslation('trip');
+  const bookings = useRefreshOnFocus(useBookings());
+  const booking = bookings.data?.find(({ id }) => id === route.params.id);
+  if (!booking) return <Absent title={t('titles.bookingDetail')} query={bookings} />;
+  return <BookingPage booking={booking} navigation={navigation} />;
+}

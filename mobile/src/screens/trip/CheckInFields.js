@@ -1,0 +1,95 @@
+import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { MOST_NAME } from '#core/schemas/trip.js';
+import { kgToPounds, LEAST_KG, MOST_KG } from '#core/trip/balloon.js';
+import { Card, FormField, Icon, Row, Section, Segments, Stack, Tap, Text } from '../../components/ui';
+import { RADIUS, SPACE, themedStyles } from '../../theme';
+
+const RANGES = {
+  lb: { least: kgToPounds(LEAST_KG), most: kgToPounds(MOST_KG) },
+  kg: { least: LEAST_KG, most: MOST_KG },
+};
+
+export function Passengers({ control }) {
+  const { t } = useTranslation('trip');
+  const styles = useStyles();
+  const { field: unit } = useController({ control, name: 'unit' });
+  const passengers = useWatch({ control, name: 'passengers' });
+  return (
+    <Section
+      title={t('flight.passengers')}
+      action={
+        <Segments
+          label={t('checkIn.unit')}
+          options={Object.keys(RANGES).map((value) => ({ value, title: t(`checkIn.units.${value}`) }))}
+          value={unit.value}
+          onChange={unit.onChange}
+        />
+      }
+    >
+      {passengers.map((_, at) => (
+        <Card key={at} role="group" aria-label={t('checkIn.passenger', { number: at + 1 })}>
+          <Row wrap gap="md" style={styles.fields}>
+            <FormField
+              control={control}
+              name={`passengers.${at}.name`}
+              label={t('checkIn.name', { number: at + 1 })}
+              problem={t('checkIn.nameProblem')}
+              maxLength={MOST_NAME}
+              autoCapitalize="words"
+              style={styles.name}
+            />
+            <FormField
+              control={control}
+              name={`passengers.${at}.weightKg`}
+              label={t('checkIn.weight', { unit: t(`checkIn.units.${unit.value}`) })}
+              problem={t(`checkIn.weightProblem.${unit.value}`, RANGES[unit.value])}
+              inputMode="numeric"
+              maxLength={5}
+              end={<Text color="softInk">{t(`checkIn.units.${unit.value}`)}</Text>}
+              style={styles.weight}
+            />
+          </Row>
+        </Card>
+      ))}
+    </Section>
+  );
+}
+
+export function Acknowledgement({ control }) {
+  const { t } = useTranslation('trip');
+  const styles = useStyles();
+  const { value, onChange } = useController({ control, name: 'safetyAcknowledged' }).field;
+  return (
+    <Tap
+      role="checkbox"
+      aria-checked={value}
+      haptic="select"
+      sink={0.985}
+      onPress={() => onChange(!value)}
+      style={[styles.box, value && styles.ticked]}
+    >
+      <Icon name={value ? 'checkbox' : 'square-outline'} size={26} color={value ? 'amberInk' : 'softInk'} />
+      <Stack grow>
+        <Text variant="strong">{t('checkIn.acknowledge')}</Text>
+      </Stack>
+    </Tap>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  fields: { alignItems: 'flex-start' },
+  name: { flexGrow: 3, flexBasis: 160 },
+  weight: { flexGrow: 1, flexBasis: 104 },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    padding: SPACE.lg,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderColor: colors.fieldLine,
+    backgroundColor: colors.card,
+  },
+  ticked: { borderColor: colors.amber, backgroundColor: colors.amberWash },
+}));

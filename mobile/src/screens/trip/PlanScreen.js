@@ -1,0 +1,172 @@
+// Adds or changes a personal plan. A booking's item has only its notes to change.
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { HORIZON_DAYS } from '#core/booking/schedule.js';
+import { MOST_NOTES, MOST_PLACE, MOST_TITLE, notesForm, planForm } from '#core/schemas/trip.js';
+import { toClockFace } from '#core/trip/clockFace.js';
+import { addDays, valleyDate } from '#core/valley/time.js';
+import { api } from '../../api';
+import { TimeField } from '../../components/trip/TimeField';
+import {
+  Button,
+  ConfirmDialog,
+  DatePicker,
+  Failure,
+  FormField,
+  Screen,
+  Stack,
+  toast,
+} from '../../components/ui';
+import { serverNow } from '../../lib/clock';
+import { useOffline } from '../../stores/connection';
+import { refreshQueries } from '../../stores/queries';
+import { useItinerary } from '../../stores/trip';
+import { Absent } from './Absent';
+import { useLeaveGuard } from './useLeaveGuard';
+
+function PlanFields({ control, firstDate }) {
+  const { t } = useTranslation('trip');
+  const today = valleyDate(serverNow());
+  return (
+    <>
+      <FormField
+        control={control}
+        name="title"
+        label={t('plan.title')}
+        placeholder={t('plan.titleExample')}
+        problem={t('plan.titleProblem')}
+        maxLength={MOST_TITLE}
+      />
+      <Controller
+        control={control}
+        name="date"
+        render={({ field }) => (
+          <DatePicker
+            label={t('plan.date')}
+            value={field.value}
+            first={firstDate < today ? firstDate : today}
+            last={addDays(today, HORIZON_DAYS)}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <Controller
+        control={control}
+        name="start"
+        render={({ field: { ref, value, onChange }, fieldState }) => (
+          <TimeField
+            ref={ref}
+            value={value}
+            onChange={onChange}
+            error={fieldState.error && t('plan.timeProblem')}
+          />
+        )}
+      />
+      <FormField control={control} name="place" label={t('plan.place')} maxLength={MOST_PLACE} />
+    </>
+  );
+}
+
+function PlanForm({ item, usualDate }) {
+  const { t } = useTranslation('trip');
+  const offline = useOffline();
+  const [removing, setRemoving] = useState(false);
+  const isBooking = Boolean(item?.bookingId);
+  const date = item?.date ?? usualDate;
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(isBooking ? notesForm : planForm),
+    defaultValues: {
+      title: item?.title ?? '',
+      date,
+      start: item ? toClockFace(item.start) : { time: '', half: 'pm' },
+      place: item?.place ?? '',
+      notes: item?.notes ?? '',
+    },
+  });
+  const { leave, question } = useLeaveGuard(formState.isDirty);
+
+  const finish = (message) => async () => {
+    await refreshQueries('itinerary', 'bookings');
+    toast(message);
+    leave();
+  };
+  const save = useMutation({
+    mutationFn: (fields) =>
+      item ? api.patch(`/itinerary/${item.id}`, fields) : api.post('/itinerary', fields),
+    onSuccess: finish(t('plan.saved')),
+  });
+  const remove = useMutation({
+    mutationFn: () => api.delete(`/itinerary/${item.id}`),
+    onSuccess: finish(t('plan.removed')),
+  });
+
+  return (
+    <Screen
+      modal
+      title={isBooking ? t('booking.myNotes') : t(item ? 'titles.plan' : 'plan.add')}
+      subtitle={isBooking && item.title}
+      footer={
+        <>
+          <Failure error={save.error} />
+          <Button
+            title={t('save')}
+            busy={save.isPending}
+            disabled={offline}
+            onPress={handleSubmit((fields) => save.mutate(fields))}
+          />
+        </>
+      }
+    >
+      <Stack gap="lg">
+        {!isBooking && <PlanFields control={control} firstDate={date} />}
+        <FormField
+          multiline
+          control={control}
+          name="notes"
+          label={t('plan.notes')}
+          hint={t('plan.notesHint')}
+          maxLength={MOST_NOTES}
+        />
+        {item && !isBooking && (
+          <Button
+            variant="danger"
+            title={t('plan.remove')}
+            disabled={offline}
+            onPress={() => setRemoving(true)}
+          />
+        )}
+      </Stack>
+      <ConfirmDialog
+        danger
+        visible={removing}
+        title={t('plan.removeQuestion', { title: item?.title })}
+        confirmTitle={t('remove')}
+        busy={remove.isPending}
+        error={remove.error}
+        onConfirm={() => remove.mutate()}
+        onClose={() => setRemoving(false)}
+      />
+      {question}
+    </Screen>
+  );
+}
+
+export function PlanScreen({ route }) {
+  const { t } = useTranslation('trip');
+  const itinerary = useItinerary();
+  const id = route.params?.id;
+  const items = itinerary.data ?? [];
+
+  // Held once found, so that the form outlives the removal of its item for as long as it takes to close.
+  const [item, setItem] = useState(null);
+  const listed = items.find((candidate) => candidate.id === id);
+  if (listed && listed !== item) setItem(listed);
+  if (id && !item) return <Absent modal title={t('titles.plan')} query={itinerary} />;
+
+  // Someone planning from home means the trip's first day, not today.
+  const today = valleyDate(serverNow());
+  return <PlanForm key={id} item={item} usualDate={items.find(({ date }) => date >= today)?.date ?? today} />;
+}

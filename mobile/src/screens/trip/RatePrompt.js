@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { tastingToRate } from '#core/trip/ratePrompt.js';
+import { api } from '../../api';
+import { Button, Card, IconTile, Row, Stack, Text } from '../../components/ui';
+import { useNow } from '../../lib/clock';
+import { personalStore } from '../../stores/device';
+import { useMyRatings } from '../../stores/ratings';
+import { useBookings } from '../../stores/trip';
+
+const useAnswered = personalStore('ratePrompts', { bookingIds: [] });
+
+/** After a tasting, asks for its wines to be rated. Either answer ends the asking; with nothing to ask, draws nothing. */
+export function RatePrompt() {
+  const { t } = useTranslation('trip');
+  const navigation = useNavigation();
+  const { bookingIds, hydrated } = useAnswered();
+  const booking = tastingToRate(useBookings().data ?? [], {
+    ratings: useMyRatings(),
+    answeredIds: bookingIds,
+    now: useNow(),
+  });
+  if (!booking || !hydrated) return null;
+
+  const dismiss = () => {
+    useAnswered.setState({ bookingIds: [...bookingIds, booking.id] });
+    // This device remembers by itself; with no signal, only another device might ask again.
+    api.post(`/bookings/${booking.id}/rate-prompt`).catch(() => {});
+  };
+  const rate = () => {
+    dismiss();
+    navigation.navigate('RateFlight', { id: booking.offeringId });
+  };
+  return (
+    <Card highlighted>
+      <Row gap="md">
+        <IconTile icon="star" />
+        <Stack grow gap="none">
+          <Text variant="subheading" level={2}>
+            {t('prompt.title', { winery: booking.providerName })}
+          </Text>
+          <Text color="softInk">{t('prompt.message', { count: booking.wineIds.length })}</Text>
+        </Stack>
+      </Row>
+      <Row>
+        <Button compact grow title={t('prompt.rate')} onPress={rate} />
+        <Button compact variant="quiet" title={t('prompt.skip')} onPress={dismiss} />
+      </Row>
+    </Card>
+  );
+}
