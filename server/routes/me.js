@@ -1,5 +1,7 @@
 import { accountEdit } from '#core/schemas/account.js';
+import { deleteAccount } from '../lib/accounts/deletion.js';
 import { updateUser } from '../lib/accounts/users.js';
+import { deletionPreview } from '../lib/bookings/account.js';
 
 export default [
   {
@@ -16,5 +18,19 @@ export default [
     access: 'user',
     body: accountEdit,
     handle: async ({ db }, { user, body }) => ({ user: await updateUser(db, user.id, body) }),
+  },
+  {
+    method: 'get',
+    path: '/me/deletion',
+    summary: 'What deleting my account would cancel and refund',
+    access: 'user',
+    handle: (context, { user }) => deletionPreview(context, user.id),
+  },
+  {
+    method: 'delete',
+    path: '/me',
+    summary: 'Delete my account',
+    access: 'user',
+    handle: (context, { user }) => deleteAccount(context, user),
   },
 ];

@@ -6,8 +6,8 @@ const pathsOf = (routes) => Object.fromEntries(routes.map(({ name, path }) => [n
 
 export const linking = {
   prefixes: [Linking.createURL('/'), SERVER_URL],
-  // The answer from the passkey page is for the sign-in that opened it, not a place to go.
-  filter: (url) => !url.includes('passkey-done'),
+  // The answers from the passkey and card pages are for the screen that opened them, not places to go.
+  filter: (url) => !/passkey-done|card-return/.test(url),
   // The tabs lie beneath every link, so that Back always has somewhere to go.
   config: {
     initialRouteName: 'Tabs',

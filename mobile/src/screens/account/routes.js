@@ -1,3 +1,4 @@
+import { DeleteAccountScreen } from './DeleteAccountScreen';
 import { NotFoundScreen } from './NotFoundScreen';
 import { PasskeyPage } from './PasskeyPage';
 import { PasskeysScreen } from './PasskeysScreen';
@@ -22,5 +23,12 @@ export default [
     access: 'user',
   },
   { name: 'PasskeyPage', path: 'passkey', title: 'account:titles.passkeyPage', screen: PasskeyPage },
+  {
+    name: 'DeleteAccount',
+    path: 'delete-account',
+    title: 'account:titles.deleteAccount',
+    screen: DeleteAccountScreen,
+    access: 'user',
+  },
   { name: 'NotFound', path: '*', title: 'notFound.screen', screen: NotFoundScreen },
 ];
