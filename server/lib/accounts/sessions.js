@@ -1,5 +1,7 @@
 // A token only names a session row, so ending the row ends the token at once, on every server.
 import jwt from 'jsonwebtoken';
+import { LRUCache } from 'lru-cache';
+import { oncePer } from '#core/collections.js';
 import { DAY, HOUR, toIso } from '#core/valley/time.js';
 import { prepared } from '../../db/queries.js';
 import { newId } from '../ids.js';
@@ -26,9 +28,18 @@ export async function openSession({ db, now, secret }, user) {
   return { token: jwt.sign({ sid: id }, secret, { algorithm: ALGORITHM, noTimestamp: true }), user };
 }
 
+// A signature never changes, so it is checked once. Whether the session still lives is asked every time.
+const verifiedTokens = oncePer(
+  (secret) =>
+    new LRUCache({
+      max: 10_000,
+      memoMethod: (token) => jwt.verify(token, secret, { algorithms: [ALGORITHM] }).sid,
+    }),
+);
+
 function sessionIdOf(token, secret) {
   try {
-    return jwt.verify(token, secret, { algorithms: [ALGORITHM] }).sid;
+    return verifiedTokens(secret).memo(token);
   } catch {
     return null;
   }
