@@ -29,3 +29,6 @@ export const keptQueries = {
 
 export const refreshQueries = (...names) =>
   Promise.all(names.map((name) => queryClient.invalidateQueries({ queryKey: [name] })));
+
+/** What was kept is shown at once, but however recent it is, another device may have changed it. */
+export const refreshRestored = () => void queryClient.invalidateQueries({ refetchType: 'none' });

@@ -1,6 +1,13 @@
-import { Screen } from '../../components/ui';
+import { ChatScreen } from './ChatScreen';
+
+const forStaff = (name) => ({
+  access: 'concierge',
+  title: 'concierge:titles.desk',
+  load: async () => ({ default: (await import('./screens'))[name] }),
+});
 
 export default [
-  { name: 'Chat', path: 'concierge', title: 'concierge:titles.chat', screen: Screen, access: 'user' },
-  { name: 'Desk', path: 'desk', title: 'concierge:titles.desk', screen: Screen, access: 'concierge' },
+  { name: 'Chat', path: 'concierge', title: 'concierge:titles.chat', screen: ChatScreen, access: 'user' },
+  { name: 'Desk', path: 'desk', ...forStaff('DeskScreen') },
+  { name: 'DeskThread', path: 'desk/threads/:id', ...forStaff('DeskThreadScreen') },
 ];

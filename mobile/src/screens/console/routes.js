@@ -1,5 +1,13 @@
-import { Screen } from '../../components/ui';
+const forEditors = (name, title) => ({
+  name,
+  access: 'editor',
+  title: `console:titles.${title}`,
+  load: async () => ({ default: (await import('./screens'))[`${name}Screen`] }),
+});
 
 export default [
-  { name: 'Console', path: 'console', title: 'console:titles.console', screen: Screen, access: 'editor' },
+  { path: 'console', ...forEditors('Console', 'console') },
+  { path: 'console/providers/:id', ...forEditors('EditProvider', 'providers') },
+  { path: 'console/wines/:id', ...forEditors('EditWine', 'wines') },
+  { path: 'console/offerings/:id', ...forEditors('EditOffering', 'offerings') },
 ];

@@ -13,6 +13,7 @@ import { useUser } from '../../stores/session';
 import { OpenToday } from '../explore/OpenToday';
 import { PartySwitch } from '../taste/PartySwitch';
 import { SuggestionCard } from '../taste/SuggestionCard';
+import { RatePrompt } from '../trip/RatePrompt';
 import { Exclusive } from './Exclusive';
 import { Favourites } from './Favourites';
 import { ForYou } from './ForYou';
@@ -66,6 +67,7 @@ function Recommended() {
     <>
       <Opening ranking={query.data} />
       <Contained>
+        <RatePrompt />
         <SuggestionCard />
       </Contained>
       <ForYou query={query} />

@@ -1,0 +1,18 @@
+import { z } from 'zod';
+import { bookingOrder, nights, partySize } from './booking.js';
+import { text } from './common.js';
+
+export const MOST_MESSAGE = 2000;
+
+export const newMessage = z
+  .object({
+    body: text(MOST_MESSAGE).default(''),
+    proposalSlotId: bookingOrder.shape.slotId.optional(),
+    proposalPartySize: partySize.optional(),
+    proposalNights: nights.optional(),
+  })
+  .refine((message) => message.body || message.proposalSlotId, { path: ['body'], error: 'is required' })
+  .refine((message) => !message.proposalSlotId || message.proposalPartySize, {
+    path: ['proposalPartySize'],
+    error: 'is required',
+  });

@@ -1,0 +1,47 @@
+import { aPayer, payments, slotAt } from '../server/test/support/bookings.js';
+import { DESK } from './support/browser.js';
+import { expect, expectAccessible, openAs, screenOf, test } from './support/fixtures.js';
+
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+
+test('acceptance check 9: an accepted proposal is booked and appears in the itinerary', async ({
+  page,
+  server,
+  newDevice,
+}) => {
+  const traveller = await aPayer(server);
+  await traveller.book(slotAt('larkspur-cave', '2027-06-20', '10:00'));
+  await openAs(page, traveller, '/concierge');
+  await page.getByRole('textbox', { name: 'Message' }).fill('Somewhere with <b>whites</b>?');
+  await button(page, 'Send').click();
+
+  const desk = await newDevice({ viewport: DESK });
+  await openAs(desk, await server.signIn({ role: 'concierge' }), '/desk');
+  await button(desk, 'Confirm').click();
+  await expect(desk.getByText('No request is waiting.')).toBeVisible();
+  await desk.getByRole('button', { name: /1 unread/ }).click();
+  await expect(desk.getByText('Somewhere with <b>whites</b>?')).toBeVisible();
+  await expectAccessible(desk);
+  await button(desk, 'Propose a booking').click();
+  await desk.getByLabel('Offering or provider').fill('fog garden');
+  await desk.getByRole('button', { name: /Garden Tasting/ }).click();
+  await desk.getByRole('radio', { name: /4:00 PM/ }).click();
+  await button(desk, 'Propose for $70').click();
+
+  await button(page, 'Accept').click();
+  await expect(page.getByText('Accepted', { exact: true })).toBeVisible();
+  await expectAccessible(page);
+  await page.goto('/trip');
+  await expect(screenOf(page).getByRole('button', { name: /Garden Tasting/ })).toBeVisible();
+  expect(await payments(server)).toEqual(expect.arrayContaining([30000, 7000]));
+});
+
+test("an editor's change reaches the public catalog", async ({ page, server }) => {
+  await openAs(page, await server.signIn({ role: 'editor' }), '/console');
+  await screenOf(page).getByText('Quail Gate Winery').click();
+  await screenOf(page).getByLabel('Name', { exact: true }).fill('Quail Run Winery');
+  await button(page, 'Save').click();
+  await expect
+    .poll(async () => (await server.guest.get('/wineries/quail')).body.winery.name)
+    .toBe('Quail Run Winery');
+});

@@ -1,0 +1,55 @@
+import { z } from 'zod';
+import { bookingOrder, staffExplanation } from '#core/schemas/booking.js';
+import { idParams, isoDate } from '#core/schemas/common.js';
+import { cancelSlot } from '../lib/bookings/endings.js';
+import { listTroubledRefunds } from '../lib/bookings/refunds.js';
+import { bookingsOn, requestQueue } from '../lib/concierge/desk.js';
+import { listInbox, threadFor } from '../lib/concierge/threads.js';
+import { listItinerary } from '../lib/itinerary/itinerary.js';
+import { readProfile } from '../lib/taste/profiles.js';
+
+export default [
+  {
+    method: 'get',
+    path: '/desk',
+    summary: 'The inbox, every pending request, and refunds that need attention',
+    access: 'concierge',
+    handle: async (context) => ({
+      threads: await listInbox(context),
+      requests: await requestQueue(context),
+      refunds: await listTroubledRefunds(context),
+    }),
+  },
+  {
+    method: 'get',
+    path: '/desk/threads/:id',
+    summary: "A thread with its traveller's itinerary and palate",
+    access: 'concierge',
+    params: idParams,
+    async handle(context, { user, params }) {
+      const thread = await threadFor(context, user, params.id);
+      return {
+        thread,
+        items: await listItinerary(context, thread.travellerId),
+        profile: await readProfile(context.db, thread.travellerId),
+      };
+    },
+  },
+  {
+    method: 'get',
+    path: '/desk/bookings',
+    summary: "A day's confirmed bookings",
+    access: 'concierge',
+    query: z.object({ date: isoDate.refine((date) => date >= '2000' && date < '3000', 'is out of range') }),
+    handle: async (context, { query }) => ({ bookings: await bookingsOn(context, query.date) }),
+  },
+  {
+    method: 'post',
+    path: '/desk/slots/:id/cancel',
+    summary: 'Close a slot, as for weather, and refund all its bookings',
+    access: 'concierge',
+    params: z.object({ id: bookingOrder.shape.slotId }),
+    body: staffExplanation,
+    handle: async (context, { params, body }) => ({ bookings: await cancelSlot(context, params.id, body) }),
+  },
+];

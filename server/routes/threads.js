@@ -1,0 +1,58 @@
+import { z } from 'zod';
+import { id, idParams, queryNumber } from '#core/schemas/common.js';
+import { newMessage } from '#core/schemas/concierge.js';
+import { acceptProposal, declineProposal } from '../lib/concierge/proposals.js';
+import { ownThread, readMessages, sendMessage, threadFor } from '../lib/concierge/threads.js';
+
+export default [
+  {
+    method: 'post',
+    path: '/threads',
+    summary: 'My thread with the concierges, with its unread count',
+    access: 'user',
+    handle: async (context, { user }) => ({ thread: await ownThread(context, user) }),
+  },
+  {
+    method: 'get',
+    path: '/threads/:id/messages',
+    summary: 'The latest 50 messages, or those before a position, oldest first',
+    access: 'user',
+    params: idParams,
+    query: z.object({ before: queryNumber(z.int().min(1)).optional() }),
+    handle: async (context, { user, params, query }) => ({
+      messages: await readMessages(context, user, await threadFor(context, user, params.id), query.before),
+    }),
+  },
+  {
+    method: 'post',
+    path: '/threads/:id/messages',
+    summary: 'Send a message; a concierge may add a proposal',
+    access: 'user',
+    params: idParams,
+    body: newMessage,
+    handle: async (context, { user, params, body }) => ({
+      message: await sendMessage(context, user, await threadFor(context, user, params.id), body),
+    }),
+  },
+  {
+    method: 'post',
+    path: '/messages/:id/accept',
+    summary: 'Accept a proposal, which charges and confirms it',
+    access: 'user',
+    params: idParams,
+    body: z.object({ paymentMethodId: id.nullish() }),
+    handle: async (context, { user, params, body }) => ({
+      booking: await acceptProposal(context, user, params.id, body.paymentMethodId),
+    }),
+  },
+  {
+    method: 'post',
+    path: '/messages/:id/decline',
+    summary: 'Decline a proposal',
+    access: 'user',
+    params: idParams,
+    handle: async (context, { user, params }) => ({
+      message: await declineProposal(context, user, params.id),
+    }),
+  },
+];
