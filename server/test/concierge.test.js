@@ -1,0 +1,58 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { aPayer, payments, seatsBooked, slotAt } from './support/bookings.js';
+import { serverFor } from './support/server.js';
+
+const SLOT = slotAt('larkspur-tasting', '2027-06-11', '14:00');
+const PROPOSAL = { proposalSlotId: SLOT, proposalPartySize: 2 };
+
+async function chat(t) {
+  const server = await serverFor(t);
+  const [traveller, concierge] = [await aPayer(server), await server.signIn({ role: 'concierge' })];
+  const path = `/threads/${(await traveller.post('/threads')).body.thread.id}/messages`;
+  return { server, traveller, concierge, path };
+}
+
+test('a proposal is charged once, and only when its own traveller accepts it', async (t) => {
+  const { server, traveller, concierge, path } = await chat(t);
+  assert.equal((await traveller.post(path, PROPOSAL)).status, 403);
+  const { id } = (await concierge.post(path, PROPOSAL)).body.message;
+  const accept = (person) =>
+    person.post(`/messages/${id}/accept`, { paymentMethodId: traveller.paymentMethodId });
+  const stranger = await server.signIn();
+  for (const refused of [
+    accept(stranger),
+    accept(concierge),
+    stranger.get(path),
+    stranger.post(path, { body: 'Hello' }),
+  ]) {
+    assert.equal((await refused).status, 404);
+  }
+  const [{ body }] = await Promise.all([1, 2, 3].map(() => accept(traveller)));
+  assert.deepEqual([body.booking.createdBy, await payments(server)], ['concierge', [17000]]);
+  assert.equal((await traveller.post(`/messages/${id}/decline`)).body.error.code, 'already_handled');
+});
+
+test('messages are paged and marked read, and the first to reply keeps the thread', async (t) => {
+  const { server, traveller, concierge, path } = await chat(t);
+  for (let count = 1; count <= 51; count += 1) await concierge.post(path, { body: `Note ${count}` });
+  await (await server.signIn({ role: 'concierge' })).post(path, { body: 'Last' });
+  const thread = async () => (await traveller.post('/threads')).body.thread;
+  assert.deepEqual([(await thread()).unread, (await thread()).conciergeId], [52, concierge.user.id]);
+  const [oldest] = (await traveller.get(path)).body.messages;
+  const earlier = (await traveller.get(`${path}?before=${oldest.position}`)).body.messages;
+  assert.deepEqual([earlier.map(({ body }) => body), (await thread()).unread], [['Note 1', 'Note 2'], 0]);
+});
+
+test("cancelling a slot refunds past its deadline, closes it, and clears it from the day's list", async (t) => {
+  const { server, traveller, concierge } = await chat(t);
+  const coming = async () => (await concierge.get('/desk/bookings?date=2027-06-11')).body.bookings;
+  await traveller.book(SLOT);
+  assert.equal((await coming())[0].travellerName, 'Traveller');
+  await concierge.post(`/desk/slots/${SLOT}/cancel`);
+  assert.deepEqual(
+    [await payments(server, 'refunded'), await seatsBooked(server, SLOT), await coming()],
+    [[17000], 0, []],
+  );
+  assert.equal((await traveller.book(SLOT)).body.error.code, 'slot_full');
+});
