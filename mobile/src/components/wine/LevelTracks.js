@@ -12,8 +12,8 @@ const along = (steps) => `${(steps / (STOPS.length - 1)) * 100}%`;
 
 function Track({ level, wanted, gap, estimated }) {
   const styles = useStyles();
-  const at = (stop, mark) => (
-    <View key={stop} style={[styles.place, { left: along(stop - 1) }]}>
+  const at = (stop, mark, key) => (
+    <View key={key} style={[styles.place, { left: along(stop - 1) }]}>
       <View style={mark} />
     </View>
   );
@@ -23,7 +23,7 @@ function Track({ level, wanted, gap, estimated }) {
       {gap > 0 && (
         <View style={[styles.gap, { left: along(Math.min(level, wanted) - 1), width: along(gap) }]} />
       )}
-      {STOPS.map((stop) => at(stop, styles.stop))}
+      {STOPS.map((stop) => at(stop, styles.stop, stop))}
       {wanted !== null && at(wanted, styles.mine)}
       {level !== null && at(level, [styles.wine, estimated && styles.estimated])}
     </View>

@@ -1,12 +1,11 @@
-import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { api } from '../../api';
 import { Loaded, Screen } from '../../components/ui';
 import { Conversation } from './Conversation';
+import { useOwnThread } from './useOwnThread';
 
 export function ChatScreen() {
   const { t } = useTranslation('concierge');
-  const query = useQuery({ queryKey: ['thread'], queryFn: () => api.post('/threads') });
+  const query = useOwnThread();
   return (
     <Screen title={t('titles.chat')} scroll={false}>
       <Loaded query={query}>{({ thread }) => <Conversation thread={thread} />}</Loaded>

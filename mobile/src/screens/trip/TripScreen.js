@@ -2,10 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isAhead } from '#core/trip/itinerary.js';
 import { Timeline } from '../../components/trip/Timeline';
-import { Button, IconButton, Loaded, Placeholder, RowCard, Screen, Stack } from '../../components/ui';
+import { Button, Loaded, Placeholder, RowCard, Screen, Stack } from '../../components/ui';
 import { useNow } from '../../lib/clock';
 import { useOffline } from '../../stores/connection';
 import { useItinerary } from '../../stores/trip';
+import { ChatButton } from '../concierge/ChatButton';
 import { RatePrompt } from './RatePrompt';
 import { useRefreshOnFocus } from './useRefreshOnFocus';
 
@@ -55,11 +56,7 @@ export function TripScreen({ navigation }) {
             disabled={offline}
             onPress={() => navigation.navigate('Plan')}
           />
-          <IconButton
-            icon="chatbubbles-outline"
-            label={t('trip.concierge')}
-            onPress={() => navigation.navigate('Chat')}
-          />
+          <ChatButton />
         </>
       }
     >

@@ -1,0 +1,60 @@
+import { aPayer } from '../server/test/support/bookings.js';
+import { DESK } from './support/browser.js';
+import { expect, expectAccessible, openAs, screenOf, test } from './support/fixtures.js';
+
+const button = (page, name) => screenOf(page).getByRole('button', { name, exact: true });
+
+test('an editor lists a winery from its address, and a traveller finds it on the map and books it', async ({
+  page,
+  server,
+  newDevice,
+}) => {
+  const desk = await newDevice({ viewport: DESK });
+  const choose = (role, name) => screenOf(desk).getByRole(role, { name }).click();
+  async function fill(fields) {
+    for (const [name, text] of Object.entries(fields))
+      await screenOf(desk).getByRole('textbox', { name, exact: true }).fill(text);
+  }
+  const listed = async () => (await server.guest.get('/wineries?q=Heron')).body.wineries[0];
+  const holdings = async () => (await server.guest.get(`/wineries/${(await listed()).id}`)).body;
+
+  await openAs(desk, await server.signIn({ role: 'editor' }), '/console/providers/new');
+  await fill({ Name: 'Heron Ford Cellars', 'Street address': '7900 St. Helena Hwy' });
+  await choose('checkbox', /^Partner/);
+  await button(desk, 'Find on the map').click();
+  await button(desk, 'Confirm this pin').click();
+  await expectAccessible(desk);
+  await button(desk, 'Save').click();
+  await expect.poll(listed).toBeDefined();
+  const editPath = `/console/providers/${(await listed()).id}`;
+
+  await desk.goto(editPath);
+  await button(desk, 'New wine').click();
+  await expect(screenOf(desk).getByRole('textbox', { name: 'Producer' })).toHaveValue('Heron Ford Cellars');
+  await fill({ Name: 'Ford Block', Varietal: 'Merlot' });
+  await choose('radio', /^Red/);
+  await button(desk, 'Save').click();
+  await expect.poll(async () => (await holdings()).wines.length).toBe(1);
+
+  await desk.goto(editPath);
+  await button(desk, 'New offering').click();
+  await fill({
+    Title: 'Barrel Room',
+    'Price in dollars': '60',
+    'Start times': '11:00',
+    Capacity: '6',
+  });
+  await choose('checkbox', /^Exclusive/);
+  await button(desk, 'Save').click();
+  await expect.poll(async () => (await holdings()).offerings[0]?.exclusive).toBe(true);
+
+  await openAs(page, await aPayer(server), '/explore?q=Heron');
+  await screenOf(page)
+    .getByRole('button', { name: /^Heron Ford Cellars/ })
+    .first()
+    .click();
+  await button(page, 'Book').click();
+  await page.getByRole('radio', { name: /11:00 AM/ }).click();
+  await button(page, 'Pay $120').click();
+  await expect(page.getByRole('heading', { name: 'Booking confirmed' })).toBeVisible();
+});
