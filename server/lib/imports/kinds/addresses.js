@@ -7,9 +7,9 @@ import { oneLine } from '../cells.js';
 import { checkPosition, positionColumns } from '../position.js';
 import { refuse } from '../refusal.js';
 
-// "1451-C" and "12 1/2" stand at their number.
+// "1451-C" and "12 1/2" stand at their number; "1,200" must not pass for 1.
 const houseNumber = (cell) =>
-  Number(/^\d{1,6}(?!\d|[.,]\d*[1-9])/.exec(cell)?.[0] ?? refuse('is not a house number'));
+  Number(/^\d{1,6}(?!\d|[.,\s]\d{3}|[.,]\d*[1-9])/.exec(cell)?.[0] ?? refuse('is not a house number'));
 
 const storedKey = ({ street, side, town, number }) => [street, side, town, number].join();
 
