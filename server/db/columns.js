@@ -7,6 +7,9 @@ export const pointsTo = (target) => (column) => column.notNull().references(targ
 /** A row that is personal: deleting the account deletes it. */
 export const ownedByUser = (column) => column.notNull().references('users.id').onDelete('cascade');
 
+/** A row that stays, unlinked, when what it points to is deleted. */
+export const outlives = (target) => (column) => column.references(target).onDelete('set null');
+
 export const addIndex = (db, table, ...columns) =>
   db.schema
     .createIndex(`${table}_${columns.join('_')}`)

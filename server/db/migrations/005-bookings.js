@@ -1,7 +1,5 @@
-import { addIndex, key, ownedByUser, pointsTo, required, startingAt } from '../columns.js';
+import { addIndex, key, outlives, ownedByUser, pointsTo, required, startingAt } from '../columns.js';
 
-// Money records outlive the account, the card or the attempt that they came from.
-const outlives = (target) => (column) => column.references(target).onDelete('set null');
 const goesWith = (target) => (column) => column.notNull().references(target).onDelete('cascade');
 
 async function createCards(db) {

@@ -1,11 +1,11 @@
-import { addIndex, key, required } from '../columns.js';
+import { addIndex, key, outlives, required } from '../columns.js';
 
 export async function up(db) {
   await db.schema
     .createTable('staffLog')
     .addColumn('id', 'text', key)
     .addColumn('at', 'text', required)
-    .addColumn('userId', 'text', (column) => column.references('users.id').onDelete('set null'))
+    .addColumn('userId', 'text', outlives('users.id'))
     .addColumn('method', 'text', required)
     .addColumn('path', 'text', required)
     .execute();

@@ -1,13 +1,11 @@
-import { addIndex, key, ownedByUser, required, startingAt } from '../columns.js';
-
-const outlivesUser = (column) => column.references('users.id').onDelete('set null');
+import { addIndex, key, outlives, ownedByUser, required, startingAt } from '../columns.js';
 
 export async function up(db) {
   await db.schema
     .createTable('threads')
     .addColumn('id', 'text', key)
     .addColumn('travellerId', 'text', (column) => ownedByUser(column).unique())
-    .addColumn('conciergeId', 'text', outlivesUser)
+    .addColumn('conciergeId', 'text', outlives('users.id'))
     .addColumn('lastMessageAt', 'text')
     .addColumn('messageCount', 'integer', startingAt(0))
     .addColumn('readByTraveller', 'integer', startingAt(0))
@@ -19,7 +17,7 @@ export async function up(db) {
     .addColumn('id', 'text', key)
     .addColumn('threadId', 'text', (column) => column.notNull().references('threads.id').onDelete('cascade'))
     .addColumn('position', 'integer', required)
-    .addColumn('senderId', 'text', outlivesUser)
+    .addColumn('senderId', 'text', outlives('users.id'))
     .addColumn('body', 'text', required)
     .addColumn('proposalOfferingId', 'text')
     .addColumn('proposalSlotId', 'text')

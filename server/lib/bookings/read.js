@@ -90,7 +90,3 @@ export async function readOwnBooking(context, userId, id) {
 /** The bookings that `narrow` leaves of the query, earliest first. Name columns as `bookings.status`. */
 export const findBookings = async ({ db }, narrow) =>
   (await narrow(selectBookings(db)).execute()).map(asBooking);
-
-/** Every request that awaits an answer or its payment. */
-export const listRequests = (context) =>
-  findBookings(context, (query) => query.where('bookings.status', 'in', ['requested', 'confirming']));
