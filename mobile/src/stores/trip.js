@@ -1,7 +1,7 @@
 // My bookings and itinerary. Both are kept on the device, and a flight's safety sheet travels in its booking.
 import { useQuery } from '@tanstack/react-query';
 import { api } from '../api';
-import { KEPT } from './queries';
+import { KEPT, refreshQueries } from './queries';
 import { useUser } from './session';
 
 // A concierge may confirm a request, or call off a flight, at any moment.
@@ -25,3 +25,6 @@ export function useTripPrefetch() {
   useBookings(inBackground);
   useItinerary(inBackground);
 }
+
+/** Refreshes all that making or cancelling a booking changes. */
+export const refreshAfterBooking = () => refreshQueries('bookings', 'itinerary', 'slots', 'availability');

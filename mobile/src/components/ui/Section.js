@@ -28,21 +28,28 @@ export function Section({ title, subtitle, action, minor, children }) {
   );
 }
 
-/** A section of cards that scroll sideways to the screen's edges. With no cards it disappears. */
+/** Cards that scroll sideways to the screen's edges. */
+export function ShelfRow({ children }) {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      snapToInterval={SHELF_CARD_WIDTH + SPACE.md}
+      decelerationRate="fast"
+      style={styles.bleed}
+      contentContainerStyle={styles.cards}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+/** A section that is one row of cards. With no cards it disappears. */
 export function Shelf({ children, ...section }) {
   if (!Children.toArray(children).length) return null;
   return (
     <Section {...section}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        snapToInterval={SHELF_CARD_WIDTH + SPACE.md}
-        decelerationRate="fast"
-        style={styles.bleed}
-        contentContainerStyle={styles.cards}
-      >
-        {children}
-      </ScrollView>
+      <ShelfRow>{children}</ShelfRow>
     </Section>
   );
 }

@@ -8,7 +8,7 @@ export { Icon } from './Icon';
 export { Failure, Notice } from './Notice';
 export { Loaded, Placeholder } from './Placeholder';
 export { Screen, useBottomClearance } from './Screen';
-export { Section, Shelf, SHELF_CARD_WIDTH } from './Section';
+export { Section, Shelf, SHELF_CARD_WIDTH, ShelfRow } from './Section';
 export { Segments } from './Segments';
 export { Skeleton } from './Skeleton';
 export { Row, Stack } from './Stack';

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { codeEntry } from '#core/schemas/account.js';
@@ -7,11 +7,12 @@ import { api } from '../../api';
 import { SignInPage } from '../../components/account/SignInPage';
 import { Button, Failure, FormField, Notice, Row, toast } from '../../components/ui';
 import { useOffline } from '../../stores/connection';
+import { useIsDemo } from '../../stores/demo';
 
 export function CodeStep({ details, onChangeEmail, onSession }) {
   const { t } = useTranslation('account');
   const offline = useOffline();
-  const health = useQuery({ queryKey: ['health'], queryFn: () => api.get('/health') });
+  const isDemo = useIsDemo();
   const { email } = details;
   const { control, handleSubmit, reset } = useForm({
     resolver: zodResolver(codeEntry),
@@ -51,7 +52,7 @@ export function CodeStep({ details, onChangeEmail, onSession }) {
         inputStyle={styles.code}
       />
       <Failure error={verify.error ?? resend.error} />
-      {health.data?.demo && <Notice message={t('code.demo')} />}
+      {isDemo && <Notice message={t('code.demo')} />}
       <Row wrap spread>
         <Button
           compact

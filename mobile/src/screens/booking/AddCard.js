@@ -4,6 +4,7 @@ import { api } from '../../api';
 import { Button, Failure, Notice, Row, Stack } from '../../components/ui';
 import { cardPage } from '../../lib/cardPage';
 import { useOffline } from '../../stores/connection';
+import { useIsDemo } from '../../stores/demo';
 import { refreshQueries } from '../../stores/queries';
 
 const ASK_EVERY_MS = 3000;
@@ -33,7 +34,7 @@ function CardPageWait({ setup: { setupId, url }, save, onCancel }) {
 export function AddCard({ onAdded }) {
   const { t } = useTranslation('booking');
   const offline = useOffline();
-  const health = useQuery({ queryKey: ['health'], queryFn: () => api.get('/health') }).data;
+  const isDemo = useIsDemo();
   const setup = useMutation({
     mutationFn: () => api.post('/payment-methods/setup', { returnPath: cardPage.returnPath }),
   });
@@ -48,10 +49,14 @@ export function AddCard({ onAdded }) {
   const demo = useMutation({ mutationFn: (demoCard) => save({ demoCard }) });
   if (setup.data) return <CardPageWait setup={setup.data} save={save} onCancel={setup.reset} />;
 
-  const button = { compact: true, variant: 'secondary', disabled: offline || !health || demo.isPending };
+  const button = {
+    compact: true,
+    variant: 'secondary',
+    disabled: offline || isDemo === undefined || demo.isPending,
+  };
   return (
     <Stack gap="sm">
-      {health?.demo ? (
+      {isDemo ? (
         <Row wrap>
           <Button {...button} icon="add" title={t('cards.addDemo')} onPress={() => demo.mutate('approved')} />
           <Button

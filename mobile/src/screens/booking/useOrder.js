@@ -1,6 +1,6 @@
 // The booking form, its slots, and the call that books it.
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { seatsLeft } from '#core/booking/schedule.js';
@@ -11,7 +11,8 @@ import { valleyDate } from '#core/valley/time.js';
 import { api } from '../../api';
 import { serverNow } from '../../lib/clock';
 import { refreshCatalog } from '../../stores/catalog';
-import { refreshQueries } from '../../stores/queries';
+import { refreshAfterBooking } from '../../stores/trip';
+import { useSlots } from './useSlots';
 
 const USUAL_PARTY = 2;
 
@@ -21,13 +22,6 @@ const newKey = () => `${serverNow()}-${Math.random()}`;
 /** Whether a failed call may have booked all the same. */
 export const isUnsettled = (error) =>
   ['unreachable', 'payment_pending', 'database_unavailable', 'internal'].includes(error?.code);
-
-const useSlots = (offeringId, date) =>
-  useQuery({
-    queryKey: ['slots', offeringId, date],
-    queryFn: async () => (await api.get('/slots', { offeringId, date })).slots,
-    staleTime: 0,
-  });
 
 export function useOrder(offering, params, onBooked) {
   const partySize = Math.min(Math.max(parseInt(params.partySize, 10) || USUAL_PARTY, 1), offering.maxParty);
@@ -51,7 +45,7 @@ export function useOrder(offering, params, onBooked) {
     mutationFn: (order) => api.post('/bookings', order, { headers: { 'Idempotency-Key': key.current } }),
     onSuccess: ({ booking }) => onBooked(booking),
     onError: ({ code }) => code === 'price_changed' && refreshCatalog(),
-    onSettled: () => void refreshQueries('bookings', 'itinerary', 'slots', 'availability'),
+    onSettled: () => void refreshAfterBooking(),
   });
   const submit = form.handleSubmit((order) => placing.mutate({ ...order, expectedAmount: total }));
 

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { api } from '../../api';
 import { PalateSummary } from '../../components/taste/PalateSummary';
-import { Button, Card, Loaded, RowCard, Screen, Section, Stack, Text } from '../../components/ui';
-import { formatDay, joinFacts } from '../../lib/format';
+import { Timeline } from '../../components/trip/Timeline';
+import { Button, Card, Loaded, Screen, Section, Stack, Text } from '../../components/ui';
 import { GUTTER, SPACE, useIsDesk } from '../../theme';
 import { Conversation, POLL_MS } from './Conversation';
 import { ProposalDialog } from './ProposalDialog';
@@ -20,19 +20,7 @@ function Traveller({ items, profile }) {
       contentContainerStyle={styles.about}
     >
       <Section title={t('itinerary')}>
-        {items.map((item) => (
-          <RowCard
-            key={item.id}
-            title={item.title}
-            caption={joinFacts(
-              formatDay(item.date),
-              item.start,
-              item.place,
-              item.status && t(`trip:status.${item.status}`),
-            )}
-          />
-        ))}
-        {!items.length && <Text color="softInk">{t('nothingPlanned')}</Text>}
+        {items.length ? <Timeline items={items} /> : <Text color="softInk">{t('nothingPlanned')}</Text>}
       </Section>
       {profile && (
         <Card>

@@ -9,6 +9,7 @@ import { formatMoment, formatMoney } from '../../lib/format';
 import { useCatalog } from '../../stores/catalog';
 import { useOffline } from '../../stores/connection';
 import { refreshQueries } from '../../stores/queries';
+import { refreshAfterBooking } from '../../stores/trip';
 import { CardChooser } from '../booking/CardChooser';
 
 const TONE = { open: 'amber', accepted: 'success', declined: 'neutral' };
@@ -21,7 +22,7 @@ export function Proposal({ message, answerable }) {
   const [paymentMethodId, setCard] = useState(null);
   const answer = useMutation({
     mutationFn: (verb) => api.post(`/messages/${message.id}/${verb}`, { paymentMethodId }),
-    onSettled: () => refreshQueries('messages', 'bookings', 'itinerary', 'slots', 'availability'),
+    onSettled: () => Promise.all([refreshQueries('messages'), refreshAfterBooking()]),
   });
   const disabled = useOffline() || answer.isPending;
 

@@ -1,16 +1,15 @@
-import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HORIZON_DAYS } from '#core/booking/schedule.js';
 import { isStay, MOST_NIGHTS, seatsNeeded, totalOf } from '#core/booking/terms.js';
 import { fold } from '#core/text.js';
 import { addDays, valleyDate } from '#core/valley/time.js';
-import { api } from '../../api';
 import { SlotChips } from '../../components/booking/SlotChips';
 import { Button, DatePicker, Dialog, Failure, Field, Loaded, RowCard, Stepper } from '../../components/ui';
 import { useNow } from '../../lib/clock';
 import { formatMoney } from '../../lib/format';
 import { useCatalog } from '../../stores/catalog';
+import { useSlots } from '../booking/useSlots';
 import { useSending } from './Conversation';
 
 const MOST_SHOWN = 5;
@@ -48,10 +47,7 @@ function Details({ offering, thread, onSent }) {
   const [slotId, setSlotId] = useState(null);
   const [partySize, setPartySize] = useState(Math.min(2, offering.maxParty));
   const [nights, setNights] = useState(isStay(offering) ? 1 : undefined);
-  const slots = useQuery({
-    queryKey: ['slots', offering.id, date],
-    queryFn: async () => (await api.get('/slots', { offeringId: offering.id, date })).slots,
-  });
+  const slots = useSlots(offering.id, date);
   const sending = useSending(thread, onSent);
   return (
     <>

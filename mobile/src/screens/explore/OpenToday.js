@@ -2,21 +2,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import { filterWineries } from '#core/explore/filters.js';
 import { nearestFirst } from '#core/explore/order.js';
 import { distanceKm } from '#core/valley/distance.js';
 import { addDays, valleyDate } from '#core/valley/time.js';
 import { WineryCard } from '../../components/catalog/cards';
 import { Banner } from '../../components/explore/Banner';
-import { Button, Section, SHELF_CARD_WIDTH, Skeleton, Tag } from '../../components/ui';
+import { Button, Section, ShelfRow, Skeleton, Tag } from '../../components/ui';
 import { serverNow } from '../../lib/clock';
 import { formatMiles, formatTime } from '../../lib/format';
 import { useCatalog } from '../../stores/catalog';
 import { useOffline } from '../../stores/connection';
 import { useMatches } from '../../stores/matches';
 import { useOrigin } from '../../stores/origin';
-import { GUTTER, SPACE } from '../../theme';
 import { OriginBanner } from './OriginBanner';
 import { OriginDialog, originName } from './OriginDialog';
 import { useDayOpenings } from './useOpenings';
@@ -63,14 +61,7 @@ export function OpenToday() {
       );
     }
     return (
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        snapToInterval={SHELF_CARD_WIDTH + SPACE.md}
-        decelerationRate="fast"
-        style={styles.bleed}
-        contentContainerStyle={styles.cards}
-      >
+      <ShelfRow>
         {open.slice(0, MOST_SHOWN).map((winery) => (
           <WineryCard
             key={winery.id}
@@ -82,7 +73,7 @@ export function OpenToday() {
             <Tag tone="success" icon="time-outline" title={formatTime(openings.get(winery.id)[0].start)} />
           </WineryCard>
         ))}
-      </ScrollView>
+      </ShelfRow>
     );
   }
 
@@ -103,8 +94,3 @@ export function OpenToday() {
     </Section>
   );
 }
-
-const styles = {
-  bleed: { marginHorizontal: -GUTTER, marginVertical: -SPACE.sm, flexGrow: 0 },
-  cards: { gap: SPACE.md, paddingHorizontal: GUTTER, paddingVertical: SPACE.sm },
-};

@@ -7,7 +7,7 @@ import { Button, ConfirmDialog, Stack, Text, toast } from '../../components/ui';
 import { serverNow, useNow } from '../../lib/clock';
 import { formatMoment, formatMoney } from '../../lib/format';
 import { useOffline } from '../../stores/connection';
-import { refreshQueries } from '../../stores/queries';
+import { refreshAfterBooking } from '../../stores/trip';
 
 function termsOf({ status, amount }, refund) {
   if (status === 'requested') return 'request';
@@ -29,7 +29,7 @@ export function CancelBooking({ booking }) {
       toast(t('cancel.done'));
     },
     onError: ({ code, details }) => code === 'refund_changed' && setPromised(details.refund),
-    onSettled: () => refreshQueries('bookings', 'itinerary', 'slots', 'availability'),
+    onSettled: refreshAfterBooking,
   });
   if (!canCancel(booking, now)) return null;
 
