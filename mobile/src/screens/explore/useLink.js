@@ -1,7 +1,8 @@
 // The explorer keeps its state in its route's params, so that it survives going back and can be shared.
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 import { NO_FILTERS, readFilters, readView, writeParams } from '#core/explore/link.js';
+import { useVisit } from '../../stores/visit';
 
 const FILTER_NAMES = Object.keys(NO_FILTERS);
 
@@ -13,5 +14,7 @@ export function useLink() {
   const written = JSON.stringify(params, FILTER_NAMES);
   const filters = useMemo(() => readFilters(JSON.parse(written)), [written]);
   const change = useCallback((values) => navigation.setParams(writeParams(values)), [navigation]);
+  const { date, partySize } = filters;
+  useEffect(() => useVisit.setState({ date, partySize }), [date, partySize]);
   return { ...readView(params), filters, change };
 }
