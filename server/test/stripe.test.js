@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { HOUR } from '#core/valley/time.js';
 import { seatsBooked, slotAt } from './support/bookings.js';
-import { startFakeStripe } from './support/fakeStripe.js';
+import { addStripeCard, startFakeStripe } from './support/fakeStripe.js';
 import { PRODUCTION_SETTINGS } from './support/production.js';
 import { serverFor } from './support/server.js';
 
@@ -16,13 +16,13 @@ async function checkout(t, env) {
     env: { ...PRODUCTION_SETTINGS, STRIPE_API_URL: stripe.url, ...env },
   });
   const payer = await server.signIn();
-  const { setupId } = (await payer.post('/payment-methods/setup')).body;
-  const paymentMethodId = (await payer.post('/payment-methods', { setupId })).body.paymentMethod.id;
+  const { setupId, paymentMethodId } = await addStripeCard(payer);
   return {
     stripe,
     server,
     payer,
     setupId,
+    paymentMethodId,
     book: () =>
       payer.post('/bookings', { slotId, partySize: 2, paymentMethodId }, { 'idempotency-key': 'one' }),
     state: async () => [
@@ -78,4 +78,41 @@ test('a refund that fails is tried again until it is paid, once', async (t) => {
     stripe.refunds.map(({ status }) => status),
     ['succeeded', 'failed'],
   );
+});
+
+const detachCards = (stripe) => stripe.cards.forEach((card) => (card.customer = null));
+
+for (const [loss, lose] of Object.entries({
+  'a card removed at Stripe': detachCards,
+  'a customer deleted at Stripe': (stripe) => stripe.customers.clear(),
+  'a card removed at Stripe in mid-payment': (stripe) => {
+    stripe.before = (call) => call.endsWith('/confirm') && detachCards(stripe);
+  },
+})) {
+  test(`${loss} is a refusal, which declines its request, and a new card then pays`, async (t) => {
+    const { stripe, server, payer, paymentMethodId, book } = await checkout(t);
+    const request = { slotId: slotAt('larkspur-cave', '2027-06-20', '10:00'), partySize: 2 };
+    const { id } = (await payer.post('/bookings', { ...request, paymentMethodId })).body.booking;
+    lose(stripe);
+
+    const concierge = await server.signIn({ role: 'concierge' });
+    const { booking } = (await concierge.post(`/bookings/${id}/confirm`)).body;
+    assert.deepEqual([booking?.status, booking?.declineReason], ['declined', 'payment_refused']);
+    assert.equal((await book()).body.error.code, 'payment_refused');
+    assert.deepEqual([await seatsBooked(server, request.slotId), await seatsBooked(server, slotId)], [0, 0]);
+
+    stripe.before = () => {};
+    const paid = await payer.post('/bookings', { slotId, partySize: 2, ...(await addStripeCard(payer)) });
+    assert.equal(paid.body.booking.status, 'confirmed');
+  });
+}
+
+test('an account deleted while its first card is being added leaves no customer at Stripe', async (t) => {
+  const { stripe, server } = await checkout(t);
+  const others = [...stripe.customers];
+  const leaver = await server.signIn();
+  stripe.before = (call) => call === 'POST /v1/customers' && leaver.delete('/me');
+  assert.equal((await leaver.post('/payment-methods/setup')).status, 401);
+  await server.runJobs();
+  assert.deepEqual([...stripe.customers], others);
 });

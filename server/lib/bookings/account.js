@@ -1,9 +1,9 @@
-// What deleting an account does to its bookings and cards.
+// What deleting an account does to its bookings.
 import { canCancel, refundOnCancel } from '#core/booking/terms.js';
 import { sum } from '#core/collections.js';
-import { removeAllCards } from '../payments/cards.js';
 import { cancelOnTerms } from './endings.js';
 import { listBookings } from './read.js';
+import { lockUser } from './rows.js';
 
 const UNPAID = ['attempt', 'requested', 'confirming'];
 
@@ -23,31 +23,24 @@ export async function deletionPreview(context, userId) {
   };
 }
 
-/** Leaves nothing but money records, ready for the user's row to go. Safe to repeat, and needs no processor. */
-export async function releaseAccount(context, userId) {
-  const { db } = context;
+/** Leaves nothing but money records, for a `tx` that goes on to delete the user. Gives the refunds to send. */
+export async function releaseBookings(context, tx, userId) {
   const now = context.now();
-  const cancelAll = async () => {
-    const live = await db
-      .selectFrom('bookings')
-      .select('id')
-      .where('userId', '=', userId)
-      .where('status', 'in', [...UNPAID, 'confirmed'])
-      .execute();
-    const decide = (booking) =>
-      booking && (UNPAID.includes(booking.status) || canCancel(booking, now))
+  await lockUser(tx, userId);
+  const bookings = await tx.selectFrom('bookings').select('id').where('userId', '=', userId).execute();
+  const refunds = await cancelOnTerms(
+    context,
+    tx,
+    bookings.map(({ id }) => id),
+    (booking) =>
+      UNPAID.includes(booking.status) || canCancel(booking, now)
         ? { cancelledBy: 'user', refunded: refundOnCancel(booking, now) > 0 }
-        : null;
-    await Promise.all(live.map(({ id }) => cancelOnTerms(context, id, decide)));
-  };
-
-  await cancelAll();
-  await removeAllCards(context, userId);
-  // Another device may have booked while the cards were still there.
-  await cancelAll();
-  await db
+        : null,
+  );
+  await tx
     .updateTable('bookings')
     .set({ notes: '', itineraryNotes: '', staffNote: '', idempotencyKey: null })
     .where('userId', '=', userId)
     .execute();
+  return refunds;
 }

@@ -101,12 +101,12 @@ async function openPayment(context, charge) {
     .select(['processorCustomers.ref as customer', 'paymentMethods.ref as card'])
     .where('bookings.id', '=', charge.bookingId)
     .executeTakeFirst();
-  if (!payer) await noteRefusal(db, charge, 'payment_refused');
-  const paymentRef =
-    payer &&
-    (await processor
-      .openPayment({ ...payer, amount: charge.amount, chargeId: charge.id })
-      .catch((error) => warn(context, charge, error)));
+  const paymentRef = payer
+    ? await processor
+        .openPayment({ ...payer, amount: charge.amount, chargeId: charge.id })
+        .catch((error) => warn(context, charge, error))
+    : null;
+  if (paymentRef === null) await noteRefusal(db, charge, 'payment_refused');
   if (paymentRef) await updateOpen(db, charge, { paymentRef }).where('paymentRef', 'is', null).execute();
   return readCharge(db, charge.id);
 }

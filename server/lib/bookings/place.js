@@ -2,13 +2,13 @@
 import { parseSlotId } from '#core/booking/schedule.js';
 import { requestExpiryOf } from '#core/booking/terms.js';
 import { toIso } from '#core/valley/time.js';
-import { ApiError, found, invalidInput } from '../errors.js';
+import { ApiError, found, invalidInput, signedOut } from '../errors.js';
 import { newId } from '../ids.js';
 import { findCard } from '../payments/cards.js';
 import { collectCharge, findOpenCharge, openCharge, paymentError } from './charges.js';
 import { quoteBooking } from './quote.js';
 import { readBooking } from './read.js';
-import { lockOffering } from './rows.js';
+import { lockOffering, lockUser } from './rows.js';
 import { storeSlots, takeSeats } from './seats.js';
 
 const findByKey = (db, { userId, idempotencyKey }) =>
@@ -39,6 +39,8 @@ async function resume(tx, order) {
 
 async function hold(context, tx, order) {
   const { userId, idempotencyKey, notes, createdBy, expectedAmount } = order;
+  // Keeps the account from being deleted around a booking that the deletion has not seen.
+  if (!(await lockUser(tx, userId))) throw signedOut();
   // Keeps an editor from changing the price or the capacity between the quote and the hold.
   await lockOffering(tx, found(parseSlotId(order.slotId), 'slot').offeringId);
   if (await findByKey(tx, order)) return resume(tx, order);

@@ -65,10 +65,11 @@ export async function sendRefund(context, refund) {
     .execute();
 }
 
-export async function pursueRefunds(context) {
-  const refunds = await claimDue(context, 'refunds', 'bookingId');
-  await Promise.all(refunds.map((refund) => sendRefund(context, refund)));
-}
+export const sendRefunds = (context, refunds) =>
+  Promise.all(refunds.map((refund) => sendRefund(context, refund)));
+
+export const pursueRefunds = async (context) =>
+  sendRefunds(context, await claimDue(context, 'refunds', 'bookingId'));
 
 /** Refunds that have failed or have been pending for over a day, oldest first, each with its booking. */
 export async function listTroubledRefunds(context) {

@@ -1,4 +1,5 @@
 // Row locks and leases, written so that SQLite and PostgreSQL treat them alike.
+// Locks are taken in one order, so that none can deadlock: the user, the offering, bookings by id, slots by id.
 import { toIso } from '#core/valley/time.js';
 
 const CLAIMED_PER_RUN = 20;
@@ -12,11 +13,20 @@ const lock = (tx, table, id, column) =>
     .returningAll()
     .executeTakeFirst();
 
+export const lockUser = (tx, id) => lock(tx, 'users', id, 'createdAt');
 export const lockOffering = (tx, id) => lock(tx, 'offerings', id, 'revision');
+const lockBooking = (tx, id) => lock(tx, 'bookings', id, 'createdBy');
+
+/** Those of the bookings that still exist. */
+export async function lockBookings(tx, ids) {
+  const bookings = [];
+  for (const id of ids.toSorted()) bookings.push(await lockBooking(tx, id));
+  return bookings.filter(Boolean);
+}
 
 /** Runs `change` in a transaction on a booking that nobody else can change meanwhile; undefined if none. */
 export const withBooking = (db, id, change) =>
-  db.transaction().execute(async (tx) => change(tx, await lock(tx, 'bookings', id, 'createdBy')));
+  db.transaction().execute(async (tx) => change(tx, await lockBooking(tx, id)));
 
 export const updateBooking = (tx, { id, status }, changes) =>
   tx.updateTable('bookings').set(changes).where('id', '=', id).where('status', '=', status).execute();

@@ -1,5 +1,6 @@
 // The only code that changes a slot's `booked`. Slots are always taken in order, so that stays cannot deadlock.
 import { scheduledSlotAt } from '#core/booking/schedule.js';
+import { compareText } from '#core/text.js';
 import { OFFERINGS, readRecord } from '../catalog/records.js';
 import { ApiError } from '../errors.js';
 
@@ -30,22 +31,26 @@ export async function takeSeats(tx, bookingId, slots, seats) {
     .execute();
 }
 
-export async function releaseSeats(tx, booking) {
-  const offering = await readRecord(tx, OFFERINGS, booking.offeringId);
+export async function releaseSeats(tx, ...bookings) {
+  if (!bookings.length) return;
   const held = await tx
-    .selectFrom('heldSeats')
-    .select(['slotId', 'seats'])
-    .where('bookingId', '=', booking.id)
-    .orderBy('slotId')
+    .deleteFrom('heldSeats')
+    .where(
+      'bookingId',
+      'in',
+      bookings.map(({ id }) => id),
+    )
+    .returning(['slotId', 'seats'])
     .execute();
-  for (const { slotId, seats } of held) {
+  for (const { slotId, seats } of held.sort((a, b) => compareText(a.slotId, b.slotId))) {
     const change = (changes) => tx.updateTable('slots').set(changes).where('id', '=', slotId);
     const slot = await change((eb) => ({ booked: eb('booked', '-', seats) }))
       .returningAll()
       .executeTakeFirstOrThrow();
+    // Read under the slot's lock, so that an edit which has already resized the slot is seen.
+    const offering = await readRecord(tx, OFFERINGS, slot.offeringId);
     // Seats that an editor has withdrawn were kept only for those who held them.
     const capacity = Math.max(slot.booked, scheduledSlotAt(offering, slot.start)?.capacity ?? 0);
     if (capacity < slot.capacity) await change({ capacity }).execute();
   }
-  await tx.deleteFrom('heldSeats').where('bookingId', '=', booking.id).execute();
 }

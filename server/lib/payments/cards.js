@@ -1,6 +1,6 @@
 // Saved cards. The processor holds the card; we hold its reference and what a person knows it by.
 import { toIso } from '#core/valley/time.js';
-import { ApiError, found } from '../errors.js';
+import { ApiError, found, signedOut } from '../errors.js';
 import { newId } from '../ids.js';
 
 const MOST_CARDS = 20;
@@ -31,11 +31,22 @@ async function customerFor(context, user) {
         .values({ ref, userId })
         .onConflict((conflict) => conflict.doNothing())
         .executeTakeFirst();
-    // The loser of a race is kept without a user, so that it gets forgotten.
-    if (!(await remember(user.id)).numInsertedOrUpdatedRows) await remember(null);
+    // One whose account has been deleted meanwhile, or that lost a race, is kept without a user, to be forgotten.
+    const owner = db.selectFrom('users').select('id').where('id', '=', user.id);
+    if (!(await remember(owner)).numInsertedOrUpdatedRows) await remember(null);
   }
-  return (await known.executeTakeFirstOrThrow()).ref;
+  return (await known.executeTakeFirstOrThrow(signedOut)).ref;
 }
+
+/** Drops a customer that the processor no longer knows, with the cards that went with it. */
+const dropCustomer = (db, userId, ref) =>
+  db.transaction().execute(async (tx) => {
+    const { numDeletedRows } = await tx
+      .deleteFrom('processorCustomers')
+      .where('ref', '=', ref)
+      .executeTakeFirst();
+    if (numDeletedRows) await tx.deleteFrom('paymentMethods').where('userId', '=', userId).execute();
+  });
 
 export const listCards = ({ db }, userId) =>
   cardsOf(db, userId).select(SHOWN).orderBy('createdAt', 'desc').orderBy('id').execute();
@@ -50,9 +61,13 @@ async function insistOnRoom(context, user) {
 
 export async function startCardSetup(context, user, returnPath) {
   await insistOnRoom(context, user);
-  const customer = await customerFor(context, user);
   const returnUrl = context.publicUrl + returnPath;
-  return answerOf(context, context.processor.startCardSetup({ customer, returnUrl }));
+  const start = (customer) => answerOf(context, context.processor.startCardSetup({ customer, returnUrl }));
+  const customer = await customerFor(context, user);
+  const setup = await start(customer);
+  if (setup) return setup;
+  await dropCustomer(context.db, user.id, customer);
+  return found(await start(await customerFor(context, user)), 'customer');
 }
 
 /** Saves the card from a finished setup, or a demo card. Saving one setup twice gives the same card. */
@@ -92,19 +107,6 @@ async function forgetCustomer({ db, log, processor }, { ref }) {
   } catch (error) {
     log.warn({ cause: error.message }, 'The card processor kept a customer, and will be asked again');
   }
-}
-
-/** Removes all of a person's cards: here at once, and at the processor as soon as it answers. */
-export async function removeAllCards(context, userId) {
-  const { db } = context;
-  await db.deleteFrom('paymentMethods').where('userId', '=', userId).execute();
-  const customer = await db
-    .updateTable('processorCustomers')
-    .set({ userId: null })
-    .where('userId', '=', userId)
-    .returning('ref')
-    .executeTakeFirst();
-  if (customer) await forgetCustomer(context, customer);
 }
 
 export async function forgetFormerCustomers(context) {

@@ -3,10 +3,10 @@
 //
 //   patience                                      ms after which work that was begun is taken over
 //   addCustomer(email) -> ref                     removeCustomer(ref)
-//   startCardSetup({ customer, returnUrl })       -> { setupId, url }
+//   startCardSetup({ customer, returnUrl })       -> { setupId, url }, or nothing if the customer is gone
 //   collectCard({ customer, setupId, demoCard })  -> { ref, brand, last4, expMonth, expYear }
 //   removeCard(ref)
-//   openPayment({ customer, card, amount, chargeId }) -> ref; moves no money
+//   openPayment({ customer, card, amount, chargeId }) -> ref, or null if the card is gone; moves no money
 //   confirmPayment(ref, key)                      -> null if paid, or else a refusal; pays at most once
 //   cancelPayment(ref)                            -> true if it can never be paid, false if it has been
 //   listRefunds(ref)                              -> [{ amount, status: pending | refunded | failed, reason }]

@@ -3,7 +3,7 @@ import Stripe from 'stripe';
 import { ApiError, found, invalidInput } from '../errors.js';
 
 // Longer than the few calls that one charge or refund makes in a row.
-const PATIENCE_IN_TIMEOUTS = 5;
+const PATIENCE_IN_TIMEOUTS = 7;
 const REFUND_STATUS = { succeeded: 'refunded', failed: 'failed', canceled: 'failed' };
 
 function addressOf(apiUrl) {
@@ -38,20 +38,28 @@ export function stripeProcessor({ stripeSecretKey, stripeApiUrl, stripeTimeoutMs
     telemetry: false,
   });
 
+  // Stripe refuses a detached card with no error code of its own, so the card is asked about.
+  async function isCardGone(ref) {
+    const method = ref && (await stripe.paymentMethods.retrieve(ref).catch(unlessMissing));
+    return !method?.customer;
+  }
+
   return {
     patience: stripeTimeoutMs * PATIENCE_IN_TIMEOUTS,
     addCustomer: async (email) => (await stripe.customers.create({ email })).id,
     removeCustomer: (ref) => stripe.customers.del(ref).catch(unlessMissing),
 
     async startCardSetup({ customer, returnUrl }) {
-      const { id, url } = await stripe.checkout.sessions.create({
-        mode: 'setup',
-        customer,
-        allowed_payment_method_types: ['card'],
-        success_url: returnUrl,
-        cancel_url: returnUrl,
-      });
-      return { setupId: id, url };
+      const session = await stripe.checkout.sessions
+        .create({
+          mode: 'setup',
+          customer,
+          allowed_payment_method_types: ['card'],
+          success_url: returnUrl,
+          cancel_url: returnUrl,
+        })
+        .catch(unlessMissing);
+      return session && { setupId: session.id, url: session.url };
     },
 
     async collectCard({ customer, setupId }) {
@@ -70,20 +78,25 @@ export function stripeProcessor({ stripeSecretKey, stripeApiUrl, stripeTimeoutMs
     },
 
     async removeCard(ref) {
-      const method = await stripe.paymentMethods.retrieve(ref).catch(unlessMissing);
-      if (method?.customer) await stripe.paymentMethods.detach(ref);
+      if (!(await isCardGone(ref))) await stripe.paymentMethods.detach(ref);
     },
 
     async openPayment({ customer, card, amount, chargeId }) {
-      const intent = await stripe.paymentIntents.create({
-        amount,
-        currency: 'usd',
-        customer,
-        payment_method: card,
-        allowed_payment_method_types: ['card'],
-        metadata: { chargeId },
-      });
-      return intent.id;
+      try {
+        const intent = await stripe.paymentIntents.create({
+          amount,
+          currency: 'usd',
+          customer,
+          payment_method: card,
+          allowed_payment_method_types: ['card'],
+          metadata: { chargeId },
+        });
+        return intent.id;
+      } catch (error) {
+        if (error.code === 'resource_missing' || (error.statusCode === 400 && (await isCardGone(card))))
+          return null;
+        throw error;
+      }
     },
 
     async confirmPayment(ref, idempotencyKey) {
@@ -91,7 +104,9 @@ export function stripeProcessor({ stripeSecretKey, stripeApiUrl, stripeTimeoutMs
       try {
         intent = await stripe.paymentIntents.confirm(ref, { off_session: true }, { idempotencyKey });
       } catch (error) {
-        return refusalOf(error);
+        if (error.statusCode !== 400) return refusalOf(error);
+        const { payment_method: card } = await stripe.paymentIntents.retrieve(ref);
+        return (await isCardGone(card)) ? 'payment_refused' : refusalOf(error);
       }
       if (intent.status === 'succeeded') return null;
       return intent.status === 'requires_action' ? 'authentication_required' : 'payment_unavailable';

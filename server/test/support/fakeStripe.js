@@ -5,9 +5,19 @@ import { newId } from '../../lib/ids.js';
 
 const REFUSALS = { decline: 'card_declined', authenticate: 'authentication_required' };
 
-/** `next.confirm` may be 'decline', 'authenticate', 'hang' (which does charge) or 'error'; `next.refund` may be 'fail'. */
+/**
+ * `next.confirm` may be 'decline', 'authenticate', 'hang' (which does charge) or 'error'; `next.refund` may be
+ * 'fail'. `before(call)` is awaited ahead of each answer, with a call such as 'POST /v1/refunds'.
+ */
 export async function startFakeStripe() {
-  const fake = { intents: new Map(), refunds: [], next: {} };
+  const fake = {
+    customers: new Set(),
+    cards: new Map(),
+    intents: new Map(),
+    refunds: [],
+    next: {},
+    before: () => {},
+  };
   const sessions = new Map();
   const app = express().use(express.urlencoded({ extended: true }));
   const take = (step) => [fake.next[step], delete fake.next[step]][0];
@@ -15,26 +25,55 @@ export async function startFakeStripe() {
     res.status(status).json({ error: { type, code, message: code } });
   const unexpected = (res) => refuse(res, 400, 'invalid_request_error', 'payment_intent_unexpected_state');
 
-  app.post('/v1/customers', (req, res) => res.json({ id: `cus_${newId()}` }));
+  const missing = (res) => refuse(res, 400, 'invalid_request_error', 'resource_missing');
+  // Stripe gives this error no code.
+  const detached = (res) => refuse(res, 400, 'invalid_request_error');
+  const isDetached = ({ customer, payment_method: id }) => fake.cards.get(id).customer !== customer;
+
+  app.use(async (req, res, next) => {
+    await fake.before(`${req.method} ${req.path}`);
+    next();
+  });
+
+  app.post('/v1/customers', (req, res) => {
+    const id = `cus_${newId()}`;
+    fake.customers.add(id);
+    res.json({ id });
+  });
+  app.delete('/v1/customers/:id', (req, res) =>
+    fake.customers.delete(req.params.id) ? res.json({ deleted: true }) : missing(res),
+  );
+  app.get('/v1/payment_methods/:id', (req, res) => res.json(fake.cards.get(req.params.id)));
   app.post('/v1/checkout/sessions', ({ body: { customer } }, res) => {
+    if (!fake.customers.has(customer)) return missing(res);
     const card = { brand: 'visa', last4: '4242', exp_month: 12, exp_year: 2030 };
-    const setup = { status: 'succeeded', payment_method: { id: `pm_${newId()}`, customer, card } };
+    const method = { id: `pm_${newId()}`, customer, card };
+    fake.cards.set(method.id, method);
+    const setup = { status: 'succeeded', payment_method: method };
     const session = { id: `cs_${newId()}`, url: fake.url, customer, setup_intent: setup };
     sessions.set(session.id, session);
-    res.json(session);
+    return res.json(session);
   });
   app.get('/v1/checkout/sessions/:id', (req, res) => res.json(sessions.get(req.params.id)));
 
   app.post('/v1/payment_intents', ({ body }, res) => {
-    const intent = { id: `pi_${newId()}`, amount: Number(body.amount), status: 'requires_confirmation' };
+    if (!fake.customers.has(body.customer)) return missing(res);
+    if (isDetached(body)) return detached(res);
+    const intent = {
+      ...body,
+      id: `pi_${newId()}`,
+      amount: Number(body.amount),
+      status: 'requires_confirmation',
+    };
     fake.intents.set(intent.id, intent);
-    res.json(intent);
+    return res.json(intent);
   });
   app.get('/v1/payment_intents/:id', (req, res) => res.json(fake.intents.get(req.params.id)));
   app.post('/v1/payment_intents/:id/confirm', (req, res) => {
     const intent = fake.intents.get(req.params.id);
     const behaviour = take('confirm');
     if (intent.status !== 'requires_confirmation') return unexpected(res);
+    if (isDetached(intent)) return detached(res);
     if (behaviour === 'error') return refuse(res, 500, 'api_error');
     intent.status = REFUSALS[behaviour] ? 'requires_payment_method' : 'succeeded';
     if (REFUSALS[behaviour]) return refuse(res, 402, 'card_error', REFUSALS[behaviour]);
@@ -69,4 +108,11 @@ export async function startFakeStripe() {
   fake.url = `http://127.0.0.1:${server.address().port}`;
   fake.stop = () => server.close().closeAllConnections();
   return fake;
+}
+
+/** Saves a card as the Checkout page would, for an API client of a server that uses the fake. */
+export async function addStripeCard(payer) {
+  const { setupId } = (await payer.post('/payment-methods/setup')).body;
+  const { paymentMethod } = (await payer.post('/payment-methods', { setupId })).body;
+  return { setupId, paymentMethodId: paymentMethod.id };
 }
