@@ -2,9 +2,9 @@
 import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { LeaveGuard } from '../../components/shell/LeaveGuard';
 import { Button, ConfirmDialog, Failure, Loaded, Notice, Row, Screen, Text } from '../../components/ui';
 import { useOffline } from '../../stores/connection';
-import { LeaveGuard } from './LeaveGuard';
 import { NEW, useRecord } from './records';
 
 /** Calls `children` with the record to edit, or with nothing for a new one. */

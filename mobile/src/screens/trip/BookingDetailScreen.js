@@ -1,12 +1,12 @@
-import * as Linking from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 import { checkInState, isFlight } from '#core/trip/balloon.js';
 import { isCalledOff } from '#core/trip/itinerary.js';
 import { PlaceArt } from '../../components/catalog/PlaceArt';
+import { dial } from '../../components/shell/dial';
 import { BookingFacts, BookingOutcome } from '../../components/trip/BookingSummary';
 import { KIND_ICONS } from '../../components/trip/kindIcons';
 import { StatusTag } from '../../components/trip/StatusTag';
-import { RowCard, Screen, Stack, Text, toast } from '../../components/ui';
+import { RowCard, Screen, Stack, Text } from '../../components/ui';
 import { useNow } from '../../lib/clock';
 import { useCatalog } from '../../stores/catalog';
 import { useBookings } from '../../stores/trip';
@@ -39,10 +39,6 @@ function BookingPage({ booking, navigation }) {
     type: providerType,
     photos: [],
   };
-  const call = () =>
-    Linking.openURL(`tel:${phone.replace(/[^+\d]/g, '')}`).catch(() =>
-      toast(t('booking.cannotCall'), { tone: 'danger' }),
-    );
 
   return (
     <Screen cover={<PlaceArt provider={provider} />}>
@@ -79,7 +75,7 @@ function BookingPage({ booking, navigation }) {
             icon="call-outline"
             title={t('booking.call', { name: providerName })}
             caption={phone}
-            onPress={call}
+            onPress={() => dial(phone)}
           />
         )}
         {isListed && (

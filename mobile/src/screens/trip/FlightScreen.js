@@ -7,6 +7,7 @@ import { checkInForm } from '#core/schemas/trip.js';
 import { checkInState, isFlight, kgToPounds } from '#core/trip/balloon.js';
 import { isCalledOff } from '#core/trip/itinerary.js';
 import { api } from '../../api';
+import { LeaveGuard } from '../../components/shell/LeaveGuard';
 import { CheckedIn, FlightFacts, SafetySheet, WindowNotice } from '../../components/trip/flight';
 import { Button, Failure, Notice, Screen, Text, toast } from '../../components/ui';
 import { useNow } from '../../lib/clock';
@@ -16,7 +17,6 @@ import { refreshQueries } from '../../stores/queries';
 import { useBookings } from '../../stores/trip';
 import { Absent } from './Absent';
 import { Acknowledgement, Passengers } from './CheckInFields';
-import { useLeaveGuard } from './useLeaveGuard';
 import { useRefreshOnFocus } from './useRefreshOnFocus';
 
 // A weight stays as text, in the form's unit, until the form's schema reads it.
@@ -42,7 +42,6 @@ function Flight({ booking }) {
     resolver: zodResolver(checkInForm),
     defaultValues: formFor(booking),
   });
-  const { question } = useLeaveGuard(formState.isDirty && showsForm);
   const checkIn = useMutation({
     mutationFn: (details) => api.post(`/balloon/${booking.id}/checkin`, details),
     async onSuccess() {
@@ -99,7 +98,7 @@ function Flight({ booking }) {
       <FlightFacts booking={booking} />
       {showsForm && <Passengers control={control} />}
       <SafetySheet booking={booking}>{showsForm && <Acknowledgement control={control} />}</SafetySheet>
-      {question}
+      <LeaveGuard when={formState.isDirty && showsForm} />
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 // Adds or changes a personal plan. A booking's item has only its notes to change.
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { HORIZON_DAYS } from '#core/booking/schedule.js';
@@ -9,6 +9,7 @@ import { MOST_NOTES, MOST_PLACE, MOST_TITLE, notesForm, planForm } from '#core/s
 import { toClockFace } from '#core/trip/clockFace.js';
 import { addDays, valleyDate } from '#core/valley/time.js';
 import { api } from '../../api';
+import { LeaveGuard } from '../../components/shell/LeaveGuard';
 import { TimeField } from '../../components/trip/TimeField';
 import {
   Button,
@@ -25,7 +26,6 @@ import { useOffline } from '../../stores/connection';
 import { refreshQueries } from '../../stores/queries';
 import { useItinerary } from '../../stores/trip';
 import { Absent } from './Absent';
-import { useLeaveGuard } from './useLeaveGuard';
 
 function PlanFields({ control, firstDate }) {
   const { t } = useTranslation('trip');
@@ -70,7 +70,7 @@ function PlanFields({ control, firstDate }) {
   );
 }
 
-function PlanForm({ item, usualDate }) {
+function PlanForm({ item, usualDate, navigation }) {
   const { t } = useTranslation('trip');
   const offline = useOffline();
   const [removing, setRemoving] = useState(false);
@@ -86,12 +86,10 @@ function PlanForm({ item, usualDate }) {
       notes: item?.notes ?? '',
     },
   });
-  const { leave, question } = useLeaveGuard(formState.isDirty);
 
   const finish = (message) => async () => {
     await refreshQueries('itinerary', 'bookings');
     toast(message);
-    leave();
   };
   const save = useMutation({
     mutationFn: (fields) =>
@@ -102,6 +100,14 @@ function PlanForm({ item, usualDate }) {
     mutationFn: () => api.delete(`/itinerary/${item.id}`),
     onSuccess: finish(t('plan.removed')),
   });
+
+  // In an effect, so that the guard has stood down by the time the screen closes.
+  const isDone = save.isSuccess || remove.isSuccess;
+  useEffect(() => {
+    if (!isDone) return;
+    if (navigation.canGoBack()) navigation.goBack();
+    else navigation.popTo('Tabs', { screen: 'Trip' });
+  }, [isDone, navigation]);
 
   return (
     <Screen
@@ -149,12 +155,12 @@ function PlanForm({ item, usualDate }) {
         onConfirm={() => remove.mutate()}
         onClose={() => setRemoving(false)}
       />
-      {question}
+      <LeaveGuard when={formState.isDirty && !isDone} />
     </Screen>
   );
 }
 
-export function PlanScreen({ route }) {
+export function PlanScreen({ navigation, route }) {
   const { t } = useTranslation('trip');
   const itinerary = useItinerary();
   const id = route.params?.id;
@@ -168,5 +174,12 @@ export function PlanScreen({ route }) {
 
   // Someone planning from home means the trip's first day, not today.
   const today = valleyDate(serverNow());
-  return <PlanForm key={id} item={item} usualDate={items.find(({ date }) => date >= today)?.date ?? today} />;
+  return (
+    <PlanForm
+      key={id}
+      navigation={navigation}
+      item={item}
+      usualDate={items.find(({ date }) => date >= today)?.date ?? today}
+    />
+  );
 }

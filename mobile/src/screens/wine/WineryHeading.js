@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import * as Linking from 'expo-linking';
 import { useTranslation } from 'react-i18next';
-import { Button, Row, Stack, Text, toast } from '../../components/ui';
+import { dial } from '../../components/shell/dial';
+import { Button, Row, Stack, Text } from '../../components/ui';
 import { Figure, FigureStrip } from '../../components/wine/FigureStrip';
 import { formatMoney, formatTier, joinFacts } from '../../lib/format';
 import { useShortlist } from '../../stores/shortlist';
@@ -11,10 +11,6 @@ function Actions({ winery }) {
   const navigation = useNavigation();
   const shortlist = useShortlist();
   const saved = shortlist.ids.includes(winery.id);
-  const call = () =>
-    Linking.openURL(`tel:${winery.phone.replace(/[^+\d]/g, '')}`).catch(() =>
-      toast(t('winery.cannotCall', { phone: winery.phone }), { tone: 'info' }),
-    );
   const action = { compact: true, variant: 'secondary', style: styles.action };
   return (
     <Row wrap>
@@ -33,7 +29,7 @@ function Actions({ winery }) {
         onPress={() => navigation.popTo('Tabs', { screen: 'Explore', params: { winery: winery.id } })}
       />
       {Boolean(winery.phone) && (
-        <Button {...action} icon="call-outline" title={t('winery.call')} onPress={call} />
+        <Button {...action} icon="call-outline" title={t('winery.call')} onPress={() => dial(winery.phone)} />
       )}
     </Row>
   );

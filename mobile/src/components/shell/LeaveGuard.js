@@ -1,13 +1,13 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from '../../components/ui';
+import { ConfirmDialog } from '../ui';
 
 const askTheBrowser = (event) => event.preventDefault();
 
 /** Asks before the screen, or on the web the page, is left with unsaved edits. */
 export function LeaveGuard({ when }) {
-  const { t } = useTranslation('console');
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const [heldBack, setHeldBack] = useState(null);
   usePreventRemove(when, ({ data }) => setHeldBack(data.action));
