@@ -1,34 +1,13 @@
 import assert from 'node:assert/strict';
-import { once } from 'node:events';
-import { text } from 'node:stream/consumers';
 import { test } from 'node:test';
-import { SMTPServer } from 'smtp-server';
+import { mailServer } from './support/mailServer.js';
 import { PRODUCTION_SETTINGS } from './support/production.js';
 import { serverFor } from './support/server.js';
-
-async function mailServer(port = 0) {
-  const received = [];
-  const smtp = new SMTPServer({
-    authOptional: true,
-    disabledCommands: ['STARTTLS'],
-    disableReverseLookup: true,
-    async onData(stream, { envelope }, done) {
-      received.push({ to: envelope.rcptTo.map(({ address }) => address), message: await text(stream) });
-      done();
-    },
-  });
-  await once(smtp.listen(port, '127.0.0.1'), 'listening');
-  return {
-    port: smtp.server.address().port,
-    received,
-    stop: () => new Promise((resolve) => smtp.close(resolve)),
-  };
-}
 
 test('sign-in mail goes through SMTP; an outage is reported, costs no codes, and passes by itself', async (t) => {
   const down = await mailServer();
   await down.stop();
-  const env = { ...PRODUCTION_SETTINGS, SMTP_URL: `smtp://127.0.0.1:${down.port}`, LOG_LEVEL: 'silent' };
+  const env = { ...PRODUCTION_SETTINGS, SMTP_URL: down.url, LOG_LEVEL: 'silent' };
   const { guest } = await serverFor(t, { demo: false, env });
   const email = 'guest@example.com';
   const request = (address = email) =>
@@ -47,6 +26,31 @@ test('sign-in mail goes through SMTP; an outage is reported, costs no codes, and
     smtp.received.map(({ to }) => to),
     [[email]],
   );
-  const [, code] = smtp.received[0].message.match(/^Subject: (\d{6})/m);
+  const code = smtp.lastCode();
   assert.equal((await guest.post('/auth/code/verify', { email, code })).body.user.email, email);
+});
+
+test('markup and line breaks stay text in mail, and add no header or recipient', async (t) => {
+  const smtp = await mailServer();
+  t.after(smtp.stop);
+  const { guest, context } = await serverFor(t, {
+    demo: false,
+    env: { ...PRODUCTION_SETTINGS, SMTP_URL: smtp.url },
+  });
+  for (const email of [
+    '<b>a</b>@example.com',
+    'a@example.com,b@example.com',
+    'A <a@example.com>',
+    'a@example.com\nb',
+  ]) {
+    assert.equal((await guest.post('/auth/code/request', { email, birthDate: '1990-01-01' })).status, 400);
+  }
+
+  const words = '<b>Hello</b>\r\nBcc: other@example.com\r\n.\r\nQUIT';
+  await context.mailer.send({ to: 'guest@example.com', subject: words, text: words });
+  const [{ to, message }, ...others] = smtp.received;
+  const [headers, body] = message.split('\r\n\r\n');
+  assert.deepEqual([to, others, body.trim()], [['guest@example.com'], [], words]);
+  assert.match(headers, /^Content-Type: text\/plain/m);
+  assert.doesNotMatch(headers, /^Bcc/m);
 });

@@ -7,7 +7,7 @@ const REFUSALS = { decline: 'card_declined', authenticate: 'authentication_requi
 
 /**
  * `next.confirm` may be 'decline', 'authenticate', 'hang' (which does charge) or 'error'; `next.refund` may be
- * 'fail'. `before(call)` is awaited ahead of each answer, with a call such as 'POST /v1/refunds'.
+ * 'fail'. `before(call)` is awaited ahead of each answer, with a call such as 'POST /v1/refunds', and may give 'error'.
  */
 export async function startFakeStripe() {
   const fake = {
@@ -31,8 +31,8 @@ export async function startFakeStripe() {
   const isDetached = ({ customer, payment_method: id }) => fake.cards.get(id).customer !== customer;
 
   app.use(async (req, res, next) => {
-    await fake.before(`${req.method} ${req.path}`);
-    next();
+    if ((await fake.before(`${req.method} ${req.path}`)) === 'error') refuse(res, 500, 'api_error');
+    else next();
   });
 
   app.post('/v1/customers', (req, res) => {

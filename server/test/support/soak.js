@@ -1,20 +1,13 @@
 // Two real server processes on one database book, confirm and cancel while they are killed and the processor fails.
 import assert from 'node:assert/strict';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { createSecretKey } from 'node:crypto';
 import { sum } from '#core/collections.js';
 import { seededRandom } from '#core/random.js';
 import { addDays, valleyDate } from '#core/valley/time.js';
-import { connect } from '../../db/connect.js';
-import { migrate } from '../../db/migrate.js';
-import { openSession } from '../../lib/accounts/sessions.js';
-import { ensureUser } from '../../lib/accounts/users.js';
 import { slotAt } from './bookings.js';
-import { scratchInstallation } from './cli.js';
 import { apiClient } from './client.js';
-import { anOffering, aWinery, saveCatalog } from './factories.js';
-import { startFakeStripe } from './fakeStripe.js';
-import { PRODUCTION_SETTINGS } from './production.js';
+import { anOffering, aWinery } from './factories.js';
+import { startFleet } from './fleet.js';
 
 const TRAVELLERS = 3;
 const SETTLE_LOOKS = 300;
@@ -25,16 +18,6 @@ const CATALOG = {
     anOffering({ id: String(instantBook), providerId: 'host', instantBook }),
   ),
 };
-
-async function tokenFor(db, role) {
-  const context = {
-    db,
-    now: Date.now,
-    secret: createSecretKey(Buffer.from(PRODUCTION_SETTINGS.SESSION_SECRET)),
-  };
-  const user = await ensureUser(context, { email: `${role}@example.com`, birthDate: '1990-01-01', role });
-  return (await openSession(context, user)).token;
-}
 
 async function checkBooks(db, stripe, acknowledged) {
   const all = (table) => db.selectFrom(table).selectAll().execute();
@@ -64,20 +47,13 @@ async function checkBooks(db, stripe, acknowledged) {
 /** Throws unless the books balance afterwards, and gives what was done. */
 export async function soak({ kills, seed }) {
   const random = seededRandom(seed);
-  const stripe = await startFakeStripe();
-  const installation = await scratchInstallation({
-    ...PRODUCTION_SETTINGS,
-    STRIPE_API_URL: stripe.url,
-    STRIPE_TIMEOUT_MS: '400',
-    REQUESTS_PER_MINUTE: '1000000',
+  const { stripe, installation, db, servers, signIn, stop } = await startFleet({
+    catalog: CATALOG,
+    env: { STRIPE_TIMEOUT_MS: '400' },
   });
-  const db = connect(installation);
   let running = true;
   try {
-    await migrate(db);
-    await saveCatalog(db, CATALOG);
-    const [traveller, concierge] = [await tokenFor(db, 'traveller'), await tokenFor(db, 'concierge')];
-    const servers = [await installation.serve([]), await installation.serve([])];
+    const [{ token: traveller }, { token: concierge }] = [await signIn(), await signIn('concierge')];
     // A call to a server that has just been killed has no answer.
     const post = (token, ...call) =>
       apiClient(random.pick(servers).url, token)
@@ -130,8 +106,6 @@ export async function soak({ kills, seed }) {
     };
   } finally {
     running = false;
-    await db.destroy();
-    await installation.remove();
-    stripe.stop();
+    await stop();
   }
 }

@@ -1,0 +1,25 @@
+import { once } from 'node:events';
+import { text } from 'node:stream/consumers';
+import { SMTPServer } from 'smtp-server';
+
+/** An SMTP server on loopback that keeps what it is sent. */
+export async function mailServer(port = 0) {
+  const received = [];
+  const smtp = new SMTPServer({
+    authOptional: true,
+    disabledCommands: ['STARTTLS'],
+    disableReverseLookup: true,
+    async onData(stream, { envelope }, done) {
+      received.push({ to: envelope.rcptTo.map(({ address }) => address), message: await text(stream) });
+      done();
+    },
+  });
+  await once(smtp.listen(port, '127.0.0.1'), 'listening');
+  return {
+    port: smtp.server.address().port,
+    url: `smtp://127.0.0.1:${smtp.server.address().port}`,
+    lastCode: () => received.at(-1).message.match(/^Subject: (\d{6})/m)[1],
+    received,
+    stop: () => new Promise((resolve) => smtp.close(resolve)),
+  };
+}
