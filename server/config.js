@@ -29,6 +29,7 @@ const demoSettings = storageSettings.extend({
   TRUSTED_PROXIES: commaList(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])).default([]),
   RATE_LIMIT: z.enum(['on', 'off']).default('on'),
   REQUESTS_PER_MINUTE: whole(1, Number.MAX_SAFE_INTEGER).default(3000),
+  DATABASE_TIMEOUT_MS: whole(100, 600_000).default(7000),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });
 
@@ -70,6 +71,7 @@ export function readServerConfig(env, { demo }) {
     trustedProxies: settings.TRUSTED_PROXIES,
     rateLimited: !(demo && settings.RATE_LIMIT === 'off'),
     requestsPerMinute: settings.REQUESTS_PER_MINUTE,
+    databaseTimeoutMs: settings.DATABASE_TIMEOUT_MS,
     logLevel: settings.LOG_LEVEL,
     sessionSecret: settings.SESSION_SECRET,
     smtpUrl: settings.SMTP_URL,

@@ -29,6 +29,13 @@ async function drain(server) {
   clearInterval(sweep);
 }
 
+// A migration may run for long, or wait for another server's. SQLite's limit is only on waiting for a lock.
+async function withoutTimeLimit(db, { databaseUrl }, work) {
+  if (!databaseUrl) return work(db);
+  const patient = connect({ databaseUrl });
+  return work(patient).finally(() => patient.destroy());
+}
+
 /** `seed` may fill the database before it is served; `announce` prints what a demo's user needs to see. */
 export async function startServer(config, { seed, announce, now = Date.now, timedWork = true }) {
   const db = connect(config);
@@ -39,8 +46,10 @@ export async function startServer(config, { seed, announce, now = Date.now, time
   };
 
   try {
-    await claimDatabase(db, config);
-    await seed?.({ db, now, announce });
+    await withoutTimeLimit(db, config, async (patient) => {
+      await claimDatabase(patient, config);
+      await seed?.({ db: patient, now, announce });
+    });
     context = await buildContext({ config, db, now, announce });
     const server = createServer(buildApp(context));
     const url = await listen(server, config);

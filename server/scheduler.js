@@ -2,6 +2,7 @@
 // to run in several servers at once.
 import { setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { isOutage } from './db/outage.js';
 import { loadFolder } from './loadFolder.js';
 
 export const JOBS = (await loadFolder(new URL('jobs/', import.meta.url))).flatMap(([, file]) => file.default);
@@ -11,11 +12,17 @@ export function startJobs(context) {
   const stopping = new AbortController();
   setMaxListeners(JOBS.length, stopping.signal);
   const loops = JOBS.map(async ({ name, every, run }) => {
+    let failing = false;
     while (!stopping.signal.aborted) {
       try {
         await run(context);
+        if (failing) context.log.info({ job: name }, 'Timed work has recovered');
+        failing = false;
       } catch (error) {
-        context.log.error({ job: name, stack: error.stack }, 'Timed work failed, and will be tried again');
+        // Once for an outage, not once a second.
+        if (!failing || !isOutage(error))
+          context.log.error({ job: name, stack: error.stack }, 'Timed work failed, and will be tried again');
+        failing = true;
       }
       await sleep(every, null, { signal: stopping.signal }).catch(() => {});
     }

@@ -13,13 +13,12 @@ import {
   SqliteDriver,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import pg from 'pg';
 import Cursor from 'pg-cursor';
+import { postgresPool } from './pool.js';
 
 export const SQLITE_FILE = 'wine-tasting-booking.sqlite';
 
 const SQLITE_BUSY_MS = 10_000;
-const POSTGRES_CONNECT_MS = 10_000;
 
 // A deferred transaction that meets another process's write fails at once instead of waiting.
 class ImmediateDriver extends SqliteDriver {
@@ -35,9 +34,20 @@ class AtomicMigrationAdapter extends SqliteAdapter {
   }
 }
 
-function sqliteDialect(file) {
-  const sqlite = new Sqlite(file, { timeout: SQLITE_BUSY_MS });
-  sqlite.pragma('journal_mode = WAL');
+// When two processes switch a new file at once, SQLite fails one of them without making it wait.
+function switchToWal(sqlite) {
+  try {
+    sqlite.pragma('journal_mode = WAL');
+  } catch (error) {
+    if (error.code !== 'SQLITE_BUSY') throw error;
+    sqlite.exec('begin immediate; commit');
+    switchToWal(sqlite);
+  }
+}
+
+function sqliteDialect(file, timeout = SQLITE_BUSY_MS) {
+  const sqlite = new Sqlite(file, { timeout });
+  switchToWal(sqlite);
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('foreign_keys = ON');
   sqlite.pragma('secure_delete = ON');
@@ -50,24 +60,17 @@ function sqliteDialect(file) {
   });
 }
 
-function postgresDialect(connectionString) {
-  const types = new pg.TypeOverrides();
-  types.setTypeParser(pg.types.builtins.INT8, Number);
-  types.setTypeParser(pg.types.builtins.NUMERIC, Number);
-  const pool = new pg.Pool({ connectionString, types, connectionTimeoutMillis: POSTGRES_CONNECT_MS });
-  // A dropped connection fails the query that meets it; unheard, its event would end the process.
-  pool.on('error', () => {});
-  pool.on('connect', (client) => client.on('error', () => {}));
-  return new PostgresDialect({ pool, cursor: Cursor });
-}
-
 export const isPostgres = (db) => db.getExecutor().adapter instanceof PostgresAdapter;
 
-export const openSqlite = (file) => new Kysely({ dialect: sqliteDialect(file) });
+export const openSqlite = (file, timeoutMs) => new Kysely({ dialect: sqliteDialect(file, timeoutMs) });
 
-export function connect({ databaseUrl, dataDir, inMemory = false }) {
-  if (databaseUrl) return new Kysely({ dialect: postgresDialect(databaseUrl) });
+/** A server gives `databaseTimeoutMs`. A command does not, and its statements take as long as they need. */
+export function connect({ databaseUrl, dataDir, databaseTimeoutMs, inMemory = false }) {
+  if (databaseUrl) {
+    const pool = postgresPool(databaseUrl, databaseTimeoutMs);
+    return new Kysely({ dialect: new PostgresDialect({ pool, cursor: Cursor }) });
+  }
   if (inMemory) return openSqlite(':memory:');
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  return openSqlite(join(dataDir, SQLITE_FILE));
+  return openSqlite(join(dataDir, SQLITE_FILE), databaseTimeoutMs);
 }

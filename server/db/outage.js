@@ -1,8 +1,9 @@
-// Socket errors, PostgreSQL's connection, resource and shutdown classes, and a locked or full SQLite file.
+// Socket errors; PostgreSQL's connection, rollback, resource and shutdown classes, its idle time-out and a
+// standby's refusal to write; and a locked or full SQLite file. Trying again later may cure any of them.
 const OUTAGE_CODE =
-  /^(ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN|08|53|57P|SQLITE_(BUSY|FULL|IOERR))/;
+  /^(ECONN|EPIPE|ETIMEDOUT|E(HOST|NET)UNREACH|ENOTFOUND|EAI_AGAIN|08|40|53|57P|25P03|25006|SQLITE_(BUSY|FULL|IOERR))/;
 // The pg driver gives these no code.
 const OUTAGE_MESSAGE =
-  /^(Connection terminated|timeout exceeded when trying|Client has encountered a connection)/;
+  /^(Connection terminated|timeout exceeded when trying|Query read timeout|Client .* is not queryable)/;
 
 export const isOutage = (error) => OUTAGE_CODE.test(error.code) || OUTAGE_MESSAGE.test(error.message);

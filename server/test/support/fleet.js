@@ -33,6 +33,7 @@ export async function startFleet({ size = 2, catalog = SMALL_VALLEY, env, envFor
   const installation = await scratchInstallation({
     ...PRODUCTION_SETTINGS,
     STRIPE_API_URL: stripe.url,
+    DATABASE_TIMEOUT_MS: '60000',
     REQUESTS_PER_MINUTE: '1000000',
     ...env,
   });

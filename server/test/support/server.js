@@ -47,6 +47,7 @@ export async function startTestServer({
     PORT: '0',
     DATA_DIR: dataDir,
     DATABASE_URL: database.url,
+    DATABASE_TIMEOUT_MS: '60000',
     LOG_LEVEL: 'error',
     RATE_LIMIT: 'off',
   };
