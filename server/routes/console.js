@@ -29,14 +29,14 @@ function routesFor(kind, schema, noun) {
       path,
       summary: `Find ${kind.table}, hidden and archived ones included`,
       query: recordSearch,
-      handle: ({ db }, { query }) => findRecords(db, kind, query),
+      handle: (context, { query }) => findRecords(context, kind, query),
     },
     {
       method: 'get',
       path: `${path}/:id`,
       summary: `Open ${noun} for editing`,
       params: idParams,
-      handle: ({ db }, { params }) => openRecord(db, kind, params.id),
+      handle: (context, { params }) => openRecord(context, kind, params.id),
     },
     {
       method: 'post',

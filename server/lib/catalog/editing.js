@@ -5,7 +5,7 @@ import { ApiError, found, invalidInput } from '../errors.js';
 import { newId } from '../ids.js';
 import { hasPhotos } from './photos.js';
 import { PROVIDERS, readRecord, WINES } from './records.js';
-import { editCatalog, saveOfferings, saveProviders, saveWines } from './write.js';
+import { editCatalog, saveOfferings, saveProviders, saveWines, upsert } from './write.js';
 
 // Each checks what a schema cannot, saves, and gives whatever else the editor should be told.
 const WRITERS = {
@@ -69,10 +69,5 @@ export const updateRecord = (context, kind, id, { revision, ...fields }) =>
 /** Archives or restores. Bookings and ratings that point at the record stand either way. */
 export const setActive = (context, kind, id, { active, revision }) =>
   changeRecord(context, kind, id, async (tx) => {
-    await readAtRevision(tx, kind, id, revision);
-    await tx
-      .updateTable(kind.table)
-      .set({ active: Number(active), revision: revision + 1 })
-      .where('id', '=', id)
-      .execute();
+    await upsert(tx, kind, [{ ...(await readAtRevision(tx, kind, id, revision)), active }]);
   });

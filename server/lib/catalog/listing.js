@@ -1,5 +1,6 @@
-// The catalog as editors see it: read from the database, with what travellers cannot see included.
+// The catalog as editors see it, with what travellers cannot see included.
 import { wineTitle } from '#core/catalog/catalog.js';
+import { byId, oncePer } from '#core/collections.js';
 import { compareText, fold } from '#core/text.js';
 import { found } from '../errors.js';
 import { PROVIDERS, readRecord } from './records.js';
@@ -8,73 +9,83 @@ const PAGE_SIZE = 30;
 
 const providerState = ({ active, lat }) => (active ? (lat === null ? 'awaitingPin' : 'live') : 'archived');
 
-async function providerRows(db) {
-  const rows = await db
-    .selectFrom('providers')
-    .select(['id', 'type', 'name', 'addressLine', 'town', 'isPartner', 'active', 'lat'])
-    .execute();
-  return rows.map(({ active, lat, isPartner, ...row }) => ({
-    ...row,
-    isPartner: isPartner === 1,
-    state: providerState({ active, lat }),
-  }));
+/** A table's row, with what it is sorted by and found by. */
+const entryOf = (row, parentId, ...searched) => ({
+  row,
+  parentId,
+  key: fold(row.name),
+  text: fold([row.name, ...searched].join(' ')),
+});
+
+const providerEntry = oncePer((provider) => {
+  const { id, type, name, addressLine, town, isPartner } = provider;
+  const row = { id, type, name, addressLine, town, isPartner, state: providerState(provider) };
+  return entryOf(row, null, addressLine, town);
+});
+
+const wineEntry = oncePer((wine) => {
+  const { id, producer, varietal, style } = wine;
+  const state = wine.active ? 'live' : 'archived';
+  return entryOf(
+    { id, name: wineTitle(wine), producer, varietal, style, state },
+    wine.wineryId,
+    producer,
+    varietal,
+  );
+});
+
+function offeringEntry({ id, title, price, priceUnit, exclusive, active }, provider) {
+  const row = {
+    id,
+    name: title,
+    price,
+    priceUnit,
+    type: provider.type,
+    providerName: provider.name,
+    exclusive: exclusive && provider.isPartner,
+    state: active ? (providerState(provider) === 'live' ? 'live' : 'hidden') : 'archived',
+  };
+  return entryOf(row, provider.id, provider.name);
 }
 
-async function wineRows(db, wineryId) {
-  const rows = await db
-    .selectFrom('wines')
-    .select(['id', 'name', 'vintage', 'producer', 'varietal', 'style', 'active'])
-    .$if(Boolean(wineryId), (query) => query.where('wineryId', '=', wineryId))
-    .execute();
-  return rows.map(({ active, vintage, ...row }) => ({
-    ...row,
-    name: wineTitle({ name: row.name, vintage }),
-    state: active ? 'live' : 'archived',
-  }));
-}
+// Records are in order of id, which therefore breaks ties.
+const inNameOrder = (entries) => entries.sort((a, b) => compareText(a.key, b.key));
 
-async function offeringRows(db, providerId) {
-  const rows = await db
-    .selectFrom('offerings')
-    .innerJoin('providers', 'providers.id', 'offerings.providerId')
-    .select(['offerings.id', 'title as name', 'price', 'priceUnit', 'exclusive', 'offerings.active'])
-    .select(['type', 'name as providerName', 'isPartner', 'lat', 'providers.active as providerActive'])
-    .$if(Boolean(providerId), (query) => query.where('providerId', '=', providerId))
-    .execute();
-  return rows.map(({ active, providerActive, lat, exclusive, isPartner, ...row }) => ({
-    ...row,
-    exclusive: Boolean(exclusive && isPartner),
-    state: active ? (providerActive && lat !== null ? 'live' : 'hidden') : 'archived',
-  }));
-}
+const providerEntries = oncePer((providers) => inNameOrder(providers.map(providerEntry)));
+const wineEntries = oncePer((wines) => inNameOrder(wines.map(wineEntry)));
+const offeringEntries = oncePer((providers) =>
+  oncePer((offerings) => {
+    const providerById = byId(providers);
+    return inNameOrder(offerings.map((own) => offeringEntry(own, providerById.get(own.providerId))));
+  }),
+);
 
-const LISTS = {
-  providers: { rowsOf: providerRows, searched: ['name', 'addressLine', 'town'] },
-  wines: { rowsOf: wineRows, searched: ['name', 'producer', 'varietal'] },
-  offerings: { rowsOf: offeringRows, searched: ['name', 'providerName'] },
+const ENTRIES = {
+  providers: ({ providers }) => providerEntries(providers),
+  wines: ({ wines }) => wineEntries(wines),
+  offerings: ({ providers, offerings }) => offeringEntries(providers)(offerings),
 };
 
-const inNameOrder = (rows) =>
-  rows
-    .map((row) => ({ row, key: fold(row.name) }))
-    .sort((a, b) => compareText(a.key, b.key) || compareText(a.row.id, b.row.id))
+async function latestRows({ catalog }, table, isWanted) {
+  await catalog.refresh();
+  return ENTRIES[table](catalog.records)
+    .filter(isWanted)
     .map(({ row }) => row);
+}
 
 /** One page of the records that hold every word of `q`, with how many such records are in each state. */
-export async function findRecords(db, { table }, { q, state, type, page }) {
-  const { rowsOf, searched } = LISTS[table];
-  const words = fold(q).split(' ').filter(Boolean);
-  const holdsWords = (row) => {
-    const text = fold(searched.map((field) => row[field]).join(' '));
-    return words.every((word) => text.includes(word));
-  };
-  const matches = (await rowsOf(db)).filter(
-    (row) => (!type || row.type === type) && (!words.length || row.id === q || holdsWords(row)),
+export async function findRecords(context, { table }, { q, state, type, page }) {
+  const words = fold(q).split(' ');
+  const matches = await latestRows(
+    context,
+    table,
+    ({ row, text }) =>
+      (!type || row.type === type) && (row.id === q || words.every((word) => text.includes(word))),
   );
 
   const counts = {};
   for (const row of matches) counts[row.state] = (counts[row.state] ?? 0) + 1;
-  const rows = inNameOrder(matches.filter((row) => (state ? row.state === state : row.state !== 'archived')));
+  const rows = matches.filter((row) => (state ? row.state === state : row.state !== 'archived'));
   return {
     rows: rows.slice((page - 1) * PAGE_SIZE, page * PAGE_SIZE),
     total: rows.length,
@@ -84,12 +95,9 @@ export async function findRecords(db, { table }, { q, state, type, page }) {
 }
 
 /** A record for its form. A provider comes with its wines and offerings. */
-export async function openRecord(db, kind, id) {
-  const record = found(await readRecord(db, kind, id), 'record');
+export async function openRecord(context, kind, id) {
+  const record = found(await readRecord(context.db, kind, id), 'record');
   if (kind !== PROVIDERS) return { record };
-  return {
-    record,
-    wines: inNameOrder(await wineRows(db, id)),
-    offerings: inNameOrder(await offeringRows(db, id)),
-  };
+  const own = (table) => latestRows(context, table, ({ parentId }) => parentId === id);
+  return { record, wines: await own('wines'), offerings: await own('offerings') };
 }

@@ -90,11 +90,17 @@ export const OFFERINGS = recordKind(
   { json: ['wineIds', 'slotTemplates', 'balloon'], flags: ['exclusive', 'instantBook', 'active'] },
 );
 
-export async function readRecords(db, kind) {
-  return (await db.selectFrom(kind.table).selectAll().execute()).map(kind.fromRow);
+export const readCatalogVersion = async (db) =>
+  (await db.selectFrom('catalogVersion').select('version').executeTakeFirstOrThrow()).version;
+
+const selectRecords = (db, { table, fields }) => db.selectFrom(table).select([...fields, 'revision']);
+
+/** Every record of a kind, or those that changed after a version of the catalog. */
+export async function readRecords(db, kind, after = 0) {
+  return (await selectRecords(db, kind).where('changedIn', '>', after).execute()).map(kind.fromRow);
 }
 
 export async function readRecord(db, kind, id) {
-  const row = await db.selectFrom(kind.table).selectAll().where('id', '=', id).executeTakeFirst();
+  const row = await selectRecords(db, kind).where('id', '=', id).executeTakeFirst();
   return row && kind.fromRow(row);
 }

@@ -1,51 +1,63 @@
-// Holds the public catalog in memory, and rebuilds it when the version in the database moves.
+// Holds the catalog in memory, and takes in the records that changed when the version in the database moves.
 import { buildCatalog } from '#core/catalog/catalog.js';
-import { byId } from '#core/collections.js';
+import { byId, oncePer } from '#core/collections.js';
 import { compareText } from '#core/text.js';
 import { readFact } from '../installation.js';
-import { OFFERINGS, PROVIDERS, readRecords, WINES } from './records.js';
+import { OFFERINGS, PROVIDERS, readCatalogVersion, readRecords, WINES } from './records.js';
 
-async function readActive(db, kind) {
-  const records = await readRecords(db, kind);
-  return records.filter((record) => record.active).sort((a, b) => compareText(a.id, b.id));
+const KINDS = [PROVIDERS, WINES, OFFERINGS];
+
+const isActive = (record) => record.active;
+const withoutWinery = oncePer((wine) => ({ ...wine, wineryId: null }));
+
+// A record that has not changed stays the same object, so whatever was derived from it is kept.
+function merge(records, changed) {
+  if (!changed.length) return records;
+  const replaced = byId(changed);
+  return records
+    .filter(({ id }) => !replaced.has(id))
+    .concat(changed)
+    .sort((a, b) => compareText(a.id, b.id));
 }
 
-async function loadCatalog(db) {
-  const providers = (await readActive(db, PROVIDERS)).filter((provider) => provider.lat !== null);
+/** What travellers may see of the records. */
+function publicCatalog(records, fictional) {
+  const providers = records.providers.filter((provider) => provider.active && provider.lat !== null);
   const live = byId(providers);
-  const wines = (await readActive(db, WINES)).map((wine) =>
-    live.has(wine.wineryId) ? wine : { ...wine, wineryId: null },
-  );
-  const poured = byId(wines);
-  const offerings = (await readActive(db, OFFERINGS))
-    .filter((offering) => live.has(offering.providerId))
+  const wines = records.wines
+    .filter(isActive)
+    .map((wine) => (live.has(wine.wineryId) ? wine : withoutWinery(wine)));
+  const archived = byId(records.wines.filter((wine) => !wine.active));
+  const offerings = records.offerings
+    .filter((offering) => offering.active && live.has(offering.providerId))
     .map((offering) => ({
       ...offering,
       currency: 'USD',
       providerType: live.get(offering.providerId).type,
       exclusive: offering.exclusive && live.get(offering.providerId).isPartner,
-      wineIds: offering.wineIds.filter((id) => poured.has(id)),
+      wineIds: offering.wineIds.filter((id) => !archived.has(id)),
     }));
-  return buildCatalog({
-    fictional: (await readFact(db, 'fictional')) === 'true',
-    providers,
-    wines,
-    offerings,
-  });
+  return buildCatalog({ fictional, providers, wines, offerings });
 }
 
+/** `current` is the public catalog, and `records` is { providers, wines, offerings } with nothing left out. */
 export async function openCatalog(db) {
-  let builtVersion;
+  let builtVersion = -1;
   let queue = Promise.resolve();
 
   async function rebuildIfMoved() {
-    const { version } = await db.selectFrom('catalogVersion').select('version').executeTakeFirstOrThrow();
+    const version = await readCatalogVersion(db);
     if (version === builtVersion) return;
-    store.current = await loadCatalog(db);
+    const records = {};
+    for (const kind of KINDS)
+      records[kind.table] = merge(store.records[kind.table], await readRecords(db, kind, builtVersion));
+    const fictional = (await readFact(db, 'fictional')) === 'true';
+    Object.assign(store, { records, current: publicCatalog(records, fictional) });
     builtVersion = version;
   }
 
   const store = {
+    records: { providers: [], wines: [], offerings: [] },
     current: null,
     // In turn, so that a slow rebuild cannot replace a newer one.
     refresh: () => (queue = queue.then(rebuildIfMoved, rebuildIfMoved)),

@@ -5,7 +5,7 @@ import { toIso } from '#core/valley/time.js';
 import { nearestTown } from '#core/valley/towns.js';
 import { insertAll, takeOffered } from '../../db/queries.js';
 import { appellationFinder, readAppellations } from './appellations.js';
-import { OFFERINGS, PROVIDERS, readRecords, WINES } from './records.js';
+import { OFFERINGS, PROVIDERS, readCatalogVersion, readRecords, WINES } from './records.js';
 
 const IDS_PER_QUERY = 500;
 
@@ -19,15 +19,19 @@ export const editCatalog = (db, edit) =>
     return edit(tx);
   });
 
-const upsert = (tx, kind, records) =>
-  insertAll(tx, kind.table, records.map(kind.toRow), (insert) =>
+/** Writes records as they are given. Only the savers below know what else a change of content entails. */
+export async function upsert(tx, kind, records) {
+  const changedIn = await readCatalogVersion(tx);
+  const rows = records.map((record) => Object.assign(kind.toRow(record), { changedIn }));
+  await insertAll(tx, kind.table, rows, (insert) =>
     insert.onConflict((conflict) =>
       conflict.column('id').doUpdateSet({
-        ...takeOffered(kind.fields),
+        ...takeOffered([...kind.fields, 'changedIn']),
         revision: (eb) => eb(`${kind.table}.revision`, '+', 1),
       }),
     ),
   );
+}
 
 export async function saveProviders(tx, providers) {
   const appellationAt = appellationFinder(await readAppellations(tx));
