@@ -7,7 +7,7 @@ import { layoutOf } from './layout.js';
 import { enjoyed } from './learn.js';
 import { varied } from './variety.js';
 
-// Below the steps in one point of a key, so that affinity only ever breaks a tie.
+// Below the steps in one point of a wine's key, so that affinity only ever breaks a tie.
 const STRONGEST = 999_999;
 const NOT_LISTED = -1;
 

@@ -14,9 +14,10 @@ function bestBetween(keys, from, to) {
 
 /**
  * Yields the places of `keys`, largest key first and earliest place among equals, using the keys up as it goes.
+ * `renew` may give a place that was just yielded a lower key, to come again.
  * It keeps only the best of each of √n blocks, so the first few cost one pass and no sort.
  */
-export function* bestFirst(keys) {
+export function* bestFirst(keys, renew = () => LEFT_OUT) {
   const size = Math.ceil(Math.sqrt(keys.length));
   const leaders = new Int32Array(size && Math.ceil(keys.length / size));
   const leadingKeys = new Float64Array(leaders.length);
@@ -30,7 +31,7 @@ export function* bestFirst(keys) {
     const block = bestBetween(leadingKeys, 0, leaders.length);
     if (leadingKeys[block] === LEFT_OUT) return;
     yield leaders[block];
-    keys[leaders[block]] = LEFT_OUT;
+    keys[leaders[block]] = renew(leaders[block]);
     elect(block);
   }
 }

@@ -6,34 +6,47 @@ import { compareText, fold } from '../text.js';
 const inIdOrder = (records) => [...records].sort((a, b) => compareText(a.id, b.id));
 const placesOf = (records) => new Map(records.map((record, place) => [record.id, place]));
 
-/** The distinct items by `keyOf`, and for each item which of them it is. */
-function distinct(items, keyOf) {
+/** The distinct `items` by `keyOf`, and for each of `all` which of them it is. */
+function distinct(all, keyOf) {
   const numbers = new Map();
-  const kinds = [];
-  const at = Int32Array.from(items, (item) => {
+  const items = [];
+  const at = Int32Array.from(all, (item) => {
     const key = keyOf(item);
-    if (!numbers.has(key)) numbers.set(key, kinds.push(item) - 1);
+    if (!numbers.has(key)) numbers.set(key, items.push(item) - 1);
     return numbers.get(key);
   });
-  return { kinds, at, numbers };
+  return { items, at, numbers };
 }
 
 export const layoutOf = oncePer((catalog) => {
   const wines = inIdOrder(catalog.wines);
   const wineries = inIdOrder(catalog.wineries);
-  const wineryPlaces = placesOf(wineries);
-  const tastes = wines.map(tasteOf);
+  const placeOf = placesOf(wines);
+  const tastes = distinct(wines.map(tasteOf), ({ style, levels }) => style + levels.join(''));
+  const varietals = distinct(wines.map(tasteOf), ({ varietal }) => varietal);
+  // Wines of one kind have the same score for anyone who has not rated them.
+  const kinds = distinct(
+    wines.map((_, place) => ({ taste: tastes.at[place], varietal: varietals.at[place] })),
+    ({ taste, varietal }) => taste * varietals.items.length + varietal,
+  );
+
+  // The kinds that each winery pours, one winery after another.
+  const poured = [];
+  const pouredFrom = [0];
+  for (const { id } of wineries) {
+    for (const wine of catalog.winesOf(id)) poured.push(kinds.at[placeOf.get(wine.id)]);
+    pouredFrom.push(poured.length);
+  }
   return {
     wines,
     wineries,
-    placeOf: placesOf(wines),
-    // Wines with no winery share the place after the last one.
-    wineryAt: Int32Array.from(wines, (wine) => wineryPlaces.get(wine.wineryId) ?? wineries.length),
-    tastes: distinct(tastes, ({ style, levels }) => style + levels.join('')),
-    varietals: distinct(tastes, ({ varietal }) => varietal),
-    // Ranking never pauses, so every call can work in the same memory.
-    wineKeys: new Float64Array(wines.length),
-    wineryKeys: new Float64Array(wineries.length),
+    placeOf,
+    wineryPlaceOf: placesOf(wineries),
+    tastes,
+    varietals,
+    kinds,
+    poured: new Int32Array(poured),
+    pouredFrom: new Int32Array(pouredFrom),
   };
 });
 
