@@ -3,6 +3,7 @@
 // which also feeds the OpenAPI document and the tests that walk every route.
 import express from 'express';
 import { groupBy } from '#core/collections.js';
+import { sendJson } from './lib/json.js';
 import { logStaffWrite } from './lib/staffLog.js';
 import { loadFolder } from './loadFolder.js';
 import { ACCESS_LEVELS, admit, STAFF_ROLES } from './middleware/access.js';
@@ -12,7 +13,7 @@ export const ROUTES = (await loadFolder(new URL('routes/', import.meta.url))).fl
   file.default.map((route) => ({ resource, ...route })),
 );
 
-const firstSegment = (path) => path.split('/')[1];
+const firstSegment = (path) => path.split(/[/?]/, 2)[1];
 
 // What `handle` returns is the JSON answer. Nothing is a 204, unless it answered through `res` itself.
 const handlerFor = (context, route) => async (req, res) => {
@@ -27,25 +28,28 @@ const handlerFor = (context, route) => async (req, res) => {
   }
   if (res.headersSent) return;
   if (answer === undefined) res.status(204).end();
-  else res.status(route.status ?? 200).json(answer);
+  else sendJson(res.status(route.status ?? 200), JSON.stringify(answer));
 };
 
+function routerFor(context, routes) {
+  const router = express.Router();
+  for (const route of routes) {
+    if (!ACCESS_LEVELS.includes(route.access)) throw new Error(`${route.path} does not say who may call it`);
+    router[route.method](route.path, handlerFor(context, route));
+  }
+  return router;
+}
+
 export function apiRouter(context) {
-  const api = express.Router();
-  api.use((req, res, next) => {
+  // Express tries its routes one by one, so a request is shown only those that share its first segment.
+  const groups = groupBy(ROUTES, (route) => firstSegment(route.path));
+  const routers = new Map(Array.from(groups, ([segment, routes]) => [segment, routerFor(context, routes)]));
+  return (req, res, next) => {
     res.setHeader('Cache-Control', 'no-store');
     // Deadlines run on this clock, so the app follows it instead of the device's.
     res.setHeader('Server-Time', context.now());
-    next();
-  });
-  for (const [segment, routes] of groupBy(ROUTES, (route) => firstSegment(route.path))) {
-    const router = express.Router();
-    for (const route of routes) {
-      if (!ACCESS_LEVELS.includes(route.access))
-        throw new Error(`${route.path} does not say who may call it`);
-      router[route.method](route.path.slice(segment.length + 1) || '/', handlerFor(context, route));
-    }
-    api.use(`/${segment}`, router);
-  }
-  return api;
+    const router = routers.get(firstSegment(req.url));
+    if (router) router(req, res, next);
+    else next();
+  };
 }

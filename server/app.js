@@ -5,7 +5,7 @@ import { apiRouter } from './api.js';
 import { notFound } from './lib/errors.js';
 import { reportErrors } from './middleware/errors.js';
 import { limitRequests, limitSignIns } from './middleware/limits.js';
-import { securityHeaders } from './middleware/security.js';
+import { apiHeaders, pageHeaders } from './middleware/security.js';
 import { webApp } from './middleware/webApp.js';
 
 const nothingHere = (req, res, next) => next(notFound('address'));
@@ -16,16 +16,14 @@ export function buildApp(context) {
   app.set('trust proxy', config.trustedProxies);
   // Answers are not cached, so hashing each one would be wasted; the catalog sets its own ETag.
   app.set('etag', false);
+  app.disable('x-powered-by');
 
-  app.use(securityHeaders(config));
+  const api = express.Router().use(apiHeaders(config));
   if (config.corsOrigins.length)
-    app.use('/api', cors({ origin: config.corsOrigins, exposedHeaders: ['ETag', 'Server-Time'] }));
-  if (config.rateLimited) {
-    app.use('/api', limitRequests(config));
-    app.use('/api/auth', limitSignIns());
-  }
-  app.use('/api', apiRouter(context), nothingHere);
-  app.use(webApp(config), nothingHere);
+    api.use(cors({ origin: config.corsOrigins, exposedHeaders: ['ETag', 'Server-Time'] }));
+  if (config.rateLimited) api.use(limitRequests(config)).use('/auth', limitSignIns());
+  app.use('/api', api.use(apiRouter(context), nothingHere));
+  app.use(pageHeaders(config), webApp(config), nothingHere);
   app.use(reportErrors(log));
   return app;
 }

@@ -1,8 +1,21 @@
 import helmet from 'helmet';
 
+const isHttps = ({ publicUrl }) => Boolean(publicUrl?.startsWith('https:'));
+
+/** An answer from the API is data: it may load nothing, and no other site may frame or embed it. */
+export const apiHeaders = (config) => [
+  helmet.contentSecurityPolicy({
+    useDefaults: false,
+    directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
+  }),
+  helmet.crossOriginResourcePolicy(),
+  helmet.xContentTypeOptions(),
+  ...(isHttps(config) ? [helmet.strictTransportSecurity()] : []),
+];
+
 // Scripts come only from this server. React Native for Web writes its styles inline,
 // and the label reader compiles WebAssembly.
-export const securityHeaders = ({ publicUrl }) =>
+export const pageHeaders = (config) =>
   helmet({
     contentSecurityPolicy: {
       useDefaults: false,
@@ -18,5 +31,5 @@ export const securityHeaders = ({ publicUrl }) =>
         frameAncestors: ["'none'"],
       },
     },
-    strictTransportSecurity: Boolean(publicUrl?.startsWith('https:')),
+    strictTransportSecurity: isHttps(config),
   });

@@ -1,5 +1,5 @@
 import { readOutlines } from '../lib/explore/outlines.js';
-import { cachedJson } from '../middleware/cachedJson.js';
+import { cachedJson } from '../lib/json.js';
 
 // Importing appellations rebuilds the catalog, so an answer lasts as long as the catalog does.
 const answers = new WeakMap();

@@ -6,7 +6,7 @@ import { FILTER_FIELDS } from '#core/schemas/explore.js';
 import { found } from '../lib/errors.js';
 import { comingOpenings } from '../lib/explore/availability.js';
 import { freeSlots } from '../lib/slots/day.js';
-import { cachedJson } from '../middleware/cachedJson.js';
+import { cachedJson } from '../lib/json.js';
 
 const answerFor = oncePer((catalog) =>
   oncePer((slots) => cachedJson({ openings: openingsOf(slots, catalog) })),

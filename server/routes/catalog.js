@@ -1,6 +1,6 @@
 import { packCatalog } from '#core/catalog/pack.js';
 import { oncePer } from '#core/collections.js';
-import { cachedJson } from '../middleware/cachedJson.js';
+import { cachedJson } from '../lib/json.js';
 
 const packedAnswer = oncePer((catalog) => cachedJson(packCatalog(catalog)));
 

@@ -1,7 +1,7 @@
 import { oncePer } from '#core/collections.js';
 import { listStars } from '../lib/ratings/ratings.js';
 import { learnedFor } from '../lib/recommendations/recommend.js';
-import { cachedJson } from '../middleware/cachedJson.js';
+import { cachedJson } from '../lib/json.js';
 
 const talliesAnswer = oncePer((tallies) => cachedJson({ tallies: [...tallies] }));
 

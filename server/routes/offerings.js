@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { PROVIDER_TYPES } from '#core/catalog/vocabulary.js';
 import { oncePer } from '#core/collections.js';
 import { queryFlag } from '#core/schemas/common.js';
-import { cachedJson } from '../middleware/cachedJson.js';
+import { cachedJson } from '../lib/json.js';
 
 const answersOf = oncePer(() => new Map());
 

@@ -3,7 +3,7 @@ import { queryNear } from '#core/schemas/explore.js';
 import { valleyDate } from '#core/valley/time.js';
 import { found, invalidInput } from '../lib/errors.js';
 import { sameDayPieces } from '../lib/explore/availability.js';
-import { sendList } from '../lib/explore/jsonList.js';
+import { listOf, sendJson } from '../lib/json.js';
 import { DAYS_AHEAD, listSlots } from '../lib/slots/slots.js';
 
 export default [
@@ -17,7 +17,7 @@ export default [
     async handle(context, { query: { offeringId, date, sameDay, ...position }, res }) {
       if (Boolean(offeringId) === Boolean(sameDay))
         throw invalidInput('offeringId', 'give either this or sameDay');
-      if (sameDay) return sendList(res, 'slots', await sameDayPieces(context, position));
+      if (sameDay) return sendJson(res, listOf('slots', await sameDayPieces(context, position)));
 
       const offering = found(context.catalog.current.offeringById.get(offeringId), 'offering');
       const span = date ? { date, days: 1 } : { date: valleyDate(context.now()), days: DAYS_AHEAD };

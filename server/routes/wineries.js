@@ -1,7 +1,7 @@
 import { oncePer } from '#core/collections.js';
 import { wineriesQuery } from '#core/schemas/explore.js';
-import { pieceOf, sendList } from '../lib/explore/jsonList.js';
 import { findWineries } from '../lib/explore/wineries.js';
+import { listOf, pieceOf, sendJson } from '../lib/json.js';
 
 const summaryOf = oncePer(({ id, name, lat, lng, town, appellation, priceTier, tastingTypes, amenities }) =>
   pieceOf([{ id, name, lat, lng, town, appellation, priceTier, tastingTypes, amenities }]),
@@ -15,7 +15,7 @@ export default [
     access: 'anyone',
     query: wineriesQuery,
     async handle(context, { query, res }) {
-      sendList(res, 'wineries', (await findWineries(context, query)).map(summaryOf));
+      sendJson(res, listOf('wineries', (await findWineries(context, query)).map(summaryOf)));
     },
   },
 ];

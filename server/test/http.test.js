@@ -49,9 +49,13 @@ test('only listed origins, matched whole, may call across sites', async (t) => {
 });
 
 test('an unknown address is a coded 404, under the security headers', async (t) => {
-  const { status, headers, body } = await (await serverFor(t)).guest.get('/nothing');
+  const server = await serverFor(t);
+  const { status, headers, body } = await server.guest.get('/nothing');
   assert.deepEqual([status, body.error.code], [404, 'not_found']);
-  assert.match(headers.get('content-security-policy'), /script-src 'self' 'wasm-unsafe-eval';/);
+  assert.match(headers.get('content-security-policy'), /^default-src 'none';/);
+  assert.equal(headers.get('x-content-type-options'), 'nosniff');
+  const page = await fetch(server.url);
+  assert.match(page.headers.get('content-security-policy'), /script-src 'self' 'wasm-unsafe-eval';/);
 });
 
 test("the catalog's ETag moves with an edit, and not with a rating", async (t) => {

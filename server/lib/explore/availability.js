@@ -6,9 +6,9 @@ import { nearestFirst } from '#core/explore/order.js';
 import { compareText } from '#core/text.js';
 import { NEARBY_KM, VALLEY_CENTRE } from '#core/valley/distance.js';
 import { toIso, valleyDate } from '#core/valley/time.js';
+import { pieceOf } from '../json.js';
 import { freeSlots } from '../slots/day.js';
 import { DAYS_AHEAD, listSlots } from '../slots/slots.js';
-import { pieceOf } from './jsonList.js';
 
 /** One winery's openings over the coming days, from an hour ahead. */
 export async function comingOpenings(context, catalog, winery) {
@@ -35,7 +35,7 @@ const piecesByWinery = oncePer((catalog) =>
 );
 
 /**
- * Today's free slots as pieces for `sendList`, nearest winery first: those near a position, or without one,
+ * Today's free slots as pieces for `listOf`, nearest winery first: those near a position, or without one,
  * all of them from the valley centre.
  */
 export async function sameDayPieces(context, { lat, lng }) {

@@ -1,5 +1,6 @@
 // Every winery's free slots on one valley date. The database is asked each time; what is kept is only
 // the work of laying its answer over the schedules, until that answer or the catalog changes.
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import {
@@ -52,6 +53,13 @@ const daysOf = oncePer(
     }),
 );
 
+// Requests that arrive together share one read. It begins after they all asked, so none is given old news.
+async function readSoon(db, day, date) {
+  await nextTurn();
+  day.nextRead = null;
+  return storedAsText(db, ...[date, addDays(date, 1)].map((edge) => toIso(valleyInstant(edge))));
+}
+
 function overlay(scheduled, stored, catalog) {
   const tastings = stored.filter((slot) => isTasting(catalog.offeringById.get(slot.offeringId)));
   return [...byId([...scheduled, ...tastings]).values()].filter((slot) => seatsLeft(slot) > 0).sort(byStart);
@@ -64,9 +72,8 @@ function overlay(scheduled, stored, catalog) {
 export async function freeSlots({ db, now }, catalog, { sameDay, date = valleyDate(now()) }) {
   if (!isWithinHorizon(date, now()) || (sameDay && date !== valleyDate(now()))) return NO_SLOTS;
 
-  const [from, until] = [date, addDays(date, 1)].map((day) => toIso(valleyInstant(day)));
-  const [{ text }] = await storedAsText(db, from, until);
   const day = daysOf(catalog).memo(date);
+  const [{ text }] = await (day.nextRead ??= readSoon(db, day, date));
   if (day.text !== text) {
     const slots = overlay(day.scheduled, slotsIn(text ?? ''), catalog);
     Object.assign(day, {
