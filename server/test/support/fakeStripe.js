@@ -7,7 +7,8 @@ const REFUSALS = { decline: 'card_declined', authenticate: 'authentication_requi
 
 /**
  * `next.confirm` may be 'decline', 'authenticate', 'hang' (which does charge) or 'error'; `next.refund` may be
- * 'fail'. `before(call)` is awaited ahead of each answer, with a call such as 'POST /v1/refunds', and may give 'error'.
+ * 'fail'; with `next.setup` as 'page', a card is saved only once the Checkout session's `url` has been opened.
+ * `before(call)` is awaited ahead of each answer, with a call such as 'POST /v1/refunds', and may give 'error'.
  */
 export async function startFakeStripe() {
   const fake = {
@@ -44,15 +45,23 @@ export async function startFakeStripe() {
     fake.customers.delete(req.params.id) ? res.json({ deleted: true }) : missing(res),
   );
   app.get('/v1/payment_methods/:id', (req, res) => res.json(fake.cards.get(req.params.id)));
-  app.post('/v1/checkout/sessions', ({ body: { customer } }, res) => {
+  app.post('/v1/checkout/sessions', ({ body }, res) => {
+    const { customer } = body;
     if (!fake.customers.has(customer)) return missing(res);
     const card = { brand: 'visa', last4: '4242', exp_month: 12, exp_year: 2030 };
     const method = { id: `pm_${newId()}`, customer, card };
     fake.cards.set(method.id, method);
-    const setup = { status: 'succeeded', payment_method: method };
-    const session = { id: `cs_${newId()}`, url: fake.url, customer, setup_intent: setup };
+    const status = take('setup') === 'page' ? 'requires_payment_method' : 'succeeded';
+    const id = `cs_${newId()}`;
+    const setup = { status, payment_method: method };
+    const session = { ...body, id, url: `${fake.url}/pay/${id}`, setup_intent: setup };
     sessions.set(session.id, session);
     return res.json(session);
+  });
+  app.get('/pay/:id', (req, res) => {
+    const session = sessions.get(req.params.id);
+    session.setup_intent.status = 'succeeded';
+    res.redirect(session.success_url);
   });
   app.get('/v1/checkout/sessions/:id', (req, res) => res.json(sessions.get(req.params.id)));
 
