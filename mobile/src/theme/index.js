@@ -3,8 +3,9 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { useColorScheme, useWindowDimensions } from 'react-native';
 import { configureFonts, PaperProvider, useTheme } from 'react-native-paper';
 import { oncePer } from '#core/collections.js';
+import { useFontScale } from '../lib/fontScale';
 import { DARK, LIGHT } from './palettes';
-import { DESK_WIDTH, TYPE } from './scale';
+import { CRAMPED_WIDTH, DESK_WIDTH, MOST_GROWTH, TYPE } from './scale';
 
 export { WINE_COLOURS } from './palettes';
 export * from './scale';
@@ -52,6 +53,9 @@ export function Themed({ children }) {
 export { useTheme };
 export const useColors = () => useTheme().colors;
 export const useIsDesk = () => useWindowDimensions().width >= DESK_WIDTH;
+export const useTextScale = (most = MOST_GROWTH) => Math.min(useFontScale(), most);
+/** Whether the text is so large for this window that what stood side by side should be stacked. */
+export const useIsCramped = () => useWindowDimensions().width / useTextScale() < CRAMPED_WIDTH;
 
 /** Makes a hook that gives `build(theme)`, built once for light and once for dark. */
 export function themedStyles(build) {

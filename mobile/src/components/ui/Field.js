@@ -2,7 +2,8 @@ import { useId, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
-import { RADIUS, SPACE, themedStyles, TYPE, useColors } from '../../theme';
+import { scaledText } from '../../lib/fontScale';
+import { MOST_GROWTH, RADIUS, SPACE, themedStyles, TYPE, useColors, useTextScale } from '../../theme';
 import { Icon } from './Icon';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
@@ -11,6 +12,7 @@ import { Text } from './Text';
 export function Field({ label, hideLabel, hint, error, icon, end, onBlur, style, inputStyle, ...input }) {
   const styles = useStyles();
   const colors = useColors();
+  const scale = useTextScale();
   const noteId = useId();
   const [focused, setFocused] = useState(false);
   const note = error || hint;
@@ -33,7 +35,8 @@ export function Field({ label, hideLabel, hint, error, icon, end, onBlur, style,
             setFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, input.multiline && styles.multiline, inputStyle]}
+          maxFontSizeMultiplier={MOST_GROWTH}
+          style={scaledText([styles.input, input.multiline && styles.multiline, inputStyle], scale)}
           {...input}
         />
         {end}

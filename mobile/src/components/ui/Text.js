@@ -1,19 +1,37 @@
 import { Text as NativeText } from 'react-native';
-import { TYPE, useColors } from '../../theme';
+import { scaledText } from '../../lib/fontScale';
+import { HEADING_GROWTH, MOST_GROWTH, TYPE, useColors, useTextScale } from '../../theme';
 
 /** `variant` is a key of TYPE, `color` a palette role, and `level` makes it a heading for screen readers. */
-export function Text({ variant = 'body', color = 'ink', level, centered, tabular, style, ...props }) {
+export function Text({
+  variant = 'body',
+  color = 'ink',
+  level,
+  centered,
+  tabular,
+  numberOfLines,
+  allowFontScaling = true,
+  maxFontSizeMultiplier = HEADING_GROWTH[variant] ?? MOST_GROWTH,
+  style,
+  ...props
+}) {
   const colors = useColors();
+  const scale = useTextScale(allowFontScaling ? maxFontSizeMultiplier : 1);
+  const look = [
+    TYPE[variant],
+    { color: colors[color] ?? color },
+    centered && { textAlign: 'center' },
+    tabular && { fontVariant: ['tabular-nums'] },
+    style,
+  ];
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
-      style={[
-        TYPE[variant],
-        { color: colors[color] ?? color },
-        centered && { textAlign: 'center' },
-        tabular && { fontVariant: ['tabular-nums'] },
-        style,
-      ]}
+      allowFontScaling={allowFontScaling}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      // Larger text gets more lines, so that it loses no more words.
+      numberOfLines={numberOfLines && Math.round(numberOfLines * scale)}
+      style={scaledText(look, scale)}
       {...props}
     />
   );

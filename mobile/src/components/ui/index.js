@@ -11,7 +11,7 @@ export { Screen, useBottomClearance } from './Screen';
 export { Section, Shelf, SHELF_CARD_WIDTH, ShelfRow } from './Section';
 export { Segments } from './Segments';
 export { Skeleton } from './Skeleton';
-export { Row, Stack } from './Stack';
+export { FoldingRow, Row, Stack } from './Stack';
 export { Stepper } from './Stepper';
 export { Tag } from './Tag';
 export { Tap } from './Tap';
