@@ -2,8 +2,7 @@ import { z } from 'zod';
 import { bookingOrder, staffExplanation } from '#core/schemas/booking.js';
 import { idParams, isoDate } from '#core/schemas/common.js';
 import { cancelSlot } from '../lib/bookings/endings.js';
-import { listTroubledRefunds } from '../lib/bookings/refunds.js';
-import { bookingsOn, requestQueue } from '../lib/concierge/desk.js';
+import { bookingsOn, requestQueue, requestsOf, troubledRefunds } from '../lib/concierge/desk.js';
 import { listInbox, threadFor } from '../lib/concierge/threads.js';
 import { listItinerary } from '../lib/itinerary/itinerary.js';
 import { readProfile } from '../lib/taste/profiles.js';
@@ -17,13 +16,13 @@ export default [
     handle: async (context) => ({
       threads: await listInbox(context),
       requests: await requestQueue(context),
-      refunds: await listTroubledRefunds(context),
+      refunds: await troubledRefunds(context),
     }),
   },
   {
     method: 'get',
     path: '/desk/threads/:id',
-    summary: "A thread with its traveller's itinerary and palate",
+    summary: "A thread with its traveller's itinerary, pending requests and palate",
     access: 'concierge',
     params: idParams,
     async handle(context, { user, params }) {
@@ -31,6 +30,7 @@ export default [
       return {
         thread,
         items: await listItinerary(context, thread.travellerId),
+        requests: await requestsOf(context, thread.travellerId),
         profile: await readProfile(context.db, thread.travellerId),
       };
     },

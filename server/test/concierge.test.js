@@ -56,3 +56,54 @@ test("cancelling a slot refunds past its deadline, closes it, and clears it from
   );
   assert.equal((await traveller.book(SLOT)).body.error.code, 'slot_full');
 });
+
+test('an open proposal says what stands in its way, before anyone accepts it', async (t) => {
+  const { server, traveller, concierge, path } = await chat(t);
+  await concierge.post(path, PROPOSAL);
+  const obstacle = async () => (await traveller.get(path)).body.messages[0].proposalObstacle;
+  const changeOffering = (change) =>
+    server.db.updateTable('offerings').set(change).where('id', '=', 'larkspur-tasting').execute();
+  assert.equal(await obstacle(), null);
+
+  await changeOffering({ price: 9000 });
+  assert.equal(await obstacle(), 'price_changed');
+  await (await aPayer(server)).book(SLOT, { partySize: 3 });
+  assert.equal(await obstacle(), 'slot_full');
+  server.clock.set('2027-06-11T21:00:00Z');
+  assert.equal(await obstacle(), 'slot_started');
+  await changeOffering({ active: 0 });
+  assert.equal(await obstacle(), 'offering_withdrawn');
+});
+
+test('a proposal whose payment settles later is being checked, and then accepted', async (t) => {
+  const { server, traveller, concierge, path } = await chat(t);
+  const { id } = (await concierge.post(path, { ...PROPOSAL, proposalPartySize: 4 })).body.message;
+  const card = async () => (await traveller.get(path)).body.messages[0];
+  const { processor } = server.context;
+  const { confirmPayment } = processor;
+  const timeOut = () => Promise.reject(new Error('timed out'));
+  t.mock.method(processor, 'confirmPayment', (ref) => confirmPayment(ref).then(timeOut));
+  t.mock.method(processor, 'cancelPayment', timeOut);
+  await traveller.post(`/messages/${id}/accept`, { paymentMethodId: traveller.paymentMethodId });
+  assert.equal((await card()).proposalObstacle, 'payment_pending');
+
+  t.mock.restoreAll();
+  server.clock.advance(processor.patience + 1);
+  await server.runJobs();
+  const [booking] = (await traveller.get('/bookings')).body.bookings;
+  const { proposalState, proposalBookingId } = await card();
+  assert.deepEqual([proposalState, proposalBookingId], ['accepted', booking.id]);
+});
+
+test('the inbox shows the last words, and who still waits for a reply once they are read', async (t) => {
+  const { traveller, concierge, path } = await chat(t);
+  const row = async () => {
+    const [{ lastWords, unread, awaitsReply }] = (await concierge.get('/desk')).body.threads;
+    return [lastWords, unread, awaitsReply];
+  };
+  await traveller.post(path, { body: 'Hello' });
+  await concierge.get(path);
+  assert.deepEqual(await row(), ['Hello', 0, true]);
+  await concierge.post(path, PROPOSAL);
+  assert.deepEqual(await row(), ['Bench Tasting · Larkspur Bench Cellars', 0, false]);
+});

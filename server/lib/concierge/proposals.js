@@ -5,12 +5,16 @@ import { ApiError, found } from '../errors.js';
 
 const answered = () => new ApiError(409, 'already_handled', 'This proposal has already been answered.');
 const keyOf = (id) => `proposal:${id}`;
+const orderOf = (proposal) => ({
+  slotId: proposal.proposalSlotId,
+  partySize: proposal.proposalPartySize,
+  nights: proposal.proposalNights ?? undefined,
+});
 
 export async function proposalFields(context, user, proposal) {
   if (user.role !== 'concierge')
     throw new ApiError(403, 'forbidden', 'Only a concierge can propose a booking.');
-  const { proposalSlotId: slotId, proposalPartySize: partySize, proposalNights: nights } = proposal;
-  const { terms, provider } = await quoteBooking(context, { slotId, partySize, nights });
+  const { terms, provider } = await quoteBooking(context, orderOf(proposal));
   return {
     ...proposal,
     proposalOfferingId: terms.offeringId,
@@ -18,6 +22,27 @@ export async function proposalFields(context, user, proposal) {
     proposalTitle: `${terms.title} · ${provider.name}`,
     proposalState: 'open',
   };
+}
+
+/** The code of the error that accepting a proposal would meet now, or null. */
+async function obstacleTo(context, proposal) {
+  try {
+    const { terms } = await quoteBooking(context, orderOf(proposal));
+    return terms.amount === proposal.proposalAmount ? null : 'price_changed';
+  } catch (error) {
+    if (error instanceof ApiError) return error.code;
+    throw error;
+  }
+}
+
+/** Adds to a proposal the booking that it became or, while it is open, what stands in its way. */
+export async function withStanding(context, travellerId, message) {
+  if (!['open', 'accepted'].includes(message.proposalState)) return message;
+  // The booking decides, since a payment can settle long after Accept was answered.
+  const outcome = await outcomeOfKey(context, travellerId, keyOf(message.id));
+  if (outcome === 'pending') return { ...message, proposalObstacle: 'payment_pending' };
+  if (outcome) return { ...message, proposalState: 'accepted', proposalBookingId: outcome.id };
+  return { ...message, proposalObstacle: await obstacleTo(context, message) };
 }
 
 async function proposalTo({ db }, user, id) {
@@ -40,9 +65,7 @@ export async function acceptProposal(context, user, id, paymentMethodId) {
   if (proposal.proposalState === 'declined') throw answered();
   const booking = await placeBooking(context, {
     userId: user.id,
-    slotId: proposal.proposalSlotId,
-    partySize: proposal.proposalPartySize,
-    nights: proposal.proposalNights ?? undefined,
+    ...orderOf(proposal),
     expectedAmount: proposal.proposalAmount,
     paymentMethodId,
     createdBy: 'concierge',

@@ -2,7 +2,7 @@
 import { toIso } from '#core/valley/time.js';
 import { found } from '../errors.js';
 import { newId } from '../ids.js';
-import { proposalFields } from './proposals.js';
+import { proposalFields, withStanding } from './proposals.js';
 
 const PAGE = 50;
 const MOST_IN_INBOX = 200;
@@ -35,15 +35,23 @@ export async function threadFor({ db }, user, id) {
 
 export async function listInbox({ db }) {
   const rows = await threads(db)
-    .where('messageCount', '>', 0)
+    .innerJoin('messages', (join) =>
+      join.onRef('threadId', '=', 'threads.id').onRef('position', '=', 'messageCount'),
+    )
+    .select(['senderId', 'body', 'proposalTitle'])
     .orderBy('lastMessageAt', 'desc')
     .limit(MOST_IN_INBOX)
     .execute();
-  return rows.map((thread) => withUnread(thread, 'readByStaff'));
+  return rows.map(({ senderId, body, proposalTitle, ...thread }) => ({
+    ...withUnread(thread, 'readByStaff'),
+    lastWords: body || proposalTitle,
+    awaitsReply: senderId === thread.travellerId,
+  }));
 }
 
 /** The latest page, or the one `before` a position, oldest first. Reading it marks it as read. */
-export async function readMessages({ db }, user, thread, before = thread.messageCount + 1) {
+export async function readMessages(context, user, thread, before = thread.messageCount + 1) {
+  const { db } = context;
   const mark = readMarkOf(thread, user);
   const last = Math.min(before - 1, thread.messageCount);
   if (thread[mark] < last)
@@ -52,7 +60,7 @@ export async function readMessages({ db }, user, thread, before = thread.message
       .set({ [mark]: last })
       .where('id', '=', thread.id)
       .execute();
-  return db
+  const messages = await db
     .selectFrom('messages')
     .selectAll()
     .where('threadId', '=', thread.id)
@@ -60,6 +68,7 @@ export async function readMessages({ db }, user, thread, before = thread.message
     .where('position', '>', last - PAGE)
     .orderBy('position')
     .execute();
+  return Promise.all(messages.map((message) => withStanding(context, thread.travellerId, message)));
 }
 
 export async function sendMessage(context, user, thread, { body, ...proposal }) {
