@@ -17,10 +17,10 @@ test('acceptance check 9: an accepted proposal is booked and appears in the itin
 
   const desk = await newDevice({ viewport: DESK });
   await openAs(desk, await server.signIn({ role: 'concierge' }), '/desk');
-  await button(desk, 'Confirm').click();
+  await button(desk, 'Confirm and charge $300').click();
   await expect(desk.getByText('No request is waiting.')).toBeVisible();
   await desk.getByRole('button', { name: /1 unread/ }).click();
-  await expect(desk.getByText('Somewhere with <b>whites</b>?')).toBeVisible();
+  await expect(screenOf(desk).getByText('Somewhere with <b>whites</b>?')).toBeVisible();
   await expectAccessible(desk);
   await button(desk, 'Propose a booking').click();
   await desk.getByLabel('Offering or provider').fill('fog garden');
@@ -28,7 +28,7 @@ test('acceptance check 9: an accepted proposal is booked and appears in the itin
   await desk.getByRole('radio', { name: /4:00 PM/ }).click();
   await button(desk, 'Propose for $70').click();
 
-  await button(page, 'Accept').click();
+  await button(page, 'Accept and pay $70').click();
   await expect(page.getByText('Accepted', { exact: true })).toBeVisible();
   await expectAccessible(page);
   await page.goto('/trip');

@@ -1,23 +1,35 @@
 import { useTranslation } from 'react-i18next';
-import { cancelDeadlineOf } from '#core/booking/terms.js';
-import { formatMoment, formatMoney, formatPrice } from '../../lib/format';
+import { cancelDeadlineOf, unitsOf } from '#core/booking/terms.js';
+import { itemIfBooked } from '#core/trip/planning.js';
+import { formatMoney, formatPrice } from '../../lib/format';
+import { WhenFacts } from '../trip/BookingSummary';
+import { formatDeadline } from '../trip/wording';
 import { Card, Fact, Text } from '../ui';
 
-/** What the traveller agrees to: the total, when it is charged, and until when it is refunded. */
-export function Terms({ offering, slot, total, now }) {
+/** Until when a booking that begins at `start` would be refunded. */
+export function RefundTerms({ offering, start, now }) {
   const { t } = useTranslation('booking');
-  const deadline = slot && cancelDeadlineOf(offering, slot.start);
+  const deadline = cancelDeadlineOf(offering, start);
+  const isRefundable = now <= Date.parse(deadline);
+  return (
+    <Text variant="caption" color={isRefundable ? 'softInk' : 'dangerInk'} centered>
+      {isRefundable
+        ? t('refundableUntil', { deadline: formatDeadline(deadline) })
+        : t('nonRefundable', { count: offering.cancelHours })}
+    </Text>
+  );
+}
+
+/** What the traveller agrees to: when it is, the total, and when that is charged. */
+export function Terms({ choice }) {
+  const { t } = useTranslation('booking');
+  const { offering, slot, nights, total } = choice;
+  const units = { count: unitsOf(offering, choice), amount: formatMoney(offering.price) };
   return (
     <Card>
-      <Fact name={t('priceLine')} value={formatPrice(offering)} />
-      <Fact strong name={t('total')} value={total ? formatMoney(total) : t('price.free')} />
-      {deadline && total > 0 && (
-        <Text color="softInk">
-          {now <= Date.parse(deadline)
-            ? t('refundableUntil', { deadline: formatMoment(deadline) })
-            : t('nonRefundable')}
-        </Text>
-      )}
+      {slot && <WhenFacts item={itemIfBooked(offering, slot.start, nights)} />}
+      {total > 0 && <Fact name={t('priceLine')} value={t(`priceTimes.${offering.priceUnit}`, units)} />}
+      <Fact strong name={t('total')} value={total ? formatMoney(total) : formatPrice(offering)} />
       {!offering.instantBook && <Text color="softInk">{t('byRequest')}</Text>}
     </Card>
   );

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
-import { formatTime } from '../../lib/format';
+import { formatTime, joinFacts } from '../../lib/format';
 import { RADIUS, SPACE, themedStyles } from '../../theme';
 import { Text } from '../ui';
 
-export function Bubble({ message, mine }) {
+export function Bubble({ message, sender, mine }) {
   const styles = useStyles();
   return (
     <View style={[styles.bubble, mine ? styles.mine : styles.theirs]}>
@@ -11,7 +11,7 @@ export function Bubble({ message, mine }) {
         {message.body}
       </Text>
       <Text variant="caption" color={mine ? 'onAmber' : 'faintInk'}>
-        {formatTime(message.sentAt)}
+        {joinFacts(sender, formatTime(message.sentAt))}
       </Text>
     </View>
   );

@@ -1,10 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { formatMoment, formatMoney } from '../../lib/format';
+import { itemOfBooking } from '#core/trip/itinerary.js';
+import { formatMoment, formatMoney, formatTime } from '../../lib/format';
 import { Card, Fact, Notice } from '../ui';
+import { formatDeadline } from './wording';
 
-function refundKey({ refundAmount, refundedAmount, paymentId }) {
+/** What became of the money of a booking that was cancelled, as a key of `outcome`. */
+export function refundKey({ refundAmount, refundedAmount, refundStatus, paymentId }) {
   if (refundedAmount) return 'refunded';
-  if (refundAmount) return 'refundOwed';
+  if (refundAmount) return refundStatus === 'failed' ? 'refundOwed' : 'refundPending';
   return paymentId ? 'notRefunded' : 'notCharged';
 }
 
@@ -17,7 +20,7 @@ export function BookingOutcome({ booking }) {
   if (status === 'requested') {
     const message = booking.paymentPending
       ? t('outcome.paying')
-      : t('outcome.waiting', { moment: formatMoment(booking.expiresAt) });
+      : t('outcome.waiting', { moment: formatDeadline(booking.expiresAt) });
     return <Notice tone="amber" icon="time-outline" message={message} />;
   }
   if (status === 'declined') {
@@ -34,14 +37,35 @@ export function BookingOutcome({ booking }) {
   );
 }
 
-export function BookingFacts({ booking }) {
+/** When an itinerary item begins and ends, as lines of a card. */
+export function WhenFacts({ item: { kind, startsAt, endsAt, meetsAt } }) {
   const { t } = useTranslation('trip');
-  const { nights, amount, addressLine, notes } = booking;
+  if (kind === 'lodging') {
+    return (
+      <>
+        <Fact name={t('booking.checkIn')} value={formatMoment(startsAt)} />
+        <Fact name={t('booking.checkOut')} value={formatMoment(endsAt)} />
+      </>
+    );
+  }
+  return (
+    <>
+      {meetsAt && <Fact name={t('flight.meet')} value={formatMoment(meetsAt)} />}
+      <Fact name={t(meetsAt ? 'flight.liftOff' : 'booking.when')} value={formatMoment(startsAt)} />
+      <Fact name={t('booking.until')} value={formatTime(endsAt)} />
+    </>
+  );
+}
+
+export function BookingFacts({ booking, town }) {
+  const { t } = useTranslation('trip');
+  const { amount, addressLine, notes } = booking;
   return (
     <Card>
-      <Fact name={t(nights ? 'booking.checkIn' : 'booking.when')} value={formatMoment(booking.start)} />
-      {Boolean(nights) && <Fact name={t('booking.checkOut')} value={formatMoment(booking.end)} />}
-      {Boolean(addressLine) && <Fact name={t('booking.where')} value={addressLine} />}
+      <WhenFacts item={itemOfBooking(booking)} />
+      {Boolean(addressLine) && (
+        <Fact name={t('booking.where')} value={[addressLine, town].filter(Boolean).join(', ')} />
+      )}
       <Fact name={t('booking.party')} value={t('guests', { count: booking.partySize })} />
       {Boolean(notes) && <Fact name={t('booking.noteToHost')} value={notes} />}
       <Fact

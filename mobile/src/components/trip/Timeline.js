@@ -2,11 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { groupBy } from '#core/collections.js';
 import { isCalledOff, overlapsOf } from '#core/trip/itinerary.js';
-import { valleyDate } from '#core/valley/time.js';
+import { MINUTE, valleyDate } from '#core/valley/time.js';
 import { serverNow } from '../../lib/clock';
-import { formatDate, formatDay, formatTime, joinFacts } from '../../lib/format';
+import { formatDate, formatDay, formatDuration, formatTime, joinFacts } from '../../lib/format';
 import { RADIUS, SPACE, themedStyles } from '../../theme';
 import { Card, Icon, Row, Section, Stack, Tag, Text } from '../ui';
+import { nameOfItem } from './wording';
 import { KIND_ICONS } from './kindIcons';
 import { StatusTag } from './StatusTag';
 
@@ -15,6 +16,7 @@ function Entry({ item, overlaps, isLast, onPress }) {
   const styles = useStyles();
   const off = isCalledOff(item);
   const checkOut = item.kind === 'lodging' && formatDate(valleyDate(Date.parse(item.endsAt)));
+  const minutes = (Date.parse(item.endsAt) - Date.parse(item.startsAt)) / MINUTE;
   return (
     <Row gap="md" style={styles.entry}>
       <View style={styles.rail}>
@@ -26,7 +28,7 @@ function Entry({ item, overlaps, isLast, onPress }) {
       <Card onPress={onPress} style={[styles.card, off && styles.cardOff]}>
         <Row spread wrap style={styles.top}>
           <Text variant="label" color={off ? 'softInk' : 'amberInk'} tabular>
-            {formatTime(item.startsAt)}
+            {joinFacts(formatTime(item.startsAt), !checkOut && minutes > 0 && formatDuration(minutes))}
           </Text>
           {item.bookingId && <StatusTag status={item.status} />}
         </Row>
@@ -61,7 +63,7 @@ function Entry({ item, overlaps, isLast, onPress }) {
           <Tag
             tone="amber"
             icon="warning-outline"
-            title={t('timeline.overlaps', { titles: overlaps.map(({ title }) => title).join(', ') })}
+            title={t('timeline.overlaps', { titles: overlaps.map(nameOfItem).join('; ') })}
           />
         )}
       </Card>

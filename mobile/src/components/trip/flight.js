@@ -1,38 +1,46 @@
 // The parts of a flight's page that only tell.
+import i18next from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { checkInWindow, kgToPounds, meetingTime } from '#core/trip/balloon.js';
-import { formatMoment, formatTime } from '../../lib/format';
+import { checkInWindow, kgToPounds } from '#core/trip/balloon.js';
+import { itemOfBooking } from '#core/trip/itinerary.js';
+import { formatMoment } from '../../lib/format';
 import { Card, Fact, Notice, RowCard, Section, Stack, Text } from '../ui';
+import { WhenFacts } from './BookingSummary';
 
 export function FlightFacts({ booking }) {
   const { t } = useTranslation('trip');
-  const { launchSite, weightGuidance, clothingGuidance } = booking.balloon ?? {};
   return (
     <Stack>
       <Card>
-        <Fact strong name={t('flight.meet')} value={formatMoment(meetingTime(booking))} />
-        <Fact name={t('flight.liftOff')} value={formatTime(booking.start)} />
-        <Fact name={t('flight.launchSite')} value={launchSite || booking.addressLine} />
+        <WhenFacts item={itemOfBooking(booking)} />
+        <Fact name={t('flight.launchSite')} value={booking.balloon?.launchSite || booking.addressLine} />
         <Fact name={t('flight.passengers')} value={booking.partySize} />
       </Card>
-      {Boolean(clothingGuidance) && (
-        <RowCard icon="shirt-outline" title={t('flight.clothing')}>
-          <Text color="softInk">{clothingGuidance}</Text>
-        </RowCard>
-      )}
-      {Boolean(weightGuidance) && (
-        <RowCard icon="scale-outline" title={t('flight.weight')}>
-          <Text color="softInk">{weightGuidance}</Text>
-        </RowCard>
-      )}
+      <FlightGuidance balloon={booking.balloon} />
     </Stack>
   );
 }
 
-/** Children follow the sheet's last line, so that neither a finger nor a screen reader reaches them sooner. */
-export function SafetySheet({ booking, children }) {
+export function FlightGuidance({ balloon }) {
   const { t } = useTranslation('trip');
-  const sheet = booking.balloon?.safetySheet || t('flight.noSheet', { operator: booking.providerName });
+  const advice = (icon, title, words) =>
+    Boolean(words) && (
+      <RowCard icon={icon} title={title} style={styles.advice}>
+        <Text color="softInk">{words}</Text>
+      </RowCard>
+    );
+  return (
+    <>
+      {advice('shirt-outline', t('flight.clothing'), balloon?.clothingGuidance)}
+      {advice('scale-outline', t('flight.weight'), balloon?.weightGuidance)}
+    </>
+  );
+}
+
+/** Children follow the sheet's last line, so that neither a finger nor a screen reader reaches them sooner. */
+export function SafetySheet({ balloon, operator, children }) {
+  const { t } = useTranslation('trip');
+  const sheet = balloon?.safetySheet || t('flight.noSheet', { operator });
   return (
     <Section title={t('flight.safety')}>
       <Card>
@@ -53,19 +61,29 @@ export function WindowNotice({ booking, state }) {
       tone={state === 'open' ? 'amber' : 'neutral'}
       icon="time-outline"
       title={t(`checkIn.state.${state}`)}
-      message={t('checkIn.window', { opens: formatMoment(opensAt), closes: formatMoment(closesAt) })}
+      message={t('checkIn.window', {
+        context: state,
+        opens: formatMoment(opensAt),
+        closes: formatMoment(closesAt),
+      })}
     />
   );
 }
 
+export const passengerLines = ({ passengers }) =>
+  passengers
+    .map(({ name, weightKg }) =>
+      i18next.t('trip:checkIn.passengerLine', { name, pounds: kgToPounds(weightKg), kg: weightKg }),
+    )
+    .join('\n');
+
 export function CheckedIn({ checkIn, children }) {
   const { t } = useTranslation('trip');
-  const passengers = checkIn.passengers.map(({ name, weightKg }) =>
-    t('checkIn.passengerLine', { name, pounds: kgToPounds(weightKg), kg: weightKg }),
-  );
   return (
-    <Notice tone="success" title={t('checkIn.done')} message={passengers.join('\n')}>
+    <Notice tone="success" title={t('checkIn.done')} message={passengerLines(checkIn)}>
       {children}
     </Notice>
   );
 }
+
+const styles = { advice: { alignItems: 'flex-start' } };

@@ -6,11 +6,9 @@ import { cardPage } from '../../lib/cardPage';
 import { useOffline } from '../../stores/connection';
 import { useIsDemo } from '../../stores/demo';
 import { refreshQueries } from '../../stores/queries';
+import { chooseCard } from './useCards';
 
 const ASK_EVERY_MS = 3000;
-
-export const useCards = () =>
-  useQuery({ queryKey: ['cards'], queryFn: async () => (await api.get('/payment-methods')).paymentMethods });
 
 /** Waits while a card is typed into the processor's own page, which is the only place that sees its number. */
 function CardPageWait({ setup: { setupId, url }, save, onCancel }) {
@@ -19,6 +17,7 @@ function CardPageWait({ setup: { setupId, url }, save, onCancel }) {
     queryKey: ['card-setup', setupId],
     queryFn: () => save({ setupId }),
     refetchInterval: ASK_EVERY_MS,
+    refetchIntervalInBackground: true,
   });
   return (
     <>
@@ -31,6 +30,7 @@ function CardPageWait({ setup: { setupId, url }, save, onCancel }) {
   );
 }
 
+/** Saves a card, which becomes the one to pay with. */
 export function AddCard({ onAdded }) {
   const { t } = useTranslation('booking');
   const offline = useOffline();
@@ -41,9 +41,10 @@ export function AddCard({ onAdded }) {
 
   async function save(source) {
     const { paymentMethod } = await api.post('/payment-methods', source);
+    chooseCard(paymentMethod.id);
     await refreshQueries('cards');
     setup.reset();
-    onAdded?.(paymentMethod.id);
+    onAdded?.();
     return paymentMethod;
   }
   const demo = useMutation({ mutationFn: (demoCard) => save({ demoCard }) });

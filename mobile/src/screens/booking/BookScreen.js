@@ -1,86 +1,57 @@
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { HORIZON_DAYS } from '#core/booking/schedule.js';
-import { isStay, MOST_NIGHTS } from '#core/booking/terms.js';
 import { MOST_NOTES } from '#core/schemas/booking.js';
-import { addDays, valleyDate } from '#core/valley/time.js';
-import { SlotChips } from '../../components/booking/SlotChips';
-import { Terms } from '../../components/booking/Terms';
-import { Button, DatePicker, Failure, FormField, Loaded, Notice, Screen, Stepper } from '../../components/ui';
-import { useNow } from '../../lib/clock';
+import { compareText } from '#core/text.js';
+import { ChoiceFields } from '../../components/booking/ChoiceFields';
+import { RefundTerms, Terms } from '../../components/booking/Terms';
+import { LeaveGuard } from '../../components/shell/LeaveGuard';
+import { Button, Chip, Failure, FormField, Placeholder, Row, Screen, Stack } from '../../components/ui';
 import { formatMoney } from '../../lib/format';
 import { useOffline } from '../../stores/connection';
 import { useUser } from '../../stores/session';
+import { useBookings } from '../../stores/trip';
 import { useSignedInAction } from '../account/flow';
 import { CardChooser } from './CardChooser';
 import { isUnsettled, useOrder } from './useOrder';
 import { WithOffering } from './WithOffering';
 
-function Footer({ offering, order: { values, slot, total, placing, submit } }) {
+function Footer({ order: { choice, paymentMethodId, placing, submit } }) {
   const { t } = useTranslation('booking');
   const user = useUser();
   const offline = useOffline();
   const signedIn = useSignedInAction();
-  const button = { busy: placing.isPending, disabled: offline };
-
-  if (isUnsettled(placing.error)) {
-    return (
-      <>
-        <Notice tone="amber" title={t('checking.title')} message={t('checking.message')} />
-        <Button {...button} title={t('checking.again')} onPress={() => placing.mutate(placing.variables)} />
-      </>
-    );
-  }
-  const missing = (!slot && 'chooseTime') || (user && total > 0 && !values.paymentMethodId && 'needCard');
+  const { offering, slot, total, now } = choice;
+  const missing = (!slot && 'chooseTime') || (user && total > 0 && !paymentMethodId && 'needCard');
   const action =
     (!user && 'signInToBook') || (!offering.instantBook && 'sendRequest') || (total ? 'pay' : 'bookFree');
+  const isNightFull = placing.error?.code === 'slot_full' && placing.variables.nights > 1;
+
+  const proceed = () => {
+    choice.change({ slotId: slot.id });
+    signedIn(submit)();
+  };
   return (
     <>
-      <Failure error={placing.error} />
+      <Failure error={isNightFull ? { message: t('nightFull') } : placing.error} />
+      {slot && total > 0 && <RefundTerms offering={offering} start={slot.start} now={now} />}
       <Button
-        {...button}
-        disabled={offline || Boolean(missing)}
         title={t(missing || action, { total: formatMoney(total) })}
-        onPress={signedIn(submit)}
+        busy={placing.isPending}
+        disabled={offline || Boolean(missing)}
+        onPress={proceed}
       />
     </>
   );
 }
 
-function OrderForm({ offering, provider, navigation, route }) {
+/** A dog or an allergy comes along to every stop, so the last note sent is one tap away. */
+function Notes({ form }) {
   const { t } = useTranslation('booking');
-  const user = useUser();
-  const now = useNow();
-  const order = useOrder(offering, route.params, ({ id }) => navigation.replace('Confirmation', { id }));
-  const { form, values, slot, total } = order;
-  const bound = (name) => ({ value: values[name], onChange: (value) => form.setValue(name, value) });
-  const today = valleyDate(now);
-
+  const last = (useBookings().data ?? [])
+    .filter((booking) => booking.notes)
+    .sort((a, b) => compareText(b.createdAt, a.createdAt))[0]?.notes;
   return (
-    <Screen
-      modal
-      title={offering.title}
-      subtitle={provider.name}
-      footer={<Footer offering={offering} order={order} />}
-    >
-      <DatePicker
-        label={t('date')}
-        value={order.date}
-        first={today}
-        last={addDays(today, HORIZON_DAYS)}
-        onChange={order.setDate}
-      />
-      <Loaded query={order.slots} shape="row">
-        {(slots) => <SlotChips slots={slots} seats={order.seats} {...bound('slotId')} value={slot?.id} />}
-      </Loaded>
-      <Stepper
-        label={t('party')}
-        hint={t('upTo', { count: offering.maxParty })}
-        most={offering.maxParty}
-        {...bound('partySize')}
-      />
-      {isStay(offering) && <Stepper label={t('nights')} most={MOST_NIGHTS} {...bound('nights')} />}
-      <Terms offering={offering} slot={slot} total={total} now={now} />
-      {user && total > 0 && <CardChooser {...bound('paymentMethodId')} />}
+    <Stack gap="xs">
       <FormField
         multiline
         control={form.control}
@@ -89,6 +60,67 @@ function OrderForm({ offering, provider, navigation, route }) {
         hint={t('notesHint')}
         maxLength={MOST_NOTES}
       />
+      {last && !form.formState.isDirty && (
+        <Row>
+          <Chip
+            role="button"
+            icon="copy-outline"
+            title={t('reuseNote')}
+            onPress={() => form.setValue('notes', last, { shouldDirty: true })}
+          />
+        </Row>
+      )}
+    </Stack>
+  );
+}
+
+function Checking({ placing }) {
+  const { t } = useTranslation('booking');
+  return (
+    <Placeholder icon="time-outline" title={t('checking.title')} message={t('checking.message')}>
+      <Button
+        title={t('checking.again')}
+        busy={placing.isPending}
+        disabled={useOffline()}
+        onPress={() => placing.mutate(placing.variables)}
+      />
+    </Placeholder>
+  );
+}
+
+function OrderForm({ offering, provider, navigation, route }) {
+  const user = useUser();
+  const order = useOrder(offering, route.params);
+  const { choice, form, placing } = order;
+
+  // The form is put away until the outcome is known: an edit could not change the order that was sent.
+  const [checking, setChecking] = useState(false);
+  if (placing.isError && checking !== isUnsettled(placing.error)) setChecking(!checking);
+
+  // In an effect, so that the guard has stood down by the time the screen is replaced.
+  const bookedId = placing.data?.booking.id;
+  useEffect(() => {
+    if (bookedId) navigation.replace('Confirmation', { id: bookedId });
+  }, [bookedId, navigation]);
+
+  return (
+    <Screen
+      modal
+      title={offering.title}
+      subtitle={provider.name}
+      footer={!checking && <Footer order={order} />}
+    >
+      {checking ? (
+        <Checking placing={placing} />
+      ) : (
+        <>
+          <ChoiceFields choice={choice} />
+          <Terms choice={choice} />
+          {user && choice.total > 0 && <CardChooser />}
+          <Notes form={form} />
+        </>
+      )}
+      <LeaveGuard when={form.formState.isDirty && !bookedId && !checking} />
     </Screen>
   );
 }

@@ -1,18 +1,26 @@
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../api';
-import { Failure, IconButton, Loaded, Placeholder, RowCard, Screen, Stack } from '../../components/ui';
+import { ConfirmDialog, IconButton, Loaded, Placeholder, RowCard, Screen, Stack } from '../../components/ui';
 import { useOffline } from '../../stores/connection';
 import { refreshQueries } from '../../stores/queries';
-import { AddCard, useCards } from './AddCard';
+import { AddCard } from './AddCard';
+import { useCards } from './useCards';
 
 export function CardsScreen() {
   const { t } = useTranslation('booking');
   const offline = useOffline();
+  const [doomed, setDoomed] = useState(null);
   const remove = useMutation({
-    mutationFn: (id) => api.delete(`/payment-methods/${id}`),
+    mutationFn: () => api.delete(`/payment-methods/${doomed.id}`),
+    onSuccess: () => setDoomed(null),
     onSettled: () => refreshQueries('cards'),
   });
+  const ask = (card) => {
+    remove.reset();
+    setDoomed(card);
+  };
 
   const row = (card) => (
     <RowCard
@@ -25,8 +33,8 @@ export function CardsScreen() {
           icon="trash-outline"
           color="dangerInk"
           label={t('cards.remove', card)}
-          disabled={offline || remove.isPending}
-          onPress={() => remove.mutate(card.id)}
+          disabled={offline}
+          onPress={() => ask(card)}
         />
       }
     />
@@ -34,7 +42,6 @@ export function CardsScreen() {
 
   return (
     <Screen title={t('titles.cards')} footer={<AddCard />}>
-      <Failure error={remove.error} />
       <Loaded query={useCards()} shape="row">
         {(cards) =>
           cards.length ? (
@@ -48,6 +55,17 @@ export function CardsScreen() {
           )
         }
       </Loaded>
+      <ConfirmDialog
+        danger
+        visible={Boolean(doomed)}
+        title={t('cards.removeQuestion', { last4: doomed?.last4 })}
+        message={t('cards.removeMessage')}
+        confirmTitle={t('remove')}
+        busy={remove.isPending}
+        error={remove.error}
+        onConfirm={() => remove.mutate()}
+        onClose={() => setDoomed(null)}
+      />
     </Screen>
   );
 }

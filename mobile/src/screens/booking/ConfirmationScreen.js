@@ -1,13 +1,18 @@
 import { useTranslation } from 'react-i18next';
+import { isFlight } from '#core/trip/balloon.js';
 import { BookingFacts, BookingOutcome } from '../../components/trip/BookingSummary';
-import { Button, Placeholder, Screen } from '../../components/ui';
+import { Button, Placeholder, Screen, Stack } from '../../components/ui';
 import { joinFacts } from '../../lib/format';
+import { useCatalog } from '../../stores/catalog';
 import { useBookings } from '../../stores/trip';
 import { Absent } from '../trip/Absent';
+import { CancelTerms } from '../trip/CancelBooking';
+import { FlightLink } from '../trip/FlightLink';
 
 export function ConfirmationScreen({ navigation, route }) {
   const { t } = useTranslation('booking');
   const bookings = useBookings();
+  const catalog = useCatalog();
   const booking = bookings.data?.find(({ id }) => id === route.params.id);
   if (!booking) return <Absent modal title={t('titles.confirmation')} query={bookings} />;
 
@@ -21,8 +26,12 @@ export function ConfirmationScreen({ navigation, route }) {
         title={t('result', { context: booking.status })}
         message={joinFacts(booking.title, booking.providerName)}
       />
-      <BookingOutcome booking={booking} />
-      <BookingFacts booking={booking} />
+      <Stack>
+        <BookingOutcome booking={booking} />
+        <BookingFacts booking={booking} town={catalog?.providerById.get(booking.providerId)?.town} />
+        {isFlight(booking) && <FlightLink booking={booking} />}
+        <CancelTerms booking={booking} />
+      </Stack>
     </Screen>
   );
 }

@@ -2,11 +2,57 @@ import { useTranslation } from 'react-i18next';
 import { isStay } from '#core/booking/terms.js';
 import { WineCard, WineryCard } from '../../components/catalog/cards';
 import { PlaceArt } from '../../components/catalog/PlaceArt';
+import { FlightGuidance, SafetySheet } from '../../components/trip/flight';
 import { Button, Card, Fact, Row, Screen, Section, Stack, Tag, Text } from '../../components/ui';
+import { Amenities } from '../../components/wine/Amenities';
 import { formatDuration, formatPrice, joinFacts } from '../../lib/format';
 import { useOffline } from '../../stores/connection';
 import { useMatches } from '../../stores/matches';
 import { WithOffering } from './WithOffering';
+
+function Facts({ offering }) {
+  const { t } = useTranslation('booking');
+  const { balloon } = offering;
+  return (
+    <Card>
+      <Fact name={t('priceLine')} value={formatPrice(offering)} />
+      {!isStay(offering) && <Fact name={t('lasts')} value={formatDuration(offering.durationMin)} />}
+      <Fact name={t('party')} value={t('upTo', { count: offering.maxParty })} />
+      <Fact name={t('freeCancellation')} value={t('hoursBefore', { count: offering.cancelHours })} />
+      {balloon && (
+        <>
+          <Fact
+            name={t('trip:flight.meet')}
+            value={t('beforeLiftOff', { duration: formatDuration(balloon.meetMinutesBefore) })}
+          />
+          <Fact name={t('trip:flight.launchSite')} value={balloon.launchSite} />
+        </>
+      )}
+    </Card>
+  );
+}
+
+function Host({ provider, matches }) {
+  const { t } = useTranslation('booking');
+  return (
+    <Section title={t('host')}>
+      {provider.type === 'winery' ? (
+        <WineryCard winery={provider} match={matches.forWinery(provider)} />
+      ) : (
+        <Card>
+          <Stack gap="none">
+            <Text variant="strong">{provider.name}</Text>
+            <Text variant="caption" color="softInk">
+              {joinFacts(provider.addressLine, provider.town, provider.phone)}
+            </Text>
+          </Stack>
+          {Boolean(provider.description) && <Text color="softInk">{provider.description}</Text>}
+        </Card>
+      )}
+      {provider.amenities.length > 0 && <Amenities amenities={provider.amenities} />}
+    </Section>
+  );
+}
 
 export function OfferingScreen({ navigation, route: { params } }) {
   const { t } = useTranslation('booking');
@@ -32,15 +78,10 @@ export function OfferingScreen({ navigation, route: { params } }) {
             </Row>
             {Boolean(offering.description) && <Text>{offering.description}</Text>}
           </Stack>
-          <Card>
-            <Fact name={t('priceLine')} value={formatPrice(offering)} />
-            {!isStay(offering) && <Fact name={t('lasts')} value={formatDuration(offering.durationMin)} />}
-            <Fact name={t('party')} value={t('upTo', { count: offering.maxParty })} />
-            <Fact name={t('freeCancellation')} value={t('hoursBefore', { count: offering.cancelHours })} />
-            {offering.balloon && (
-              <Fact name={t('trip:flight.launchSite')} value={offering.balloon.launchSite} />
-            )}
-          </Card>
+          <Stack>
+            <Facts offering={offering} />
+            <FlightGuidance balloon={offering.balloon} />
+          </Stack>
           {offering.wineIds.length > 0 && (
             <Section title={t('poured')}>
               {offering.wineIds.map((id) => (
@@ -48,11 +89,8 @@ export function OfferingScreen({ navigation, route: { params } }) {
               ))}
             </Section>
           )}
-          {provider.type === 'winery' && (
-            <Section title={t('host')}>
-              <WineryCard winery={provider} match={matches.forWinery(provider)} />
-            </Section>
-          )}
+          <Host provider={provider} matches={matches} />
+          {offering.balloon && <SafetySheet balloon={offering.balloon} operator={provider.name} />}
         </Screen>
       )}
     </WithOffering>

@@ -1,4 +1,5 @@
 import { BookScreen } from './BookScreen';
+import { CardReturnScreen } from './CardReturnScreen';
 import { CardsScreen } from './CardsScreen';
 import { ConfirmationScreen } from './ConfirmationScreen';
 import { OfferingScreen } from './OfferingScreen';
@@ -14,4 +15,5 @@ export default [
     access: 'user',
   },
   { name: 'Cards', path: 'cards', title: 'booking:titles.cards', screen: CardsScreen, access: 'user' },
+  { name: 'CardReturn', path: 'cards/return', title: 'booking:titles.cards', screen: CardReturnScreen },
 ];

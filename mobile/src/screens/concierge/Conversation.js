@@ -1,86 +1,56 @@
 // One thread's messages and its composer, for the traveller and the concierge alike.
-import { useIsFocused } from '@react-navigation/native';
-import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
-import { useRef, useState } from 'react';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { groupBy } from '#core/collections.js';
-import { MOST_MESSAGE } from '#core/schemas/concierge.js';
 import { valleyDate } from '#core/valley/time.js';
 import { api } from '../../api';
 import { Bubble } from '../../components/concierge/Bubble';
-import {
-  Button,
-  Failure,
-  Field,
-  IconButton,
-  Loaded,
-  Placeholder,
-  Stack,
-  Text,
-  useBottomClearance,
-} from '../../components/ui';
+import { Button, Loaded, Placeholder, Stack, Text } from '../../components/ui';
 import { formatDay } from '../../lib/format';
-import { useOffline } from '../../stores/connection';
-import { refreshQueries } from '../../stores/queries';
 import { useUser } from '../../stores/session';
-import { GUTTER, SPACE } from '../../theme';
+import { GUTTER, SPACE, TARGET } from '../../theme';
+import { Composer } from './Composer';
 import { Proposal } from './Proposal';
+import { useLive } from './useLive';
 
-export const POLL_MS = 4000;
-
-export const useSending = (thread, onSuccess) =>
-  useMutation({
-    mutationFn: (message) => api.post(`/threads/${thread.id}/messages`, message),
-    onSuccess,
-    onSettled: () => refreshQueries('messages'),
-  });
-
-function Composer({ thread }) {
-  const { t } = useTranslation('concierge');
-  const [body, setBody] = useState('');
-  const sending = useSending(thread, () => setBody(''));
-  const disabled = useOffline() || sending.isPending || !body.trim();
-  const send = () => disabled || sending.mutate({ body });
-  return (
-    <Stack gap="sm" style={{ paddingHorizontal: GUTTER, paddingBottom: useBottomClearance() }}>
-      <Failure error={sending.error} />
-      <Field
-        hideLabel
-        label={t('message')}
-        placeholder={t('message')}
-        value={body}
-        maxLength={MOST_MESSAGE}
-        onChangeText={setBody}
-        onSubmitEditing={send}
-        end={<IconButton icon="send" color="amberInk" label={t('send')} disabled={disabled} onPress={send} />}
-      />
-    </Stack>
-  );
+/** Props for a scroller that stays at its end as it grows, unless its reader has gone back up and nothing is new. */
+function useStayingAtEnd(newest) {
+  const ref = useRef(null);
+  const seen = useRef({ newest, offset: 0, atEnd: true }).current;
+  const follow = () => {
+    if (seen.atEnd || newest > seen.newest) ref.current?.scrollToEnd({ animated: false });
+    seen.newest = newest;
+  };
+  const onScroll = ({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
+    const isNearEnd = contentSize.height - contentOffset.y - layoutMeasurement.height < TARGET;
+    seen.atEnd = isNearEnd || (seen.atEnd && contentOffset.y >= seen.offset);
+    seen.offset = contentOffset.y;
+  };
+  return { ref, onScroll, scrollEventThrottle: 100, onContentSizeChange: follow, onLayout: follow };
 }
 
-export function Conversation({ thread }) {
+/** `items` is the traveller's itinerary, which proposals are held against. */
+export function Conversation({ thread, items }) {
   const { t } = useTranslation('concierge');
-  const asTraveller = useUser()?.id === thread.travellerId;
-  const list = useRef(null);
-  const shownUpTo = useRef(0);
+  const myId = useUser()?.id;
+  const asTraveller = myId === thread.travellerId;
   const query = useInfiniteQuery({
     queryKey: ['messages', thread.id],
     queryFn: async ({ pageParam }) =>
       (await api.get(`/threads/${thread.id}/messages`, { before: pageParam })).messages,
     initialPageParam: null,
     getNextPageParam: ([oldest]) => (oldest?.position > 1 ? oldest.position : undefined),
-    refetchInterval: useIsFocused() && POLL_MS,
-    staleTime: 0,
+    ...useLive(),
   });
   const messages = [...(query.data?.pages ?? [])].reverse().flat();
+  const scroller = useStayingAtEnd(messages.at(-1)?.position ?? 0);
 
-  function followNewest() {
-    const newest = messages.at(-1)?.position ?? 0;
-    if (newest > shownUpTo.current) list.current?.scrollToEnd({ animated: false });
-    shownUpTo.current = newest;
+  function senderOf({ senderId }) {
+    if (senderId === myId) return t('you');
+    return senderId === thread.travellerId ? (thread.travellerName ?? t('traveller')) : t('titles.chat');
   }
-
   const day = ([date, sent]) => (
     <Stack key={date} gap="sm">
       <Text variant="eyebrow" color="faintInk" centered>
@@ -89,25 +59,34 @@ export function Conversation({ thread }) {
       {sent.map((message) => (
         <Stack key={message.id} gap="sm">
           {Boolean(message.body) && (
-            <Bubble message={message} mine={asTraveller === (message.senderId === thread.travellerId)} />
+            <Bubble
+              message={message}
+              sender={senderOf(message)}
+              mine={asTraveller === (message.senderId === thread.travellerId)}
+            />
           )}
-          {message.proposalState && <Proposal message={message} answerable={asTraveller} />}
+          {message.proposalState && <Proposal message={message} items={items} answerable={asTraveller} />}
         </Stack>
       ))}
     </Stack>
   );
 
   return (
-    <Stack grow>
+    <Stack grow gap="none">
       <ScrollView
-        ref={list}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.messages}
-        onContentSizeChange={followNewest}
+        {...scroller}
       >
         {query.hasNextPage && (
-          <Button compact variant="quiet" title={t('earlier')} onPress={() => query.fetchNextPage()} />
+          <Button
+            compact
+            variant="quiet"
+            title={t('earlier')}
+            busy={query.isFetchingNextPage}
+            onPress={() => query.fetchNextPage()}
+          />
         )}
         <Loaded query={query}>
           {() =>

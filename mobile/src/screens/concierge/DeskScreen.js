@@ -1,93 +1,93 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../api';
-import { Button, Loaded, Row, RowCard, Screen, Section, Tag, Text, toast } from '../../components/ui';
+import { Loaded, Notice, Row, RowCard, Screen, Section, Stack, Tag, Text } from '../../components/ui';
 import { formatMoment, formatMoney, joinFacts } from '../../lib/format';
-import { useOffline } from '../../stores/connection';
-import { refreshQueries } from '../../stores/queries';
-import { POLL_MS } from './Conversation';
+import { useIsDesk } from '../../theme';
 import { DayList } from './DayList';
+import { Request } from './Request';
+import { useLive } from './useLive';
 
-function Request({ booking }) {
+function InboxRow({ thread: { travellerName, lastMessageAt, lastWords, unread, awaitsReply }, onPress }) {
   const { t } = useTranslation('concierge');
-  const answer = useMutation({
-    mutationFn: (verb) => api.post(`/bookings/${booking.id}/${verb}`),
-    onSuccess: ({ booking: { status } }) => toast(t(`trip:status.${status}`), { tone: 'info' }),
-    onError: (error) => toast(error.message, { tone: 'danger' }),
-    onSettled: () => refreshQueries('desk'),
-  });
-  const disabled = useOffline() || answer.isPending || booking.paymentPending;
-  const facts = [
-    booking.travellerName,
-    formatMoment(booking.start),
-    t('guests', { count: booking.partySize }),
-    formatMoney(booking.amount),
-    booking.phone,
-    booking.notes,
-  ];
   return (
-    <RowCard title={joinFacts(booking.title, booking.providerName)} caption={joinFacts(...facts)}>
+    <RowCard icon="chatbubbles-outline" title={travellerName ?? t('traveller')} onPress={onPress}>
+      <Text color="softInk" numberOfLines={1}>
+        {lastWords}
+      </Text>
       <Row wrap>
-        <Button compact title={t('confirm')} disabled={disabled} onPress={() => answer.mutate('confirm')} />
-        <Button
-          compact
-          variant="secondary"
-          title={t('decline')}
-          disabled={disabled}
-          onPress={() => answer.mutate('decline')}
-        />
+        {awaitsReply && <Tag tone="amber" title={t(unread ? 'unread' : 'awaitsReply', { count: unread })} />}
+        <Text variant="caption" color="faintInk">
+          {formatMoment(lastMessageAt)}
+        </Text>
       </Row>
     </RowCard>
   );
 }
 
+function TroubledRefund({ refund }) {
+  const { t } = useTranslation('concierge');
+  const { booking, traveller, status, paymentRef } = refund;
+  const words = {
+    context: status,
+    amount: formatMoney(refund.amount),
+    name: traveller?.displayName ?? t('refund.formerTraveller'),
+    // The processor words its reasons like_this.
+    reason: refund.lastFailure?.replaceAll('_', ' '),
+    moment: formatMoment(refund.nextTryAt),
+  };
+  return (
+    <Notice tone="amber" title={t('refund.title', words)} message={t('refund.message', words)}>
+      <Text selectable variant="caption" color="softInk" style={styles.references}>
+        {joinFacts(booking.title, booking.providerName, traveller?.email, paymentRef)}
+      </Text>
+    </Notice>
+  );
+}
+
 export function DeskScreen({ navigation }) {
   const { t } = useTranslation('concierge');
-  const query = useQuery({
-    queryKey: ['desk'],
-    queryFn: () => api.get('/desk'),
-    refetchInterval: useIsFocused() && POLL_MS,
-  });
+  const sideBySide = useIsDesk();
+  const query = useQuery({ queryKey: ['desk'], queryFn: () => api.get('/desk'), ...useLive() });
   const listOr = (rows, empty) => (rows.length ? rows : <Text color="softInk">{t(empty)}</Text>);
+  const openThread = ({ id }) => navigation.navigate('DeskThread', { id });
 
-  const threadRow = ({ id, travellerName, lastMessageAt, unread }) => (
-    <RowCard
-      key={id}
-      icon="chatbubbles-outline"
-      title={travellerName ?? t('traveller')}
-      caption={formatMoment(lastMessageAt)}
-      onPress={() => navigation.navigate('DeskThread', { id })}
-    >
-      {unread > 0 && <Tag tone="amber" title={t('unread', { count: unread })} />}
-    </RowCard>
-  );
-  const refundRow = ({ bookingId, booking, amount, lastFailure, paymentRef }) => (
-    <RowCard
-      key={bookingId}
-      icon="alert-circle-outline"
-      title={joinFacts(formatMoney(amount), booking.title)}
-      caption={joinFacts(lastFailure, paymentRef)}
-    />
+  const desk = ({ threads, requests, refunds }) => (
+    <Stack gap="xxl" style={sideBySide && styles.columns}>
+      <Stack gap="xl" grow={sideBySide}>
+        {refunds.length > 0 && (
+          <Section title={t('refunds')}>
+            {refunds.map((refund) => (
+              <TroubledRefund key={refund.bookingId} refund={refund} />
+            ))}
+          </Section>
+        )}
+        <Section title={t('requests')}>
+          {listOr(
+            requests.map((booking) => <Request key={booking.id} booking={booking} />),
+            'noRequests',
+          )}
+        </Section>
+        <Section title={t('inbox')}>
+          {listOr(
+            threads.map((thread) => (
+              <InboxRow key={thread.id} thread={thread} onPress={() => openThread(thread)} />
+            )),
+            'noThreads',
+          )}
+        </Section>
+      </Stack>
+      <Stack grow={sideBySide}>
+        <DayList />
+      </Stack>
+    </Stack>
   );
 
   return (
-    <Screen title={t('titles.desk')}>
-      <Loaded query={query}>
-        {({ threads, requests, refunds }) => (
-          <>
-            {refunds.length > 0 && <Section title={t('refunds')}>{refunds.map(refundRow)}</Section>}
-            <Section title={t('requests')}>
-              {listOr(
-                requests.map((booking) => <Request key={booking.id} booking={booking} />),
-                'noRequests',
-              )}
-            </Section>
-            <Section title={t('inbox')}>{listOr(threads.map(threadRow), 'noThreads')}</Section>
-          </>
-        )}
-      </Loaded>
-      <DayList />
+    <Screen wide title={t('titles.desk')}>
+      <Loaded query={query}>{desk}</Loaded>
     </Screen>
   );
 }
+
+const styles = { columns: { flexDirection: 'row' }, references: { flex: 1 } };

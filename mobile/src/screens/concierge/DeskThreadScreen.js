@@ -1,68 +1,108 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
+import { isAhead } from '#core/trip/itinerary.js';
 import { api } from '../../api';
 import { PalateSummary } from '../../components/taste/PalateSummary';
 import { Timeline } from '../../components/trip/Timeline';
-import { Button, Card, Loaded, Screen, Section, Stack, Text } from '../../components/ui';
+import { Button, Card, Loaded, Screen, Section, Segments, Stack, Text } from '../../components/ui';
+import { useNow } from '../../lib/clock';
+import { useOffline } from '../../stores/connection';
 import { GUTTER, SPACE, useIsDesk } from '../../theme';
-import { Conversation, POLL_MS } from './Conversation';
+import { Conversation } from './Conversation';
 import { ProposalDialog } from './ProposalDialog';
+import { Request } from './Request';
+import { useLive } from './useLive';
 
-function Traveller({ items, profile }) {
+function Traveller({ items, requests, profile, style }) {
   const { t } = useTranslation('concierge');
+  const now = useNow();
+  const ahead = items.filter((item) => isAhead(item, now));
   return (
-    <ScrollView
-      tabIndex={0}
-      style={useIsDesk() ? styles.beside : styles.above}
-      contentContainerStyle={styles.about}
-    >
-      <Section title={t('itinerary')}>
-        {items.length ? <Timeline items={items} /> : <Text color="softInk">{t('nothingPlanned')}</Text>}
-      </Section>
+    <ScrollView tabIndex={0} style={style} contentContainerStyle={styles.about}>
       {profile && (
         <Card>
           <PalateSummary profile={profile} />
         </Card>
       )}
+      {requests.length > 0 && (
+        <Section title={t('requests')}>
+          {requests.map((booking) => (
+            <Request key={booking.id} booking={booking} />
+          ))}
+        </Section>
+      )}
+      <Section title={t('itinerary')}>
+        {ahead.length ? <Timeline items={ahead} /> : <Text color="softInk">{t('nothingPlanned')}</Text>}
+      </Section>
     </ScrollView>
+  );
+}
+
+/** Side by side at a desk, and one at a time on a phone. */
+function Panes({ thread, ...about }) {
+  const { t } = useTranslation('concierge');
+  const [pane, setPane] = useState('messages');
+  const conversation = <Conversation thread={thread} items={about.items} />;
+  if (useIsDesk()) {
+    return (
+      <Stack grow style={styles.panes}>
+        <Traveller {...about} style={styles.beside} />
+        {conversation}
+      </Stack>
+    );
+  }
+  return (
+    <Stack grow gap="none">
+      <Segments
+        label={t('pane.label')}
+        options={[
+          { value: 'messages', title: t('pane.messages') },
+          { value: 'trip', title: t('pane.trip', { count: about.requests.length }) },
+        ]}
+        value={pane}
+        onChange={setPane}
+        style={styles.switch}
+      />
+      {pane === 'messages' ? conversation : <Traveller {...about} />}
+    </Stack>
   );
 }
 
 export function DeskThreadScreen({ route: { params } }) {
   const { t } = useTranslation('concierge');
-  const sideBySide = useIsDesk();
+  const offline = useOffline();
   const [proposing, setProposing] = useState(false);
   const query = useQuery({
     queryKey: ['desk', params.id],
-    queryFn: () => api.get(`/desk/threads/${params.id}`),
-    refetchInterval: useIsFocused() && POLL_MS,
+    queryFn: () => api.get(`/desk/threads/${encodeURIComponent(params.id)}`),
+    ...useLive(),
   });
+  const { thread, items } = query.data ?? {};
   return (
     <Screen
       wide
       scroll={false}
-      title={query.data?.thread.travellerName ?? t('traveller')}
-      actions={<Button compact title={t('proposal.new')} onPress={() => setProposing(true)} />}
+      title={thread?.travellerName ?? t('traveller')}
+      actions={
+        <Button
+          compact
+          title={t('proposal.new')}
+          disabled={offline || !thread}
+          onPress={() => setProposing(true)}
+        />
+      }
     >
-      <Loaded query={query}>
-        {({ thread, ...about }) => (
-          <Stack grow style={sideBySide && styles.panes}>
-            <Traveller {...about} />
-            <Conversation thread={thread} />
-            {proposing && <ProposalDialog thread={thread} onClose={() => setProposing(false)} />}
-          </Stack>
-        )}
-      </Loaded>
+      <Loaded query={query}>{(about) => <Panes {...about} />}</Loaded>
+      {proposing && <ProposalDialog thread={thread} items={items} onClose={() => setProposing(false)} />}
     </Screen>
   );
 }
 
 const styles = {
   panes: { flexDirection: 'row' },
-  beside: { width: 380, flexGrow: 0 },
-  above: { maxHeight: 190, flexGrow: 0 },
-  about: { padding: GUTTER, gap: SPACE.lg },
+  beside: { width: 420, flexGrow: 0 },
+  switch: { marginHorizontal: GUTTER, marginTop: SPACE.sm },
+  about: { padding: GUTTER, gap: SPACE.xl },
 };

@@ -1,63 +1,104 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { parseSlotId } from '#core/booking/schedule.js';
-import { cancelDeadlineOf } from '#core/booking/terms.js';
+import { overlapsOf } from '#core/trip/itinerary.js';
+import { itemIfBooked } from '#core/trip/planning.js';
 import { api } from '../../api';
-import { Button, Card, Fact, Failure, Row, Tag, Text } from '../../components/ui';
+import { Clashes } from '../../components/booking/ChoiceFields';
+import { RefundTerms } from '../../components/booking/Terms';
+import { WhenFacts } from '../../components/trip/BookingSummary';
+import { Button, Card, Fact, Failure, IconButton, Notice, Row, Stack, Tag, Text } from '../../components/ui';
+import { useNow } from '../../lib/clock';
 import { formatMoment, formatMoney } from '../../lib/format';
 import { useCatalog } from '../../stores/catalog';
 import { useOffline } from '../../stores/connection';
 import { refreshQueries } from '../../stores/queries';
 import { refreshAfterBooking } from '../../stores/trip';
 import { CardChooser } from '../booking/CardChooser';
+import { useChosenCardId } from '../booking/useCards';
 
-const TONE = { open: 'amber', accepted: 'success', declined: 'neutral' };
+const TONE = { open: 'amber', accepted: 'success', declined: 'neutral', lapsed: 'neutral' };
 
-export function Proposal({ message, answerable }) {
+function Answer({ message: { id, proposalAmount: amount } }) {
   const { t } = useTranslation('concierge');
-  const { proposalState: state, proposalAmount: amount } = message;
-  const { start, offeringId } = parseSlotId(message.proposalSlotId);
-  const offering = useCatalog()?.offeringById.get(offeringId);
-  const [paymentMethodId, setCard] = useState(null);
+  const paymentMethodId = useChosenCardId();
   const answer = useMutation({
-    mutationFn: (verb) => api.post(`/messages/${message.id}/${verb}`, { paymentMethodId }),
+    mutationFn: (verb) => api.post(`/messages/${id}/${verb}`, { paymentMethodId }),
     onSettled: () => Promise.all([refreshQueries('messages'), refreshAfterBooking()]),
   });
   const disabled = useOffline() || answer.isPending;
+  return (
+    <>
+      {amount > 0 && <CardChooser />}
+      <Failure error={answer.error} />
+      <Row>
+        <Button
+          variant="secondary"
+          title={t('decline')}
+          disabled={disabled}
+          onPress={() => answer.mutate('decline')}
+        />
+        <Button
+          grow
+          title={t(amount ? 'acceptAndPay' : 'accept', { total: formatMoney(amount) })}
+          busy={answer.isPending && answer.variables === 'accept'}
+          disabled={disabled || (amount > 0 && !paymentMethodId)}
+          onPress={() => answer.mutate('accept')}
+        />
+      </Row>
+    </>
+  );
+}
+
+export function Proposal({ message, items, answerable }) {
+  const { t } = useTranslation('concierge');
+  const navigation = useNavigation();
+  const now = useNow();
+  const { proposalAmount: amount, proposalObstacle: obstacle, proposalBookingId: bookingId } = message;
+  const { start, offeringId } = parseSlotId(message.proposalSlotId);
+  const offering = useCatalog()?.offeringById.get(offeringId);
+  const item = offering && itemIfBooked(offering, start, message.proposalNights);
+  const state = obstacle && obstacle !== 'payment_pending' ? 'lapsed' : message.proposalState;
+  const isOpen = state === 'open' && !obstacle;
 
   return (
-    <Card>
-      <Tag tone={TONE[state]} title={t(`proposal.${state}`)} />
-      <Text variant="subheading">{message.proposalTitle}</Text>
-      <Fact name={t('trip:booking.when')} value={formatMoment(start)} />
-      <Fact name={t('booking:party')} value={t('guests', { count: message.proposalPartySize })} />
-      {message.proposalNights && <Fact name={t('booking:nights')} value={message.proposalNights} />}
-      {offering && (
-        <Fact name={t('proposal.refundable')} value={formatMoment(cancelDeadlineOf(offering, start))} />
+    <Card role="group" aria-label={message.proposalTitle} style={[styles.card, !answerable && styles.mine]}>
+      <Row>
+        <Stack grow gap="sm">
+          <Tag tone={TONE[state]} title={t(`proposal.${state}`)} />
+          <Text variant="subheading">{message.proposalTitle}</Text>
+        </Stack>
+        {offering && (
+          <IconButton
+            icon="information-circle-outline"
+            color="amberInk"
+            label={t('trip:booking.about')}
+            onPress={() => navigation.push('Offering', { id: offeringId })}
+          />
+        )}
+      </Row>
+      {item && isOpen ? (
+        <WhenFacts item={item} />
+      ) : (
+        <Fact name={t('trip:booking.when')} value={formatMoment(start)} />
       )}
-      <Fact strong name={t('booking:total')} value={formatMoney(amount)} />
-      {answerable && state === 'open' && (
-        <>
-          {amount > 0 && <CardChooser value={paymentMethodId} onChange={setCard} />}
-          <Failure error={answer.error} />
-          <Row>
-            <Button
-              grow
-              variant="secondary"
-              title={t('decline')}
-              disabled={disabled}
-              onPress={() => answer.mutate('decline')}
-            />
-            <Button
-              grow
-              title={t('accept')}
-              disabled={disabled || (amount > 0 && !paymentMethodId)}
-              onPress={() => answer.mutate('accept')}
-            />
-          </Row>
-        </>
+      <Fact name={t('trip:booking.party')} value={t('guests', { count: message.proposalPartySize })} />
+      <Fact strong name={t('booking:total')} value={amount ? formatMoney(amount) : t('price.free')} />
+      {obstacle && <Notice tone="neutral" message={t('proposal.obstacle', { context: obstacle })} />}
+      {isOpen && item && <Clashes items={overlapsOf(item, items)} />}
+      {isOpen && answerable && <Answer message={message} />}
+      {isOpen && item && amount > 0 && <RefundTerms offering={offering} start={start} now={now} />}
+      {bookingId && answerable && (
+        <Button
+          compact
+          variant="secondary"
+          title={t('proposal.seeBooking')}
+          onPress={() => navigation.navigate('BookingDetail', { id: bookingId })}
+        />
       )}
     </Card>
   );
 }
+
+const styles = { card: { width: '100%', maxWidth: 440 }, mine: { alignSelf: 'flex-end' } };

@@ -1,99 +1,115 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { HORIZON_DAYS } from '#core/booking/schedule.js';
-import { isStay, MOST_NIGHTS, seatsNeeded, totalOf } from '#core/booking/terms.js';
+import { oncePer } from '#core/collections.js';
+import { MOST_MESSAGE } from '#core/schemas/concierge.js';
 import { fold } from '#core/text.js';
-import { addDays, valleyDate } from '#core/valley/time.js';
-import { SlotChips } from '../../components/booking/SlotChips';
-import { Button, DatePicker, Dialog, Failure, Field, Loaded, RowCard, Stepper } from '../../components/ui';
-import { useNow } from '../../lib/clock';
-import { formatMoney } from '../../lib/format';
-import { useCatalog } from '../../stores/catalog';
-import { useSlots } from '../booking/useSlots';
-import { useSending } from './Conversation';
+import { ChoiceFields } from '../../components/booking/ChoiceFields';
+import { KIND_ICONS } from '../../components/trip/kindIcons';
+import { Button, Dialog, Failure, Field, Loaded, Row, RowCard, Stack, Text } from '../../components/ui';
+import { formatMoney, formatPrice, joinFacts } from '../../lib/format';
+import { useCatalogQuery } from '../../stores/catalog';
+import { useOffline } from '../../stores/connection';
+import { useChoice } from '../booking/useChoice';
+import { useSending } from './Composer';
 
 const MOST_SHOWN = 5;
 
-function OfferingFinder({ onPick }) {
+const entriesOf = oncePer((catalog) =>
+  catalog.offerings.map((offering) => {
+    const host = catalog.providerById.get(offering.providerId);
+    const words = fold(joinFacts(offering.title, host.name, host.town, host.type, ...host.amenities));
+    return { offering, host, words };
+  }),
+);
+
+function OfferingFinder({ typed, onType, onPick }) {
   const { t } = useTranslation('concierge');
-  const catalog = useCatalog();
-  const [typed, setTyped] = useState('');
-  const words = fold(typed).split(' ');
-  const hostOf = (offering) => catalog.providerById.get(offering.providerId).name;
-  const isMatch = (offering) =>
-    words.every((word) => fold(`${offering.title} ${hostOf(offering)}`).includes(word));
-  return (
-    <>
-      <Field autoFocus icon="search" label={t('proposal.find')} value={typed} onChangeText={setTyped} />
-      {catalog?.offerings
-        .filter(isMatch)
-        .slice(0, MOST_SHOWN)
-        .map((offering) => (
+  const wanted = fold(typed).split(' ');
+  const list = (catalog) => {
+    const found = entriesOf(catalog).filter(({ words }) => wanted.every((word) => words.includes(word)));
+    return (
+      <Stack gap="sm">
+        {found.slice(0, MOST_SHOWN).map(({ offering, host }) => (
           <RowCard
             key={offering.id}
+            icon={KIND_ICONS[host.type]}
             title={offering.title}
-            caption={hostOf(offering)}
-            onPress={() => onPick(offering)}
+            caption={joinFacts(host.name, host.town, formatPrice(offering))}
+            onPress={() => onPick({ offering, host })}
           />
         ))}
-    </>
-  );
-}
-
-function Details({ offering, thread, onSent }) {
-  const { t } = useTranslation('booking');
-  const today = valleyDate(useNow());
-  const [date, setDate] = useState(today);
-  const [slotId, setSlotId] = useState(null);
-  const [partySize, setPartySize] = useState(Math.min(2, offering.maxParty));
-  const [nights, setNights] = useState(isStay(offering) ? 1 : undefined);
-  const slots = useSlots(offering.id, date);
-  const sending = useSending(thread, onSent);
+        {(found.length > MOST_SHOWN || !found.length) && (
+          <Text variant="caption" color="softInk" role="status" centered>
+            {t('proposal.more', { count: Math.max(found.length - MOST_SHOWN, 0) })}
+          </Text>
+        )}
+      </Stack>
+    );
+  };
   return (
     <>
-      <DatePicker
-        label={t('date')}
-        value={date}
-        first={today}
-        last={addDays(today, HORIZON_DAYS)}
-        onChange={setDate}
+      <Field
+        autoFocus
+        icon="search"
+        label={t('proposal.find')}
+        hint={t('proposal.findHint')}
+        value={typed}
+        onChangeText={onType}
       />
-      <Loaded query={slots} shape="row">
-        {(times) => (
-          <SlotChips
-            slots={times}
-            seats={seatsNeeded(offering, partySize)}
-            value={slotId}
-            onChange={setSlotId}
-          />
-        )}
+      <Loaded query={useCatalogQuery()} shape="row">
+        {list}
       </Loaded>
-      <Stepper label={t('party')} value={partySize} most={offering.maxParty} onChange={setPartySize} />
-      {nights && <Stepper label={t('nights')} value={nights} most={MOST_NIGHTS} onChange={setNights} />}
+    </>
+  );
+}
+
+function Details({ offering, thread, items, onSent }) {
+  const { t } = useTranslation('concierge');
+  const offline = useOffline();
+  const choice = useChoice(offering, items);
+  const [body, setBody] = useState('');
+  const sending = useSending(thread, onSent);
+  const send = () =>
+    sending.mutate({
+      body,
+      proposalSlotId: choice.slot.id,
+      proposalPartySize: choice.partySize,
+      proposalNights: choice.nights,
+    });
+  return (
+    <>
+      <ChoiceFields choice={choice} />
+      <Field label={t('proposal.note')} value={body} maxLength={MOST_MESSAGE} onChangeText={setBody} />
       <Failure error={sending.error} />
       <Button
-        title={t('concierge:proposal.send', { total: formatMoney(totalOf(offering, { partySize, nights })) })}
-        busy={sending.isPending}
-        disabled={!slots.data?.some(({ id }) => id === slotId)}
-        onPress={() =>
-          sending.mutate({ proposalSlotId: slotId, proposalPartySize: partySize, proposalNights: nights })
+        title={
+          choice.slot ? t('proposal.send', { total: formatMoney(choice.total) }) : t('booking:chooseTime')
         }
+        busy={sending.isPending}
+        disabled={offline || !choice.slot}
+        onPress={send}
       />
     </>
   );
 }
 
-export function ProposalDialog({ thread, onClose }) {
+/** `items` is the traveller's itinerary, which suggests the day and the party. */
+export function ProposalDialog({ thread, items, onClose }) {
   const { t } = useTranslation('concierge');
-  const [offering, setOffering] = useState(null);
+  const [typed, setTyped] = useState('');
+  const [picked, setPicked] = useState(null);
+  const title = picked ? joinFacts(picked.offering.title, picked.host.name) : t('proposal.new');
   return (
-    <Dialog visible title={offering?.title ?? t('proposal.new')} onClose={onClose}>
-      {offering ? (
-        <Details offering={offering} thread={thread} onSent={onClose} />
+    <Dialog visible title={title} onClose={onClose}>
+      {picked ? (
+        <Details offering={picked.offering} thread={thread} items={items} onSent={onClose} />
       ) : (
-        <OfferingFinder onPick={setOffering} />
+        <OfferingFinder typed={typed} onType={setTyped} onPick={setPicked} />
       )}
-      <Button variant="secondary" title={t('cancel')} onPress={onClose} />
+      <Row>
+        {picked && <Button grow variant="secondary" title={t('back')} onPress={() => setPicked(null)} />}
+        <Button grow variant="secondary" title={t('cancel')} onPress={onClose} />
+      </Row>
     </Dialog>
   );
 }

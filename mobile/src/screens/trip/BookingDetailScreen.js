@@ -1,32 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { checkInState, isFlight } from '#core/trip/balloon.js';
+import { isFlight } from '#core/trip/balloon.js';
 import { isCalledOff } from '#core/trip/itinerary.js';
 import { PlaceArt } from '../../components/catalog/PlaceArt';
 import { dial } from '../../components/shell/dial';
 import { BookingFacts, BookingOutcome } from '../../components/trip/BookingSummary';
-import { KIND_ICONS } from '../../components/trip/kindIcons';
 import { StatusTag } from '../../components/trip/StatusTag';
 import { RowCard, Screen, Stack, Text } from '../../components/ui';
-import { useNow } from '../../lib/clock';
 import { useCatalog } from '../../stores/catalog';
 import { useBookings } from '../../stores/trip';
 import { Absent } from './Absent';
 import { CancelBooking } from './CancelBooking';
+import { FlightLink } from './FlightLink';
 import { useRefreshOnFocus } from './useRefreshOnFocus';
-
-function FlightLink({ booking, navigation }) {
-  const { t } = useTranslation('trip');
-  const state = checkInState(booking, useNow());
-  return (
-    <RowCard
-      icon={KIND_ICONS.balloon}
-      title={t('booking.flight')}
-      caption={t(booking.checkIn ? 'checkIn.done' : `checkIn.state.${state}`)}
-      highlighted={state === 'open' && !booking.checkIn}
-      onPress={() => navigation.navigate('Flight', { id: booking.id })}
-    />
-  );
-}
 
 function BookingPage({ booking, navigation }) {
   const { t } = useTranslation('trip');
@@ -53,10 +38,8 @@ function BookingPage({ booking, navigation }) {
       </Stack>
       <Stack>
         <BookingOutcome booking={booking} />
-        {isFlight(booking) && !isCalledOff(booking) && (
-          <FlightLink booking={booking} navigation={navigation} />
-        )}
-        <BookingFacts booking={booking} />
+        {isFlight(booking) && !isCalledOff(booking) && <FlightLink booking={booking} />}
+        <BookingFacts booking={booking} town={provider.town} />
         {isListed && booking.status === 'completed' && booking.wineIds.length > 0 && (
           <RowCard
             icon="star-outline"

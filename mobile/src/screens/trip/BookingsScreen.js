@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { compareText } from '#core/text.js';
 import { isCalledOff } from '#core/trip/itinerary.js';
+import { refundKey } from '../../components/trip/BookingSummary';
 import { KIND_ICONS } from '../../components/trip/kindIcons';
 import { StatusTag } from '../../components/trip/StatusTag';
 import { Button, Loaded, Placeholder, Row, RowCard, Screen, Section, Text } from '../../components/ui';
@@ -10,6 +11,7 @@ import { useBookings } from '../../stores/trip';
 import { useRefreshOnFocus } from './useRefreshOnFocus';
 
 function BookingList({ title, bookings, onOpen }) {
+  const { t } = useTranslation('trip');
   if (!bookings.length) return null;
   return (
     <Section minor title={title}>
@@ -25,7 +27,10 @@ function BookingList({ title, bookings, onOpen }) {
             <StatusTag status={booking.status} />
             {booking.amount > 0 && (
               <Text variant="label" color="softInk" tabular>
-                {formatMoney(booking.amount)}
+                {t('history.amount', {
+                  amount: formatMoney(booking.amount),
+                  context: isCalledOff(booking) ? refundKey(booking) : undefined,
+                })}
               </Text>
             )}
           </Row>

@@ -3,9 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { canCancel, refundOnCancel } from '#core/booking/terms.js';
 import { api } from '../../api';
+import { formatDeadline } from '../../components/trip/wording';
 import { Button, ConfirmDialog, Stack, Text, toast } from '../../components/ui';
 import { serverNow, useNow } from '../../lib/clock';
-import { formatMoment, formatMoney } from '../../lib/format';
+import { formatMoney } from '../../lib/format';
 import { useOffline } from '../../stores/connection';
 import { refreshAfterBooking } from '../../stores/trip';
 
@@ -13,6 +14,23 @@ function termsOf({ status, amount }, refund) {
   if (status === 'requested') return 'request';
   if (!amount) return 'free';
   return refund ? 'refund' : 'forfeit';
+}
+
+const valuesOf = ({ amount, cancelDeadline }) => ({
+  amount: formatMoney(amount),
+  deadline: formatDeadline(cancelDeadline),
+});
+
+/** What cancelling now would cost. */
+export function CancelTerms({ booking }) {
+  const { t } = useTranslation('trip');
+  const now = useNow();
+  if (!canCancel(booking, now)) return null;
+  return (
+    <Text variant="caption" color="softInk" centered>
+      {t(`cancel.${termsOf(booking, refundOnCancel(booking, now))}.terms`, valuesOf(booking))}
+    </Text>
+  );
 }
 
 /** The cancel button with its terms, for as long as the booking can be cancelled. */
@@ -37,15 +55,13 @@ export function CancelBooking({ booking }) {
     cancel.reset();
     setPromised(refundOnCancel(booking, serverNow()));
   };
-  const values = { amount: formatMoney(booking.amount), deadline: formatMoment(booking.cancelDeadline) };
+  const values = valuesOf(booking);
   const terms = termsOf(booking, refundOnCancel(booking, now));
   const asked = termsOf(booking, promised);
   return (
     <Stack gap="sm">
       <Button variant="danger" title={t(`cancel.${terms}.button`)} disabled={offline} onPress={ask} />
-      <Text variant="caption" color="softInk" centered>
-        {t(`cancel.${terms}.terms`, values)}
-      </Text>
+      <CancelTerms booking={booking} />
       <ConfirmDialog
         danger
         visible={promised !== null}

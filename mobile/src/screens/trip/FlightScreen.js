@@ -14,17 +14,21 @@ import { useNow } from '../../lib/clock';
 import { haptics } from '../../lib/haptics';
 import { useOffline } from '../../stores/connection';
 import { refreshQueries } from '../../stores/queries';
+import { useUser } from '../../stores/session';
 import { useBookings } from '../../stores/trip';
 import { Absent } from './Absent';
 import { Acknowledgement, Passengers } from './CheckInFields';
 import { useRefreshOnFocus } from './useRefreshOnFocus';
 
 // A weight stays as text, in the form's unit, until the form's schema reads it.
-const formFor = ({ partySize, checkIn }) => ({
+const formFor = ({ partySize, checkIn }, ownName) => ({
   unit: 'lb',
   passengers: Array.from({ length: partySize }, (_, at) => {
     const known = checkIn?.passengers[at];
-    return { name: known?.name ?? '', weightKg: known ? String(kgToPounds(known.weightKg)) : '' };
+    return {
+      name: known?.name ?? ((at === 0 && ownName) || ''),
+      weightKg: known ? String(kgToPounds(known.weightKg)) : '',
+    };
   }),
   safetyAcknowledged: Boolean(checkIn),
 });
@@ -32,6 +36,7 @@ const formFor = ({ partySize, checkIn }) => ({
 function Flight({ booking }) {
   const { t } = useTranslation('trip');
   const offline = useOffline();
+  const user = useUser();
   const page = useRef(null);
   const [correcting, setCorrecting] = useState(false);
   const state = checkInState(booking, useNow());
@@ -40,7 +45,7 @@ function Flight({ booking }) {
 
   const { control, handleSubmit, formState, reset } = useForm({
     resolver: zodResolver(checkInForm),
-    defaultValues: formFor(booking),
+    defaultValues: formFor(booking, user.displayName),
   });
   const checkIn = useMutation({
     mutationFn: (details) => api.post(`/balloon/${booking.id}/checkin`, details),
@@ -97,7 +102,9 @@ function Flight({ booking }) {
       )}
       <FlightFacts booking={booking} />
       {showsForm && <Passengers control={control} />}
-      <SafetySheet booking={booking}>{showsForm && <Acknowledgement control={control} />}</SafetySheet>
+      <SafetySheet balloon={booking.balloon} operator={booking.providerName}>
+        {showsForm && <Acknowledgement control={control} />}
+      </SafetySheet>
       <LeaveGuard when={formState.isDirty && showsForm} />
     </Screen>
   );

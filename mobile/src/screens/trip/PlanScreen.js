@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { HORIZON_DAYS } from '#core/booking/schedule.js';
 import { MOST_NOTES, MOST_PLACE, MOST_TITLE, notesForm, planForm } from '#core/schemas/trip.js';
 import { toClockFace } from '#core/trip/clockFace.js';
+import { firstDayOf } from '#core/trip/planning.js';
 import { addDays, valleyDate } from '#core/valley/time.js';
 import { api } from '../../api';
 import { LeaveGuard } from '../../components/shell/LeaveGuard';
@@ -173,13 +174,6 @@ export function PlanScreen({ navigation, route }) {
   if (id && !item) return <Absent modal title={t('titles.plan')} query={itinerary} />;
 
   // Someone planning from home means the trip's first day, not today.
-  const today = valleyDate(serverNow());
-  return (
-    <PlanForm
-      key={id}
-      navigation={navigation}
-      item={item}
-      usualDate={items.find(({ date }) => date >= today)?.date ?? today}
-    />
-  );
+  const usualDate = firstDayOf(items, serverNow()) ?? valleyDate(serverNow());
+  return <PlanForm key={id} navigation={navigation} item={item} usualDate={usualDate} />;
 }

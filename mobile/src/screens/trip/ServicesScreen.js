@@ -29,7 +29,12 @@ function Offerings({ catalog, kind }) {
       <OfferingCard
         offering={item}
         provider={provider}
-        caption={joinFacts(provider.name, provider.town, !item.instantBook && t('services.onRequest'))}
+        caption={joinFacts(
+          provider.name,
+          provider.town,
+          t('booking:upTo', { count: item.maxParty }),
+          !item.instantBook && t('services.onRequest'),
+        )}
         style={styles.card}
       />
     );

@@ -1,14 +1,45 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isAhead } from '#core/trip/itinerary.js';
+import { ScrollView } from 'react-native';
+import { sum } from '#core/collections.js';
+import { isFlight } from '#core/trip/balloon.js';
+import { isAhead, isCalledOff, itemOfBooking } from '#core/trip/itinerary.js';
+import { nameOfItem } from '../../components/trip/wording';
+import { KIND_ICONS } from '../../components/trip/kindIcons';
 import { Timeline } from '../../components/trip/Timeline';
-import { Button, Loaded, Placeholder, RowCard, Screen, Stack } from '../../components/ui';
+import { Button, Chip, Loaded, Placeholder, Row, RowCard, Screen, Stack } from '../../components/ui';
 import { useNow } from '../../lib/clock';
+import { formatMoney, joinFacts } from '../../lib/format';
 import { useOffline } from '../../stores/connection';
-import { useItinerary } from '../../stores/trip';
+import { useBookings, useItinerary } from '../../stores/trip';
+import { GUTTER, SPACE } from '../../theme';
 import { ChatButton } from '../concierge/ChatButton';
+import { awaitsCheckIn, FlightLink } from './FlightLink';
 import { RatePrompt } from './RatePrompt';
 import { useRefreshOnFocus } from './useRefreshOnFocus';
+
+const KINDS_TO_ADD = ['winery', 'lodging', 'dining', 'balloon', 'transport', 'other'];
+
+function BookMore({ navigation }) {
+  const { t } = useTranslation('trip');
+  const open = (kind) =>
+    kind === 'winery' ? navigation.navigate('Explore') : navigation.navigate('Services', { kind });
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.bleed}>
+      <Row role="group" aria-label={t('trip.bookMore')} style={styles.kinds}>
+        {KINDS_TO_ADD.map((kind) => (
+          <Chip
+            key={kind}
+            role="button"
+            icon={KIND_ICONS[kind]}
+            title={t(`trip.add.${kind}`)}
+            onPress={() => open(kind)}
+          />
+        ))}
+      </Row>
+    </ScrollView>
+  );
+}
 
 function Days({ items, navigation }) {
   const { t } = useTranslation('trip');
@@ -39,10 +70,38 @@ function Days({ items, navigation }) {
   );
 }
 
+/** Leads to every booking, and says what those still to come add up to. */
+function Costs({ bookings, navigation }) {
+  const { t } = useTranslation('trip');
+  const now = useNow();
+  const ahead = bookings.filter((booking) => !isCalledOff(booking) && isAhead(itemOfBooking(booking), now));
+  const costOf = (key, belongs) => {
+    const cents = sum(ahead.filter(belongs).map(({ amount }) => amount));
+    return cents > 0 && t(key, { amount: formatMoney(cents) });
+  };
+  const costs = joinFacts(
+    costOf('trip.paid', ({ status }) => status !== 'requested'),
+    costOf('trip.requested', ({ status }) => status === 'requested'),
+  );
+  return (
+    <RowCard
+      icon="receipt-outline"
+      title={t('trip.allBookings')}
+      caption={costs || t('trip.bookingsCaption')}
+      onPress={() => navigation.navigate('Bookings')}
+    />
+  );
+}
+
 export function TripScreen({ navigation }) {
   const { t } = useTranslation('trip');
   const itinerary = useRefreshOnFocus(useItinerary());
+  const bookings = useRefreshOnFocus(useBookings()).data ?? [];
   const offline = useOffline();
+  const now = useNow();
+  // What I cancelled myself is no news, unlike what was declined or called off.
+  const isWanted = (item) =>
+    !bookings.some(({ id, cancelledBy }) => id === item.id && cancelledBy === 'user');
   return (
     <Screen
       title={t('titles.trip')}
@@ -60,22 +119,22 @@ export function TripScreen({ navigation }) {
         </>
       }
     >
+      <BookMore navigation={navigation} />
+      {bookings
+        .filter((booking) => isFlight(booking) && awaitsCheckIn(booking, now))
+        .map((booking) => (
+          <FlightLink key={booking.id} booking={booking} title={nameOfItem(itemOfBooking(booking))} />
+        ))}
       <RatePrompt />
-      <Loaded query={itinerary}>{(items) => <Days items={items} navigation={navigation} />}</Loaded>
-      <Stack>
-        <RowCard
-          icon="balloon-outline"
-          title={t('titles.services')}
-          caption={t('trip.servicesCaption')}
-          onPress={() => navigation.navigate('Services')}
-        />
-        <RowCard
-          icon="receipt-outline"
-          title={t('trip.allBookings')}
-          caption={t('trip.bookingsCaption')}
-          onPress={() => navigation.navigate('Bookings')}
-        />
-      </Stack>
+      <Loaded query={itinerary}>
+        {(items) => <Days items={items.filter(isWanted)} navigation={navigation} />}
+      </Loaded>
+      {bookings.length > 0 && <Costs bookings={bookings} navigation={navigation} />}
     </Screen>
   );
 }
+
+const styles = {
+  bleed: { flexGrow: 0, marginHorizontal: -GUTTER, marginVertical: -SPACE.sm },
+  kinds: { paddingHorizontal: GUTTER },
+};

@@ -1,0 +1,127 @@
+import { useTranslation } from 'react-i18next';
+import { HORIZON_DAYS, seatsLeft } from '#core/booking/schedule.js';
+import { isStay, MOST_NIGHTS } from '#core/booking/terms.js';
+import { overlapsOf } from '#core/trip/itinerary.js';
+import { itemIfBooked, plannedOn } from '#core/trip/planning.js';
+import { addDays, valleyDate } from '#core/valley/time.js';
+import { formatDay, formatTime, joinFacts } from '../../lib/format';
+import { nameOfItem } from '../trip/wording';
+import { Button, ChipGroup, DatePicker, Loaded, Notice, Stack, Stepper, Text } from '../ui';
+
+const clashesAt = ({ offering, nights, items }, slot) =>
+  overlapsOf(itemIfBooked(offering, slot.start, nights), items);
+
+/** One day's times. Those without room for the party are shown, and cannot be chosen. */
+function Times({ slots, choice }) {
+  const { t } = useTranslation('booking');
+  const { offering, hasRoom, nextOpenDay, change } = choice;
+  const optionOf = (slot) => {
+    const time = formatTime(slot.start);
+    const option = { value: slot.id, title: time };
+    if (!hasRoom(slot))
+      return { ...option, disabled: true, title: t('slotShort', { time, count: seatsLeft(slot) }) };
+    if (!clashesAt(choice, slot).length) return option;
+    return { ...option, icon: 'warning-outline', label: t('slotClashes', { time }) };
+  };
+  return (
+    <>
+      {slots.length > 0 && (
+        <ChipGroup
+          label={t(isStay(offering) ? 'checkInFrom' : 'time')}
+          options={slots.map(optionOf)}
+          value={choice.slot?.id}
+          onChange={(slotId) => change({ slotId })}
+        />
+      )}
+      {!slots.some(hasRoom) && (
+        <Notice tone="neutral" icon="calendar-outline" message={t(slots.length ? 'noRoom' : 'noSlots')}>
+          {nextOpenDay && (
+            <Button
+              compact
+              variant="secondary"
+              title={t('nextOpenDay', { day: formatDay(nextOpenDay) })}
+              onPress={() => change({ date: nextOpenDay, slotId: undefined })}
+            />
+          )}
+        </Notice>
+      )}
+    </>
+  );
+}
+
+const lineOf = (item) => joinFacts(formatTime(item.startsAt), nameOfItem(item));
+
+/** Warns of the itinerary items that a booking would run into, if there are any. */
+export function Clashes({ items }) {
+  const { t } = useTranslation('booking');
+  if (!items.length) return null;
+  return (
+    <Notice tone="amber" icon="warning-outline" title={t('clash')} message={items.map(lineOf).join('\n')} />
+  );
+}
+
+/** What the chosen time runs into, or else what the day already holds. */
+function OtherPlans({ choice }) {
+  const { t } = useTranslation('booking');
+  const clashes = choice.slot ? clashesAt(choice, choice.slot) : [];
+  if (clashes.length) return <Clashes items={clashes} />;
+  const planned = plannedOn(choice.items, choice.date);
+  if (!planned.length) return null;
+  return (
+    <Stack gap="xs">
+      <Text variant="label" color="softInk">
+        {t('alreadyPlanned')}
+      </Text>
+      {planned.map((item) => (
+        <Text key={item.id} variant="caption" color="softInk">
+          {lineOf(item)}
+        </Text>
+      ))}
+    </Stack>
+  );
+}
+
+/** The party, day and time of a `useChoice`. */
+export function ChoiceFields({ choice }) {
+  const { t } = useTranslation('booking');
+  const { offering, group, nights, change } = choice;
+  const { maxParty } = offering;
+  const today = valleyDate(choice.now);
+  return (
+    <>
+      <Stack>
+        <Stepper
+          label={t('party')}
+          hint={t('upTo', { count: maxParty })}
+          most={maxParty}
+          value={choice.partySize}
+          onChange={(partySize) => change({ partySize })}
+        />
+        {group > maxParty && (
+          <Notice message={t(isStay(offering) ? 'roomTooSmall' : 'groupTooLarge', { group, maxParty })} />
+        )}
+        {nights && (
+          <Stepper
+            label={t('nights')}
+            most={MOST_NIGHTS}
+            value={nights}
+            onChange={(count) => change({ nights: count })}
+          />
+        )}
+      </Stack>
+      <Stack>
+        <DatePicker
+          label={t('date')}
+          value={choice.date}
+          first={today}
+          last={addDays(today, HORIZON_DAYS)}
+          onChange={(date) => change({ date, slotId: undefined })}
+        />
+        <Loaded query={choice.slots} shape="row">
+          {(slots) => <Times slots={slots} choice={choice} />}
+        </Loaded>
+        <OtherPlans choice={choice} />
+      </Stack>
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+// The day, time and party being chosen for an offering, by a traveller or by a concierge on their behalf.
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { seatsLeft } from '#core/booking/schedule.js';
+import { isStay, seatsNeeded, totalOf } from '#core/booking/terms.js';
+import { firstDayOf, partyOf } from '#core/trip/planning.js';
+import { valleyDate } from '#core/valley/time.js';
+import { api } from '../../api';
+import { useNow } from '../../lib/clock';
+
+/** An offering's slots on a date or, without one, over the coming days. */
+const useSlots = (offeringId, date) =>
+  useQuery({
+    queryKey: ['slots', offeringId, date],
+    queryFn: async () => (await api.get('/slots', { offeringId, date })).slots,
+    staleTime: 0,
+  });
+
+/** Starts from `wanted` ({ date?, partySize?, slotId? }), and for the rest from the itinerary's `items`. */
+export function useChoice(offering, items, wanted = {}) {
+  const now = useNow();
+  const today = valleyDate(now);
+  const [chosen, setChosen] = useState({ slotId: wanted.slotId, nights: isStay(offering) ? 1 : undefined });
+
+  const group = chosen.group ?? wanted.partySize ?? partyOf(items, now);
+  const partySize = Math.min(chosen.partySize ?? group, offering.maxParty);
+  const hasRoom = (slot) => seatsLeft(slot) >= seatsNeeded(offering, partySize);
+  const openDays = (useSlots(offering.id).data ?? [])
+    .filter(hasRoom)
+    .map((slot) => valleyDate(Date.parse(slot.start)));
+
+  const date = [chosen.date, wanted.date, firstDayOf(items, now), openDays[0], today].find(
+    (day) => day >= today,
+  );
+  const slots = useSlots(offering.id, date);
+  // A day's only time needs no choosing, but it never stands in for another that was chosen and has gone.
+  const slotId = chosen.slotId ?? (slots.data?.length === 1 ? slots.data[0].id : undefined);
+  const { nights } = chosen;
+
+  return {
+    offering,
+    items,
+    now,
+    group,
+    partySize,
+    nights,
+    date,
+    slots,
+    hasRoom,
+    slot: slots.data?.find((slot) => slot.id === slotId && hasRoom(slot)),
+    nextOpenDay: openDays.find((day) => day > date),
+    total: totalOf(offering, { partySize, nights }),
+    /** Any change also settles what was only suggested, so that nothing moves when the itinerary loads. */
+    change: (changes) => setChosen({ ...chosen, group, partySize, date, ...changes }),
+  };
+}
