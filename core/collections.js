@@ -19,7 +19,21 @@ export const sum = (numbers) => numbers.reduce((total, number) => total + number
 export function oncePer(derive) {
   const derived = new WeakMap();
   return (source) => {
-    if (!derived.has(source)) derived.set(source, derive(source));
-    return derived.get(source);
+    const known = derived.get(source);
+    return known === undefined ? derived.set(source, derive(source)).get(source) : known;
+  };
+}
+
+const MOST_REMEMBERED = 20_000;
+
+/** Remembers what `convert` makes of a text or a number, and starts afresh when it holds too many. */
+export function remembering(convert) {
+  const known = new Map();
+  return (key) => {
+    if (!known.has(key)) {
+      if (known.size >= MOST_REMEMBERED) known.clear();
+      known.set(key, convert(key));
+    }
+    return known.get(key);
   };
 }

@@ -1,5 +1,6 @@
 // An offering's slots follow from its templates, so they always reach as far ahead as the horizon.
 // A slot is stored only once someone books or closes it.
+import { remembering } from '../collections.js';
 import { addDays, MINUTE, toIso, valleyDate, valleyInstant, weekdayOf } from '../valley/time.js';
 import { compareText } from '../text.js';
 
@@ -8,7 +9,11 @@ export const SAME_DAY_NOTICE = 60 * MINUTE;
 
 const SLOT_ID = /^(.+)~(\d{4})(\d\d)(\d\d)T(\d\d)(\d\d)$/s;
 
-export const slotIdOf = (offeringId, start) => `${offeringId}~${start.slice(0, 16).replace(/[-:]/g, '')}`;
+// The whole valley shares a few dozen starts a day.
+const startOf = remembering(toIso);
+const stampOf = remembering((start) => `~${start.slice(0, 16).replace(/[-:]/g, '')}`);
+
+export const slotIdOf = (offeringId, start) => offeringId + stampOf(start);
 
 /** The offering and start that a slot's id names, or null if it is no slot's id. */
 export function parseSlotId(id) {
@@ -27,9 +32,9 @@ export function scheduledSlots(offering, date) {
   for (const { days, times, capacity } of offering.slotTemplates) {
     if (!days.includes(weekday)) continue;
     for (const time of times) {
-      const start = toIso(valleyInstant(date, time));
+      const start = startOf(valleyInstant(date, time));
       const id = slotIdOf(offering.id, start);
-      slots.set(id, { id, offeringId: offering.id, start, capacity, booked: 0 });
+      slots.set(start, { id, offeringId: offering.id, start, capacity, booked: 0 });
     }
   }
   return [...slots.values()].sort((a, b) => compareText(a.start, b.start));

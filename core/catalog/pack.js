@@ -10,7 +10,7 @@ function packColumn(cells) {
   const places = new Map();
   const values = [];
   const at = cells.map((cell) => {
-    const key = JSON.stringify(cell);
+    const key = cell && typeof cell === 'object' ? JSON.stringify(cell) : cell;
     if (!places.has(key)) places.set(key, values.push(cell) - 1);
     return places.get(key);
   });

@@ -2,8 +2,9 @@
 import { oncePer } from '../collections.js';
 import { BANDS } from '../taste/bands.js';
 import { fold } from '../text.js';
-import { distanceKm } from '../valley/distance.js';
+import { isWithin } from '../valley/distance.js';
 import { firstOpening, fittingOfferings } from './openings.js';
+import { withTraits } from './traits.js';
 
 // Each word follows a space, so that a prefix is found with one `includes`.
 const wordsOf = oncePer(({ name, town, appellation }) => ` ${fold([name, town, appellation].join(' '))}`);
@@ -12,14 +13,11 @@ const isSet = (value) => (Array.isArray(value) ? value.length > 0 : Boolean(valu
 
 // Each makes a test of one winery from its own value, the facts and the other filters. Cheapest first.
 const TESTS = {
-  priceTier: (tiers) => (winery) => tiers.includes(winery.priceTier),
   appellation: (names) => (winery) => names.includes(winery.appellation),
   saved(_, { savedIds }) {
     const saved = new Set(savedIds);
     return (winery) => saved.has(winery.id);
   },
-  amenity: (amenities) => (winery) => amenities.every((amenity) => winery.amenities.includes(amenity)),
-  tastingType: (types) => (winery) => types.some((type) => winery.tastingTypes.includes(type)),
   band(least, { bandFor }) {
     const bands = BANDS.slice(0, BANDS.indexOf(least) + 1);
     return (winery) => bands.includes(bandFor(winery));
@@ -37,11 +35,8 @@ const TESTS = {
   maxKm:
     (most, { origin }) =>
     (winery) =>
-      distanceKm(origin, winery) <= most,
+      isWithin(most, origin, winery),
 };
-
-// On a chosen day these are asked of each opening, so that one and the same offering meets them all.
-const ASKED_OF_OPENINGS = ['tastingType', 'partySize'];
 
 export const needsAvailability = ({ sameDay, date }) => Boolean(sameDay || date);
 
@@ -51,11 +46,13 @@ export const needsAvailability = ({ sameDay, date }) => Boolean(sameDay || date)
  */
 export function filterWineries(wineries, filters, facts) {
   const onADay = needsAvailability(filters);
+  // On a chosen day these two are asked of each opening, so that one and the same offering meets both.
+  const ofWinery = onADay ? { ...filters, tastingType: undefined, partySize: undefined } : filters;
   const tests = Object.keys(TESTS)
-    .filter((name) => isSet(filters[name]) && !(onADay && ASKED_OF_OPENINGS.includes(name)))
+    .filter((name) => isSet(ofWinery[name]))
     .map((name) => TESTS[name](filters[name], facts, filters));
   if (onADay) tests.push((winery) => firstOpening(facts.openings.get(winery.id), filters));
-  return tests.reduce((passing, test) => passing.filter(test), wineries);
+  return tests.reduce((passing, test) => passing.filter(test), withTraits(wineries, ofWinery));
 }
 
 /** Each thing that can be dropped by itself, as { name, value }: a list gives one for each of its values. */

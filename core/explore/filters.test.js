@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { buildCatalog } from '../catalog/catalog.js';
+import { AMENITIES, PRICE_TIERS, TASTING_TYPES } from '../catalog/vocabulary.js';
 import { VALLEY_CENTRE } from '../valley/distance.js';
 import { activeFilters, bestFilterToDrop, filterWineries } from './filters.js';
 import { NO_FILTERS, readFilters, readView, writeParams } from './link.js';
@@ -45,6 +46,18 @@ const FACTS = {
 };
 
 const idsOf = (wineries) => wineries.map(({ id }) => id).join('');
+
+test('each price tier, tasting type and amenity finds only the winery that has it', () => {
+  const cases = [
+    ...PRICE_TIERS.map((tier) => [{ priceTier: [tier] }, { priceTier: tier }]),
+    ...TASTING_TYPES.map((type) => [{ tastingType: [type] }, { tastingTypes: [type] }]),
+    ...AMENITIES.map((amenity) => [{ amenity: [amenity] }, { amenities: [amenity] }]),
+  ];
+  const wineries = cases.map(([, fields], at) => winery(String(at), 'Any', fields));
+  cases.forEach(([filters], at) =>
+    assert.deepEqual(filterWineries(wineries, filters, FACTS), [wineries[at]]),
+  );
+});
 
 test('amenities must all match, tiers and types any, and an unknown value matches nothing', () => {
   const cases = [

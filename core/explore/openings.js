@@ -23,16 +23,19 @@ export function openingsOf(slots, catalog) {
 export const openingsByWinery = (openings, catalog) =>
   groupBy(
     openings
-      .map((opening) => ({ ...opening, offering: catalog.offeringById.get(opening.offeringId) }))
+      .map(({ offeringId, start, room }) => {
+        const offering = catalog.offeringById.get(offeringId);
+        return { offeringId, start, room, offering, tastingType: offering?.tastingType };
+      })
       .filter(({ offering }) => offering),
     ({ offering }) => offering.providerId,
   );
 
-const isOfType = (offering, types) => !types?.length || types.includes(offering.tastingType);
+const isOfType = ({ tastingType }, types) => !types?.length || types.includes(tastingType);
 
 /** The first of a winery's openings where one offering has both the tasting type and room for the party. */
 export const firstOpening = (openings, { tastingType, partySize = 1 }) =>
-  openings?.find(({ offering, room }) => room >= partySize && isOfType(offering, tastingType));
+  openings?.find((opening) => opening.room >= partySize && isOfType(opening, tastingType));
 
 /** The offerings that could take the party on some day. */
 export const fittingOfferings = (offerings, { tastingType, partySize = 1 }) =>

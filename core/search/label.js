@@ -81,7 +81,8 @@ export function searchLabel(catalog, text, limit = LABEL_RESULTS) {
   const scoreOf = (place) => read[place] * (1 + read[place] / fullWeights[place]);
   const isOfYear = (place) => years.includes(shelf[place].wine.vintage);
   const [first] = bestPlaces(found, scoreOf, 1);
-  const close = found.filter((place) => scoreOf(place) >= scoreOf(first) * RUNNER_UP_SHARE);
+  const leastScore = scoreOf(first) * RUNNER_UP_SHARE;
+  const close = found.filter((place) => scoreOf(place) >= leastScore);
   const fitBest = close.filter((place) => read[place] === read[first]);
   const ofYear = fitBest.filter(isOfYear);
   const leaders = bestPlaces(ofYear.length ? ofYear : fitBest, scoreOf, limit);

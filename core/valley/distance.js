@@ -13,6 +13,10 @@ export function distanceKm(from, to) {
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(chord)));
 }
 
+/** Latitude alone rules most places out, with no trigonometry. */
+export const isWithin = (km, from, to) =>
+  Math.abs(to.lat - from.lat) * RADIANS * EARTH_RADIUS_KM <= km && distanceKm(from, to) <= km;
+
 /** Three decimals is about 100 m: enough to sort by, too little to find a door. */
 export const coarsen = ({ lat, lng }) => ({
   lat: Math.round(lat * 1000) / 1000,

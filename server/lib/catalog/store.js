@@ -10,6 +10,20 @@ const KINDS = [PROVIDERS, WINES, OFFERINGS];
 const isActive = (record) => record.active;
 const withoutWinery = oncePer((wine) => ({ ...wine, wineryId: null }));
 
+const asOfferedBy = oncePer(({ type, isPartner }) =>
+  oncePer((offering) => ({
+    ...offering,
+    currency: 'USD',
+    providerType: type,
+    exclusive: offering.exclusive && isPartner,
+  })),
+);
+
+function withoutWines(offering, archived) {
+  const wineIds = offering.wineIds.filter((id) => !archived.has(id));
+  return wineIds.length === offering.wineIds.length ? offering : { ...offering, wineIds };
+}
+
 // A record that has not changed stays the same object, so whatever was derived from it is kept.
 function merge(records, changed) {
   if (!changed.length) return records;
@@ -30,13 +44,8 @@ function publicCatalog(records, fictional) {
   const archived = byId(records.wines.filter((wine) => !wine.active));
   const offerings = records.offerings
     .filter((offering) => offering.active && live.has(offering.providerId))
-    .map((offering) => ({
-      ...offering,
-      currency: 'USD',
-      providerType: live.get(offering.providerId).type,
-      exclusive: offering.exclusive && live.get(offering.providerId).isPartner,
-      wineIds: offering.wineIds.filter((id) => !archived.has(id)),
-    }));
+    .map((offering) => asOfferedBy(live.get(offering.providerId))(offering))
+    .map((offering) => withoutWines(offering, archived));
   return buildCatalog({ fictional, providers, wines, offerings });
 }
 
