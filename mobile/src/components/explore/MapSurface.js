@@ -1,14 +1,8 @@
-import { lazy, Suspense } from 'react';
-import { loadSurface } from '../../lib/map/load';
+import { Surface } from '../../lib/map/load';
 import { useTheme } from '../../theme';
 import { landColours } from '../../theme/mapPalettes';
 
 const NO_OUTLINES = [];
-
-let Surface = lazy(loadSurface);
-
-/** `lazy` remembers a failed download, so trying again needs a new one. */
-export const reloadSurface = () => (Surface = lazy(loadSurface));
 
 /**
  * The platform's map, filling its parent, which is `size`. It starts at `camera` and travels to each new `flight`.
@@ -18,9 +12,5 @@ export const reloadSurface = () => (Surface = lazy(loadSurface));
  */
 export function MapSurface({ outlines = NO_OUTLINES, ...props }) {
   const land = landColours(useTheme());
-  return (
-    <Suspense>
-      <Surface land={land} outlines={outlines} {...props} />
-    </Suspense>
-  );
+  return <Surface land={land} outlines={outlines} {...props} />;
 }

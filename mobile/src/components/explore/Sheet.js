@@ -1,49 +1,23 @@
-import BottomSheet from '@gorhom/bottom-sheet';
-import { View } from 'react-native';
-import { RADIUS, SPACE, themedStyles } from '../../theme';
+import { ErrorBoundary } from 'react-error-boundary';
+import { useTranslation } from 'react-i18next';
+import { onDemand } from '../../lib/onDemand';
+import { toast } from '../ui';
 
-function Grip() {
-  const styles = useStyles();
-  return (
-    <View style={styles.grip}>
-      <View style={styles.bar} />
-    </View>
-  );
-}
+// With its animation and gesture libraries it is a third of the web app, so the map does not wait for it.
+const SlidingSheet = onDemand(() => import('./SlidingSheet'));
 
-function Ground({ style }) {
-  return <View style={[style, useStyles().ground]} />;
-}
+export const preloadSheet = SlidingSheet.preload;
 
-/**
- * A bottom sheet that is open for as long as it is mounted, so it has no closed state to get stuck in.
- * The library's own parts call themselves sliders and hide the content from screen readers; these do not.
- */
+/** A bottom sheet that is open for as long as it is mounted, so it has no closed state to get stuck in. */
 export function Sheet(props) {
+  const { t } = useTranslation('explore');
+  function giveUp() {
+    toast(t('sheetFailed'), { tone: 'danger' });
+    props.onClose();
+  }
   return (
-    <BottomSheet
-      enablePanDownToClose
-      handleComponent={Grip}
-      backgroundComponent={Ground}
-      accessible={null}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      {...props}
-    />
+    <ErrorBoundary fallback={null} onError={giveUp}>
+      <SlidingSheet {...props} />
+    </ErrorBoundary>
   );
 }
-
-export const GRIP_HEIGHT = SPACE.lg;
-
-const useStyles = themedStyles(({ colors, lift }) => ({
-  grip: { height: GRIP_HEIGHT, alignItems: 'center', justifyContent: 'center' },
-  bar: { width: 36, height: 4, borderRadius: RADIUS.pill, backgroundColor: colors.firmLine },
-  ground: {
-    borderRadius: RADIUS.sheet,
-    borderWidth: 1,
-    borderColor: colors.line,
-    backgroundColor: colors.card,
-    pointerEvents: 'none',
-    ...lift.high,
-  },
-}));

@@ -1,20 +1,29 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { preloadSheet } from '../../components/explore/Sheet';
 import { Loaded, Screen } from '../../components/ui';
+import { GestureRoot } from '../../lib/GestureRoot';
 import { useCatalogQuery } from '../../stores/catalog';
 import { Explorer } from './Explorer';
+
+const MAP_FIRST_MS = 400;
 
 export default function ExplorerTab() {
   const { t } = useTranslation('explore');
   const catalog = useCatalogQuery();
-  // The gesture root is here and not around the app, so that the first screen does not wait for its code.
+  useEffect(() => {
+    const timer = setTimeout(preloadSheet, MAP_FIRST_MS);
+    return () => clearTimeout(timer);
+  }, []);
   return catalog.data ? (
-    <GestureHandlerRootView>
+    <GestureRoot style={styles.fill}>
       <Explorer catalog={catalog.data} />
-    </GestureHandlerRootView>
+    </GestureRoot>
   ) : (
     <Screen wide title={t('titles.explore')}>
       <Loaded query={catalog} />
     </Screen>
   );
 }
+
+const styles = { fill: { flex: 1 } };

@@ -1,11 +1,11 @@
 // Filters apply as they are chosen, so the count on the button is always that of the map behind.
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { NO_FILTERS } from '#core/explore/link.js';
 import { Sheet } from '../../components/explore/Sheet';
 import { Button, IconButton, Row, Stack, Text } from '../../components/ui';
+import { GestureRoot } from '../../lib/GestureRoot';
 import { GUTTER, RADIUS, SPACE, themedStyles } from '../../theme';
 import { FilterFields } from './FilterFields';
 import { NoResults } from './NoResults';
@@ -29,11 +29,10 @@ export function FilterSheet({ found, onChange, onClose }) {
       aria-label={t('filters.title')}
       onRequestClose={onClose}
     >
-      <GestureHandlerRootView style={styles.scrim}>
+      <GestureRoot style={styles.scrim}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <Sheet
           snapPoints={SNAP_POINTS}
-          enableDynamicSizing={false}
           enableContentPanningGesture={false}
           onClose={onClose}
           style={{ marginHorizontal }}
@@ -66,7 +65,7 @@ export function FilterSheet({ found, onChange, onClose }) {
             </Stack>
           </View>
         </Sheet>
-      </GestureHandlerRootView>
+      </GestureRoot>
     </Modal>
   );
 }

@@ -8,7 +8,7 @@ import { clampZoom } from '#core/explore/camera.js';
 import { cameraForAll, cameraForCluster } from '#core/explore/moves.js';
 import { HOUR } from '#core/valley/time.js';
 import { api } from '../../api';
-import { MapSurface, reloadSurface } from '../../components/explore/MapSurface';
+import { MapSurface } from '../../components/explore/MapSurface';
 import { ZoomButtons } from '../../components/explore/ZoomButtons';
 import { Button, IconButton, Placeholder, Stack } from '../../components/ui';
 import { RADIUS, SPACE, themedStyles } from '../../theme';
@@ -76,7 +76,7 @@ export function MapPane({
 
   return (
     <View style={styles.pane} onLayout={view.onLayout}>
-      <ErrorBoundary FallbackComponent={MapFailure} onReset={reloadSurface}>
+      <ErrorBoundary FallbackComponent={MapFailure}>
         {view.measured && (
           <MapSurface
             label={t('map.label')}

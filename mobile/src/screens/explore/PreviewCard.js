@@ -1,4 +1,3 @@
-import { BottomSheetView } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -126,10 +125,14 @@ function Preview({ found, selection: { chosen: winery, at, total, step }, onClos
 export function PreviewCard({ width, bottom, onHeight, ...preview }) {
   const marginHorizontal = Math.max(SPACE.md, (width - MOST_WIDTH) / 2);
   return (
-    <Sheet detached bottomInset={bottom} onClose={preview.onClose} style={{ marginHorizontal }}>
-      <BottomSheetView onLayout={({ nativeEvent: { layout } }) => layout.height && onHeight(layout.height)}>
-        <Preview {...preview} />
-      </BottomSheetView>
+    <Sheet
+      detached
+      bottomInset={bottom}
+      onHeight={onHeight}
+      onClose={preview.onClose}
+      style={{ marginHorizontal }}
+    >
+      <Preview {...preview} />
     </Sheet>
   );
 }

@@ -1,8 +1,8 @@
-import { loadSurface } from '../../lib/map/load';
+import { Surface } from '../../lib/map/load';
 
 // The map is fetched with its screen, so that it is there when the signal has gone. The list works without it.
-async function load() {
-  Promise.resolve(loadSurface()).catch(() => {});
+function load() {
+  Surface.preload();
   return import('./ExplorerTab');
 }
 
