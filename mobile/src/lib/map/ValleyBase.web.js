@@ -4,7 +4,7 @@ import { useEffect, useMemo } from 'react';
 import { levelOf, WORLD_SIZE } from '#core/explore/camera.js';
 import { FONT_FAMILY } from '../fonts';
 import { Anchored } from './Anchored';
-import { paintTile } from './paintTile';
+import { openPainter } from './painter';
 import { namesAt, placeNames } from './placeNames';
 
 const DENSITY = 2;
@@ -12,15 +12,28 @@ const DENSITY = 2;
 const TILE_WITH_BLEED = WORLD_SIZE + 1;
 
 const PaintedLayer = L.GridLayer.extend({
-  createTile(coordinates) {
+  options: { updateWhenIdle: false, updateWhenZooming: false },
+  createTile(coordinates, done) {
     const tile = L.DomUtil.create('div');
     const canvas = L.DomUtil.create('canvas', '', tile);
-    canvas.width = canvas.height = TILE_WITH_BLEED * DENSITY;
     canvas.style.width = canvas.style.height = `${TILE_WITH_BLEED}px`;
-    paintTile(canvas, coordinates, { ...this.options.paint, density: DENSITY });
+    this.options.painter.paint(coordinates).then((picture) => {
+      canvas.getContext('bitmaprenderer').transferFromImageBitmap(picture);
+      done(null, tile);
+    });
     return tile;
   },
 });
+
+// The land already there stays until the new is whole, so the map never blinks.
+function repaint(map, look) {
+  const older = [];
+  map.eachLayer((layer) => layer instanceof PaintedLayer && older.push(layer));
+  const painter = openPainter({ ...look, side: TILE_WITH_BLEED, density: DENSITY });
+  new PaintedLayer({ painter })
+    .once({ load: () => older.forEach((layer) => layer.remove()), remove: painter.close })
+    .addTo(map);
+}
 
 function lookOf(kind, land) {
   const halo = [1, 2, 2, 3, 4].map((blur) => `0 0 ${blur}px ${land.floor}`).join();
@@ -50,11 +63,7 @@ function lookOf(kind, land) {
 }
 
 export function ValleyBase({ map, land, outlines, camera, size, occupied }) {
-  useEffect(() => {
-    const paint = { land, outlines };
-    const layer = new PaintedLayer({ paint, updateWhenIdle: false, updateWhenZooming: false }).addTo(map);
-    return () => void layer.remove();
-  }, [map, land, outlines]);
+  useEffect(() => repaint(map, { land, outlines }), [map, land, outlines]);
 
   const level = levelOf(camera.zoom);
   const names = useMemo(() => namesAt(level, outlines), [level, outlines]);

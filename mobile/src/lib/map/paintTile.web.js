@@ -172,8 +172,9 @@ function paintRoads(tile, land) {
   for (const kind of kinds) stroke(tile, kind.lines, land[kind.fill], kind.width * tile.weight);
 }
 
-/** Paints tile { x, y, z } on a canvas with `density` pixels to the point. */
-export function paintTile(canvas, { x, y, z: zoom }, { land, outlines, density }) {
+/** A picture of tile { x, y, z }, `side` points wide with `density` pixels to the point. */
+export function paintTile({ x, y, z: zoom }, { land, outlines, side, density }) {
+  const canvas = new OffscreenCanvas(side * density, side * density);
   const pen = canvas.getContext('2d', { alpha: false });
   pen.fillStyle = land.paper;
   pen.fillRect(0, 0, canvas.width, canvas.height);
@@ -190,4 +191,5 @@ export function paintTile(canvas, { x, y, z: zoom }, { land, outlines, density }
   paintWater(tile, land);
   paintBoundaries(tile, land, outlines);
   paintRoads(tile, land);
+  return canvas.transferToImageBitmap();
 }

@@ -1,5 +1,5 @@
 // The names on the web map's base: towns, appellations, roads, lakes and peaks, each where no marker is.
-import { mean } from 'd3-array';
+import { sum } from '#core/collections.js';
 import { isWithin, project, scaleAt, screenPlacer, unproject } from '#core/explore/camera.js';
 import { roomFinder } from '#core/explore/labels.js';
 import { APPELLATIONS } from '#core/valley/appellations.js';
@@ -66,7 +66,8 @@ function roadName({ name, path }, level) {
 }
 
 function lakeName({ name, outline }, level) {
-  const centre = { lat: mean(outline, ({ lat }) => lat), lng: mean(outline, ({ lng }) => lng) };
+  const middle = (axis) => sum(outline.map((corner) => corner[axis])) / outline.length;
+  const centre = { lat: middle('lat'), lng: middle('lng') };
   const large = outline.some(({ lng }) => Math.abs(lng - centre.lng) > LARGE_LAKE_DEGREES);
   return { kind: 'water', text: name, spots: large || level >= SMALL_LAKES_FROM ? [spotAt(centre)] : [] };
 }

@@ -19,7 +19,7 @@ const STEEPNESS = 9;
 export const RELIEF_BOX = [0, 0, COLUMNS * CELL, ROWS * CELL];
 export const noise = createNoise2D(seededRandom('relief').next);
 
-const newCanvas = () => Object.assign(document.createElement('canvas'), { width: COLUMNS, height: ROWS });
+const newCanvas = () => new OffscreenCanvas(COLUMNS, ROWS);
 const fillAll = (pen, shapes) =>
   shapes.forEach(({ outline }) => pen.fill(roundedShape(outline.map(onSheet))));
 
@@ -75,7 +75,8 @@ function survey() {
   return { heights, presence };
 }
 
-let surveyed;
+// As soon as the worker starts, which is well before the map is opened.
+const { heights, presence } = survey();
 let traced;
 
 const channelsOf = (hex) => [1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16));
@@ -83,7 +84,6 @@ const mix = (from, to, share) => from + (to - from) * share;
 
 /** The hills as one picture for RELIEF_BOX, lit from the north-west and fading out beyond the county. */
 export const reliefPicture = oncePer((land) => {
-  const { heights, presence } = (surveyed ??= survey());
   const [low, high, shade, sunlit] = [land.foothill, land.summit, land.shade, land.sunlit].map(channelsOf);
   const picture = new ImageData(COLUMNS, ROWS);
   heights.forEach((height, cell) => {
@@ -102,7 +102,6 @@ export const reliefPicture = oncePer((land) => {
 });
 
 function trace() {
-  const { heights } = (surveyed ??= survey());
   return contours()
     .size([COLUMNS, ROWS])
     .thresholds(range(CONTOUR_STEP, 1, CONTOUR_STEP))(heights)
