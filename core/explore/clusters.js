@@ -2,7 +2,7 @@
 // who is at home in each cell. So no index is rebuilt, and a cluster keeps its key as its members come and go.
 import Supercluster from 'supercluster';
 import { oncePer } from '../collections.js';
-import { LEAST_ZOOM, LEVEL_STEP, MOST_ZOOM, project, scaleAt, WORLD_SIZE } from './camera.js';
+import { LEVEL_STEP, MOST_ZOOM, project, scaleAt, WORLD_SIZE } from './camera.js';
 
 const CELL_RADIUS = 46;
 /** No two groups are nearer than this many points, so every marker can be tapped. */
@@ -11,9 +11,20 @@ export const LEAST_GAP = 46;
 const WHOLE_WORLD = [-180, -90, 180, 90];
 const ROWS = 2 ** 20;
 
-function cellsAt(index, wineries, level) {
+const pointsOf = oncePer((wineries) =>
+  wineries.map(({ lat, lng }, at) => ({
+    type: 'Feature',
+    properties: { at },
+    geometry: { type: 'Point', coordinates: [lng, lat] },
+  })),
+);
+
+// An index of one zoom, with the radius scaled to the level: the map then opens without waiting for the others.
+function cellsAt(wineries, level) {
+  const index = new Supercluster({ radius: CELL_RADIUS / 2 ** level, extent: WORLD_SIZE, maxZoom: 0 });
   const homes = new Map();
-  index.getClusters(WHOLE_WORLD, level).forEach((feature, cell) => {
+  index.load(pointsOf(wineries));
+  index.getClusters(WHOLE_WORLD, 0).forEach((feature, cell) => {
     const leaves = feature.properties.cluster ? index.getLeaves(feature.id, Infinity) : [feature];
     const members = leaves.map((leaf) => wineries[leaf.properties.at]);
     for (const winery of members) homes.set(winery, { cell, key: members[0].id, ...project(winery) });
@@ -21,27 +32,10 @@ function cellsAt(index, wineries, level) {
   return homes;
 }
 
-// Supercluster knows only whole zooms, so the levels between them come from an index with a smaller radius.
-const indexFor = (wineries, fraction) =>
-  new Supercluster({
-    radius: CELL_RADIUS / 2 ** fraction,
-    extent: WORLD_SIZE,
-    minZoom: LEAST_ZOOM,
-    maxZoom: MOST_ZOOM,
-  }).load(
-    wineries.map(({ lat, lng }, at) => ({
-      type: 'Feature',
-      properties: { at },
-      geometry: { type: 'Point', coordinates: [lng, lat] },
-    })),
-  );
-
 /** For a catalog's wineries, a function from a zoom level to each winery's cell and projected position. */
 const homesOf = oncePer((wineries) => {
-  const indexes = {};
   const levels = {};
-  return (level) =>
-    (levels[level] ??= cellsAt((indexes[level % 1] ??= indexFor(wineries, level % 1)), wineries, level));
+  return (level) => (levels[level] ??= cellsAt(wineries, level));
 });
 
 function occupiedCells(homes, results) {
