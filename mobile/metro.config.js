@@ -5,6 +5,10 @@ const CORE = path.resolve(__dirname, '../core');
 const config = getDefaultConfig(__dirname);
 
 config.watchFolders.push(CORE);
+// On the web a module runs when it is first used, so the first screen does not wait for the others' code.
+config.transformer.getTransformOptions = async (entries, { platform }) => ({
+  transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' },
+});
 config.resolver.assetExts.push('woff2');
 config.resolver.resolveRequest = (context, name, platform) => {
   // Paper's own icon font is over a megabyte, and the theme gives it Ionicons instead.
