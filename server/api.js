@@ -1,6 +1,6 @@
 // Mounts the routes. Each file in routes/ exports a list of
-// { method, path, summary, access, params?, query?, headers?, body?, status?, handle },
-// which also feeds the OpenAPI document and the tests that walk every route.
+// { method, path, summary, access, params?, query?, headers?, body?, status?, answer?, handle },
+// (or `upload` and `sends` for files), which also feeds the OpenAPI document and the tests that walk every route.
 import express from 'express';
 import { groupBy } from '#core/collections.js';
 import { sendJson } from './lib/json.js';

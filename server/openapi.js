@@ -1,4 +1,4 @@
-// The OpenAPI document, made from the same schemas that check each request.
+// The OpenAPI document, made from the same schemas that check each request, and from each route's `answer`.
 import { OpenApiGeneratorV31 } from '@asteasolutions/zod-to-openapi';
 import { z } from 'zod';
 import { ROUTES } from './api.js';
@@ -16,15 +16,29 @@ const WHO = {
   editor: { security: [{ session: [] }], description: 'Needs the editor role.' },
 };
 
-const operationOf = ({ method, path, summary, access, params, query, headers, body }) => ({
+const file = z.string().meta({ format: 'binary' });
+
+function requestBodyOf({ body, upload }) {
+  if (upload) return { content: { 'multipart/form-data': { schema: z.object({ [upload]: file }) } } };
+  return body && { content: json(body) };
+}
+
+export const successStatusOf = ({ status, answer, sends }) => status ?? (answer || sends ? 200 : 204);
+
+const successOf = ({ answer, sends }) => ({
+  description: 'Done',
+  content: sends ? { [sends]: { schema: file } } : answer && json(z.object(answer)),
+});
+
+const operationOf = ({ method, path, access, params, query, headers, ...route }) => ({
   method,
   path: path.replace(/:(\w+)/g, '{$1}'),
-  summary,
+  summary: route.summary,
   tags: [path.split('/')[1]],
   ...WHO[access],
-  request: { params, query, headers, body: body && { content: json(body) } },
+  request: { params, query, headers, body: requestBodyOf(route) },
   responses: {
-    '2XX': { description: 'Done' },
+    [successStatusOf(route)]: successOf(route),
     default: { description: 'Refused or failed', content: json(failure) },
   },
 });

@@ -1,5 +1,9 @@
+import { z } from 'zod';
+import { text } from '../answers/common.js';
 import { readOutlines } from '../lib/explore/outlines.js';
 import { cachedJson } from '../lib/json.js';
+
+const positions = z.array(z.tuple([z.number(), z.number()]).describe('[lng, lat]'));
 
 // Importing appellations rebuilds the catalog, so an answer lasts as long as the catalog does.
 const answers = new WeakMap();
@@ -10,6 +14,9 @@ export default [
     path: '/appellations',
     summary: 'Simplified appellation outlines for the map, revalidated by ETag',
     access: 'anyone',
+    answer: {
+      appellations: z.array(z.object({ name: text, rings: z.array(positions), nameSpots: positions })),
+    },
     async handle({ db, catalog: { current } }, { req, res }) {
       if (!answers.has(current)) answers.set(current, cachedJson({ appellations: await readOutlines(db) }));
       await answers.get(current)(req, res);

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { id } from '#core/schemas/common.js';
-import { checkIn } from '#core/schemas/trip.js';
+import { checkIn as checkInRequest } from '#core/schemas/trip.js';
+import { checkIn } from '../answers/trip.js';
 import { checkInFlight } from '../lib/balloon/checkIn.js';
 
 export default [
@@ -10,7 +11,8 @@ export default [
     summary: 'Check in for my flight, from 24 hours before it until meeting time',
     access: 'user',
     params: z.object({ bookingId: id }),
-    body: checkIn,
+    body: checkInRequest,
+    answer: { checkIn },
     handle: async (context, { user, params, body }) => ({
       checkIn: await checkInFlight(context, user.id, params.bookingId, body),
     }),

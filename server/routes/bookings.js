@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { bookingOrder, cancellation, staffExplanation } from '#core/schemas/booking.js';
 import { idParams } from '#core/schemas/common.js';
+import { booking } from '../answers/trip.js';
 import { cancelBooking } from '../lib/bookings/endings.js';
 import { placeBooking } from '../lib/bookings/place.js';
 import { listBookings, readOwnBooking } from '../lib/bookings/read.js';
@@ -16,6 +17,7 @@ export default [
     status: 201,
     headers: z.object({ 'idempotency-key': z.string().min(1).max(255).optional() }),
     body: bookingOrder,
+    answer: { booking },
     async handle(context, { user, body, headers: { 'idempotency-key': key } }) {
       // The prefix keeps a caller's keys apart from those that the server makes.
       const order = { ...body, userId: user.id, idempotencyKey: key && `caller:${key}` };
@@ -27,6 +29,7 @@ export default [
     path: '/bookings',
     summary: 'My bookings, earliest first',
     access: 'user',
+    answer: { bookings: booking.array() },
     handle: async (context, { user }) => ({ bookings: await listBookings(context, user.id) }),
   },
   {
@@ -35,6 +38,7 @@ export default [
     summary: 'One of my bookings',
     access: 'user',
     params: idParams,
+    answer: { booking },
     handle: async (context, { user, params }) => ({
       booking: found(await readOwnBooking(context, user.id, params.id), 'booking'),
     }),
@@ -46,6 +50,7 @@ export default [
     access: 'user',
     params: idParams,
     body: cancellation,
+    answer: { booking },
     handle: async (context, { user, params, body }) => ({
       booking: await cancelBooking(context, user.id, params.id, body),
     }),
@@ -56,6 +61,7 @@ export default [
     summary: 'Charge and confirm a request. If its card is refused, it comes back declined',
     access: 'concierge',
     params: idParams,
+    answer: { booking },
     handle: async (context, { params }) => ({ booking: await confirmRequest(context, params.id) }),
   },
   {
@@ -65,6 +71,7 @@ export default [
     access: 'concierge',
     params: idParams,
     body: staffExplanation,
+    answer: { booking },
     handle: async (context, { params, body }) => ({
       booking: await declineRequest(context, params.id, body),
     }),

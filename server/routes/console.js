@@ -8,12 +8,19 @@ import {
   wineEdit,
 } from '#core/schemas/catalog.js';
 import { idParams } from '#core/schemas/common.js';
+import { consoleRow, offeringRecord, provider, slot, staffLogEntry, wine } from '../answers/catalog.js';
+import { count, flag, text } from '../answers/common.js';
 import { createRecord, setActive, updateRecord } from '../lib/catalog/editing.js';
 import { findRecords, openRecord } from '../lib/catalog/listing.js';
 import { OFFERINGS, PROVIDERS, WINES } from '../lib/catalog/records.js';
 import { readStaffLog } from '../lib/staffLog.js';
 
-function routesFor(kind, schema, noun) {
+const rows = consoleRow.array();
+const page = { rows, total: count, hasMore: flag, counts: z.record(text, count) };
+const overbookedSlots = slot.omit({ offeringId: true }).array();
+
+/** `opened` and `saved` are what comes with the record when it is opened and when it is saved. */
+function routesFor(kind, { schema, noun, record, opened, saved }) {
   const path = `/console/${kind.table}`;
   const activation = (action, summary, active) => ({
     method: 'post',
@@ -21,6 +28,7 @@ function routesFor(kind, schema, noun) {
     summary,
     params: idParams,
     body: z.object({ revision }),
+    answer: { record },
     handle: (context, { params, body }) => setActive(context, kind, params.id, { ...body, active }),
   });
   return [
@@ -29,6 +37,7 @@ function routesFor(kind, schema, noun) {
       path,
       summary: `Find ${kind.table}, hidden and archived ones included`,
       query: recordSearch,
+      answer: page,
       handle: (context, { query }) => findRecords(context, kind, query),
     },
     {
@@ -36,6 +45,7 @@ function routesFor(kind, schema, noun) {
       path: `${path}/:id`,
       summary: `Open ${noun} for editing`,
       params: idParams,
+      answer: { record, ...opened },
       handle: (context, { params }) => openRecord(context, kind, params.id),
     },
     {
@@ -44,6 +54,7 @@ function routesFor(kind, schema, noun) {
       summary: `Create ${noun}`,
       body: schema,
       status: 201,
+      answer: { record, ...saved },
       async handle(context, { body, res }) {
         const created = await createRecord(context, kind, body);
         res.locals.createdId = created.record.id;
@@ -56,6 +67,7 @@ function routesFor(kind, schema, noun) {
       summary: `Replace ${noun}; 409 edited_elsewhere if its revision has moved`,
       params: idParams,
       body: schema.safeExtend({ revision }),
+      answer: { record, ...saved },
       handle: (context, { params, body }) => updateRecord(context, kind, params.id, body),
     },
     activation('archive', `Hide ${noun} from travellers`, false),
@@ -64,14 +76,25 @@ function routesFor(kind, schema, noun) {
 }
 
 export default [
-  ...routesFor(PROVIDERS, providerEdit, 'a provider'),
-  ...routesFor(WINES, wineEdit, 'a wine'),
-  ...routesFor(OFFERINGS, offeringEdit, 'an offering'),
+  ...routesFor(PROVIDERS, {
+    schema: providerEdit,
+    noun: 'a provider',
+    record: provider,
+    opened: { wines: rows, offerings: rows },
+  }),
+  ...routesFor(WINES, { schema: wineEdit, noun: 'a wine', record: wine }),
+  ...routesFor(OFFERINGS, {
+    schema: offeringEdit,
+    noun: 'an offering',
+    record: offeringRecord,
+    saved: { overbookedSlots },
+  }),
   {
     method: 'get',
     path: '/console/log',
     summary: 'What staff changed, newest first',
     query: pageQuery,
+    answer: { entries: staffLogEntry.array(), hasMore: flag },
     handle: ({ db }, { query }) => readStaffLog(db, query.page),
   },
 ].map((route) => ({ ...route, access: 'editor' }));

@@ -1,4 +1,6 @@
+import { z } from 'zod';
 import { oncePer } from '#core/collections.js';
+import { count, text } from '../answers/common.js';
 import { listStars } from '../lib/ratings/ratings.js';
 import { learnedFor } from '../lib/recommendations/recommend.js';
 import { cachedJson } from '../lib/json.js';
@@ -11,6 +13,7 @@ export default [
     path: '/crowd',
     summary: '[wine id, [raters, total stars]] for each wine with three raters or more, revalidated by ETag',
     access: 'anyone',
+    answer: { tallies: z.array(z.tuple([text, z.tuple([count, count])])) },
     handle: ({ crowd }, { req, res }) => talliesAnswer(crowd.current.tallies)(req, res),
   },
   {
@@ -18,6 +21,10 @@ export default [
     path: '/crowd/mine',
     summary: 'My tie-break values and second row, for the app to rank with when it has no signal',
     access: 'user',
+    answer: {
+      affinity: z.array(z.tuple([text, count])),
+      alsoLoved: z.array(z.object({ id: text, becauseOf: text })),
+    },
     async handle({ db, catalog, crowd }, { user }) {
       const ratings = await listStars(db, user.id);
       return learnedFor(catalog.current, crowd.current, ratings);

@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import { bookingOrder, staffExplanation } from '#core/schemas/booking.js';
 import { idParams, isoDate } from '#core/schemas/common.js';
+import { inboxThread, namedBooking, thread, troubledRefund } from '../answers/concierge.js';
+import { profile } from '../answers/taste.js';
+import { booking, item } from '../answers/trip.js';
 import { cancelSlot } from '../lib/bookings/endings.js';
 import { bookingsOn, requestQueue, requestsOf, troubledRefunds } from '../lib/concierge/desk.js';
 import { listInbox, threadFor } from '../lib/concierge/threads.js';
@@ -13,6 +16,7 @@ export default [
     path: '/desk',
     summary: 'The inbox, every pending request, and refunds that need attention',
     access: 'concierge',
+    answer: { threads: inboxThread.array(), requests: namedBooking.array(), refunds: troubledRefund.array() },
     handle: async (context) => ({
       threads: await listInbox(context),
       requests: await requestQueue(context),
@@ -25,6 +29,7 @@ export default [
     summary: "A thread with its traveller's itinerary, pending requests and palate",
     access: 'concierge',
     params: idParams,
+    answer: { thread, items: item.array(), requests: namedBooking.array(), profile: profile.nullable() },
     async handle(context, { user, params }) {
       const thread = await threadFor(context, user, params.id);
       return {
@@ -41,6 +46,7 @@ export default [
     summary: "A day's confirmed bookings",
     access: 'concierge',
     query: z.object({ date: isoDate.refine((date) => date >= '2000' && date < '3000', 'is out of range') }),
+    answer: { bookings: namedBooking.array() },
     handle: async (context, { query }) => ({ bookings: await bookingsOn(context, query.date) }),
   },
   {
@@ -50,6 +56,7 @@ export default [
     access: 'concierge',
     params: z.object({ id: bookingOrder.shape.slotId }),
     body: staffExplanation,
+    answer: { bookings: booking.array() },
     handle: async (context, { params, body }) => ({ bookings: await cancelSlot(context, params.id, body) }),
   },
 ];

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { requiredText } from '#core/schemas/common.js';
+import { text } from '../answers/common.js';
 import { geocode } from '../lib/geocode/geocode.js';
 
 export default [
@@ -9,6 +10,16 @@ export default [
     summary: 'Where a Napa County street address may be, best first; no candidates if it is unknown',
     access: 'editor',
     query: z.object({ address: requiredText(300) }),
+    answer: {
+      candidates: z.array(
+        z.object({
+          label: text,
+          lat: z.number(),
+          lng: z.number(),
+          precision: z.enum(['exact', 'estimated']),
+        }),
+      ),
+    },
     handle: async ({ db }, { query }) => ({ candidates: await geocode(db, query.address) }),
   },
 ];

@@ -1,5 +1,6 @@
 import { idParams } from '#core/schemas/common.js';
 import { itemChange, newPlan } from '#core/schemas/trip.js';
+import { item } from '../answers/trip.js';
 import {
   addPlan,
   changeItem,
@@ -14,6 +15,7 @@ export default [
     path: '/itinerary',
     summary: "My bookings and personal plans, earliest first, in the valley's dates and times",
     access: 'user',
+    answer: { items: item.array() },
     handle: async (context, { user }) => ({ items: await listItinerary(context, user.id) }),
   },
   {
@@ -23,6 +25,7 @@ export default [
     access: 'user',
     status: 201,
     body: newPlan,
+    answer: { item },
     handle: async (context, { user, body }) => ({ item: await addPlan(context, user.id, body) }),
   },
   {
@@ -32,6 +35,7 @@ export default [
     access: 'user',
     params: idParams,
     body: itemChange,
+    answer: { item },
     handle: async (context, { user, params, body }) => ({
       item: await changeItem(context, user.id, params.id, body),
     }),

@@ -1,4 +1,7 @@
 import { accountEdit } from '#core/schemas/account.js';
+import { user } from '../answers/account.js';
+import { cents } from '../answers/common.js';
+import { booking } from '../answers/trip.js';
 import { deleteAccount } from '../lib/accounts/deletion.js';
 import { updateUser } from '../lib/accounts/users.js';
 import { deletionPreview } from '../lib/bookings/account.js';
@@ -9,6 +12,7 @@ export default [
     path: '/me',
     summary: 'My account',
     access: 'user',
+    answer: { user },
     handle: (context, { user }) => ({ user }),
   },
   {
@@ -17,6 +21,7 @@ export default [
     summary: 'Set my display name',
     access: 'user',
     body: accountEdit,
+    answer: { user },
     handle: async ({ db }, { user, body }) => ({ user: await updateUser(db, user.id, body) }),
   },
   {
@@ -24,6 +29,11 @@ export default [
     path: '/me/deletion',
     summary: 'What deleting my account would cancel and refund',
     access: 'user',
+    answer: {
+      bookings: booking.extend({ refund: cents, forfeited: cents }).array(),
+      refund: cents,
+      forfeited: cents,
+    },
     handle: (context, { user }) => deletionPreview(context, user.id),
   },
   {

@@ -2,6 +2,8 @@ import { z } from 'zod';
 import { PROVIDER_TYPES } from '#core/catalog/vocabulary.js';
 import { oncePer } from '#core/collections.js';
 import { queryFlag } from '#core/schemas/common.js';
+import { offering } from '../answers/catalog.js';
+import { text } from '../answers/common.js';
 import { cachedJson } from '../lib/json.js';
 
 const answersOf = oncePer(() => new Map());
@@ -26,6 +28,7 @@ export default [
     summary: 'What can be booked: everything, one type of provider, or only the exclusives',
     access: 'anyone',
     query: z.object({ providerType: z.enum(PROVIDER_TYPES).optional(), exclusive: queryFlag.optional() }),
+    answer: { offerings: offering.extend({ providerName: text }).array() },
     handle: ({ catalog }, { query, req, res }) => answerFor(catalog.current, query)(req, res),
   },
 ];

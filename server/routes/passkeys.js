@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import { id } from '#core/schemas/common.js';
+import { ceremony, passkey, session, user } from '../answers/account.js';
+import { text } from '../answers/common.js';
 import {
   addPasskey,
   enrolmentOptions,
@@ -21,6 +23,7 @@ export default [
     path: '/auth/passkey/options',
     summary: 'Begin a passkey sign-in',
     access: 'anyone',
+    answer: ceremony,
     handle: async (context) => ({ options: await signInOptions(context) }),
   },
   {
@@ -29,6 +32,7 @@ export default [
     summary: 'Finish a passkey sign-in: gives a session or, with a PKCE challenge, a single-use code',
     access: 'anyone',
     body: z.object({ response, codeChallenge: pkceValue.optional() }),
+    answer: { token: text.optional(), user: user.optional(), code: text.optional() },
     handle: (context, { body }) => signInWithPasskey(context, body),
   },
   {
@@ -37,6 +41,7 @@ export default [
     summary: 'Trade a single-use code and its PKCE verifier for a session',
     access: 'anyone',
     body: z.object({ code: id, codeVerifier: pkceValue }),
+    answer: session,
     handle: (context, { body }) => exchangeCode(context, body),
   },
   {
@@ -44,6 +49,7 @@ export default [
     path: '/passkeys',
     summary: 'My passkeys',
     access: 'user',
+    answer: { passkeys: passkey.array() },
     handle: async ({ db }, { user }) => ({ passkeys: await listPasskeys(db, user.id) }),
   },
   {
@@ -51,6 +57,7 @@ export default [
     path: '/passkeys/options',
     summary: 'Begin adding a passkey',
     access: 'user',
+    answer: ceremony,
     handle: async (context, { user }) => ({ options: await enrolmentOptions(context, user) }),
   },
   {
@@ -59,6 +66,7 @@ export default [
     summary: 'Finish adding a passkey',
     access: 'user',
     body: z.object({ response }),
+    answer: { passkey },
     handle: async (context, { user, body }) => ({ passkey: await addPasskey(context, user, body.response) }),
   },
   {

@@ -1,5 +1,7 @@
 import { CARD_RETURN_LINK, cardSetup, newCard } from '#core/schemas/booking.js';
 import { idParams } from '#core/schemas/common.js';
+import { paymentMethod } from '../answers/account.js';
+import { text } from '../answers/common.js';
 import { listCards, removeCard, saveCard, startCardSetup } from '../lib/payments/cards.js';
 
 const RETURN_TO_APP = '/payment-methods/return';
@@ -10,6 +12,7 @@ export default [
     path: '/payment-methods',
     summary: 'My saved cards, newest first',
     access: 'user',
+    answer: { paymentMethods: paymentMethod.array() },
     handle: async (context, { user }) => ({ paymentMethods: await listCards(context, user.id) }),
   },
   {
@@ -18,6 +21,7 @@ export default [
     summary: "Open the processor's card page, which ends at returnPath or else in the phone app",
     access: 'user',
     body: cardSetup,
+    answer: { setupId: text, url: text },
     handle: (context, { user, body }) =>
       startCardSetup(context, user, body.returnPath ?? `/api${RETURN_TO_APP}`),
   },
@@ -26,6 +30,7 @@ export default [
     path: RETURN_TO_APP,
     summary: 'Sends a phone from the card page back to the app',
     access: 'anyone',
+    status: 302,
     handle: (context, { res }) => res.redirect(CARD_RETURN_LINK),
   },
   {
@@ -35,6 +40,7 @@ export default [
     access: 'user',
     status: 201,
     body: newCard,
+    answer: { paymentMethod },
     handle: async (context, { user, body }) => ({ paymentMethod: await saveCard(context, user, body) }),
   },
   {

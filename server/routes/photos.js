@@ -1,6 +1,8 @@
 import multer from 'multer';
+import { z } from 'zod';
 import { MOST_PHOTO_MB } from '#core/schemas/catalog.js';
 import { idParams } from '#core/schemas/common.js';
+import { text } from '../answers/common.js';
 import { readPhoto, storePhoto } from '../lib/catalog/photos.js';
 import { ApiError, found, invalidInput } from '../lib/errors.js';
 import { runMiddleware } from '../middleware/input.js';
@@ -25,9 +27,11 @@ export default [
   {
     method: 'post',
     path: '/photos',
-    summary: 'Upload a picture as the `photo` file of a multipart form',
+    summary: 'Upload a picture as JPEG, PNG or WebP',
     access: 'editor',
     status: 201,
+    upload: 'photo',
+    answer: { photo: z.object({ id: text, url: text }) },
     async handle(context, { req, res }) {
       const photo = await storePhoto(context, await uploadedBytes(req, res));
       res.locals.createdId = photo.id;
@@ -40,6 +44,7 @@ export default [
     summary: 'A photo, as WebP',
     access: 'anyone',
     params: idParams,
+    sends: 'image/webp',
     async handle({ db }, { params, res }) {
       const webp = found(await readPhoto(db, params.id), 'photo');
       res

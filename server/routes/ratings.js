@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { id } from '#core/schemas/common.js';
 import { ratingEdit, ratingRemoval } from '#core/schemas/rating.js';
+import { rating } from '../answers/taste.js';
 import { editRating, listRatings } from '../lib/ratings/ratings.js';
 
 export default [
@@ -9,6 +10,7 @@ export default [
     path: '/ratings',
     summary: 'My ratings, latest first',
     access: 'user',
+    answer: { ratings: rating.array() },
     handle: async ({ db }, { user }) => ({ ratings: await listRatings(db, user.id) }),
   },
   {
@@ -17,6 +19,7 @@ export default [
     summary: 'Rate a wine; gives the rating that stands, which a later edit may have set or deleted',
     access: 'user',
     body: ratingEdit,
+    answer: { rating: rating.nullable() },
     handle: async (context, { user, body }) => ({ rating: await editRating(context, user.id, body) }),
   },
   {
@@ -27,6 +30,7 @@ export default [
     params: z.object({ wineId: id }),
     query: ratingRemoval,
     body: ratingRemoval,
+    answer: { rating: rating.nullable() },
     handle: async (context, { user, params, query, body }) => ({
       rating: await editRating(context, user.id, { ...params, ...query, ...body, stars: null, note: '' }),
     }),

@@ -1,3 +1,5 @@
+import { flag } from '../answers/common.js';
+import { recommendedWine, recommendedWinery } from '../answers/taste.js';
 import { recommend } from '../lib/recommendations/recommend.js';
 import { readTaster } from '../lib/recommendations/taster.js';
 
@@ -8,6 +10,12 @@ export default [
     summary:
       'Wines and wineries for me, and what palates like mine love; the highest-rated without a profile',
     access: 'optional',
+    answer: {
+      personalized: flag,
+      wines: recommendedWine.array(),
+      wineries: recommendedWinery.array(),
+      alsoLoved: recommendedWine.array(),
+    },
     async handle({ db, catalog, crowd }, { user }) {
       const taster = await readTaster(db, user);
       return recommend(catalog.current, crowd.current, taster);

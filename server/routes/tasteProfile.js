@@ -1,4 +1,5 @@
 import { dismissal, tasteProfile, tasteProfileEdit } from '#core/schemas/taste.js';
+import { profile, suggestion } from '../answers/taste.js';
 import { readProfile, saveProfile } from '../lib/taste/profiles.js';
 import { dismissSuggestions, readSuggestions } from '../lib/taste/suggestions.js';
 
@@ -10,6 +11,7 @@ export default [
     path: '/taste-profile',
     summary: 'My taste profile, or null',
     access: 'user',
+    answer: { profile: profile.nullable() },
     handle: async ({ db }, { user }) => ({ profile: await readProfile(db, user.id) }),
   },
   {
@@ -18,6 +20,7 @@ export default [
     summary: 'Replace my taste profile; without byStyle, no style keeps sliders of its own',
     access: 'user',
     body: tasteProfile,
+    answer: { profile },
     handle: save,
   },
   {
@@ -26,6 +29,7 @@ export default [
     summary: 'Change some fields of my taste profile',
     access: 'user',
     body: tasteProfileEdit,
+    answer: { profile },
     handle: save,
   },
   {
@@ -34,6 +38,7 @@ export default [
     summary:
       'Changes that my ratings suggest, surest first; with styles, a whole profile for one that is empty',
     access: 'user',
+    answer: { suggestions: suggestion.array(), styles: profile.shape.styles.optional() },
     handle: (context, { user }) => readSuggestions(context, user.id),
   },
   {

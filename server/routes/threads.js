@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { id, idParams, queryNumber } from '#core/schemas/common.js';
 import { newMessage } from '#core/schemas/concierge.js';
+import { message, thread } from '../answers/concierge.js';
+import { booking } from '../answers/trip.js';
 import { acceptProposal, declineProposal } from '../lib/concierge/proposals.js';
 import { ownThread, readMessages, sendMessage, threadFor } from '../lib/concierge/threads.js';
 
@@ -10,6 +12,7 @@ export default [
     path: '/threads',
     summary: 'My thread with the concierges, with its unread count',
     access: 'user',
+    answer: { thread },
     handle: async (context, { user }) => ({ thread: await ownThread(context, user) }),
   },
   {
@@ -19,6 +22,7 @@ export default [
     access: 'user',
     params: idParams,
     query: z.object({ before: queryNumber(z.int().min(1)).optional() }),
+    answer: { messages: message.array() },
     handle: async (context, { user, params, query }) => ({
       messages: await readMessages(context, user, await threadFor(context, user, params.id), query.before),
     }),
@@ -30,6 +34,7 @@ export default [
     access: 'user',
     params: idParams,
     body: newMessage,
+    answer: { message },
     handle: async (context, { user, params, body }) => ({
       message: await sendMessage(context, user, await threadFor(context, user, params.id), body),
     }),
@@ -41,6 +46,7 @@ export default [
     access: 'user',
     params: idParams,
     body: z.object({ paymentMethodId: id.nullish() }),
+    answer: { booking },
     handle: async (context, { user, params, body }) => ({
       booking: await acceptProposal(context, user, params.id, body.paymentMethodId),
     }),
@@ -51,6 +57,7 @@ export default [
     summary: 'Decline a proposal',
     access: 'user',
     params: idParams,
+    answer: { message },
     handle: async (context, { user, params }) => ({
       message: await declineProposal(context, user, params.id),
     }),

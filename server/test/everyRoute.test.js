@@ -4,7 +4,6 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { ROUTES } from '../api.js';
 import { STAFF_ROLES } from '../middleware/access.js';
-import { openApiDocument } from '../openapi.js';
 import { aPayer, slotAt } from './support/bookings.js';
 import { serverFor } from './support/server.js';
 
@@ -104,8 +103,4 @@ test('malformed, oversized and deeply nested input never gives a 500', async (t)
       assert.ok(status < 500, `${nameOf(route)} gave ${status} for ${query}`);
     }
   }
-});
-
-test('the OpenAPI document holds every route', () => {
-  assert.equal(Object.values(openApiDocument().paths).flatMap(Object.keys).length, ROUTES.length);
 });

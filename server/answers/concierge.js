@@ -1,0 +1,48 @@
+import { z } from 'zod';
+import { cents, count, flag, instant, named, text } from './common.js';
+import { booking } from './trip.js';
+
+export const thread = named('Thread', {
+  id: text,
+  travellerId: text,
+  travellerName: text.nullable(),
+  conciergeId: text.nullable(),
+  lastMessageAt: instant.nullable(),
+  messageCount: count,
+  readByTraveller: count,
+  readByStaff: count,
+  unread: count.optional(),
+});
+export const inboxThread = thread.extend({ lastWords: text, awaitsReply: flag });
+
+export const message = named('Message', {
+  id: text,
+  threadId: text,
+  position: count,
+  senderId: text.nullable(),
+  body: text,
+  sentAt: instant,
+  proposalOfferingId: text.nullable(),
+  proposalSlotId: text.nullable(),
+  proposalPartySize: count.nullable(),
+  proposalNights: count.nullable(),
+  proposalAmount: cents.nullable(),
+  proposalTitle: text.nullable(),
+  proposalState: z.enum(['open', 'accepted', 'declined']).nullable(),
+  proposalObstacle: text.nullish().describe('The error code that accepting would meet now'),
+  proposalBookingId: text.optional(),
+});
+
+export const namedBooking = booking.extend({ travellerName: text.nullable() });
+
+export const troubledRefund = named('TroubledRefund', {
+  bookingId: text,
+  booking: booking.extend({ travellerName: text.nullish() }),
+  paymentRef: text,
+  amount: cents,
+  status: z.enum(['pending', 'failed']),
+  tries: count,
+  lastFailure: text.nullable(),
+  nextTryAt: instant.nullable(),
+  createdAt: instant,
+});
