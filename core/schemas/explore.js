@@ -11,7 +11,7 @@ export const FILTER_FIELDS = {
   sameDay: queryFlag,
   date: isoDate,
   partySize: queryNumber(z.int().min(1).max(MOST_GUESTS)),
-  priceTier: queryList(queryNumber(z.literal(PRICE_TIERS))),
+  priceTier: queryList(queryNumber(z.int().min(1).max(PRICE_TIERS.length))),
   tastingType: queryList(z.enum(TASTING_TYPES)),
   amenity: queryList(z.enum(AMENITIES)),
   maxKm: queryNumber(z.number().positive()),

@@ -49,7 +49,7 @@ export const booking = named('Booking', {
   phone: text.nullable(),
   wineIds: z.array(text),
   balloon: offering.shape.balloon,
-  checkIn: checkIn.nullable(),
+  checkIn: checkIn.or(z.null()),
 });
 
 export const item = named('ItineraryItem', {

@@ -29,7 +29,7 @@ export default [
     summary: "A thread with its traveller's itinerary, pending requests and palate",
     access: 'concierge',
     params: idParams,
-    answer: { thread, items: item.array(), requests: namedBooking.array(), profile: profile.nullable() },
+    answer: { thread, items: item.array(), requests: namedBooking.array(), profile: profile.or(z.null()) },
     async handle(context, { user, params }) {
       const thread = await threadFor(context, user, params.id);
       return {

@@ -19,7 +19,7 @@ export default [
     summary: 'Rate a wine; gives the rating that stands, which a later edit may have set or deleted',
     access: 'user',
     body: ratingEdit,
-    answer: { rating: rating.nullable() },
+    answer: { rating: rating.or(z.null()) },
     handle: async (context, { user, body }) => ({ rating: await editRating(context, user.id, body) }),
   },
   {
@@ -30,7 +30,7 @@ export default [
     params: z.object({ wineId: id }),
     query: ratingRemoval,
     body: ratingRemoval,
-    answer: { rating: rating.nullable() },
+    answer: { rating: rating.or(z.null()) },
     handle: async (context, { user, params, query, body }) => ({
       rating: await editRating(context, user.id, { ...params, ...query, ...body, stars: null, note: '' }),
     }),

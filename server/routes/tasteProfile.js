@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { dismissal, tasteProfile, tasteProfileEdit } from '#core/schemas/taste.js';
 import { profile, suggestion } from '../answers/taste.js';
 import { readProfile, saveProfile } from '../lib/taste/profiles.js';
@@ -11,7 +12,7 @@ export default [
     path: '/taste-profile',
     summary: 'My taste profile, or null',
     access: 'user',
-    answer: { profile: profile.nullable() },
+    answer: { profile: profile.or(z.null()) },
     handle: async ({ db }, { user }) => ({ profile: await readProfile(db, user.id) }),
   },
   {

@@ -33,5 +33,6 @@ test('the openapi command prints a document in which every reference resolves', 
     assert.ok(components.schemas[name], name);
   const { schema } = paths['/bookings'].post.responses[201].content['application/json'];
   assert.equal(schema.properties.booking.$ref, '#/components/schemas/Booking');
+  for (const [name, { type }] of Object.entries(components.schemas)) assert.equal(type, 'object', name);
   assert.ok(components.schemas.Booking.required.includes('refundedAmount'));
 });
