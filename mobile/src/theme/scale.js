@@ -11,8 +11,9 @@ export const DESK_WIDTH = 900;
 /** What a tab's content leaves free below itself for the floating bar, above the safe area. */
 export const DOCK_CLEARANCE = 104;
 
-/** How far text follows the system's font size. Headings are large already, so they stop sooner. */
+/** How far text follows the system's font size. Pinned bars and headings, which are large already, stop sooner. */
 export const MOST_GROWTH = 2;
+export const BAR_GROWTH = 1.4;
 export const HEADING_GROWTH = { display: 1.25, title: 1.4, heading: 1.65 };
 /** Below this window width, divided by the font scale, words no longer fit side by side. */
 export const CRAMPED_WIDTH = 290;

@@ -6,13 +6,13 @@ import { wineTitle } from '#core/catalog/catalog.js';
 import { formatPrice, formatTier, joinFacts } from '../../lib/format';
 import { SPACE } from '../../theme';
 import { MatchLine } from '../match/MatchLine';
-import { Card, RowCard, SHELF_CARD_WIDTH, Stack, Tag, Text } from '../ui';
+import { Card, RowCard, Stack, Tag, Text, useShelfCardWidth } from '../ui';
 import { PlaceArt } from './PlaceArt';
 import { WineArt } from './WineArt';
 
 function ShelfCard({ picture, title, caption, children, ...props }) {
   return (
-    <Card flush style={styles.card} {...props}>
+    <Card flush style={{ width: useShelfCardWidth() }} {...props}>
       <View style={styles.picture}>{picture}</View>
       <Stack gap="xs" style={styles.words}>
         <Text variant="strong" numberOfLines={2} style={styles.title}>
@@ -88,7 +88,6 @@ export function OfferingCard({ offering, provider, as = 'row', children, ...prop
 const LAYOUTS = { row: RowCard, shelf: ShelfCard };
 
 const styles = {
-  card: { width: SHELF_CARD_WIDTH },
   picture: { height: 104 },
   words: { padding: SPACE.md },
   title: { lineHeight: 19 },

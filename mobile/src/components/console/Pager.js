@@ -14,7 +14,7 @@ export function Pager({ page, hasMore, onChange }) {
     />
   );
   return (
-    <Row spread>
+    <Row spread wrap>
       {turn(-1, 'pager.previous', page === 1)}
       <Text variant="label" color="softInk" tabular aria-live="polite">
         {t('pager.page', { page })}

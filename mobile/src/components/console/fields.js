@@ -3,8 +3,10 @@ import { Children } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { SPACE } from '../../theme';
+import { SPACE, useTextScale } from '../../theme';
 import { Card, ChipGroup, FormField, Icon, Row, Section, Stack, Tap, Text } from '../ui';
+
+const LEAST_FIELD_WIDTH = 200;
 
 function useWords(name) {
   const { t, i18n } = useTranslation('console');
@@ -78,10 +80,11 @@ export function Check({ name, disabled, ...overrides }) {
 
 /** Fields that stand side by side where there is room. */
 export function Beside({ children }) {
+  const flexBasis = LEAST_FIELD_WIDTH * useTextScale();
   return (
     <Row wrap gap="md" style={styles.beside}>
       {Children.map(children, (child) => (
-        <View style={styles.share}>{child}</View>
+        <View style={[styles.share, { flexBasis }]}>{child}</View>
       ))}
     </Row>
   );
@@ -99,6 +102,6 @@ const styles = {
   check: { flexDirection: 'row', alignItems: 'center', alignSelf: 'flex-start', gap: SPACE.sm },
   checkLabel: { flexShrink: 1 },
   beside: { alignItems: 'flex-start' },
-  share: { flexGrow: 1, flexBasis: 200 },
+  share: { flexGrow: 1, flexShrink: 1 },
   part: { gap: SPACE.lg },
 };

@@ -1,9 +1,9 @@
-import { SPACE } from '../../theme';
+import { SPACE, useIsCramped } from '../../theme';
 import { Card, IconTile, Stack, Text } from '../ui';
 
 export function Shortcut({ icon, title, caption, onPress }) {
   return (
-    <Card onPress={onPress} style={[styles.card, caption && styles.roomy]}>
+    <Card onPress={onPress} style={[styles.card, !useIsCramped() && styles.sharing, caption && styles.roomy]}>
       <IconTile icon={icon} size={caption ? 52 : 38} />
       <Stack grow gap="none">
         <Text variant={caption ? 'subheading' : 'label'}>{title}</Text>
@@ -18,6 +18,7 @@ export function Shortcut({ icon, title, caption, onPress }) {
 }
 
 const styles = {
-  card: { flex: 1, flexDirection: 'row', alignItems: 'center', padding: SPACE.sm + 2, gap: SPACE.sm },
+  sharing: { flex: 1 },
+  card: { flexDirection: 'row', alignItems: 'center', padding: SPACE.sm + 2, gap: SPACE.sm },
   roomy: { padding: SPACE.lg, gap: SPACE.lg },
 };

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { GUTTER, SPACE, themedStyles } from '../../theme';
-import { Icon, Row, Text } from '../ui';
+import { BAR_GROWTH, GUTTER, SPACE, themedStyles } from '../../theme';
+import { Icon, MostGrowth, Row, Text } from '../ui';
 
 /** Puts the Offline banner above its children, which then no longer reach the status bar. */
 export function OfflineFrame({ offline, children }) {
@@ -11,15 +11,17 @@ export function OfflineFrame({ offline, children }) {
   return (
     <>
       {offline && (
-        <Row role="alert" style={[styles.banner, { paddingTop: insets.top + SPACE.sm }]}>
-          <Icon name="cloud-offline" size={16} color="amberInk" />
-          <Text variant="label" color="amberInk">
-            {t('offline.title')}
-          </Text>
-          <Text variant="caption" style={styles.detail}>
-            {t('offline.detail')}
-          </Text>
-        </Row>
+        <MostGrowth value={BAR_GROWTH}>
+          <Row role="alert" style={[styles.banner, { paddingTop: insets.top + SPACE.sm }]}>
+            <Icon name="cloud-offline" size={16} color="amberInk" />
+            <Text variant="label" color="amberInk">
+              {t('offline.title')}
+            </Text>
+            <Text variant="caption" style={styles.detail}>
+              {t('offline.detail')}
+            </Text>
+          </Row>
+        </MostGrowth>
       )}
       <SafeAreaInsetsContext value={offline ? { ...insets, top: 0 } : insets}>
         {children}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LEVELS } from '#core/taste/palate.js';
-import { SPACE, themedStyles } from '../../theme';
+import { SPACE, themedStyles, useIsCramped } from '../../theme';
 import { Icon, Row, Stack, Tap, Text } from '../ui';
 import { levelName } from './wording';
 
@@ -53,7 +53,7 @@ export function LevelRow({ attribute, said, shown, ...row }) {
       note={shown !== null && t('palate.ratingsShow', { name: levelName(attribute, Math.round(shown)) })}
       {...row}
     >
-      <Scale said={said} shown={shown} />
+      {!useIsCramped() && <Scale said={said} shown={shown} />}
     </AnswerRow>
   );
 }
@@ -66,9 +66,9 @@ export function Legend({ lovedCount }) {
   return (
     <Row wrap gap="lg" style={styles.legend}>
       {Object.entries(entries).map(([mark, meaning]) => (
-        <Row key={mark}>
+        <Row key={mark} style={styles.shrinking}>
           <View style={[styles[mark], styles.inLegend]} />
-          <Text variant="caption" color="softInk">
+          <Text variant="caption" color="softInk" style={styles.shrinking}>
             {meaning}
           </Text>
         </Row>
@@ -100,5 +100,6 @@ const useStyles = themedStyles(({ colors }) => ({
   said: { ...disc(12), backgroundColor: colors.claret },
   shown: { ...disc(20), borderWidth: 2, borderStyle: 'dashed', borderColor: colors.infoInk },
   legend: { justifyContent: 'center', rowGap: SPACE.xs },
+  shrinking: { flexShrink: 1 },
   inLegend: { position: 'relative', marginLeft: 0 },
 }));

@@ -3,14 +3,18 @@ import { View } from 'react-native';
 import { LEVELS, MIDDLE_LEVEL } from '#core/taste/palate.js';
 import { haptics } from '../../lib/haptics';
 import { Slider } from '../../lib/Slider';
-import { useColors } from '../../theme';
+import { useColors, useIsCramped } from '../../theme';
 import { Row, Tap, Text } from '../ui';
 import { levelName } from './wording';
 
-/** One attribute from 1 to 5, with every stop named. While `value` is null the thumb rests, grey, at `resting`. */
+/**
+ * One attribute from 1 to 5, with every stop named, or in large text numbered. While `value` is null the thumb
+ * rests, grey, at `resting`.
+ */
 export function LevelSlider({ attribute, value, resting = MIDDLE_LEVEL, restingText, onChange }) {
   const { t } = useTranslation('taste');
   const colors = useColors();
+  const cramped = useIsCramped();
   const name = levelName(attribute, value);
 
   function choose(level) {
@@ -47,11 +51,16 @@ export function LevelSlider({ attribute, value, resting = MIDDLE_LEVEL, restingT
               color={level === value ? 'amberInk' : 'softInk'}
               centered
             >
-              {levelName(attribute, level)}
+              {cramped ? level : levelName(attribute, level)}
             </Text>
           </Tap>
         ))}
       </Row>
+      {cramped && value !== null && (
+        <Text variant="label" color="amberInk" centered aria-hidden>
+          {name}
+        </Text>
+      )}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { isEmptyProfile } from '#core/taste/score.js';
-import { Row, Stack, Text } from '../ui';
+import { FoldingRow, Stack, Text } from '../ui';
 import { PalateChart } from './PalateChart';
 import { describePalate } from './wording';
 
@@ -8,7 +8,7 @@ import { describePalate } from './wording';
 export function PalateSummary({ profile, title }) {
   const { t } = useTranslation('taste');
   return (
-    <Row gap="md" style={styles.summary}>
+    <FoldingRow gap="md" style={styles.summary}>
       <PalateChart levels={profile} width={68} />
       <Stack grow gap="none">
         {Boolean(title) && <Text variant="subheading">{title}</Text>}
@@ -16,7 +16,7 @@ export function PalateSummary({ profile, title }) {
           {isEmptyProfile(profile) ? t('palate.none.short') : describePalate(profile)}
         </Text>
       </Stack>
-    </Row>
+    </FoldingRow>
   );
 }
 

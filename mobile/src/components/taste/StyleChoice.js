@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { WINE_STYLES } from '#core/catalog/vocabulary.js';
-import { RADIUS, SPACE, themedStyles, useColors, WINE_COLOURS } from '../../theme';
+import { RADIUS, SPACE, themedStyles, useColors, useTextScale, WINE_COLOURS } from '../../theme';
 import { Icon, Row, Tap, Text } from '../ui';
 
 // Each style's glass: its bowl, the wine in it, and where the stem begins.
@@ -13,6 +13,7 @@ const GLASSES = {
   sparkling: ['M15 2h10c2 18 2 35-5 35s-7-17-5-35Z', 'M14.2 11h11.6c.7 14-.3 26-5.8 26s-6.5-12-5.8-26Z', 37],
   dessert: ['M15 16h10c4 11 3 20-5 20s-9-9-5-20Z', 'M12.7 26h14.6c0 6-2 10-7.3 10s-7.3-4-7.3-10Z', 36],
 };
+const TILE_WIDTH = 80;
 const BUBBLES = [
   [18, 17],
   [22, 22],
@@ -42,6 +43,7 @@ export function GlassArt({ style, height = 52 }) {
 export function StyleChoice({ value, onChange }) {
   const { t } = useTranslation('taste');
   const styles = useStyles();
+  const flexBasis = TILE_WIDTH * useTextScale(1.4);
   return (
     <Row wrap role="group" aria-label={t('styles.label')} style={styles.tiles}>
       {WINE_STYLES.map((style) => {
@@ -54,7 +56,7 @@ export function StyleChoice({ value, onChange }) {
             label={t(`style.${style}`)}
             haptic="select"
             onPress={() => onChange(chosen ? value.filter((other) => other !== style) : [...value, style])}
-            style={[styles.tile, chosen && styles.chosen]}
+            style={[styles.tile, { flexBasis }, chosen && styles.chosen]}
           >
             <GlassArt style={style} />
             <Text variant="label" color={chosen ? 'amberInk' : 'ink'} centered>
@@ -71,7 +73,6 @@ export function StyleChoice({ value, onChange }) {
 const useStyles = themedStyles(({ colors }) => ({
   tiles: { justifyContent: 'center', alignItems: 'stretch' },
   tile: {
-    flexBasis: 88,
     flexGrow: 1,
     alignItems: 'center',
     gap: SPACE.sm,

@@ -4,7 +4,7 @@ import { wineTitle } from '#core/catalog/catalog.js';
 import { joinWords } from '../../lib/words';
 import { RADIUS, themedStyles } from '../../theme';
 import { WineArt } from '../catalog/WineArt';
-import { Row, Text } from '../ui';
+import { FoldingRow, Row, Stack, Text } from '../ui';
 
 const MOST_NAMED = 3;
 
@@ -15,7 +15,7 @@ export function SuggestionEvidence({ wines }) {
   const named = wines.slice(0, MOST_NAMED);
   const more = wines.length - named.length;
   return (
-    <Row gap="lg">
+    <FoldingRow gap="lg">
       <Row gap="none">
         {named.map((wine) => (
           <View key={wine.id} style={styles.bottle}>
@@ -23,10 +23,12 @@ export function SuggestionEvidence({ wines }) {
           </View>
         ))}
       </Row>
-      <Text variant="caption" color="softInk" style={styles.names}>
-        {joinWords([...named.map(wineTitle), ...(more ? [t('suggestion.more', { count: more })] : [])])}
-      </Text>
-    </Row>
+      <Stack grow>
+        <Text variant="caption" color="softInk">
+          {joinWords([...named.map(wineTitle), ...(more ? [t('suggestion.more', { count: more })] : [])])}
+        </Text>
+      </Stack>
+    </FoldingRow>
   );
 }
 
@@ -41,5 +43,4 @@ const useStyles = themedStyles(({ colors }) => ({
     borderColor: colors.card,
     backgroundColor: colors.card,
   },
-  names: { flex: 1 },
 }));

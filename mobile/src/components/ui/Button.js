@@ -1,6 +1,7 @@
 import { ActivityIndicator } from 'react-native';
 import { RADIUS, SPACE, TARGET, useTheme } from '../../theme';
 import { Icon } from './Icon';
+import { useGrowth } from './Stack';
 import { Tap } from './Tap';
 import { Text } from './Text';
 
@@ -14,6 +15,7 @@ const VARIANTS = {
 /** `title` is shown; `label`, if given, is spoken instead. */
 export function Button({ title, variant = 'primary', compact, icon, busy, disabled, grow, style, ...props }) {
   const { colors } = useTheme();
+  const growth = useGrowth();
   const { ground, ink, line = ground } = VARIANTS[variant];
   const paint = { backgroundColor: colors[ground], borderColor: colors[line] ?? 'transparent' };
   return (
@@ -21,7 +23,7 @@ export function Button({ title, variant = 'primary', compact, icon, busy, disabl
       haptic="press"
       disabled={disabled || busy}
       aria-busy={busy}
-      style={[styles.button, compact && styles.compact, grow && styles.grow, paint, style]}
+      style={[styles.button, compact && styles.compact, grow && growth, paint, style]}
       {...props}
     >
       {busy ? (
@@ -49,6 +51,7 @@ export function IconButton({ icon, color = 'ink', size = 22, floating, style, ..
 const styles = {
   button: {
     minHeight: 52,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -59,7 +62,6 @@ const styles = {
     borderWidth: 1,
   },
   compact: { minHeight: TARGET, paddingHorizontal: SPACE.md, gap: 6 },
-  grow: { flex: 1 },
   title: { flexShrink: 1 },
   round: {
     width: TARGET,

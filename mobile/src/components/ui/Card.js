@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { RADIUS, SPACE, themedStyles } from '../../theme';
+import { RADIUS, SPACE, themedStyles, useIsCramped } from '../../theme';
 import { Icon } from './Icon';
 import { Row, Stack } from './Stack';
 import { Tap } from './Tap';
@@ -12,13 +12,14 @@ export function Card({ flush, highlighted, style, ...props }) {
   return props.onPress ? <Tap sink={0.985} style={look} {...props} /> : <View style={look} {...props} />;
 }
 
-/** A list's card: a thumbnail or icon, a title, a caption, then children, and `end` or a chevron. */
+/** A list's card: a thumbnail or icon, a title, a caption, then children, and `end` or a chevron. Large text takes the picture's room. */
 export function RowCard({ picture, icon, title, caption, children, end, style, ...props }) {
   const styles = useStyles();
+  const roomy = !useIsCramped();
   return (
     <Card style={[styles.rowCard, style]} {...props}>
-      {picture && <View style={styles.picture}>{picture}</View>}
-      {icon && <IconTile icon={icon} />}
+      {roomy && picture && <View style={styles.picture}>{picture}</View>}
+      {roomy && icon && <IconTile icon={icon} />}
       <Stack grow style={styles.words}>
         <Text variant="strong">{title}</Text>
         {Boolean(caption) && (
@@ -42,18 +43,24 @@ export function IconTile({ icon, size = 40 }) {
   );
 }
 
-/** One line of a summary: what it is on the left, its value on the right. */
+/** One line of a summary: what it is on the left, its value on the right, or beneath it in large text. */
 export function Fact({ name, value, strong }) {
   const styles = useStyles();
+  const cramped = useIsCramped();
+  const Line = cramped ? Stack : Row;
   return (
-    <Row gap="lg" spread style={styles.fact}>
-      <Text color={strong ? 'ink' : 'softInk'} variant={strong ? 'strong' : 'body'} style={styles.factName}>
+    <Line gap={cramped ? 'none' : 'lg'} style={styles.fact}>
+      <Text
+        color={strong ? 'ink' : 'softInk'}
+        variant={strong ? 'strong' : 'body'}
+        style={!cramped && styles.factName}
+      >
         {name}
       </Text>
-      <Text variant="strong" tabular style={styles.factValue}>
+      <Text variant="strong" tabular style={!cramped && styles.factValue}>
         {value}
       </Text>
-    </Row>
+    </Line>
   );
 }
 

@@ -7,8 +7,8 @@ import { Failure } from './Notice';
 import { Stack } from './Stack';
 import { Text } from './Text';
 
-// In the platform's own modal, which holds focus and closes on Escape or Back.
-export function Dialog({ visible, title, onClose, children }) {
+/** In the platform's own modal, which holds focus and closes on Escape or Back. `footer` stays in view. */
+export function Dialog({ visible, title, footer, onClose, children }) {
   const styles = useStyles();
   if (!visible) return null;
   return (
@@ -21,6 +21,11 @@ export function Dialog({ visible, title, onClose, children }) {
             </Text>
             {children}
           </ScrollView>
+          {footer && (
+            <Stack gap="sm" style={styles.footer}>
+              {footer}
+            </Stack>
+          )}
         </Surface>
       </KeyboardAvoidingView>
     </Modal>
@@ -71,9 +76,11 @@ const useStyles = themedStyles(({ colors }) => ({
   dialog: {
     width: '100%',
     maxWidth: 440,
-    maxHeight: '86%',
+    maxHeight: '92%',
+    overflow: 'hidden',
     borderRadius: RADIUS.sheet,
     backgroundColor: colors.card,
   },
   content: { padding: 20, gap: SPACE.lg },
+  footer: { paddingHorizontal: 20, paddingVertical: SPACE.md, borderTopWidth: 1, borderColor: colors.line },
 }));

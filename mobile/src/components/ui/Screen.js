@@ -4,12 +4,24 @@ import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { DOCK_CLEARANCE, GUTTER, READING_WIDTH, SPACE, TARGET, themedStyles, WIDE_WIDTH } from '../../theme';
+import {
+  BAR_GROWTH,
+  DOCK_CLEARANCE,
+  GUTTER,
+  READING_WIDTH,
+  SPACE,
+  TARGET,
+  themedStyles,
+  useTextScale,
+  WIDE_WIDTH,
+} from '../../theme';
 import { IconButton } from './Button';
 import { Row, Stack } from './Stack';
-import { Text } from './Text';
+import { MostGrowth, Text } from './Text';
 
 const COVER_HEIGHT = 230;
+// Actions that would leave the title less than this move to a line of their own.
+const LEAST_TITLE_WIDTH = 72;
 
 const useIsTab = () => use(BottomTabBarHeightContext) !== undefined;
 
@@ -42,6 +54,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const isTab = useIsTab();
   const clearance = useBottomClearance();
+  const titleWidth = LEAST_TITLE_WIDTH * useTextScale();
   const column = [styles.column, { maxWidth: wide ? WIDE_WIDTH : READING_WIDTH }];
   const leave =
     onBack ?? (() => (navigation.canGoBack() ? navigation.goBack() : navigation.navigate('Tabs')));
@@ -51,7 +64,7 @@ export function Screen({
       pointerEvents="box-none"
       style={[styles.header, { paddingTop: insets.top + SPACE.sm }, cover && styles.overCover]}
     >
-      <Row pointerEvents="box-none" style={[column, styles.bar, !isTab && styles.barWithBack]}>
+      <Row wrap pointerEvents="box-none" style={[column, styles.bar, !isTab && styles.barWithBack]}>
         {!isTab && (
           <IconButton
             icon={modal ? 'close' : 'chevron-back'}
@@ -60,26 +73,26 @@ export function Screen({
             onPress={leave}
           />
         )}
-        <Stack grow gap="none" style={styles.titles}>
+        <Stack gap="none" style={[styles.titles, { flexBasis: titleWidth }]}>
           {Boolean(title) && !cover && (
             <Text variant={isTab ? 'title' : 'heading'} level={1} numberOfLines={2}>
               {title}
             </Text>
           )}
           {Boolean(subtitle) && (
-            <Text variant="caption" color="softInk">
+            <Text variant="caption" color="softInk" numberOfLines={2}>
               {subtitle}
             </Text>
           )}
         </Stack>
-        {actions}
+        {actions && <Row style={styles.actions}>{actions}</Row>}
       </Row>
     </View>
   );
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
-      {header}
+      <MostGrowth value={BAR_GROWTH}>{header}</MostGrowth>
       {scroll ? (
         <ScrollView
           keyboardShouldPersistTaps="handled"
@@ -113,7 +126,8 @@ const useStyles = themedStyles(({ colors }) => ({
   overCover: { position: 'absolute', left: 0, right: 0, zIndex: 1 },
   bar: { minHeight: TARGET, paddingHorizontal: GUTTER },
   barWithBack: { paddingLeft: SPACE.sm },
-  titles: { pointerEvents: 'none' },
+  titles: { flexGrow: 1, flexShrink: 1, pointerEvents: 'none' },
+  actions: { flexWrap: 'wrap', maxWidth: '100%' },
   scrolled: { flexGrow: 1 },
   cover: { overflow: 'hidden', marginBottom: SPACE.xs },
   content: { flexGrow: 1, paddingHorizontal: GUTTER, paddingTop: SPACE.md, gap: SPACE.xl },

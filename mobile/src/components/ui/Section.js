@@ -1,16 +1,20 @@
 import { Children } from 'react';
 import { ScrollView } from 'react-native';
-import { GUTTER, SPACE } from '../../theme';
-import { Row, Stack } from './Stack';
+import { GUTTER, SPACE, useTextScale } from '../../theme';
+import { FoldingRow, Stack } from './Stack';
 import { Text } from './Text';
 
-export const SHELF_CARD_WIDTH = 176;
+const SHELF_CARD_WIDTH = 176;
+// The next card still peeks out on a small phone.
+const MOST_CARD_GROWTH = 1.65;
+
+export const useShelfCardWidth = () => Math.round(SHELF_CARD_WIDTH * useTextScale(MOST_CARD_GROWTH));
 
 /** A titled part of a screen. `minor` makes it a part of another section. */
 export function Section({ title, subtitle, action, minor, children }) {
   return (
     <Stack role="group" aria-label={title}>
-      <Row>
+      <FoldingRow>
         <Stack grow gap="none">
           <Text variant={minor ? 'subheading' : 'heading'} level={minor ? 3 : 2}>
             {title}
@@ -22,7 +26,7 @@ export function Section({ title, subtitle, action, minor, children }) {
           )}
         </Stack>
         {action}
-      </Row>
+      </FoldingRow>
       {children}
     </Stack>
   );
@@ -30,11 +34,12 @@ export function Section({ title, subtitle, action, minor, children }) {
 
 /** Cards that scroll sideways to the screen's edges. */
 export function ShelfRow({ children }) {
+  const cardWidth = useShelfCardWidth();
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
-      snapToInterval={SHELF_CARD_WIDTH + SPACE.md}
+      snapToInterval={cardWidth + SPACE.md}
       decelerationRate="fast"
       style={styles.bleed}
       contentContainerStyle={styles.cards}

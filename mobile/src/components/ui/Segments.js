@@ -1,7 +1,6 @@
-import { View } from 'react-native';
 import { RADIUS, SPACE, themedStyles } from '../../theme';
 import { Icon } from './Icon';
-import { Row } from './Stack';
+import { FoldingRow, Row } from './Stack';
 import { Tap } from './Tap';
 import { Text } from './Text';
 
@@ -9,7 +8,7 @@ import { Text } from './Text';
 export function Segments({ label, options, value, onChange, style }) {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+    <FoldingRow gap="none" role="radiogroup" aria-label={label} style={[styles.track, style]}>
       {options.map((option) => {
         const chosen = option.value === value;
         const ink = chosen ? 'ink' : 'softInk';
@@ -31,12 +30,12 @@ export function Segments({ label, options, value, onChange, style }) {
           </Tap>
         );
       })}
-    </View>
+    </FoldingRow>
   );
 }
 
 const useStyles = themedStyles(({ colors, lift, dark }) => ({
-  track: { flexDirection: 'row', borderRadius: RADIUS.control, backgroundColor: colors.inset },
+  track: { alignItems: 'stretch', borderRadius: RADIUS.control, backgroundColor: colors.inset },
   segment: { flexGrow: 1, flexShrink: 1, padding: 3 },
   face: {
     flexGrow: 1,

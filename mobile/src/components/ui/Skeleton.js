@@ -3,19 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { Animated, View } from 'react-native';
 import { NATIVE_DRIVER, useReducedMotion } from '../../lib/motion';
 import { RADIUS, SPACE, useColors } from '../../theme';
-import { SHELF_CARD_WIDTH } from './Section';
+import { useShelfCardWidth } from './Section';
 
 const BREATH_MS = 600;
 const SHAPES = {
   rows: { count: 4, block: { height: 86 } },
   row: { count: 1, block: { height: 86 } },
-  shelf: { count: 6, block: { height: 200, width: SHELF_CARD_WIDTH }, flow: { flexDirection: 'row' } },
+  shelf: { count: 6, block: { height: 200 }, flow: { flexDirection: 'row' } },
 };
 
 /** Blocks in the shape of what is loading: 'rows', 'row' or 'shelf'. */
 export function Skeleton({ shape = 'rows' }) {
   const { t } = useTranslation();
   const colors = useColors();
+  const cardWidth = useShelfCardWidth();
   const still = useReducedMotion();
   const [opacity] = useState(() => new Animated.Value(1));
 
@@ -32,7 +33,14 @@ export function Skeleton({ shape = 'rows' }) {
   return (
     <Animated.View role="progressbar" aria-label={t('loading')} style={[styles.blocks, flow, { opacity }]}>
       {Array.from({ length: count }, (_, at) => (
-        <View key={at} style={[block, { borderRadius: RADIUS.card, backgroundColor: colors.pressed }]} />
+        <View
+          key={at}
+          style={[
+            block,
+            flow && { width: cardWidth },
+            { borderRadius: RADIUS.card, backgroundColor: colors.pressed },
+          ]}
+        />
       ))}
     </Animated.View>
   );

@@ -1,9 +1,16 @@
+import { createContext, use } from 'react';
 import { View } from 'react-native';
 import { SPACE, useIsCramped } from '../../theme';
 
+const Folded = createContext(false);
+
+/** The style that takes the room that is left. In a folded row it first asks for the room that its words need. */
+export const useGrowth = () => (use(Folded) ? styles.growFromContent : styles.grow);
+
 /** Children one above another. `gap` is a key of SPACE; `grow` takes the room that is left. */
 export function Stack({ gap = 'md', grow, style, ...props }) {
-  return <View style={[{ gap: SPACE[gap] }, grow && styles.grow, style]} {...props} />;
+  const growth = useGrowth();
+  return <View style={[{ gap: SPACE[gap] }, grow && growth, style]} {...props} />;
 }
 
 /** Children side by side, centred on their height. */
@@ -13,15 +20,20 @@ export function Row({ gap = 'sm', wrap, spread, style, ...props }) {
   );
 }
 
-/** A Row that becomes a Stack when large text leaves no room. */
-export function FoldingRow({ style, ...props }) {
-  return <Row style={[style, useIsCramped() && styles.folded]} {...props} />;
+/** A Row whose children move to lines of their own when large text leaves them no room side by side. */
+export function FoldingRow({ children, ...props }) {
+  const cramped = useIsCramped();
+  return (
+    <Row wrap={cramped} {...props}>
+      <Folded value={cramped}>{children}</Folded>
+    </Row>
+  );
 }
 
 const styles = {
   grow: { flex: 1, minWidth: 0 },
+  growFromContent: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
   row: { flexDirection: 'row', alignItems: 'center' },
-  folded: { flexDirection: 'column', alignItems: 'stretch' },
   wrap: { flexWrap: 'wrap' },
   spread: { justifyContent: 'space-between' },
 };

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { SPACE } from '../../theme';
+import { SPACE, useIsCramped } from '../../theme';
 import { Icon, Row, Text } from '../ui';
 
 const ICONS = {
@@ -19,10 +19,11 @@ const ICONS = {
 
 export function Amenities({ amenities }) {
   const { t } = useTranslation();
+  const width = useIsCramped() ? '100%' : '50%';
   return (
     <Row wrap role="list" style={styles.grid}>
       {amenities.map((amenity) => (
-        <Row key={amenity} role="listitem" style={styles.amenity}>
+        <Row key={amenity} role="listitem" style={[styles.amenity, { width }]}>
           <Icon name={ICONS[amenity]} />
           <Text style={styles.name}>{t(`amenity.${amenity}`)}</Text>
         </Row>
@@ -33,6 +34,6 @@ export function Amenities({ amenities }) {
 
 const styles = {
   grid: { columnGap: 0, rowGap: SPACE.md },
-  amenity: { width: '50%', paddingRight: SPACE.sm },
+  amenity: { paddingRight: SPACE.sm },
   name: { flexShrink: 1 },
 };

@@ -1,6 +1,6 @@
 import { Children } from 'react';
 import { View } from 'react-native';
-import { RADIUS, SPACE, themedStyles } from '../../theme';
+import { RADIUS, SPACE, themedStyles, useIsCramped } from '../../theme';
 import { Row, Text } from '../ui';
 
 /** One figure with its caption. `mark` stands before it: a star, or a band's shape. */
@@ -21,13 +21,14 @@ export function Figure({ value, caption, mark, color }) {
   );
 }
 
-/** The few figures that sum up a wine or a winery, side by side. */
+/** The few figures that sum up a wine or a winery, side by side, or in large text one above another. */
 export function FigureStrip({ children }) {
   const styles = useStyles();
+  const cramped = useIsCramped();
   return (
-    <View style={styles.strip}>
+    <View style={[styles.strip, !cramped && styles.across]}>
       {Children.toArray(children).map((figure, at) => (
-        <View key={figure.key} style={[styles.cell, at > 0 && styles.ruled]}>
+        <View key={figure.key} style={cramped ? styles.line : [styles.cell, at > 0 && styles.ruled]}>
           {figure}
         </View>
       ))}
@@ -37,11 +38,12 @@ export function FigureStrip({ children }) {
 
 const useStyles = themedStyles(({ colors }) => ({
   strip: {
-    flexDirection: 'row',
     paddingVertical: SPACE.md,
     borderRadius: RADIUS.card,
     backgroundColor: colors.inset,
   },
+  across: { flexDirection: 'row' },
+  line: { padding: SPACE.sm },
   cell: { flex: 1, minWidth: 0, paddingHorizontal: SPACE.sm },
   ruled: { borderLeftWidth: 1, borderColor: colors.firmLine },
   figure: { alignItems: 'center' },

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { wineTitle } from '#core/catalog/catalog.js';
 import { formatPrice, joinFacts } from '../../lib/format';
-import { RADIUS, SPACE, themedStyles } from '../../theme';
+import { RADIUS, SPACE, themedStyles, useIsCramped } from '../../theme';
 import { WineArt } from '../catalog/WineArt';
 import { MatchLine } from '../match/MatchLine';
 import { Card, Icon, Row, Stack, Tap, Text } from '../ui';
@@ -15,11 +15,11 @@ export function GuidePick({ pick: { wine, pairing, mood, tasting }, purpose, ban
   const reason = [t(`guide.pairing.${pairing}`, words), mood && t(`guide.reason.${mood}`, words)];
   return (
     <Card flush role="group" aria-label={wineTitle(wine)}>
-      <Tap sink={0.985} onPress={onWine} style={styles.wine}>
+      <Tap sink={0.985} onPress={onWine} style={[styles.wine, useIsCramped() && styles.stacked]}>
         <View style={styles.picture}>
           <WineArt wine={wine} />
         </View>
-        <Stack grow gap="xs">
+        <Stack gap="xs" style={styles.words}>
           <Stack gap="none">
             <Text variant="subheading">{wineTitle(wine)}</Text>
             <Text variant="caption" color="softInk">
@@ -54,6 +54,8 @@ export function GuidePick({ pick: { wine, pairing, mood, tasting }, purpose, ban
 
 const useStyles = themedStyles(({ colors }) => ({
   wine: { flexDirection: 'row', gap: SPACE.md, padding: SPACE.md },
+  stacked: { flexDirection: 'column' },
+  words: { flexGrow: 1, flexShrink: 1 },
   picture: { width: 84, height: 104, borderRadius: RADIUS.control, overflow: 'hidden' },
   place: {
     flexDirection: 'row',

@@ -1,12 +1,13 @@
-import { SPACE } from '../../theme';
+import { SPACE, useIsCramped } from '../../theme';
 import { Card, IconTile, Row, Text } from '../ui';
 
-/** Answers as tiles, two or more to a row. `options` is [{ value, title, icon }]. */
+/** Answers as tiles, two to a row where they fit. `options` is [{ value, title, icon }]. */
 export function GuideTiles({ options, onChoose }) {
+  const flexBasis = useIsCramped() ? '100%' : '45%';
   return (
     <Row wrap style={styles.grid}>
       {options.map(({ value, title, icon }) => (
-        <Card key={value} onPress={() => onChoose(value)} style={styles.tile}>
+        <Card key={value} onPress={() => onChoose(value)} style={[styles.tile, { flexBasis }]}>
           <IconTile icon={icon} size={36} />
           <Text variant="label" style={styles.title}>
             {title}
@@ -19,6 +20,6 @@ export function GuideTiles({ options, onChoose }) {
 
 const styles = {
   grid: { alignItems: 'stretch' },
-  tile: { flexBasis: '45%', flexGrow: 1, flexDirection: 'row', alignItems: 'center', padding: SPACE.md },
+  tile: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', padding: SPACE.md },
   title: { flex: 1 },
 };

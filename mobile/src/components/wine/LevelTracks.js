@@ -1,12 +1,14 @@
 // A wine's five attributes, each on a track of five stops, with my own level laid over it.
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { RADIUS, themedStyles } from '../../theme';
+import { RADIUS, themedStyles, useIsCramped, useTextScale } from '../../theme';
 import { levelName } from '../taste/wording';
 import { Row, Stack, Text } from '../ui';
 
 const STOPS = [1, 2, 3, 4, 5];
 const RING = 22;
+const NAME_WIDTH = 100;
+const APART_WIDTH = 52;
 
 const along = (steps) => `${(steps / (STOPS.length - 1)) * 100}%`;
 
@@ -33,6 +35,8 @@ function Track({ level, wanted, gap, estimated }) {
 function Level({ attribute, compared, ...levels }) {
   const { t } = useTranslation('wine');
   const styles = useStyles();
+  const scale = useTextScale();
+  const cramped = useIsCramped();
   const { level, wanted, gap, estimated } = levels;
   const name = t(`attribute.${attribute}`);
   const word = level === null ? t('levels.unknown') : levelName(attribute, level);
@@ -42,8 +46,8 @@ function Level({ attribute, compared, ...levels }) {
     wanted !== null && t('levels.spokenMine', { wanted }),
   ];
   return (
-    <Row gap="md" accessible role="img" aria-label={spoken.filter(Boolean).join(', ')}>
-      <Stack gap="none" style={styles.words}>
+    <Row wrap gap="md" accessible role="img" aria-label={spoken.filter(Boolean).join(', ')}>
+      <Stack gap="none" style={{ width: cramped ? '100%' : NAME_WIDTH * scale }}>
         <Text variant="label">{name}</Text>
         <Text variant="caption" color="softInk">
           {estimated ? t('levels.wordEstimated', { word }) : word}
@@ -51,7 +55,12 @@ function Level({ attribute, compared, ...levels }) {
       </Stack>
       <Track {...levels} />
       {compared && (
-        <Text variant="caption" color={gap === 0 ? 'claretInk' : 'softInk'} tabular style={styles.apart}>
+        <Text
+          variant="caption"
+          color={gap === 0 ? 'claretInk' : 'softInk'}
+          tabular
+          style={[styles.apart, { width: APART_WIDTH * scale }]}
+        >
           {gap !== null && t('levels.apart', { count: gap })}
         </Text>
       )}
@@ -98,8 +107,7 @@ export function LevelTracks({ levels, varietal }) {
 const disc = (size) => ({ width: size, height: size, borderRadius: RADIUS.pill });
 
 const useStyles = themedStyles(({ colors }) => ({
-  words: { width: 100 },
-  apart: { width: 52, textAlign: 'right' },
+  apart: { textAlign: 'right' },
   track: { flex: 1, height: RING, marginHorizontal: RING / 2, justifyContent: 'center' },
   rail: { height: 2, backgroundColor: colors.line },
   gap: { position: 'absolute', height: 4, backgroundColor: colors.claret, opacity: 0.35 },

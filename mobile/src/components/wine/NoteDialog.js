@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MOST_NOTE_LENGTH, ratingEdit } from '#core/schemas/rating.js';
-import { Button, Dialog, Field, Row } from '../ui';
+import { Button, Dialog, Field, FoldingRow } from '../ui';
 
 /** Edits a rating's note. Only Cancel throws typing away: Back and Escape save it. */
 export function NoteDialog({ title, note, onSave, onClose }) {
@@ -29,10 +29,10 @@ export function NoteDialog({ title, note, onSave, onClose }) {
         error={checked.success ? undefined : t('note.tooLong', counts)}
         inputStyle={styles.input}
       />
-      <Row>
+      <FoldingRow>
         <Button grow variant="secondary" title={t('cancel')} onPress={onClose} />
         <Button grow title={t('note.save')} disabled={!checked.success} onPress={save} />
-      </Row>
+      </FoldingRow>
     </Dialog>
   );
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { formatDuration, formatPrice, joinFacts } from '../../lib/format';
 import { SPACE, themedStyles, WINE_COLOURS } from '../../theme';
-import { Button, Card, Icon, Row, Stack, Tag, Tap, Text } from '../ui';
+import { Button, Card, FoldingRow, Icon, Row, Stack, Tag, Tap, Text } from '../ui';
 
 const MOST_GLASSES = 6;
 
@@ -56,7 +56,7 @@ export function TastingCard({ offering, wines, suited, best, offline, onOpen, on
         )}
         {wines.length > 0 && <Glasses wines={wines} suited={suited} />}
       </Tap>
-      <Row style={styles.foot}>
+      <FoldingRow style={styles.foot}>
         <Stack grow gap="none">
           <Text variant="strong">{formatPrice(offering)}</Text>
           <Text variant="caption" color="softInk">
@@ -72,7 +72,7 @@ export function TastingCard({ offering, wines, suited, best, offline, onOpen, on
           onPress={onBook}
           style={styles.book}
         />
-      </Row>
+      </FoldingRow>
     </Card>
   );
 }

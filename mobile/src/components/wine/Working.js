@@ -2,12 +2,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SPACE, themedStyles } from '../../theme';
-import { Icon, Row, Stack, Tap, Text } from '../ui';
+import { FoldingRow, Icon, Stack, Tap, Text } from '../ui';
 
 export function WorkingLine({ name, detail, value, total }) {
   const styles = useStyles();
   return (
-    <Row gap="lg" role="listitem" accessible style={[styles.line, total && styles.total]}>
+    <FoldingRow gap="lg" role="listitem" accessible style={[styles.line, total && styles.total]}>
       <Stack grow gap="none">
         <Text variant={total ? 'strong' : 'body'}>{name}</Text>
         {Boolean(detail) && (
@@ -19,7 +19,7 @@ export function WorkingLine({ name, detail, value, total }) {
       <Text variant="strong" color={total ? 'claretInk' : 'ink'} tabular>
         {value}
       </Text>
-    </Row>
+    </FoldingRow>
   );
 }
 
@@ -31,7 +31,7 @@ export function Working({ note, children }) {
   return (
     <Stack gap="none" style={styles.working}>
       <Tap sink={0.985} aria-expanded={open} onPress={() => setOpen(!open)} style={styles.opener}>
-        <Text variant="label" color="amberInk">
+        <Text variant="label" color="amberInk" style={styles.question}>
           {t('working.open')}
         </Text>
         <Icon name={open ? 'chevron-up' : 'chevron-down'} size={16} color="amberInk" />
@@ -53,7 +53,8 @@ export function Working({ note, children }) {
 const useStyles = themedStyles(({ colors }) => ({
   working: { marginBottom: -SPACE.md, paddingTop: SPACE.xs, borderTopWidth: 1, borderColor: colors.line },
   opener: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  question: { flexShrink: 1 },
   body: { paddingBottom: SPACE.md },
-  line: { alignItems: 'flex-start' },
+  line: { alignItems: 'flex-start', justifyContent: 'flex-end', rowGap: 0 },
   total: { paddingTop: SPACE.sm, borderTopWidth: 1, borderColor: colors.firmLine },
 }));

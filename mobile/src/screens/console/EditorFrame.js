@@ -79,22 +79,7 @@ export function EditorFrame({ editor, title, subtitle, notice, children }) {
   );
 
   return (
-    <Screen
-      title={title ?? t(`new.${kind}`)}
-      subtitle={subtitle}
-      footer={footer}
-      actions={
-        record.active && (
-          <Button
-            compact
-            variant="quiet"
-            title={t('archive.action')}
-            disabled={busy || blocked}
-            onPress={() => setAskingToArchive(true)}
-          />
-        )
-      }
-    >
+    <Screen title={title ?? t(`new.${kind}`)} subtitle={subtitle} footer={footer}>
       {record.active === false && (
         <Notice tone="amber" title={t('state.archived')} message={t('archive.notice')}>
           <Button
@@ -107,6 +92,18 @@ export function EditorFrame({ editor, title, subtitle, notice, children }) {
         </Notice>
       )}
       <FormProvider {...form}>{children}</FormProvider>
+      {record.active && (
+        <Row>
+          <Button
+            compact
+            variant="danger"
+            icon="archive-outline"
+            title={t('archive.action')}
+            disabled={busy || blocked}
+            onPress={() => setAskingToArchive(true)}
+          />
+        </Row>
+      )}
       <ConfirmDialog
         danger
         visible={askingToArchive}

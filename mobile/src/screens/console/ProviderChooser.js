@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Note } from '../../components/console/fields';
 import { RecordTable } from '../../components/console/RecordTable';
-import { Button, Failure, Field, Row, Stack, Text } from '../../components/ui';
+import { Button, Failure, Field, FoldingRow, Stack, Text } from '../../components/ui';
 import { useRecord, useRecordSearch } from './records';
 
 const MOST_SUGGESTIONS = 5;
@@ -19,7 +19,7 @@ export function ProviderChooser({ name, type }) {
 
   if (field.value)
     return (
-      <Row>
+      <FoldingRow>
         <Stack grow gap="xs">
           <Text variant="label" color="softInk">
             {label}
@@ -27,7 +27,7 @@ export function ProviderChooser({ name, type }) {
           <Text variant="strong">{chosen.data?.record.name ?? chosen.error?.message ?? t('loading')}</Text>
         </Stack>
         <Button compact variant="quiet" title={t('change')} onPress={() => field.onChange(null)} />
-      </Row>
+      </FoldingRow>
     );
 
   const rows = q && search.data?.rows.slice(0, MOST_SUGGESTIONS);

@@ -6,7 +6,7 @@ import { Shortcut } from '../../components/home/Shortcut';
 import { Stack } from '../../components/ui';
 import { useHasUnfinishedQuiz } from '../../stores/palate';
 import { useUser } from '../../stores/session';
-import { useIsDesk } from '../../theme';
+import { useIsCramped, useIsDesk } from '../../theme';
 
 function Banner({ ranking }) {
   const navigation = useNavigation();
@@ -39,6 +39,7 @@ export function Opening({ ranking }) {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
   const isDesk = useIsDesk();
+  const cramped = useIsCramped();
   const shortcut = (name, icon, screen) => (
     <Shortcut
       icon={icon}
@@ -52,7 +53,7 @@ export function Opening({ ranking }) {
       <Stack style={isDesk && styles.banner}>
         <Banner ranking={ranking} />
       </Stack>
-      <Stack grow={isDesk} style={!isDesk && styles.across}>
+      <Stack grow={isDesk} style={!isDesk && !cramped && styles.across}>
         {shortcut('guide', 'sparkles-outline', 'Guide')}
         {shortcut('services', 'bed-outline', 'Services')}
       </Stack>

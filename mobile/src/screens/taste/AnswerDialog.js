@@ -4,7 +4,7 @@ import { MIDDLE_LEVEL } from '#core/taste/palate.js';
 import { BestMatch } from '../../components/taste/BestMatch';
 import { LevelQuestion } from '../../components/taste/LevelQuestion';
 import { StyleChoice } from '../../components/taste/StyleChoice';
-import { Button, Chip, Dialog, Failure, Row, toast } from '../../components/ui';
+import { Button, Chip, Dialog, Failure, FoldingRow, toast } from '../../components/ui';
 import { useCatalog } from '../../stores/catalog';
 import { useOffline } from '../../stores/connection';
 import { dropQuizDraft, useProfileEdit } from '../../stores/palate';
@@ -25,8 +25,24 @@ export function AnswerDialog({ question, profile, onClose }) {
     onClose();
   }
 
+  const footer = (
+    <>
+      <Failure error={edit.error} />
+      <FoldingRow>
+        <Button grow variant="secondary" title={t('cancel')} onPress={onClose} />
+        <Button
+          grow
+          title={t(offline ? 'offline.title' : 'save')}
+          busy={edit.isPending}
+          disabled={offline}
+          onPress={() => edit.mutate(change, { onSuccess })}
+        />
+      </FoldingRow>
+    </>
+  );
+
   return (
-    <Dialog visible title={t(`${question}.question`)} onClose={onClose}>
+    <Dialog visible title={t(`${question}.question`)} footer={footer} onClose={onClose}>
       {question === 'styles' ? (
         <StyleChoice value={answer} onChange={setAnswer} />
       ) : (
@@ -41,17 +57,6 @@ export function AnswerDialog({ question, profile, onClose }) {
         </>
       )}
       <BestMatch title={t('preview.edit')} profile={{ ...profile, ...change }} wines={catalog?.wines} />
-      <Failure error={edit.error} />
-      <Row>
-        <Button grow variant="secondary" title={t('cancel')} onPress={onClose} />
-        <Button
-          grow
-          title={t(offline ? 'offline.title' : 'save')}
-          busy={edit.isPending}
-          disabled={offline}
-          onPress={() => edit.mutate(change, { onSuccess })}
-        />
-      </Row>
     </Dialog>
   );
 }

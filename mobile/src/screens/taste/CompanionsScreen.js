@@ -8,10 +8,10 @@ import {
   Card,
   Chip,
   ConfirmDialog,
+  FoldingRow,
   IconButton,
   Notice,
   Placeholder,
-  Row,
   Screen,
   Skeleton,
   Stack,
@@ -32,7 +32,7 @@ function CompanionCard({ companion: { id, name, profile, coming }, onEdit }) {
   return (
     <Card role="group" aria-label={name} style={styles.card}>
       <PalateSummary title={name} profile={profile} />
-      <Row gap="none">
+      <FoldingRow gap="none">
         <Chip
           title={t('companions.coming')}
           icon={coming ? 'checkmark-circle' : 'ellipse-outline'}
@@ -52,7 +52,7 @@ function CompanionCard({ companion: { id, name, profile, coming }, onEdit }) {
           label={t('companions.remove', { name })}
           onPress={() => setRemoving(true)}
         />
-      </Row>
+      </FoldingRow>
       <ConfirmDialog
         danger
         visible={removing}
@@ -82,7 +82,7 @@ export function CompanionsScreen({ route, navigation }) {
     <Screen
       title={t('titles.companions')}
       footer={
-        <Row>
+        <FoldingRow>
           {!isFull && (
             <Button
               grow
@@ -94,7 +94,7 @@ export function CompanionsScreen({ route, navigation }) {
           {(hasCompany || isFull) && (
             <Button grow title={t('companions.show')} disabled={!hasCompany} onPress={chooseForUs} />
           )}
-        </Row>
+        </FoldingRow>
       }
     >
       {!hydrated && <Skeleton />}

@@ -9,7 +9,7 @@ import { LevelQuestion } from '../../components/taste/LevelQuestion';
 import { PalateSummary } from '../../components/taste/PalateSummary';
 import { StepProgress } from '../../components/taste/StepProgress';
 import { StyleChoice } from '../../components/taste/StyleChoice';
-import { Button, Row, Screen, Stack, Text } from '../../components/ui';
+import { Button, FoldingRow, Screen, Stack, Text } from '../../components/ui';
 import { useCatalog } from '../../stores/catalog';
 import { SPACE } from '../../theme';
 import { QUESTIONS } from './useQuiz';
@@ -50,10 +50,10 @@ export function Quiz({ quiz, title, actions, onLeave, finish, notice }) {
       footer={
         <>
           {isLast && notice}
-          <Row>
+          <FoldingRow>
             {!isLast && <Button variant="secondary" title={t('notSure')} onPress={quiz.pass} />}
             <Button grow {...(isLast ? finish : { title: t('quiz.next'), onPress: quiz.next })} />
-          </Row>
+          </FoldingRow>
         </>
       }
     >

@@ -10,7 +10,7 @@ import { NoteDialog } from '../../components/wine/NoteDialog';
 import { StarPicker } from '../../components/wine/StarPicker';
 import { useCatalog } from '../../stores/catalog';
 import { useMyRatings } from '../../stores/ratings';
-import { RADIUS, SPACE, themedStyles } from '../../theme';
+import { RADIUS, SPACE, themedStyles, useIsCramped } from '../../theme';
 import { deleteRating, rate } from './ratingActions';
 import { RefusedRatings } from './RefusedRatings';
 import { WaitingTag } from './WaitingTag';
@@ -29,9 +29,11 @@ function Pour({ wine, rating }) {
         onPress={() => navigation.push('Wine', { id: wine.id })}
         style={styles.name}
       >
-        <View style={styles.picture}>
-          <WineArt wine={wine} />
-        </View>
+        {!useIsCramped() && (
+          <View style={styles.picture}>
+            <WineArt wine={wine} />
+          </View>
+        )}
         <Stack grow gap="none">
           <Text variant="strong">{named.wine}</Text>
           <Text variant="caption" color="softInk" numberOfLines={2}>

@@ -76,4 +76,4 @@ export function WineryHeading({ winery, wines, offerings }) {
   );
 }
 
-const styles = { action: { flexGrow: 1, flexBasis: 96 } };
+const styles = { action: { flexGrow: 1, minWidth: 96 } };

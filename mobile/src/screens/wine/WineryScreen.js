@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { flightsAt, inOrderOfScore } from '#core/wine/flights.js';
 import { WineCard } from '../../components/catalog/cards';
 import { GroupPours } from '../../components/taste/GroupPours';
-import { Button, Notice, Row, Screen, Section, Stack, Tag, Text } from '../../components/ui';
+import { Button, MostGrowth, Notice, Row, Screen, Section, Stack, Tag, Text } from '../../components/ui';
 import { Amenities } from '../../components/wine/Amenities';
 import { PhotoCover } from '../../components/wine/PhotoCover';
 import { TastingCard } from '../../components/wine/TastingCard';
@@ -12,6 +12,7 @@ import { WineryMatch } from '../../components/wine/WineryMatch';
 import { formatPrice, joinFacts } from '../../lib/format';
 import { useOffline } from '../../stores/connection';
 import { useMatches } from '../../stores/matches';
+import { BAR_GROWTH } from '../../theme';
 import { CatalogRecord } from './CatalogRecord';
 import { QuizInvitation } from './QuizInvitation';
 import { WineryHeading } from './WineryHeading';
@@ -63,15 +64,17 @@ function WineList({ ranked, matcher }) {
 function BookingBar({ offering, disabled, onBook }) {
   const { t } = useTranslation('wine');
   return (
-    <Row gap="md">
-      <Stack grow gap="none">
-        <Text variant="strong">{formatPrice(offering)}</Text>
-        <Text variant="caption" color="softInk" numberOfLines={1}>
-          {offering.title}
-        </Text>
-      </Stack>
-      <Button title={t('book')} disabled={disabled} onPress={onBook} style={styles.book} />
-    </Row>
+    <MostGrowth value={BAR_GROWTH}>
+      <Row gap="md">
+        <Stack grow gap="none">
+          <Text variant="strong">{formatPrice(offering)}</Text>
+          <Text variant="caption" color="softInk" numberOfLines={1}>
+            {offering.title}
+          </Text>
+        </Stack>
+        <Button title={t('book')} disabled={disabled} onPress={onBook} style={styles.book} />
+      </Row>
+    </MostGrowth>
   );
 }
 
