@@ -10,4 +10,18 @@ if (!executablePath)
 
 export const LAUNCH_OPTIONS = { executablePath, args: ['--disable-gpu', '--disable-quic'] };
 export const PHONE = { width: 390, height: 844 };
+export const SMALL_PHONE = { width: 360, height: 720 };
 export const DESK = { width: 1280, height: 800 };
+
+/** Waits until a change has been measured, rendered, and laid out again by whatever measures itself. */
+export const painted = (page) =>
+  page.evaluate(async () => {
+    for (let frame = 0; frame < 4; frame += 1) await new Promise(requestAnimationFrame);
+  });
+
+/** Changes the browser's own font size setting, which is 16 at a scale of 1. */
+export async function setFontScale(page, scale) {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Page.setFontSizes', { fontSizes: { standard: 16 * scale } });
+  await painted(page);
+}

@@ -52,15 +52,12 @@ export const test = base.extend({
   },
 });
 
-/** Opens `path` already signed in as an account from `server.signIn()`. */
-export async function openAs(page, { token, user }, path = '/') {
+/** Opens `path` already signed in as an account from `server.signIn()`, on a device that has `kept` more. */
+export async function openAs(page, { token, user }, path = '/', kept = {}) {
   await page.goto('/api/health');
   await page.evaluate(
     (entries) => entries.forEach(([key, value]) => localStorage.setItem(key, value)),
-    [
-      ['session-token', token],
-      ['personal:account', JSON.stringify(user)],
-    ],
+    [['session-token', token], ['personal:account', JSON.stringify(user)], ...Object.entries(kept)],
   );
   await page.goto(path);
 }
@@ -68,12 +65,17 @@ export async function openAs(page, { token, user }, path = '/') {
 /** The screen in view. Those beneath it stay in the page, so text is looked for here. */
 export const screenOf = (page) => page.getByRole('main');
 
+/** What axe-core finds serious or critical. `options` are those of `axe.run`. */
+export async function axeFaults(page, options) {
+  // Legacy mode opens no second page for gathering results from frames, of which the app has none.
+  const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'], ...options });
+  return (await axe.analyze()).violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`));
+}
+
 export async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-  expect(
-    serious.map(({ id, nodes }) => `${id}: ${nodes.map((node) => node.html.slice(0, 200)).join('\n')}`),
-  ).toEqual([]);
+  expect(await axeFaults(page)).toEqual([]);
 }
 
 export { expect };
