@@ -39,6 +39,10 @@ export default (program) =>
     .option('--dry-run', 'check the file and write nothing')
     .option('--skip-bad-rows', 'import the good rows even if some are bad')
     .option(
+      '--id-prefix <text>',
+      "put this before a source's wine and rater ids, to keep them apart from another's",
+    )
+    .option(
       '--column <name=header>',
       'say which header holds a column; may be repeated',
       (option, earlier = []) => [...earlier, option],

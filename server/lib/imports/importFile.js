@@ -5,6 +5,7 @@
 // `merge(first, later)` for two rows with one key, `notes(changed, stored)` and `outsideCatalog`.
 import { isDeepStrictEqual } from 'node:util';
 import { editCatalog } from '../catalog/write.js';
+import { OperatorError } from '../errors.js';
 import { Refusal, refuse } from './refusal.js';
 import { readRows } from './rows.js';
 import { readText } from './text.js';
@@ -49,14 +50,22 @@ async function plan(tx, kind, file) {
   return { counts, changed, notes: kind.notes?.(changed, stored) ?? [] };
 }
 
+function withIdPrefix(kind, prefix) {
+  if (!prefix) return kind;
+  const prefixed = Object.entries(kind.columns).filter(([, column]) => column.prefixed);
+  if (!prefixed.length) throw new OperatorError('--id-prefix is for wines and ratings.');
+  const columns = prefixed.map(([name, column]) => [name, { ...column, read: (cell) => prefix + cell }]);
+  return { ...kind, columns: { ...kind.columns, ...Object.fromEntries(columns) } };
+}
+
 /** `columns` maps a column's name to the header that holds it. Gives the report that `summarize` words. */
 export async function importFile(
   db,
   kind,
   path,
-  { dryRun = false, skipBadRows = false, columns = {}, now = Date.now() } = {},
+  { dryRun = false, skipBadRows = false, columns = {}, idPrefix, now = Date.now() } = {},
 ) {
-  const file = readRows(await readText(path), kind, columns);
+  const file = readRows(await readText(path), withIdPrefix(kind, idPrefix), columns);
   const { rows, ...report } = file;
   const transact = kind.outsideCatalog
     ? (work) => db.transaction().execute(work)

@@ -12,6 +12,12 @@ export const nameKey = (name) =>
     .map(fold)
     .join("'");
 
+/** Whether one name holds all the words of the other, as "Quail Gate Winery" does those of "Quail Gate". */
+export function areAlike(...names) {
+  const [shorter, longer] = names.map((name) => nameKey(name).split(' ')).sort((a, b) => a.length - b.length);
+  return shorter.every((word) => longer.includes(word));
+}
+
 /** The id of a record whose row gives none. It is the same in every import of that row. */
 export const idFrom = (...parts) => createHash('sha256').update(parts.join('\n')).digest('hex').slice(0, 24);
 

@@ -2,7 +2,7 @@
 import { groupBy } from '#core/collections.js';
 import { fold } from '#core/text.js';
 import { distanceKm } from '#core/valley/distance.js';
-import { idFrom, nameKey } from './names.js';
+import { areAlike, idFrom, nameKey } from './names.js';
 import { quoted, refuse } from './refusal.js';
 
 const SAME_GROUNDS_KM = 1;
@@ -15,6 +15,15 @@ export const isSameSite = (a, b) =>
   nameKey(a.name) === nameKey(b.name) && siteOf(a.addressLine) === siteOf(b.addressLine);
 
 const isNear = (a, b) => a.lat != null && b.lat != null && distanceKm(a, b) <= SAME_GROUNDS_KM;
+
+/** A winery may change its name or move. A row that does both has only its id in common with it. */
+export function isAnotherWinery(winery, values) {
+  const sites = [winery.addressLine, values.address].map(siteOf);
+  const hasAddresses = sites.every(Boolean);
+  const hasPositions = winery.lat != null && values.lat != null;
+  const isThere = (hasAddresses && sites[0] === sites[1]) || isNear(winery, values);
+  return (hasAddresses || hasPositions) && !isThere && !areAlike(winery.name, values.name);
+}
 
 /** A function that gives the id for a row's values: a stored winery's, or a new one. */
 export function wineryIdentifier(providers, rows) {

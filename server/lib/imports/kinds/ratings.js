@@ -24,10 +24,11 @@ export default {
     rater: {
       required: true,
       aliases: ['rater id', 'user', 'user id', 'reviewer', 'taster'],
+      prefixed: true,
       read: asWritten,
       rule: id,
     },
-    wine: { required: true, aliases: ['wine id'], read: asWritten, rule: id },
+    wine: { required: true, aliases: ['wine id'], prefixed: true, read: asWritten, rule: id },
     stars: { required: true, aliases: ['rating', 'score'], read: count, rule: ratingEdit.shape.stars },
   },
   prepare,

@@ -12,7 +12,7 @@ import { asWritten, choice, listOf, priceTier, yesOrNo } from '../cells.js';
 import { nameKey } from '../names.js';
 import { checkPosition, positionColumns } from '../position.js';
 import { quoted, refuse } from '../refusal.js';
-import { isSameSite, wineryIdentifier } from '../sites.js';
+import { isAnotherWinery, isSameSite, wineryIdentifier } from '../sites.js';
 import { counted, listed } from '../summary.js';
 
 const rules = providerFields.shape;
@@ -46,6 +46,8 @@ async function prepare(tx, rows) {
     const before = stored.get(recordId);
     if (before && before.type !== 'winery')
       refuse(`belongs to ${quoted(before.name)}, which is not a winery`, 'id');
+    if (before && givenId && isAnotherWinery(before, values))
+      refuse(`belongs to ${quoted(before.name)}, which is somewhere else`, 'id');
 
     const record = { ...(before ?? PROVIDERS.defaults), ...fields, id: recordId };
     if (before && !givenId) record.name = before.name;

@@ -8,9 +8,9 @@ import { PROVIDERS, readRecords, WINES } from '../../catalog/records.js';
 import { saveWines } from '../../catalog/write.js';
 import { tidyCapitals } from '../capitals.js';
 import { asWritten, choice, count, oneLine, vintage } from '../cells.js';
-import { idFrom, nameKey, providerFinder } from '../names.js';
-import { quoted } from '../refusal.js';
-import { counted, listed } from '../summary.js';
+import { areAlike, idFrom, nameKey, providerFinder } from '../names.js';
+import { quoted, refuse } from '../refusal.js';
+import { counted } from '../summary.js';
 
 const rules = wineEdit.shape;
 
@@ -18,6 +18,16 @@ const STYLE_NAMES = { blush: 'rosé', pink: 'rosé', sweet: 'dessert', fortified
 const readStyle = choice(WINE_STYLES, STYLE_NAMES);
 
 const labelOf = (wine) => [nameKey(wine.producer), nameKey(wine.name), wine.vintage].join('\n');
+
+// Two sources may well use the same numbers, and a wine's ratings must not pass to a stranger.
+function insistOnSameMaker(before, { producer }, wineryId) {
+  if (before.producer === producer || areAlike(before.producer, producer)) return;
+  if (wineryId && wineryId === before.wineryId) return;
+  refuse(
+    `belongs to ${quoted(before.name)} by ${quoted(before.producer)}; --id-prefix keeps two sources' ids apart`,
+    'id',
+  );
+}
 
 async function prepare(tx) {
   const wines = await readRecords(tx, WINES);
@@ -32,29 +42,23 @@ async function prepare(tx) {
     const before = stored.get(recordId);
     const record = { ...(before ? withoutEstimates(before) : WINES.defaults), ...fields, id: recordId };
     if (winery !== undefined) record.wineryId = winery && findWinery(winery).id;
+    if (before) insistOnSameMaker(before, record, winery && record.wineryId);
     return completeWine(record);
   }
   return { stored, toRecord };
 }
 
-function notes(wines, stored) {
+function notes(wines) {
   const guessed = wines.filter(({ estimated }) => estimated.length);
-  // Two sources may well use the same numbers for different wines.
-  const replaced = wines.filter(
-    (wine) => stored.has(wine.id) && nameKey(stored.get(wine.id).producer) !== nameKey(wine.producer),
-  );
-  return [
-    guessed.length &&
-      `${counted(guessed.length, 'wine')} with a missing attribute estimated from the varietal.`,
-    replaced.length &&
-      `${counted(replaced.length, 'row')} with the id of another producer's wine, which is replaced: ${listed(replaced.map((wine) => quoted(wine.id)))}.`,
-  ].filter(Boolean);
+  return guessed.length
+    ? [`${counted(guessed.length, 'wine')} with a missing attribute estimated from the varietal.`]
+    : [];
 }
 
 export default {
   mostRows: 100_000,
   columns: {
-    id: { aliases: ['wine id'], read: asWritten, rule: id },
+    id: { aliases: ['wine id'], prefixed: true, read: asWritten, rule: id },
     winery: { aliases: ['winery id', 'winery name'], read: oneLine, rule: id },
     producer: {
       required: true,
