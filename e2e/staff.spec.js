@@ -36,6 +36,25 @@ test('acceptance check 9: an accepted proposal is booked and appears in the itin
   expect(await payments(server)).toEqual(expect.arrayContaining([30000, 7000]));
 });
 
+test('a proposal that can no longer be booked says why on its card, and a draft outlives the chat', async ({
+  page,
+  server,
+}) => {
+  const [traveller, concierge] = [await aPayer(server), await server.signIn({ role: 'concierge' })];
+  const { thread } = (await traveller.post('/threads')).body;
+  const proposalSlotId = slotAt('larkspur-tasting', '2027-06-20', '10:00');
+  await concierge.post(`/threads/${thread.id}/messages`, { proposalSlotId, proposalPartySize: 2 });
+  await openAs(page, traveller, '/concierge');
+  await expect(button(page, 'Accept and pay $170')).toBeEnabled();
+  await page.getByRole('textbox', { name: 'Message' }).fill('Let me ask the others');
+
+  await (await aPayer(server)).book(proposalSlotId, { partySize: 3 });
+  await page.reload();
+  await expect(page.getByText('This time no longer has room for the party.')).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Accept/ })).toBeHidden();
+  await expect(page.getByRole('textbox', { name: 'Message' })).toHaveValue('Let me ask the others');
+});
+
 test("an editor's change reaches the public catalog", async ({ page, server }) => {
   await openAs(page, await server.signIn({ role: 'editor' }), '/console');
   await screenOf(page).getByText('Quail Gate Winery').click();

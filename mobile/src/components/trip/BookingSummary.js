@@ -59,13 +59,12 @@ export function WhenFacts({ item: { kind, startsAt, endsAt, meetsAt } }) {
 
 export function BookingFacts({ booking, town }) {
   const { t } = useTranslation('trip');
-  const { amount, addressLine, notes } = booking;
+  const { amount, addressLine, balloon, notes } = booking;
+  const where = balloon?.launchSite || [addressLine, town].filter(Boolean).join(', ');
   return (
     <Card>
       <WhenFacts item={itemOfBooking(booking)} />
-      {Boolean(addressLine) && (
-        <Fact name={t('booking.where')} value={[addressLine, town].filter(Boolean).join(', ')} />
-      )}
+      {Boolean(where) && <Fact name={t('booking.where')} value={where} />}
       <Fact name={t('booking.party')} value={t('guests', { count: booking.partySize })} />
       {Boolean(notes) && <Fact name={t('booking.noteToHost')} value={notes} />}
       <Fact

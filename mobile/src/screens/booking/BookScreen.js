@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MOST_NOTES } from '#core/schemas/booking.js';
 import { compareText } from '#core/text.js';
@@ -15,15 +15,19 @@ import { CardChooser } from './CardChooser';
 import { isUnsettled, useOrder } from './useOrder';
 import { WithOffering } from './WithOffering';
 
-function Footer({ order: { choice, paymentMethodId, placing, submit } }) {
+function Footer({ order: { choice, paymentMethodId, placing, submit }, showCards }) {
   const { t } = useTranslation('booking');
   const user = useUser();
   const offline = useOffline();
   const signedIn = useSignedInAction();
   const { offering, slot, total, now } = choice;
-  const missing = (!slot && 'chooseTime') || (user && total > 0 && !paymentMethodId && 'needCard');
+  const needsCard = user && total > 0 && !paymentMethodId;
   const action =
-    (!user && 'signInToBook') || (!offering.instantBook && 'sendRequest') || (total ? 'pay' : 'bookFree');
+    (!slot && 'chooseTime') ||
+    (needsCard && 'needCard') ||
+    (!user && 'signInToBook') ||
+    (!offering.instantBook && 'sendRequest') ||
+    (total ? 'pay' : 'bookFree');
   const isNightFull = placing.error?.code === 'slot_full' && placing.variables.nights > 1;
 
   const proceed = () => {
@@ -35,10 +39,10 @@ function Footer({ order: { choice, paymentMethodId, placing, submit } }) {
       <Failure error={isNightFull ? { message: t('nightFull') } : placing.error} />
       {slot && total > 0 && <RefundTerms offering={offering} start={slot.start} now={now} />}
       <Button
-        title={t(missing || action, { total: formatMoney(total) })}
+        title={t(action, { total: formatMoney(total) })}
         busy={placing.isPending}
-        disabled={offline || Boolean(missing)}
-        onPress={proceed}
+        disabled={offline || !slot}
+        onPress={needsCard ? showCards : proceed}
       />
     </>
   );
@@ -90,6 +94,7 @@ function Checking({ placing }) {
 
 function OrderForm({ offering, provider, navigation, route }) {
   const user = useUser();
+  const page = useRef(null);
   const order = useOrder(offering, route.params);
   const { choice, form, placing } = order;
 
@@ -108,16 +113,17 @@ function OrderForm({ offering, provider, navigation, route }) {
       modal
       title={offering.title}
       subtitle={provider.name}
-      footer={!checking && <Footer order={order} />}
+      footer={!checking && <Footer order={order} showCards={() => page.current.scrollToEnd()} />}
+      scrollProps={{ ref: page }}
     >
       {checking ? (
         <Checking placing={placing} />
       ) : (
         <>
           <ChoiceFields choice={choice} />
+          <Notes form={form} />
           <Terms choice={choice} />
           {user && choice.total > 0 && <CardChooser />}
-          <Notes form={form} />
         </>
       )}
       <LeaveGuard when={form.formState.isDirty && !bookedId && !checking} />

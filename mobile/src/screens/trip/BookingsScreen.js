@@ -6,7 +6,7 @@ import { KIND_ICONS } from '../../components/trip/kindIcons';
 import { StatusTag } from '../../components/trip/StatusTag';
 import { Button, Loaded, Placeholder, Row, RowCard, Screen, Section, Text } from '../../components/ui';
 import { useNow } from '../../lib/clock';
-import { formatMoment, formatMoney, joinFacts } from '../../lib/format';
+import { formatMoment, formatMoney } from '../../lib/format';
 import { useBookings } from '../../stores/trip';
 import { useRefreshOnFocus } from './useRefreshOnFocus';
 
@@ -20,9 +20,10 @@ function BookingList({ title, bookings, onOpen }) {
           key={booking.id}
           icon={KIND_ICONS[booking.providerType]}
           title={booking.title}
-          caption={joinFacts(booking.providerName, formatMoment(booking.start))}
+          caption={booking.providerName}
           onPress={() => onOpen(booking)}
         >
+          <Text variant="label">{formatMoment(booking.start)}</Text>
           <Row wrap>
             <StatusTag status={booking.status} />
             {booking.amount > 0 && (

@@ -1,0 +1,54 @@
+// Production mode, with the real Stripe SDK talking to a fake on loopback.
+import { startFakeStripe } from '../server/test/support/fakeStripe.js';
+import { PRODUCTION_SETTINGS } from '../server/test/support/production.js';
+import { expect, expectAccessible, openAs, test as base } from './support/fixtures.js';
+
+const test = base.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+  async stripe({}, provide) {
+    const stripe = await startFakeStripe();
+    await provide(stripe);
+    stripe.stop();
+  },
+  serverOptions: ({ stripe }, provide) =>
+    provide({
+      demo: false,
+      env: { ...PRODUCTION_SETTINGS, PUBLIC_URL: 'http://127.0.0.1', STRIPE_API_URL: stripe.url },
+    }),
+});
+
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+
+test("a card saved on the processor's page pays for the half-filled booking", async ({
+  page,
+  server,
+  stripe,
+}) => {
+  // The port is known only once the server has started.
+  server.context.publicUrl = server.url;
+  await openAs(page, await server.signIn(), '/offerings/aloft-sunrise/book');
+  await page.getByLabel('Notes for your host').fill('A birthday');
+  stripe.next.setup = 'page';
+  const tooSoon = page.waitForResponse((response) => response.status() === 409);
+  await button(page, 'Add a card to continue').click();
+  await expect(button(page, 'Add a card')).toBeInViewport();
+  await button(page, 'Add a card').click();
+  await tooSoon;
+  await expect(button(page, 'Add a card to continue')).toBeVisible();
+  await expect(page.getByRole('alert')).toBeHidden();
+  await expectAccessible(page);
+
+  const opened = page.context().waitForEvent('page');
+  await button(page, 'Open the card page').click();
+  await expect((await opened).getByRole('heading', { name: 'You can close this tab' })).toBeVisible();
+  await expect(page.getByRole('radio', { name: 'Card ending 4242' })).toBeChecked();
+
+  stripe.next.confirm = 'decline';
+  await button(page, 'Pay $590').click();
+  await expect(page.getByRole('alert')).toContainText('Your card was declined, and nothing was charged.');
+  await button(page, 'Pay $590').click();
+  await expect(page.getByRole('heading', { name: 'Booking confirmed' })).toBeVisible();
+  await expect(page.getByText('A birthday')).toBeVisible();
+  const paid = [...stripe.intents.values()].filter(({ status }) => status === 'succeeded');
+  expect(paid.map(({ amount }) => amount)).toEqual([59000]);
+});
