@@ -86,7 +86,7 @@ async function planThreeDays(page, tastings) {
     if (date !== tasting.date) await day(page, (date = tasting.date)).click();
     await page.getByRole('radio', { name: tasting.chip, exact: true }).click();
     await button(page, 'Use my last note').click();
-    await finish(page, tasting.instantBook ? `Pay ${dollars(tasting.total)}` : 'Send request');
+    await finish(page, `${tasting.instantBook ? 'Pay' : 'Send request ·'} ${dollars(tasting.total)}`);
   }
 
   await openService(page, 'Balloon', /^Golden Hour Flight/);

@@ -130,13 +130,19 @@ export const TOURS = {
     { route: 'flights/:id', id: 'flight', shows: 'Check-in is open' },
     { route: 'concierge', shows: 'This one should suit you' },
     { route: 'profile', shows: 'Payment methods', taps: ['Change name'] },
-    { route: 'cards', shows: 'Card ending' },
+    { route: 'cards', shows: 'Card ending', taps: [/^Remove the card/] },
+    { route: 'cards/return', shows: 'You can close this tab' },
     { route: 'passkeys', shows: 'No passkeys yet' },
     { route: 'delete-account', shows: 'refunded' },
   ],
   concierge: [
-    { route: 'desk', shows: 'Cave and Library Tour' },
-    { route: 'desk/threads/:id', id: 'thread', shows: 'we love big reds', taps: ['Propose a booking'] },
+    { route: 'desk', shows: 'Cave and Library Tour', taps: [/June 12/, 'Cancel slot'] },
+    {
+      route: 'desk/threads/:id',
+      id: 'thread',
+      shows: 'This one should suit you',
+      taps: [/^Itinerary/, 'Propose a booking', /per person/],
+    },
   ],
   editor: [
     { route: 'console', shows: 'Quail Gate Winery', taps: ['Offerings', 'Log'] },

@@ -26,7 +26,7 @@ function Footer({ order: { choice, paymentMethodId, placing, submit }, showCards
     (!slot && 'chooseTime') ||
     (needsCard && 'needCard') ||
     (!user && 'signInToBook') ||
-    (!offering.instantBook && 'sendRequest') ||
+    (!offering.instantBook && (total ? 'requestFor' : 'sendRequest')) ||
     (total ? 'pay' : 'bookFree');
   const isNightFull = placing.error?.code === 'slot_full' && placing.variables.nights > 1;
 

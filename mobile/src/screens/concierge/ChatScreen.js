@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Loaded, Screen } from '../../components/ui';
+import { Screen } from '../../components/ui';
 import { useItinerary } from '../../stores/trip';
+import { Absent } from '../trip/Absent';
 import { Conversation } from './Conversation';
 import { useOwnThread } from './useOwnThread';
 
@@ -8,9 +9,10 @@ export function ChatScreen() {
   const { t } = useTranslation('concierge');
   const query = useOwnThread();
   const items = useItinerary().data ?? [];
+  if (!query.data) return <Absent title={t('titles.chat')} query={query} />;
   return (
     <Screen title={t('titles.chat')} scroll={false}>
-      <Loaded query={query}>{({ thread }) => <Conversation thread={thread} items={items} />}</Loaded>
+      <Conversation thread={query.data.thread} items={items} />
     </Screen>
   );
 }

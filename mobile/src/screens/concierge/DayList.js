@@ -10,7 +10,7 @@ import { api } from '../../api';
 import { Party } from '../../components/concierge/Party';
 import { SlotHeading } from '../../components/concierge/SlotHeading';
 import { passengerLines } from '../../components/trip/flight';
-import { Button, Card, DatePicker, Loaded, Row, Section, Stack, Tag, Text } from '../../components/ui';
+import { Button, Card, DatePicker, FoldingRow, Loaded, Section, Stack, Tag, Text } from '../../components/ui';
 import { useNow } from '../../lib/clock';
 import { formatMoment, formatMoney } from '../../lib/format';
 import { useOffline } from '../../stores/connection';
@@ -44,7 +44,7 @@ function BookedSlot({ bookings }) {
   };
   return (
     <Card role="group" aria-label={title}>
-      <Row style={styles.top}>
+      <FoldingRow style={styles.top}>
         <Stack grow>
           <SlotHeading booking={first} />
         </Stack>
@@ -56,7 +56,7 @@ function BookedSlot({ bookings }) {
           onPress={() => setAsking(true)}
           style={styles.callOff}
         />
-      </Row>
+      </FoldingRow>
       {bookings.map((booking) => (
         <Party key={booking.id} booking={booking}>
           {isFlight(booking) && <CheckInLine checkIn={booking.checkIn} />}
@@ -111,5 +111,5 @@ export function DayList() {
 
 const styles = {
   top: { alignItems: 'flex-start' },
-  callOff: { maxWidth: '40%', marginTop: -SPACE.md, marginRight: -SPACE.sm },
+  callOff: { marginVertical: -SPACE.md, marginHorizontal: -SPACE.md },
 };

@@ -6,10 +6,11 @@ import { isAhead } from '#core/trip/itinerary.js';
 import { api } from '../../api';
 import { PalateSummary } from '../../components/taste/PalateSummary';
 import { Timeline } from '../../components/trip/Timeline';
-import { Button, Card, Loaded, Screen, Section, Segments, Stack, Text } from '../../components/ui';
+import { Button, Card, Screen, Section, Segments, Stack, Text } from '../../components/ui';
 import { useNow } from '../../lib/clock';
 import { useOffline } from '../../stores/connection';
 import { GUTTER, SPACE, useIsDesk } from '../../theme';
+import { Absent } from '../trip/Absent';
 import { Conversation } from './Conversation';
 import { ProposalDialog } from './ProposalDialog';
 import { Request } from './Request';
@@ -79,22 +80,18 @@ export function DeskThreadScreen({ route: { params } }) {
     queryFn: () => api.get(`/desk/threads/${encodeURIComponent(params.id)}`),
     ...useLive(),
   });
-  const { thread, items } = query.data ?? {};
+  if (!query.data) return <Absent title={t('traveller')} query={query} />;
+  const { thread, items } = query.data;
   return (
     <Screen
       wide
       scroll={false}
-      title={thread?.travellerName ?? t('traveller')}
+      title={thread.travellerName ?? t('traveller')}
       actions={
-        <Button
-          compact
-          title={t('proposal.new')}
-          disabled={offline || !thread}
-          onPress={() => setProposing(true)}
-        />
+        <Button compact title={t('proposal.new')} disabled={offline} onPress={() => setProposing(true)} />
       }
     >
-      <Loaded query={query}>{(about) => <Panes {...about} />}</Loaded>
+      <Panes {...query.data} />
       {proposing && <ProposalDialog thread={thread} items={items} onClose={() => setProposing(false)} />}
     </Screen>
   );

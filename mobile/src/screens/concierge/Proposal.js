@@ -8,7 +8,19 @@ import { api } from '../../api';
 import { Clashes } from '../../components/booking/ChoiceFields';
 import { RefundTerms } from '../../components/booking/Terms';
 import { WhenFacts } from '../../components/trip/BookingSummary';
-import { Button, Card, Fact, Failure, IconButton, Notice, Row, Stack, Tag, Text } from '../../components/ui';
+import {
+  Button,
+  Card,
+  Fact,
+  Failure,
+  FoldingRow,
+  IconButton,
+  Notice,
+  Row,
+  Stack,
+  Tag,
+  Text,
+} from '../../components/ui';
 import { useNow } from '../../lib/clock';
 import { formatMoment, formatMoney } from '../../lib/format';
 import { useCatalog } from '../../stores/catalog';
@@ -32,7 +44,7 @@ function Answer({ message: { id, proposalAmount: amount } }) {
     <>
       {amount > 0 && <CardChooser />}
       <Failure error={answer.error} />
-      <Row>
+      <FoldingRow>
         <Button
           variant="secondary"
           title={t('decline')}
@@ -46,7 +58,7 @@ function Answer({ message: { id, proposalAmount: amount } }) {
           disabled={disabled || (amount > 0 && !paymentMethodId)}
           onPress={() => answer.mutate('accept')}
         />
-      </Row>
+      </FoldingRow>
     </>
   );
 }

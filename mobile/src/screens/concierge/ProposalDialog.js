@@ -5,7 +5,17 @@ import { MOST_MESSAGE } from '#core/schemas/concierge.js';
 import { fold } from '#core/text.js';
 import { ChoiceFields } from '../../components/booking/ChoiceFields';
 import { KIND_ICONS } from '../../components/trip/kindIcons';
-import { Button, Dialog, Failure, Field, Loaded, Row, RowCard, Stack, Text } from '../../components/ui';
+import {
+  Button,
+  Dialog,
+  Failure,
+  Field,
+  FoldingRow,
+  Loaded,
+  RowCard,
+  Stack,
+  Text,
+} from '../../components/ui';
 import { formatMoney, formatPrice, joinFacts } from '../../lib/format';
 import { useCatalogQuery } from '../../stores/catalog';
 import { useOffline } from '../../stores/connection';
@@ -106,10 +116,10 @@ export function ProposalDialog({ thread, items, onClose }) {
       ) : (
         <OfferingFinder typed={typed} onType={setTyped} onPick={setPicked} />
       )}
-      <Row>
+      <FoldingRow>
         {picked && <Button grow variant="secondary" title={t('back')} onPress={() => setPicked(null)} />}
         <Button grow variant="secondary" title={t('cancel')} onPress={onClose} />
-      </Row>
+      </FoldingRow>
     </Dialog>
   );
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { tastingToRate } from '#core/trip/ratePrompt.js';
 import { api } from '../../api';
-import { Button, Card, IconTile, Row, Stack, Text } from '../../components/ui';
+import { Button, Card, FoldingRow, IconTile, Stack, Text } from '../../components/ui';
 import { useNow } from '../../lib/clock';
 import { personalStore } from '../../stores/device';
 import { useMyRatings } from '../../stores/ratings';
@@ -33,7 +33,7 @@ export function RatePrompt() {
   };
   return (
     <Card highlighted>
-      <Row gap="md">
+      <FoldingRow gap="md">
         <IconTile icon="star" />
         <Stack grow gap="none">
           <Text variant="subheading" level={2}>
@@ -41,11 +41,11 @@ export function RatePrompt() {
           </Text>
           <Text color="softInk">{t('prompt.message', { count: booking.wineIds.length })}</Text>
         </Stack>
-      </Row>
-      <Row>
+      </FoldingRow>
+      <FoldingRow>
         <Button compact grow title={t('prompt.rate')} onPress={rate} />
         <Button compact variant="quiet" title={t('prompt.skip')} onPress={dismiss} />
-      </Row>
+      </FoldingRow>
     </Card>
   );
 }

@@ -5,10 +5,11 @@ import { View } from 'react-native';
 import { compareText } from '#core/text.js';
 import { OfferingCard } from '../../components/catalog/cards';
 import { KIND_ICONS } from '../../components/trip/kindIcons';
-import { ChipGroup, Loaded, Placeholder, Screen, useBottomClearance } from '../../components/ui';
+import { ChipGroup, Placeholder, Screen, useBottomClearance } from '../../components/ui';
 import { joinFacts } from '../../lib/format';
 import { useCatalogQuery } from '../../stores/catalog';
 import { GUTTER, SPACE } from '../../theme';
+import { Absent } from './Absent';
 
 const EXCLUSIVE = 'exclusive';
 const KINDS = ['balloon', 'lodging', 'dining', 'transport', 'other', EXCLUSIVE];
@@ -62,6 +63,7 @@ function Offerings({ catalog, kind }) {
 export default function ServicesScreen({ navigation, route }) {
   const { t } = useTranslation('trip');
   const catalogQuery = useCatalogQuery();
+  if (!catalogQuery.data) return <Absent title={t('titles.services')} query={catalogQuery} />;
   const kind = KINDS.find((known) => known === route.params?.kind) ?? KINDS[0];
   const options = KINDS.map((value) =>
     value === EXCLUSIVE
@@ -79,7 +81,7 @@ export default function ServicesScreen({ navigation, route }) {
           onChange={(chosen) => navigation.setParams({ kind: chosen })}
         />
       </View>
-      <Loaded query={catalogQuery}>{(catalog) => <Offerings catalog={catalog} kind={kind} />}</Loaded>
+      <Offerings catalog={catalogQuery.data} kind={kind} />
     </Screen>
   );
 }
