@@ -10,8 +10,8 @@ import { scratchDatabase } from './database.js';
 
 const CLI = fileURLToPath(new URL('../../cli.js', import.meta.url));
 
-/** An empty installation. `remove` ends its servers and deletes it. */
-export async function scratchInstallation(settings = {}) {
+/** An empty installation, of this checkout unless `command` names another. `remove` ends its servers and deletes it. */
+export async function scratchInstallation(settings = {}, command = CLI) {
   const dataDir = mkdtempSync(join(tmpdir(), 'wine-cli-'));
   const database = await scratchDatabase();
   const env = {
@@ -27,14 +27,14 @@ export async function scratchInstallation(settings = {}) {
     new Promise((resolve) => {
       execFile(
         process.execPath,
-        [CLI, ...args],
+        [command, ...args],
         { cwd: dataDir, env: { ...env, ...more } },
         (error, stdout, stderr) => resolve({ code: error?.code ?? 0, stdout, stderr }),
       );
     });
 
   function serve(args = ['--demo'], more = {}) {
-    const child = spawn(process.execPath, [CLI, 'serve', ...args], {
+    const child = spawn(process.execPath, [command, 'serve', ...args], {
       cwd: dataDir,
       env: { ...env, ...more },
     });
@@ -63,8 +63,8 @@ export async function scratchInstallation(settings = {}) {
 }
 
 /** An installation that is removed when the node:test context `t` ends. */
-export async function installationFor(t, settings) {
-  const installation = await scratchInstallation(settings);
+export async function installationFor(t, settings, command) {
+  const installation = await scratchInstallation(settings, command);
   t.after(installation.remove);
   return installation;
 }

@@ -1,13 +1,16 @@
 // The real server on a scratch database and a free port, with a clock that the test sets.
-import { mkdtempSync, rmSync } from 'node:fs';
+import { copyFileSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { readServerConfig } from '../../config.js';
+import { SQLITE_FILE } from '../../db/connect.js';
 import { startServer } from '../../index.js';
 import { openSession } from '../../lib/accounts/sessions.js';
 import { ensureUser } from '../../lib/accounts/users.js';
+import { restoreBackup } from '../../lib/backups.js';
 import { newId } from '../../lib/ids.js';
 import { JOBS } from '../../scheduler.js';
+import { withDatabase } from '../../withDatabase.js';
 import { apiClient } from './client.js';
 import { scratchDatabase } from './database.js';
 import { saveCatalog } from './factories.js';
@@ -29,14 +32,20 @@ function settableClock(start) {
   return clock;
 }
 
+const startFrom = (file, settings) =>
+  settings.DATABASE_URL
+    ? withDatabase((db) => restoreBackup(db, file), settings)
+    : copyFileSync(file, join(settings.DATA_DIR, SQLITE_FILE));
+
 /**
- * `catalog` is { providers, wines, offerings }, or `seed` fills the database itself. `now: null` follows
- * the real clock. `env` adds settings, and `demo: false` runs production mode. Timed work runs only
- * through `runJobs`.
+ * `catalog` is { providers, wines, offerings }, or `seed` fills the database itself, or it starts as a copy of
+ * the SQLite `databaseFile`. `now: null` follows the real clock. `env` adds settings, and `demo: false` runs
+ * production mode. Timed work runs only through `runJobs`.
  */
 export async function startTestServer({
   catalog = SMALL_VALLEY,
-  seed,
+  seed = ({ db }) => saveCatalog(db, catalog),
+  databaseFile,
   now = TEST_NOW,
   env,
   demo = true,
@@ -51,12 +60,13 @@ export async function startTestServer({
     LOG_LEVEL: 'error',
     RATE_LIMIT: 'off',
   };
+  if (databaseFile) await startFrom(databaseFile, settings);
   const clock = settableClock(now);
   const announced = [];
   const { url, context, stop } = await startServer(
-    { ...readServerConfig({ ...settings, ...env }, { demo }), inMemory: true },
+    { ...readServerConfig({ ...settings, ...env }, { demo }), inMemory: !databaseFile },
     {
-      seed: seed ?? (({ db }) => saveCatalog(db, catalog)),
+      seed: databaseFile ? undefined : seed,
       announce: (line) => announced.push(line),
       now: () => clock.now(),
       timedWork: false,
