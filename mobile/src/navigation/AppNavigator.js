@@ -32,7 +32,7 @@ SplashScreen.preventAutoHideAsync();
 function preloadScreens() {
   const forTravellers = ROUTES.filter(({ load, access = 'user' }) => load && access === 'user');
   const timer = setTimeout(
-    () => forTravellers.forEach(({ load }) => load().catch(() => {})),
+    () => forTravellers.forEach(({ name }) => SCREENS[name].preload()),
     PRELOAD_AFTER_MS,
   );
   return () => clearTimeout(timer);

@@ -1,19 +1,18 @@
 // What every screen gets: the Offline banner, its own error boundary, and a check of who may see it.
 import { useIsFocused } from '@react-navigation/native';
-import { lazy, Suspense } from 'react';
+import { memo, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { OfflineFrame } from '../components/shell/OfflineFrame';
 import { Button, Placeholder, Screen, Skeleton } from '../components/ui';
+import { onDemand } from '../lib/onDemand';
 import { SignInInvitation } from '../screens/account/SignInInvitation';
 import { useOffline } from '../stores/connection';
 import { useUser } from '../stores/session';
 
 export function framed({ screen, load, title, access, modal, tab }) {
-  let Content = screen ?? lazy(load);
-  // `lazy` remembers a failed download, so trying again needs a new one.
-  const reload = () => (Content = screen ?? lazy(load));
+  const Content = screen ?? onDemand(load);
 
   function Bare({ children }) {
     const { t } = useTranslation();
@@ -35,11 +34,22 @@ export function framed({ screen, load, title, access, modal, tab }) {
     );
   }
 
-  function Guarded(props) {
+  // Memoised, so that covering or uncovering a screen does not draw it again.
+  const Guarded = memo(function Guarded(props) {
     const { t } = useTranslation();
     const user = useUser();
     if (!access || (user && (access === 'user' || user.role === access)))
-      return <Content key={access && user.id} {...props} />;
+      return (
+        <Content
+          key={access && user.id}
+          fallback={
+            <Bare>
+              <Skeleton />
+            </Bare>
+          }
+          {...props}
+        />
+      );
     return (
       <Bare>
         {user ? (
@@ -53,30 +63,25 @@ export function framed({ screen, load, title, access, modal, tab }) {
         )}
       </Bare>
     );
-  }
+  });
 
-  return function Framed(props) {
+  function Framed(props) {
     const offline = useOffline();
     const focused = useIsFocused();
+    // Home lies beneath every link, and need not be drawn until it is looked at.
+    const [seen, setSeen] = useState(focused);
+    if (focused && !seen) setSeen(true);
     // On the web a tab that is out of sight stays in the page, where the keyboard would still reach it.
     return (
       <View role="main" style={[styles.fill, tab && !focused && Platform.OS === 'web' && styles.hidden]}>
         <OfflineFrame offline={offline && focused}>
-          <ErrorBoundary FallbackComponent={Crashed} onReset={reload}>
-            <Suspense
-              fallback={
-                <Bare>
-                  <Skeleton />
-                </Bare>
-              }
-            >
-              <Guarded {...props} />
-            </Suspense>
-          </ErrorBoundary>
+          <ErrorBoundary FallbackComponent={Crashed}>{seen && <Guarded {...props} />}</ErrorBoundary>
         </OfflineFrame>
       </View>
     );
-  };
+  }
+
+  return Object.assign(Framed, { preload: Content.preload });
 }
 
 const styles = { fill: { flex: 1 }, hidden: { visibility: 'hidden' } };
