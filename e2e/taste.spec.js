@@ -92,6 +92,8 @@ test('the palate page edits one value, gives whites their own sliders, and Home 
 
   await button(screen, /^Tannin/).click();
   const dialog = page.getByRole('dialog');
+  await page.setViewportSize({ width: 340, height: 640 });
+  await expect(button(dialog, 'Save')).toBeInViewport({ ratio: 1 });
   await dialog.getByRole('slider').fill('2');
   await expectAccessible(page);
   await button(dialog, 'Save').click();
@@ -103,6 +105,9 @@ test('the palate page edits one value, gives whites their own sliders, and Home 
   await expectAccessible(page);
   await button(screen, 'Save').click();
   await expect(button(screen, /^White/)).toContainText('zesty whites');
+  await expect(screen.getByText('Bone-dry, very full-bodied, fresh reds with silky tannin')).toBeVisible();
+  await screen.getByRole('radio', { name: 'White' }).click();
+  await expect(screen.getByRole('img', { name: /Chart of your palate.*Acidity: Zesty/ })).toBeVisible();
   await button(screen, 'Back').click();
   await expect(firstOn(screen, 'Wines')).toContainText('Morning Sauvignon Blanc');
   expect(await profileOf(person)).toMatchObject({
@@ -192,7 +197,10 @@ test('a red lover and a white lover get the winery that pours both', async ({ pa
   await expect(button(pours, /For Samira/)).toContainText('Creek Albariño');
   await button(screen, 'Back').click();
 
-  await screen.getByRole('radio', { name: 'Me' }).click();
+  const me = screen.getByRole('radio', { name: 'Me' });
+  const { x } = await me.boundingBox();
+  await me.click();
   await expect(firstOn(screen, 'Wineries')).toContainText('Larkspur');
+  expect(await me.boundingBox()).toMatchObject({ x });
   expect(sent.join()).not.toContain('Samira');
 });

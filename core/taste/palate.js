@@ -1,5 +1,5 @@
 // What can be said about one palate: its blank form, what its ratings show, and the wines that fit it.
-import { ATTRIBUTES } from '../catalog/vocabulary.js';
+import { ATTRIBUTES, WINE_STYLES } from '../catalog/vocabulary.js';
 import { groupBy, sum } from '../collections.js';
 import { bandOf } from './bands.js';
 import {
@@ -28,6 +28,25 @@ export const profileFor = (profile, style) => ({
   ...byAttribute((attribute) => wantedLevel(profile, style, attribute)),
   styles: [style],
 });
+
+/**
+ * A palate as the plain profiles that tell it: the usual answers, for the preferred styles that follow them, and
+ * each style with its own sliders. Preferred styles come first.
+ */
+export function facetsOf(profile) {
+  const own = WINE_STYLES.filter((style) => hasOwnSliders(profile, style));
+  const isPreferred = (style) => profile.styles.includes(style);
+  const usual = WINE_STYLES.filter((style) => isPreferred(style) && !own.includes(style));
+  const tellsUsual = usual.length > 0 || !own.some(isPreferred);
+  return [
+    ...(tellsUsual ? [{ ...byAttribute((attribute) => profile[attribute]), styles: usual }] : []),
+    ...own.sort((a, b) => isPreferred(b) - isPreferred(a)).map((style) => profileFor(profile, style)),
+  ];
+}
+
+/** Those of `wines` that one style's own sliders score or, when `style` is null, that the usual answers do. */
+export const scoredBy = (profile, style, wines) =>
+  wines.filter((wine) => (style ? wine.style === style : !hasOwnSliders(profile, wine.style)));
 
 /** Ratings as { wine, stars }, without those of wines that have left the catalog. */
 export const tastingsOf = (catalog, ratings) =>

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { bestFit, bestVarietals, BLANK_PROFILE, meanLevels } from './palate.js';
+import { bestFit, bestVarietals, BLANK_PROFILE, facetsOf, meanLevels, scoredBy } from './palate.js';
 import { completeWine, findVarietal } from './varietals.js';
 
 const WINES = ['Cabernet Sauvignon', 'Merlot', 'Sauvignon Blanc', 'Chardonnay'].map((varietal) =>
@@ -26,4 +26,15 @@ test('one answer is enough for a best match, and none is not', () => {
     match: { score: 5, band: 'top' },
   });
   assert.equal(bestFit(BLANK_PROFILE, WINES), null);
+});
+
+test('a style with its own sliders is told apart from the usual answers, and judged by its own wines', () => {
+  const profile = { ...BLANK_PROFILE, body: 5, oak: 4, byStyle: { white: { body: 2 }, dessert: { oak: 1 } } };
+  const told = (styles) =>
+    facetsOf({ ...profile, styles }).map((facet) => `${facet.styles} ${facet.body}/${facet.oak}`);
+  assert.deepEqual(told(['red', 'white']), ['red 5/4', 'white 2/4', 'dessert 5/1']);
+  assert.deepEqual(told(['dessert']), ['dessert 5/1', 'white 2/4']);
+  assert.deepEqual(told([]), [' 5/4', 'white 2/4', 'dessert 5/1']);
+  assert.deepEqual(scoredBy(profile, null, WINES), WINES.slice(0, 2));
+  assert.deepEqual(scoredBy(profile, 'white', WINES), WINES.slice(2));
 });

@@ -82,7 +82,7 @@ export function HomeScreen() {
   return (
     <Greeted>
       <Contained>
-        <PartySwitch />
+        <PartySwitch named />
       </Contained>
       <Contained>
         <Recommended />

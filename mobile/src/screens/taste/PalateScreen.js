@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { likedWines, meanLevels, tastingsOf } from '#core/taste/palate.js';
+import { likedWines, meanLevels, scoredBy, tastingsOf } from '#core/taste/palate.js';
 import { isEmptyProfile } from '#core/taste/score.js';
 import { Button, Loaded, Placeholder, Row, RowCard, Screen, Stack } from '../../components/ui';
 import { useCatalog } from '../../stores/catalog';
@@ -7,7 +7,8 @@ import { useCompanions } from '../../stores/companions';
 import { useHasUnfinishedQuiz, useTasteProfile } from '../../stores/palate';
 import { useMyRatings } from '../../stores/ratings';
 import { useIsDesk } from '../../theme';
-import { Answers, Portrait, StyleSliders, Varietals } from './PalateSections';
+import { Answers, StyleSliders, Varietals } from './PalateSections';
+import { Portrait } from './Portrait';
 import { SuggestionCard } from './SuggestionCard';
 
 function Palate({ profile, quizButton, companionsLink }) {
@@ -16,7 +17,6 @@ function Palate({ profile, quizButton, companionsLink }) {
   const ratings = useMyRatings();
   const isDesk = useIsDesk();
   const loved = catalog ? likedWines(tastingsOf(catalog, ratings)) : [];
-  const shown = meanLevels(loved);
   const isEmpty = isEmptyProfile(profile);
   const sideBySide = isDesk && !isEmpty;
   const Columns = sideBySide ? Row : Stack;
@@ -24,7 +24,7 @@ function Palate({ profile, quizButton, companionsLink }) {
   return (
     <Columns gap="xl" style={sideBySide && styles.columns}>
       <Stack gap="xl" grow={sideBySide}>
-        {!isEmpty && <Portrait profile={profile} shown={shown} lovedCount={loved.length} />}
+        {!isEmpty && <Portrait profile={profile} loved={loved} />}
         <SuggestionCard />
         {isEmpty ? (
           <Placeholder icon="wine-outline" title={t('palate.none.title')} message={t('palate.none.message')}>
@@ -32,7 +32,7 @@ function Palate({ profile, quizButton, companionsLink }) {
           </Placeholder>
         ) : (
           <Stack>
-            <Answers profile={profile} shown={shown} />
+            <Answers profile={profile} shown={meanLevels(scoredBy(profile, null, loved))} />
             <Button variant="secondary" icon="refresh" {...quizButton} />
           </Stack>
         )}

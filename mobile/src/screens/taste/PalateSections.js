@@ -7,45 +7,14 @@ import { ATTRIBUTES, WINE_STYLES } from '#core/catalog/vocabulary.js';
 import { bestVarietals, hasOwnSliders, profileFor } from '#core/taste/palate.js';
 import { findVarietal } from '#core/taste/varietals.js';
 import { WineCard } from '../../components/catalog/cards';
-import { AnswerRow, Legend, LevelRow } from '../../components/taste/AnswerRow';
-import { PalateChart } from '../../components/taste/PalateChart';
+import { AnswerRow, LevelRow } from '../../components/taste/AnswerRow';
 import { GlassArt } from '../../components/taste/StyleChoice';
-import { describePalate, levelName } from '../../components/taste/wording';
-import { Card, Section, Text } from '../../components/ui';
+import { describePalate } from '../../components/taste/wording';
+import { Card, Section } from '../../components/ui';
 import { joinWords } from '../../lib/words';
 import { AnswerDialog } from './AnswerDialog';
 
 const VARIETALS_SHOWN = 3;
-
-export function Portrait({ profile, shown, lovedCount }) {
-  const { t } = useTranslation('taste');
-  const levels = ATTRIBUTES.map((attribute) =>
-    t('palate.chartLevel', {
-      attribute: t(`attribute.${attribute}`),
-      name: levelName(attribute, profile[attribute]),
-    }),
-  );
-  return (
-    <Card>
-      <Text variant="heading" centered>
-        {describePalate(profile)}
-      </Text>
-      <PalateChart
-        levels={profile}
-        shown={shown}
-        width={340}
-        label={t('palate.chart', { levels: levels.join(' ') })}
-      />
-      {lovedCount > 0 ? (
-        <Legend lovedCount={lovedCount} />
-      ) : (
-        <Text variant="caption" color="softInk" centered>
-          {t('palate.noneShown')}
-        </Text>
-      )}
-    </Card>
-  );
-}
 
 export function Answers({ profile, shown }) {
   const { t } = useTranslation('taste');

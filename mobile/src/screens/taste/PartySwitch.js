@@ -1,16 +1,21 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { IconButton, Row, Segments } from '../../components/ui';
+import { IconButton, Row, Segments, Stack, Text } from '../../components/ui';
+import { joinWords } from '../../lib/words';
 import { setTogether, useCompanions, useParty } from '../../stores/companions';
 import { useUser } from '../../stores/session';
 
-/** Chooses for me or for the group. With nobody coming, "Us" leads to adding someone. Nothing for a guest. */
-export function PartySwitch() {
+/**
+ * Chooses for me or for the group. With nobody coming, "Us" leads to adding someone. Nothing for a guest.
+ * When `named`, it says who the group is.
+ */
+export function PartySwitch({ named }) {
   const { t } = useTranslation('taste');
   const navigation = useNavigation();
   const route = useRoute();
   const user = useUser();
-  const isGroup = useParty().length > 0;
+  const party = useParty();
+  const isGroup = party.length > 0;
   const hasCompany = useCompanions(({ companions }) => companions.some(({ coming }) => coming));
   if (!user) return null;
 
@@ -22,9 +27,6 @@ export function PartySwitch() {
 
   return (
     <Row gap="none">
-      {isGroup && (
-        <IconButton icon="people-outline" label={t('titles.companions')} onPress={openCompanions} />
-      )}
       <Segments
         label={t('group.switch')}
         value={isGroup}
@@ -34,6 +36,19 @@ export function PartySwitch() {
           { value: true, title: t('group.us') },
         ]}
       />
+      <IconButton
+        icon="people-outline"
+        color="softInk"
+        label={t('titles.companions')}
+        onPress={openCompanions}
+      />
+      {named && isGroup && (
+        <Stack grow>
+          <Text variant="caption" color="softInk" numberOfLines={2} maxFontSizeMultiplier={1.2}>
+            {t('group.with', { names: joinWords(party.map(({ name }) => name)) })}
+          </Text>
+        </Stack>
+      )}
     </Row>
   );
 }
