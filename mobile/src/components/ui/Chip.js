@@ -69,6 +69,11 @@ const useStyles = themedStyles(({ colors }) => ({
     borderColor: colors.firmLine,
     backgroundColor: colors.card,
   },
-  selected: { backgroundColor: colors.amberWash, borderColor: colors.amber },
+  // The heavier outline tells without colour.
+  selected: {
+    backgroundColor: colors.amberWash,
+    borderColor: colors.amber,
+    boxShadow: `inset 0 0 0 1px ${colors.amber}`,
+  },
   title: { flexShrink: 1 },
 }));

@@ -56,10 +56,10 @@ export function Field({ label, hideLabel, hint, error, icon, end, onBlur, style,
 }
 
 /** A Field bound to react-hook-form. `problem` is what to say when the schema refuses the value. */
-export function FormField({ control, name, problem, onChangeText, ...props }) {
+export function FormField({ control, name, problem, onChangeText, onBlur, ...props }) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
-  const { ref, value, onChange, onBlur } = field;
+  const { ref, value, onChange } = field;
   const { error } = fieldState;
   return (
     <Field
@@ -69,7 +69,10 @@ export function FormField({ control, name, problem, onChangeText, ...props }) {
         onChange(text);
         onChangeText?.(text);
       }}
-      onBlur={onBlur}
+      onBlur={() => {
+        field.onBlur();
+        onBlur?.();
+      }}
       error={error && (error.type === 'server' ? error.message : (problem ?? t('checkField')))}
       {...props}
     />

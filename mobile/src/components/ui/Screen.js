@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
-import { use } from 'react';
+import { use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,10 +8,12 @@ import {
   BAR_GROWTH,
   DOCK_CLEARANCE,
   GUTTER,
+  RADIUS,
   READING_WIDTH,
   SPACE,
   TARGET,
   themedStyles,
+  useIsDesk,
   useTextScale,
   WIDE_WIDTH,
 } from '../../theme';
@@ -33,7 +35,7 @@ export function useBottomClearance() {
 
 /**
  * A page. Tabs get a large title; other screens get Back, or Close when `modal`. `cover` replaces the header
- * with a picture under floating buttons. With `scroll={false}` the children fill the page and scroll themselves.
+ * with a picture under floating buttons, until it has scrolled away. With `scroll={false}` the children fill the page and scroll themselves.
  */
 export function Screen({
   title,
@@ -55,6 +57,11 @@ export function Screen({
   const isTab = useIsTab();
   const clearance = useBottomClearance();
   const titleWidth = LEAST_TITLE_WIDTH * useTextScale();
+  const isDesk = useIsDesk();
+  const [scrolledPast, setScrolledPast] = useState(false);
+  const floating = Boolean(cover) && !scrolledPast;
+  const noteScroll = ({ nativeEvent }) =>
+    setScrolledPast(nativeEvent.contentOffset.y > (cover ? COVER_HEIGHT - TARGET - SPACE.md : 0));
   const column = [styles.column, { maxWidth: wide ? WIDE_WIDTH : READING_WIDTH }];
   const leave =
     onBack ?? (() => (navigation.canGoBack() ? navigation.goBack() : navigation.navigate('Tabs')));
@@ -62,20 +69,30 @@ export function Screen({
   const header = (
     <View
       pointerEvents="box-none"
-      style={[styles.header, { paddingTop: insets.top + SPACE.sm }, cover && styles.overCover]}
+      style={[
+        styles.header,
+        { paddingTop: insets.top + SPACE.sm },
+        cover && styles.overCover,
+        scrolledPast && styles.raised,
+      ]}
     >
       <Row wrap pointerEvents="box-none" style={[column, styles.bar, !isTab && styles.barWithBack]}>
         {!isTab && (
           <IconButton
             icon={modal ? 'close' : 'chevron-back'}
             label={t(modal ? 'close' : 'back')}
-            floating={Boolean(cover)}
+            floating={floating}
             onPress={leave}
           />
         )}
         <Stack gap="none" style={[styles.titles, { flexBasis: titleWidth }]}>
           {Boolean(title) && !cover && (
             <Text variant={isTab ? 'title' : 'heading'} level={1} numberOfLines={2}>
+              {title}
+            </Text>
+          )}
+          {Boolean(title && cover) && scrolledPast && (
+            <Text variant="subheading" numberOfLines={1} aria-hidden>
               {title}
             </Text>
           )}
@@ -98,10 +115,21 @@ export function Screen({
           keyboardShouldPersistTaps="handled"
           tabIndex={0}
           contentContainerStyle={styles.scrolled}
+          onScroll={noteScroll}
+          scrollEventThrottle={50}
           {...scrollProps}
         >
           {cover && (
-            <View style={[column, styles.cover, { height: COVER_HEIGHT + insets.top }]}>{cover}</View>
+            <View
+              style={[
+                column,
+                styles.cover,
+                isDesk && styles.deskCover,
+                { height: COVER_HEIGHT + insets.top },
+              ]}
+            >
+              {cover}
+            </View>
           )}
           <View style={[column, styles.content, { paddingBottom: footer ? SPACE.xl : clearance }]}>
             {children}
@@ -122,7 +150,8 @@ export function Screen({
 const useStyles = themedStyles(({ colors }) => ({
   page: { flex: 1, backgroundColor: colors.page },
   column: { width: '100%', alignSelf: 'center' },
-  header: { paddingBottom: SPACE.xs },
+  header: { paddingBottom: SPACE.xs, borderBottomWidth: 1, borderColor: 'transparent' },
+  raised: { borderColor: colors.line, backgroundColor: colors.page },
   overCover: { position: 'absolute', left: 0, right: 0, zIndex: 1 },
   bar: { minHeight: TARGET, paddingHorizontal: GUTTER },
   barWithBack: { paddingLeft: SPACE.sm },
@@ -130,6 +159,7 @@ const useStyles = themedStyles(({ colors }) => ({
   actions: { flexWrap: 'wrap', maxWidth: '100%' },
   scrolled: { flexGrow: 1 },
   cover: { overflow: 'hidden', marginBottom: SPACE.xs },
+  deskCover: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
   content: { flexGrow: 1, paddingHorizontal: GUTTER, paddingTop: SPACE.md, gap: SPACE.xl },
   filling: { flex: 1 },
   footer: { paddingTop: SPACE.md, borderTopWidth: 1, borderColor: colors.line, backgroundColor: colors.page },

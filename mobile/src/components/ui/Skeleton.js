@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Animated, View } from 'react-native';
 import { NATIVE_DRIVER, useReducedMotion } from '../../lib/motion';
 import { RADIUS, SPACE, useColors } from '../../theme';
-import { useShelfCardWidth } from './Section';
+import { useShelfCardWidth } from './Shelf';
 
 const BREATH_MS = 600;
 const SHAPES = {

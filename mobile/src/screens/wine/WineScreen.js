@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { wineTitle } from '#core/catalog/catalog.js';
 import { tastingsPouring } from '#core/wine/flights.js';
 import { similarWines } from '#core/wine/similar.js';
 import { vintagesOf } from '#core/wine/vintages.js';
@@ -75,7 +76,7 @@ function WinePage({ wine, catalog }) {
   const winery = catalog.providerById.get(wine.wineryId);
   const similar = useMemo(() => similarWines(catalog, wine), [catalog, wine]);
   return (
-    <Screen cover={<WineArt wine={wine} large />}>
+    <Screen title={wineTitle(wine)} cover={<WineArt wine={wine} large />}>
       <WineHeading wine={wine} winery={winery} match={match}>
         <Vintages wine={wine} catalog={catalog} />
       </WineHeading>

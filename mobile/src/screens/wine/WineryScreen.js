@@ -94,6 +94,7 @@ function WineryPage({ winery, catalog }) {
   const first = flights[0]?.offering;
   return (
     <Screen
+      title={winery.name}
       cover={<PhotoCover provider={winery} />}
       footer={first && <BookingBar offering={first} disabled={offline} onBook={open('Book', first)} />}
     >
