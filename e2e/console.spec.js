@@ -1,6 +1,11 @@
+import { fileURLToPath } from 'node:url';
 import { aPayer } from '../server/test/support/bookings.js';
 import { DESK } from './support/browser.js';
-import { expect, expectAccessible, openAs, screenOf, test } from './support/fixtures.js';
+import { expect, expectAccessible, moveTo, openAs, screenOf, test } from './support/fixtures.js';
+
+const PHOTOS = ['ridge', 'unlisted'].map((name) =>
+  fileURLToPath(new URL(`labels/${name}.jpg`, import.meta.url)),
+);
 
 const button = (page, name) => screenOf(page).getByRole('button', { name, exact: true });
 
@@ -21,7 +26,6 @@ test('an editor lists a winery from its address, and a traveller finds it on the
   await openAs(desk, await server.signIn({ role: 'editor' }), '/console/providers/new');
   await fill({ Name: 'Heron Ford Cellars', 'Street address': '7900 St. Helena Hwy' });
   await choose('checkbox', /^Partner/);
-  await button(desk, 'Find on the map').click();
   await button(desk, 'Confirm this pin').click();
   await expectAccessible(desk);
   await button(desk, 'Save').click();
@@ -57,4 +61,42 @@ test('an editor lists a winery from its address, and a traveller finds it on the
   await page.getByRole('radio', { name: /11:00 AM/ }).click();
   await button(page, 'Pay $120').click();
   await expect(page.getByRole('heading', { name: 'Booking confirmed' })).toBeVisible();
+});
+
+test('an editor adds photos, must confirm the pin of a new address, and is told of a second editor', async ({
+  page,
+  server,
+}) => {
+  const colleague = await server.signIn({ role: 'editor' });
+  const stored = async () => (await colleague.get('/console/providers/quail')).body.record;
+  const before = await stored();
+  const screen = screenOf(page);
+  await openAs(page, await server.signIn({ role: 'editor' }), '/console/providers/quail');
+
+  for (const [at, photo] of PHOTOS.entries()) {
+    const chooser = page.waitForEvent('filechooser');
+    await button(page, 'Add a photo').click();
+    await (await chooser).setFiles(photo);
+    await expect(button(page, `Remove photo ${at + 1}`)).toBeVisible();
+  }
+  await screen.getByRole('textbox', { name: 'Street address' }).fill('7900 St. Helena Hwy');
+  await button(page, 'Save').click();
+  await expect(screen.getByText('Confirm the pin before saving.')).toBeVisible();
+  await expect(screen.getByRole('radio', { name: /7900/ })).toBeChecked();
+  await button(page, 'Confirm this pin').click();
+
+  await colleague.put('/console/providers/quail', { ...before, phone: '707-555-0199' });
+  await button(page, 'Save').click();
+  await expect(screen.getByText('They changed: Phone.')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Keep my edits').click();
+  await button(page, 'Save').click();
+  await expect(screen.getByText('All changes saved')).toBeVisible();
+  const after = await stored();
+  expect(after).toMatchObject({ phone: '707-555-0199', addressLine: '7900 St. Helena Hwy' });
+  expect(after.lat).toBeCloseTo(38.44, 1);
+
+  await moveTo(page, '/wineries/quail');
+  await button(page, 'Photo 1 of 2. Show the next').click();
+  await expect(button(page, 'Photo 2 of 2. Show the next')).toBeVisible();
 });

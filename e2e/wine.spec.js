@@ -1,5 +1,5 @@
-import { anOffering } from '../server/test/support/factories.js';
-import { expect, expectAccessible, openAs, screenOf, test } from './support/fixtures.js';
+import { anOffering, aWine, aWinery } from '../server/test/support/factories.js';
+import { expect, expectAccessible, moveTo, openAs, screenOf, test } from './support/fixtures.js';
 
 const RED_LOVER = { sweetness: 1, body: 5, acidity: 3, tannin: 4, oak: 4, styles: ['red'] };
 
@@ -123,4 +123,35 @@ test('with no signal, a guest is guided to three wines and asked to sign in to r
   await screen.getByRole('button', { name: /Morning Sauvignon Blanc/ }).click();
   await screen.getByRole('radio', { name: '4 stars' }).click();
   await expect(page).toHaveURL(/sign-in/);
+});
+
+test('markup in a winery, a wine and a note stays text wherever they are shown', async ({ page, server }) => {
+  // Entities and the placeholders of translated strings must come through as typed too.
+  const marked = (word) => `${word} <img src=planted> &amp; {{count}} $t(close)`;
+  const [producer, name, note] = ['Cellar', 'Syrah', 'Note'].map(marked);
+  await server.addToCatalog({
+    providers: [aWinery({ id: 'marked', name: producer, description: marked('About') })],
+    wines: [aWine({ id: 'marked-red', wineryId: 'marked', producer, name, tastingNotes: marked('Plum') })],
+    offerings: [anOffering({ id: 'marked-flight', providerId: 'marked', wineIds: ['marked-red'] })],
+  });
+  const me = await redLover(server);
+  await me.post('/ratings', { wineId: 'marked-red', stars: 5, note });
+  await openAs(page, me);
+  const screen = screenOf(page);
+
+  const shown = {
+    '/': [producer, name],
+    '/wineries/marked': [producer, name, marked('About')],
+    '/wines/marked-red': [producer, name, note, marked('Plum')],
+    '/ratings': [producer, name, note],
+    '/search': [producer, name],
+    '/offerings/marked-flight/rate': [producer, name, note],
+  };
+  for (const [path, texts] of Object.entries(shown)) {
+    await moveTo(page, path);
+    await expect(page).toHaveURL(path);
+    for (const text of texts) await expect(screen.getByText(text).first(), path).toBeVisible();
+    await expect(page.locator('img[src=planted]')).toHaveCount(0);
+  }
+  await expect(screen.getByRole('radiogroup', { name: `Rate ${name} 2021`, exact: true })).toBeVisible();
 });

@@ -62,6 +62,13 @@ export async function openAs(page, { token, user }, path = '/', kept = {}) {
   await page.goto(path);
 }
 
+/** Goes to `path` through the browser's history, which the app answers without loading again. */
+export const moveTo = (page, path) =>
+  page.evaluate((to) => {
+    history.pushState(null, '', to);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, path);
+
 /** The screen in view. Those beneath it stay in the page, so text is looked for here. */
 export const screenOf = (page) => page.getByRole('main');
 

@@ -1,7 +1,7 @@
 // Every screen and the main dialogs, with a trip's worth of data behind them.
 import { aPayer, slotAt } from '../../server/test/support/bookings.js';
 import { anOffering, aWine, aWinery } from '../../server/test/support/factories.js';
-import { expect, screenOf } from './fixtures.js';
+import { expect, moveTo, screenOf } from './fixtures.js';
 
 const LONG = 'Château Montaña de los Robles Family Estate & Vineyards';
 const PALATE = { sweetness: 1, body: 5, acidity: 3, tannin: 4, oak: 5, styles: ['red', 'white'] };
@@ -157,13 +157,6 @@ export async function topOf(page) {
   const dialog = page.getByRole('dialog');
   return (await dialog.count()) ? dialog.last() : screenOf(page);
 }
-
-// The app answers the browser's history without loading again.
-const moveTo = (page, path) =>
-  page.evaluate((to) => {
-    history.pushState(null, '', to);
-    dispatchEvent(new PopStateEvent('popstate'));
-  }, path);
 
 /** Makes the stops in turn, and awaits `check(name)` on each state that they reach. */
 export async function walk(page, stops, ids, check) {

@@ -36,7 +36,7 @@ export const PlaceArt = memo(function PlaceArt({
       {photo && (
         <Image
           source={photoUrl(photo)}
-          alt=""
+          accessibilityLabel=""
           contentFit="cover"
           transition={200}
           recyclingKey={photo}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { EVERY_DAY } from '#core/catalog/vocabulary.js';
 import { SPACE } from '../../theme';
 import { Button, Card, Row, Section } from '../ui';
-import { Beside, Choice, Entry, Note, NumberEntry } from './fields';
+import { Choice, Entry, Note, NumberEntry } from './fields';
 
 /** The offering's slot templates. `blank` is what a new one starts as; `inRooms` words capacity for a stay. */
 export function SchedulePart({ blank, inRooms }) {
@@ -28,13 +28,11 @@ export function SchedulePart({ blank, inRooms }) {
             values={EVERY_DAY}
             titleOf={(day) => weekdays[day - 1]}
           />
-          <Beside>
-            <Entry name={`slotTemplates.${at}.times`} autoCorrect={false} autoCapitalize="none" />
-            <NumberEntry
-              name={`slotTemplates.${at}.capacity`}
-              hint={t(inRooms ? 'schedule.rooms' : 'schedule.guests')}
-            />
-          </Beside>
+          <Entry name={`slotTemplates.${at}.times`} autoCorrect={false} autoCapitalize="none" />
+          <NumberEntry
+            name={`slotTemplates.${at}.capacity`}
+            hint={t(inRooms ? 'schedule.rooms' : 'schedule.guests')}
+          />
           <Button
             compact
             variant="quiet"

@@ -14,7 +14,8 @@ export function AddressPart() {
   const { value: pin, onChange: setPin } = useController({ name: 'pin' }).field;
   const [addressLine, town] = useWatch({ name: ['addressLine', 'town'] });
   const error = formState.errors.lat ?? formState.errors.lng;
-  const savedPin = formState.defaultValues.pin;
+  const { pin: savedPin, ...saved } = formState.defaultValues;
+  const isRetyped = addressLine !== saved.addressLine || town !== saved.town;
 
   function changePin(next) {
     setPin(next);
@@ -28,13 +29,22 @@ export function AddressPart() {
     onSuccess: ({ candidates: [best] }) => best && propose(best),
   });
   const find = () => addressLine.trim() && lookUp.mutate();
+  // A pin that was confirmed for one address says nothing of another.
+  const entry = {
+    onChangeText() {
+      lookUp.reset();
+      if (pin?.confirmed) propose(pin);
+    },
+    onBlur: () => lookUp.isIdle && !pin?.confirmed && isRetyped && find(),
+    onSubmitEditing: find,
+  };
   const candidates = lookUp.data?.candidates;
 
   return (
     <FormPart title={t('part.address')}>
       <Beside>
-        <Entry name="addressLine" onSubmitEditing={find} onChangeText={lookUp.reset} />
-        <Entry name="town" onSubmitEditing={find} onChangeText={lookUp.reset} />
+        <Entry name="addressLine" {...entry} />
+        <Entry name="town" {...entry} />
       </Beside>
       <Row wrap>
         <Button
@@ -89,7 +99,7 @@ export function AddressPart() {
       <Note
         error={error}
         problem={t(pin?.confirmed ? 'pin.farAway' : 'pin.unconfirmed')}
-        hint={t(pin ? 'pin.moveIt' : 'pin.needed')}
+        hint={!pin?.confirmed && t(pin ? 'pin.moveIt' : 'pin.needed')}
       />
     </FormPart>
   );

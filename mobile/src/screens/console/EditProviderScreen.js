@@ -46,9 +46,20 @@ function ProviderEditor({ opened = {} }) {
   const editor = useRecordEditor('providers', opened);
   const { record } = editor;
   const isWinery = useWatch({ control: editor.form.control, name: 'type' }) === 'winery';
+  const belongings = record.id && (
+    <>
+      <Belongings kind="offerings" providerId={record.id} />
+      {isWinery && <Belongings kind="wines" providerId={record.id} />}
+    </>
+  );
 
   return (
-    <EditorFrame editor={editor} title={record.name} subtitle={record.id && t(`type.${record.type}`)}>
+    <EditorFrame
+      editor={editor}
+      title={record.name}
+      subtitle={record.id && t(`type.${record.type}`)}
+      aside={belongings}
+    >
       <FormPart title={t('part.about')}>
         {!record.id && <Choice name="type" values={PROVIDER_TYPES} titleOf={(type) => t(`type.${type}`)} />}
         <Entry name="name" />
@@ -74,8 +85,6 @@ function ProviderEditor({ opened = {} }) {
         <Choice multiple name="amenities" values={AMENITIES} titleOf={(amenity) => t(`amenity.${amenity}`)} />
       </FormPart>
       <PhotosPart />
-      {Boolean(record.id) && isWinery && <Belongings kind="wines" providerId={record.id} />}
-      {Boolean(record.id) && <Belongings kind="offerings" providerId={record.id} />}
     </EditorFrame>
   );
 }

@@ -3,8 +3,19 @@ import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { LeaveGuard } from '../../components/shell/LeaveGuard';
-import { Button, ConfirmDialog, Failure, Loaded, Notice, Row, Screen, Text } from '../../components/ui';
+import {
+  Button,
+  ConfirmDialog,
+  Failure,
+  Loaded,
+  Notice,
+  Row,
+  Screen,
+  Stack,
+  Text,
+} from '../../components/ui';
 import { useOffline } from '../../stores/connection';
+import { useIsDesk } from '../../theme';
 import { NEW, useRecord } from './records';
 
 /** Calls `children` with the record to edit, or with nothing for a new one. */
@@ -36,10 +47,11 @@ function Conflict({ fields, keepMine, takeTheirs }) {
   );
 }
 
-/** `notice` stands above the Save button, where the editor is looking. */
-export function EditorFrame({ editor, title, subtitle, notice, children }) {
+/** `notice` stands above the Save button, where the editor is looking. `aside` stands beside the form at a desk. */
+export function EditorFrame({ editor, title, subtitle, notice, aside, children }) {
   const { t } = useTranslation('console');
   const offline = useOffline();
+  const sideBySide = useIsDesk() && Boolean(aside);
   const [askingToArchive, setAskingToArchive] = useState(false);
   const { kind, form, record, busy, conflict } = editor;
   const { isDirty, errors } = form.formState;
@@ -79,7 +91,7 @@ export function EditorFrame({ editor, title, subtitle, notice, children }) {
   );
 
   return (
-    <Screen title={title ?? t(`new.${kind}`)} subtitle={subtitle} footer={footer}>
+    <Screen wide={sideBySide} title={title ?? t(`new.${kind}`)} subtitle={subtitle} footer={footer}>
       {record.active === false && (
         <Notice tone="amber" title={t('state.archived')} message={t('archive.notice')}>
           <Button
@@ -91,7 +103,16 @@ export function EditorFrame({ editor, title, subtitle, notice, children }) {
           />
         </Notice>
       )}
-      <FormProvider {...form}>{children}</FormProvider>
+      <Stack gap="xl" style={sideBySide && styles.columns}>
+        <Stack gap="xl" grow={sideBySide}>
+          <FormProvider {...form}>{children}</FormProvider>
+        </Stack>
+        {aside && (
+          <Stack gap="xl" style={sideBySide && styles.aside}>
+            {aside}
+          </Stack>
+        )}
+      </Stack>
       {record.active && (
         <Row>
           <Button
@@ -118,4 +139,9 @@ export function EditorFrame({ editor, title, subtitle, notice, children }) {
   );
 }
 
-const styles = { status: { flex: 1 }, save: { minWidth: 140 } };
+const styles = {
+  columns: { flexDirection: 'row', alignItems: 'flex-start' },
+  aside: { width: 380 },
+  status: { flex: 1 },
+  save: { minWidth: 140 },
+};

@@ -8,7 +8,7 @@ import { MOST_PHOTO_MB, MOST_PHOTOS } from '#core/schemas/catalog.js';
 import { api } from '../../api';
 import { photoUrl } from '../../components/catalog/PlaceArt';
 import { FormPart, Note } from '../../components/console/fields';
-import { Button, Failure, IconButton, Row } from '../../components/ui';
+import { Button, Failure, IconButton, Row, Tag } from '../../components/ui';
 import { useOffline } from '../../stores/connection';
 import { RADIUS, SPACE } from '../../theme';
 
@@ -51,9 +51,10 @@ export function PhotosPart() {
             <View key={photo}>
               <Image
                 source={photoUrl(photo)}
-                alt={t('photo.name', { number: at + 1 })}
+                accessibilityLabel={t('photo.name', { number: at + 1 })}
                 style={styles.photo}
               />
+              {at === 0 && <Tag title={t('photo.cover')} style={styles.cover} />}
               <Row gap="xs" style={styles.controls}>
                 {at > 0 && (
                   <IconButton
@@ -95,5 +96,6 @@ export function PhotosPart() {
 
 const styles = {
   photo: { width: 156, height: 117, borderRadius: RADIUS.control },
+  cover: { position: 'absolute', bottom: SPACE.xs, left: SPACE.xs },
   controls: { position: 'absolute', top: SPACE.xs, right: SPACE.xs },
 };
