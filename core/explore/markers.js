@@ -49,18 +49,19 @@ function nameBoxes({ winery, box: { x, y } }) {
   ];
 }
 
-function nameWhereThereIsRoom(markers, chosen) {
-  const claim = roomFinder(markers.map(({ box }) => box));
+function nameWhereThereIsRoom(markers, chosen, controls) {
+  const claim = roomFinder([...controls, ...markers.map(({ box }) => box)]);
   const rank = ({ winery, band }) => (winery === chosen ? -1 : band ? BANDS.indexOf(band) : BANDS.length);
   const pins = markers.filter(({ winery }) => winery).sort((a, b) => rank(a) - rank(b));
   for (const pin of pins) pin.nameBox = claim(nameBoxes(pin));
 }
 
 /**
- * The markers to mount. Each has its `box` on the screen, and a pin whose name fits has a `nameBox` too.
- * Those just out of view come along, so that a short drag shows no gap, until the limit is reached.
+ * The markers to mount. Each has its `box` on the screen, and a pin whose name fits, clear of the
+ * boxes of the `controls`, has a `nameBox` too. Those just out of view come along, so that a short drag shows no
+ * gap, until the limit is reached.
  */
-export function markersInView(groups, { camera, size, bandFor, chosen }) {
+export function markersInView(groups, { camera, size, bandFor, chosen, controls = [] }) {
   const place = screenPlacer(camera, size);
   // One place is kept for the traveller's own dot.
   const most = MOST_MARKERS_ON_A_PHONE * Math.max(1, (size.width * size.height) / PHONE_AREA) - 1;
@@ -77,6 +78,6 @@ export function markersInView(groups, { camera, size, bandFor, chosen }) {
     marker.box = { x, y, width: side, height: side };
     return marker;
   });
-  nameWhereThereIsRoom(markers, chosen);
+  nameWhereThereIsRoom(markers, chosen, controls);
   return markers;
 }

@@ -1,4 +1,4 @@
-// Where distances are measured from: the device, a chosen town, or the valley centre. The position never leaves the device.
+// Where distances are measured from: the device, a chosen town or stop, or the valley centre. The position never leaves the device.
 import { useEffect, useMemo } from 'react';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
@@ -36,8 +36,12 @@ function watchDevice() {
   return () => void ((users -= 1) || foreground.remove());
 }
 
-/** `choice` is CENTRE or a town's name. */
+/** `choice` is CENTRE, a town's name or a provider's id. */
 export const chooseOrigin = (choice) => useChoice.setState({ choice });
+
+/** The town or provider that a choice names, if it names one. */
+export const placeOf = (choice, catalog) =>
+  TOWNS.find(({ name }) => name === choice) ?? catalog?.providerById.get(choice);
 
 /** Measures from the device, asking for permission if need be. Gives its position, or null. */
 export function locateDevice() {
@@ -50,25 +54,25 @@ export const isFarFrom = (wineries, position) =>
   wineries.length > 0 && !wineries.some((winery) => distanceKm(position, winery) <= NEARBY_KM);
 
 /**
- * `position` is always usable, and `source` (DEVICE, CENTRE or a town's name) says what it is. `nearbyKm` is the
+ * `position` is always usable, and `source` (DEVICE, CENTRE or a place's name) says what it is. `nearbyKm` is the
  * cut-off for "nearby", which the centre does not have. `problem` says why the device is of no use, when it is
  * wanted: 'unasked', 'denied', 'failed' or 'far'.
  */
 export function useOrigin() {
   const choice = useChoice((chosen) => chosen.choice);
   const { status, position: device } = useDevice();
-  const wineries = useCatalog()?.wineries;
+  const catalog = useCatalog();
   useEffect(watchDevice, []);
 
   return useMemo(() => {
-    const town = TOWNS.find(({ name }) => name === choice);
-    const known = { status, device };
-    if (town) return { ...known, source: choice, position: town, nearbyKm: NEARBY_KM };
+    const place = placeOf(choice, catalog);
+    const known = { choice, status, device };
+    if (place) return { ...known, source: place.name, position: place, nearbyKm: NEARBY_KM };
     if (choice === DEVICE && device) {
-      const problem = isFarFrom(wineries ?? [], device) ? 'far' : undefined;
+      const problem = isFarFrom(catalog?.wineries ?? [], device) ? 'far' : undefined;
       return { ...known, source: DEVICE, position: device, nearbyKm: NEARBY_KM, problem };
     }
     const problem = choice === DEVICE && status !== 'locating' ? status : undefined;
     return { ...known, source: CENTRE, position: VALLEY_CENTRE, problem };
-  }, [choice, status, device, wineries]);
+  }, [choice, status, device, catalog]);
 }

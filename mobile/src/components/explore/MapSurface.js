@@ -1,8 +1,19 @@
+import { memo } from 'react';
 import { Surface } from '../../lib/map/load';
 import { useTheme } from '../../theme';
 import { landColours } from '../../theme/mapPalettes';
 
 const NO_OUTLINES = [];
+
+// Every pan makes new faces, and most of them look as they did.
+const SteadyFace = memo(
+  function SteadyFace({ face }) {
+    return face;
+  },
+  (before, after) => before.look === after.look,
+);
+
+const steadied = (marker) => ({ ...marker, face: <SteadyFace face={marker.face} look={marker.look} /> });
 
 /**
  * The platform's map, filling its parent, which is `size`. It starts at `camera` and travels to each new `flight`.
@@ -10,7 +21,7 @@ const NO_OUTLINES = [];
  * `chosen`, `inert`, one that `dissolves` when pressed, or draggable with `onDrop`. Names on the web map's base
  * keep out of the `occupied` boxes.
  */
-export function MapSurface({ outlines = NO_OUTLINES, ...props }) {
+export function MapSurface({ outlines = NO_OUTLINES, markers, ...props }) {
   const land = landColours(useTheme());
-  return <Surface land={land} outlines={outlines} {...props} />;
+  return <Surface land={land} outlines={outlines} markers={markers.map(steadied)} {...props} />;
 }

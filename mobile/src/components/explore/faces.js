@@ -1,5 +1,4 @@
 // What markers look like, on both maps. Each face is a 44-point square; lettering keeps its size, as on any map.
-import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { sum } from '#core/collections.js';
@@ -15,6 +14,8 @@ const CENTRE = { cx: MIDDLE, cy: MIDDLE };
 const PIN_SIZE = { top: 29, good: 22, fair: 20, stretch: 19 };
 const RING_WIDTH = 3.5;
 const GLASS = 'M8 6h8c.6 4.3-.8 6.7-3.3 7.1V17H15v1.3H9V17h2.3v-3.9C8.8 12.7 7.4 10.3 8 6Z';
+const TICK = 'M5.5 12.5l2.2-2.2 2.7 2.7 6-6 2.2 2.2-8.2 8.2Z';
+const BED = 'M3 6h2v7h6V8h6a4 4 0 0 1 4 4v6h-2v-3H5v3H3Zm5 2a2 2 0 1 1 0 4 2 2 0 0 1 0-4Z';
 const HEART = 'M12 21C5 16 2 12.5 2 8.5a5.2 5.2 0 0 1 10-2 5.2 5.2 0 0 1 10 2c0 4-3 7.5-10 12.5Z';
 
 /** A 24-point shape at a size and place, with a rim that lifts it off the map. */
@@ -29,6 +30,16 @@ function Glyph({ shape, size, x = MIDDLE, y = MIDDLE, fill, rim }) {
       {rim && <Path d={shape} stroke={colors.card} fill={colors.card} {...outline(rim)} />}
       <Path d={shape} fill={fill} />
     </G>
+  );
+}
+
+function BookedBadge() {
+  const { colors } = useTheme();
+  return (
+    <>
+      <Circle cx={9} cy={9} r={7.5} fill={colors.infoInk} stroke={colors.card} strokeWidth={1.5} />
+      <Glyph shape={TICK} size={15} x={9} y={9} fill={colors.card} />
+    </>
   );
 }
 
@@ -63,7 +74,7 @@ function Name({ name, side, chosen }) {
 }
 
 /** A winery: its band's shape and colour, larger for a better match, or a plain glass when it has no band. */
-export const PinFace = memo(function PinFace({ band, chosen, lit, saved, name, side }) {
+export function PinFace({ band, chosen, lit, saved, booked, name, side }) {
   const { colors } = useTheme();
   const drawing = (
     <>
@@ -79,10 +90,11 @@ export const PinFace = memo(function PinFace({ band, chosen, lit, saved, name, s
         </>
       )}
       {saved && <Glyph shape={HEART} size={13} x={34} y={10} fill={colors.amber} rim={3} />}
+      {booked && <BookedBadge />}
     </>
   );
   return <Face drawing={drawing}>{side && <Name name={name} side={side} chosen={chosen} />}</Face>;
-});
+}
 
 function BandRing({ counts, count, radius }) {
   const { colors } = useTheme();
@@ -109,7 +121,7 @@ function BandRing({ counts, count, radius }) {
 }
 
 /** Several wineries: their count, a ring divided among their bands, and the best band's shape. */
-export const ClusterFace = memo(function ClusterFace({ count, counts, band, lit }) {
+export function ClusterFace({ count, counts, band, lit, booked }) {
   const { colors } = useTheme();
   const radius = Math.min(20, 14.5 + 2.8 * Math.log10(count));
   const corner = radius * 0.68;
@@ -138,6 +150,7 @@ export const ClusterFace = memo(function ClusterFace({ count, counts, band, lit 
       ) : (
         <Circle {...CENTRE} r={radius - 2} fill={colors.softInk} />
       )}
+      {booked && <BookedBadge />}
     </>
   );
   return (
@@ -153,7 +166,7 @@ export const ClusterFace = memo(function ClusterFace({ count, counts, band, lit 
       </Text>
     </Face>
   );
-});
+}
 
 export function HereFace() {
   const theme = useTheme();
@@ -162,6 +175,17 @@ export function HereFace() {
     <>
       <Circle {...CENTRE} r={20} fill={here} opacity={0.18} />
       <Circle {...CENTRE} r={7.5} fill={here} stroke={theme.colors.card} strokeWidth={3} />
+    </>
+  );
+  return <Face drawing={drawing} />;
+}
+
+export function StayFace() {
+  const { colors } = useTheme();
+  const drawing = (
+    <>
+      <Circle {...CENTRE} r={14} fill={colors.infoInk} stroke={colors.card} strokeWidth={2.5} />
+      <Glyph shape={BED} size={19} fill={colors.card} />
     </>
   );
   return <Face drawing={drawing} />;

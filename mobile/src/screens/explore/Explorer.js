@@ -6,7 +6,7 @@ import { cameraOn } from '#core/explore/camera.js';
 import { TOWN_ZOOM } from '#core/explore/moves.js';
 import { Screen, Segments, useBottomClearance } from '../../components/ui';
 import { isFarFrom, locateDevice } from '../../stores/origin';
-import { GUTTER, RADIUS, SPACE, themedStyles, useIsDesk } from '../../theme';
+import { GUTTER, RADIUS, SPACE, themedStyles, useIsDesk, useTextScale } from '../../theme';
 import { FilterBar } from './FilterBar';
 import { MapPane } from './MapPane';
 import { OriginDialog } from './OriginDialog';
@@ -45,6 +45,7 @@ export function Explorer({ catalog }) {
   const styles = useStyles();
   const desk = useIsDesk();
   const { height } = useWindowDimensions();
+  const textScale = useTextScale();
   const dock = useBottomClearance() - SPACE.sm;
   const link = useLink();
   const found = useResults(catalog, link);
@@ -70,8 +71,8 @@ export function Explorer({ catalog }) {
   const onLocate = origin.device ? () => locateDevice().then(showPlace) : onChooseOrigin;
 
   const showsMap = desk || link.view !== 'list';
-  // A short screen has room for the card and its pin only if the search steps aside.
-  const cramped = !desk && showsMap && Boolean(chosen) && height < SHORT_SCREEN;
+  // A short screen has room for the card and its pin only if the search and the map's buttons step aside.
+  const crowded = !desk && showsMap && Boolean(chosen) && height / textScale < SHORT_SCREEN;
   const pairing = desk ? { chosen, lit, onChoose: selection.choose, onHover: setLit } : undefined;
   return (
     <Screen
@@ -83,7 +84,7 @@ export function Explorer({ catalog }) {
     >
       <View style={[styles.fill, desk && styles.sideBySide]}>
         <View style={desk ? styles.column : !showsMap && styles.fill}>
-          {!cramped && <FilterBar found={found} onChange={link.change} />}
+          {!crowded && <FilterBar found={found} onChange={link.change} />}
           {(desk || !showsMap) && (
             <ResultList {...{ found, link, pairing, onChooseOrigin }} scene={view.scene} />
           )}
@@ -91,7 +92,7 @@ export function Explorer({ catalog }) {
         {showsMap && (
           <View style={[styles.map, desk && styles.framed, !underDock && { marginBottom: dock - SPACE.sm }]}>
             <MapPane
-              {...{ found, link, view, selection, lit, bottom, onLocate, onChooseOrigin }}
+              {...{ found, link, view, selection, lit, bottom, crowded, onLocate, onChooseOrigin }}
               alone={!desk}
               onHover={setLit}
               onCardHeight={setCardHeight}

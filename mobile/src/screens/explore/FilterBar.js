@@ -2,19 +2,39 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { HORIZON_DAYS } from '#core/booking/schedule.js';
 import { activeFilters, withoutFilter } from '#core/explore/filters.js';
 import { LONGEST_SEARCH } from '#core/schemas/explore.js';
+import { addDays, valleyDate } from '#core/valley/time.js';
 import { Chip, Field, Icon, IconButton, Row, Tap, Text } from '../../components/ui';
+import { serverNow } from '../../lib/clock';
 import { GUTTER, RADIUS, SPACE, themedStyles, useIsDesk } from '../../theme';
 import { filterName } from './filterNames';
 import { FilterSheet } from './FilterSheet';
 
-function shortcutsFor({ filters, matches, shortlist }) {
+const DOGS = 'dog friendly';
+
+/** The filters that are one tap away and not yet in use, as { icon, title, change }. */
+function shortcutsFor(t, { filters: { sameDay, date, band, saved, amenity = [] }, matches, shortlist }) {
+  const today = valleyDate(serverNow());
+  const nextDay = (sameDay || date) && addDays(date ?? today, 1);
+  const offer = (icon, name, value, change = { [name]: value }) => ({
+    icon,
+    title: filterName(t, { name, value }),
+    change,
+  });
   return [
-    !filters.date && { name: 'sameDay', value: true, icon: 'time-outline' },
-    matches.personalized && { name: 'band', value: 'top', icon: 'star-outline' },
-    shortlist.ids.length > 0 && { name: 'saved', value: true, icon: 'heart-outline' },
-  ].filter((shortcut) => shortcut && !filters[shortcut.name]);
+    nextDay &&
+      nextDay <= addDays(today, HORIZON_DAYS) && {
+        icon: 'arrow-forward',
+        title: t('filters.nextDay'),
+        change: { sameDay: false, date: nextDay },
+      },
+    !nextDay && offer('time-outline', 'sameDay', true),
+    matches.personalized && !band && offer('star-outline', 'band', 'top'),
+    shortlist.ids.length > 0 && !saved && offer('heart-outline', 'saved', true),
+    !amenity.includes(DOGS) && offer('paw-outline', 'amenity', DOGS, { amenity: [...amenity, DOGS] }),
+  ].filter(Boolean);
 }
 
 // The link learns of a keystroke a moment late, which would throw the caret, so the field keeps its own text.
@@ -114,15 +134,6 @@ export function FilterBar({ found, onChange }) {
             onPress={() => onChange(withoutFilter(filters, filter))}
           />
         ))}
-        {shortcutsFor(found).map(({ icon, name, value }) => (
-          <Chip
-            key={`${name}:${value}`}
-            role="button"
-            icon={icon}
-            title={filterName(t, { name, value })}
-            onPress={() => onChange({ [name]: value })}
-          />
-        ))}
         {!filters.sameDay && !filters.date && (
           <Chip
             role="button"
@@ -131,6 +142,9 @@ export function FilterBar({ found, onChange }) {
             onPress={() => setOpen(true)}
           />
         )}
+        {shortcutsFor(t, found).map(({ change, ...chip }) => (
+          <Chip key={chip.title} role="button" {...chip} onPress={() => onChange(change)} />
+        ))}
       </ChipLine>
       {open && <FilterSheet found={found} onChange={onChange} onClose={() => setOpen(false)} />}
     </View>

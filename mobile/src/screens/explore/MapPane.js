@@ -10,8 +10,8 @@ import { HOUR } from '#core/valley/time.js';
 import { api } from '../../api';
 import { MapSurface } from '../../components/explore/MapSurface';
 import { ZoomButtons } from '../../components/explore/ZoomButtons';
-import { Button, IconButton, Placeholder, Stack } from '../../components/ui';
-import { RADIUS, SPACE, themedStyles } from '../../theme';
+import { Button, IconButton, MostGrowth, Placeholder, Stack } from '../../components/ui';
+import { BAR_GROWTH, RADIUS, SPACE, themedStyles } from '../../theme';
 import { PartySwitch } from '../taste/PartySwitch';
 import { MapKey } from './MapKey';
 import { MapNotice } from './MapNotice';
@@ -25,12 +25,6 @@ const OUTLINES = {
   staleTime: HOUR,
 };
 
-// Roughly where the buttons and the key lie, for the base's names to keep clear of.
-const controlBoxes = ({ width, height }, bottom) => [
-  { x: width - 30, y: 105, width: 60, height: 210 },
-  { x: 190, y: height - bottom / 2, width: 380, height: bottom + 80 },
-];
-
 function MapFailure({ resetErrorBoundary }) {
   const { t } = useTranslation('explore');
   return (
@@ -40,7 +34,10 @@ function MapFailure({ resetErrorBoundary }) {
   );
 }
 
-/** `bottom` is how much of its foot the tab bar hides. It is `alone` when the list is not beside it. */
+/**
+ * `bottom` is how much of its foot the tab bar hides. It is `alone` when the list is not beside it,
+ * and `crowded` when the card leaves no room for the buttons.
+ */
 export function MapPane({
   found,
   link,
@@ -49,6 +46,7 @@ export function MapPane({
   lit,
   bottom,
   alone,
+  crowded,
   onHover,
   onCardHeight,
   onLocate,
@@ -61,7 +59,7 @@ export function MapPane({
   const { scene, flight, flyTo } = view;
   const { camera, size } = scene;
   const { chosen, choose } = selection;
-  const { markers, occupied } = useMarkers(scene, found, { chosen, lit });
+  const { markers, occupied } = useMarkers(scene, found, { chosen, lit, bottom });
 
   const showAll = () => flyTo(cameraForAll(scene, found.results));
   function press(marker) {
@@ -76,61 +74,70 @@ export function MapPane({
 
   return (
     <View style={styles.pane} onLayout={view.onLayout}>
-      <ErrorBoundary FallbackComponent={MapFailure}>
-        {view.measured && (
-          <MapSurface
-            label={t('map.label')}
-            {...{ camera, flight, size, markers, outlines }}
-            occupied={[...occupied, ...controlBoxes(size, bottom)]}
-            onCameraChange={view.onCameraChange}
-            onPress={() => press(null)}
-            onMarkerPress={press}
-            onMarkerHover={alone ? undefined : (marker) => onHover(marker?.members ?? [])}
-          />
-        )}
-        <Stack gap="sm" pointerEvents="box-none" style={styles.top}>
-          <MapNotice
-            {...{ found, scene, alone, onChooseOrigin }}
-            onChange={link.change}
-            onShowAll={showAll}
-          />
-          <Stack gap="sm" style={styles.buttons}>
-            <IconButton
-              floating
-              icon={found.origin.device ? 'navigate' : 'navigate-outline'}
-              size={20}
-              label={t('map.locate')}
-              onPress={onLocate}
+      <MostGrowth value={BAR_GROWTH}>
+        <ErrorBoundary FallbackComponent={MapFailure}>
+          {view.measured && (
+            <MapSurface
+              label={t('map.label')}
+              {...{ camera, flight, size, markers, outlines, occupied }}
+              onCameraChange={view.onCameraChange}
+              onPress={() => press(null)}
+              onMarkerPress={press}
+              onMarkerHover={alone ? undefined : (marker) => onHover(marker?.members ?? [])}
             />
-            <IconButton floating icon="expand-outline" size={20} label={t('map.whole')} onPress={showAll} />
-            <ZoomButtons
-              zoom={camera.zoom}
-              onZoom={(by) => flyTo({ ...camera, zoom: clampZoom(camera.zoom + by) })}
+          )}
+          <Stack gap="sm" pointerEvents="box-none" style={styles.top}>
+            <MapNotice
+              {...{ found, scene, alone, onChooseOrigin }}
+              onChange={link.change}
+              onShowAll={showAll}
             />
-          </Stack>
-        </Stack>
-        {!chosen && (
-          <View pointerEvents="box-none" style={[styles.foot, { bottom }]}>
-            {found.matches.personalized && (
-              <View style={styles.party}>
-                <PartySwitch />
-              </View>
+            {!crowded && (
+              <Stack gap="sm" style={styles.buttons}>
+                <IconButton
+                  floating
+                  icon={found.origin.device ? 'navigate' : 'navigate-outline'}
+                  size={20}
+                  label={t('map.locate')}
+                  onPress={onLocate}
+                />
+                <IconButton
+                  floating
+                  icon="expand-outline"
+                  size={20}
+                  label={t('map.whole')}
+                  onPress={showAll}
+                />
+                <ZoomButtons
+                  zoom={camera.zoom}
+                  onZoom={(by) => flyTo({ ...camera, zoom: clampZoom(camera.zoom + by) })}
+                />
+              </Stack>
             )}
-            <View pointerEvents="box-none" style={styles.key}>
-              <MapKey personalized={found.matches.personalized} />
+          </Stack>
+          {!chosen && (
+            <View pointerEvents="box-none" style={[styles.foot, { bottom }]}>
+              {found.matches.personalized && (
+                <View style={styles.party}>
+                  <PartySwitch />
+                </View>
+              )}
+              <View pointerEvents="box-none" style={styles.key}>
+                <MapKey personalized={found.matches.personalized} />
+              </View>
             </View>
-          </View>
+          )}
+        </ErrorBoundary>
+        {chosen && view.measured && (
+          <PreviewCard
+            key={selection.walkNumber}
+            {...{ found, selection, bottom }}
+            width={size.width}
+            onHeight={onCardHeight}
+            onClose={() => choose(null)}
+          />
         )}
-      </ErrorBoundary>
-      {chosen && view.measured && (
-        <PreviewCard
-          key={selection.walkNumber}
-          {...{ found, selection, bottom }}
-          width={size.width}
-          onHeight={onCardHeight}
-          onClose={() => choose(null)}
-        />
-      )}
+      </MostGrowth>
       {sameSpot && (
         <SameSpotDialog
           wineries={sameSpot}

@@ -1,38 +1,47 @@
 import { useTranslation } from 'react-i18next';
 import { TOWNS } from '#core/valley/towns.js';
+import { KIND_ICONS } from '../../components/trip/kindIcons';
 import { Button, ChipGroup, Dialog, Text } from '../../components/ui';
-import { CENTRE, chooseOrigin, DEVICE, locateDevice } from '../../stores/origin';
+import { useCatalog } from '../../stores/catalog';
+import { CENTRE, chooseOrigin, DEVICE, locateDevice, placeOf } from '../../stores/origin';
+import { useStops } from '../../stores/stops';
 
 /** What an origin is called in "from …". */
 export const originName = (t, source) =>
   source === DEVICE || source === CENTRE ? t(`explore:origin.name.${source}`) : source;
 
-/** Says what the position is for before the system asks for it, and offers a town instead. */
+/** Says what the position is for before the system asks for it, and offers a stop of the trip or a town instead. */
 export function OriginDialog({ visible, origin, onClose, onChosen }) {
   const { t } = useTranslation('explore');
+  const catalog = useCatalog();
+  const stops = [...useStops().keys()].flatMap((id) => catalog?.providerById.get(id) ?? []);
   const places = [
+    ...stops.map(({ id, name, type }) => ({ value: id, title: name, icon: KIND_ICONS[type] })),
     { value: CENTRE, title: t('origin.centre') },
     ...TOWNS.map(({ name }) => ({ value: name, title: name })),
   ];
 
   async function locate() {
     onClose();
-    const position = await locateDevice();
-    if (position) onChosen?.(position);
+    onChosen?.(await locateDevice());
   }
 
   function choose(choice) {
     onClose();
     chooseOrigin(choice);
-    const town = TOWNS.find(({ name }) => name === choice);
-    if (town) onChosen?.(town);
+    onChosen?.(placeOf(choice, catalog));
   }
 
   return (
     <Dialog visible={visible} title={t('origin.title')} onClose={onClose}>
       <Text color="softInk">{t(origin.status === 'denied' ? 'origin.howToAllow' : 'origin.why')}</Text>
       <Button icon="navigate" title={t('origin.useDevice')} onPress={locate} />
-      <ChipGroup label={t('origin.orPlace')} options={places} value={origin.source} onChange={choose} />
+      <ChipGroup
+        label={t('origin.orPlace')}
+        options={places}
+        value={origin.source === CENTRE ? CENTRE : origin.choice}
+        onChange={choose}
+      />
       <Button variant="secondary" title={t('notNow')} onPress={onClose} />
     </Dialog>
   );

@@ -7,12 +7,13 @@ import { valleyDate } from '#core/valley/time.js';
 import { PlaceArt } from '../../components/catalog/PlaceArt';
 import { SaveButton } from '../../components/explore/SaveButton';
 import { Sheet } from '../../components/explore/Sheet';
+import { StopTag } from '../../components/explore/StopTag';
 import { MatchLine } from '../../components/match/MatchLine';
 import { Button, Icon, IconButton, Row, Stack, Text } from '../../components/ui';
 import { formatMiles, formatMoment, formatPrice, formatTier, joinFacts } from '../../lib/format';
 import { usePanel } from '../../lib/panel';
 import { useOffline } from '../../stores/connection';
-import { RADIUS, SPACE, themedStyles } from '../../theme';
+import { RADIUS, SPACE, themedStyles, useIsCramped } from '../../theme';
 import { useComingOpenings } from './useOpenings';
 
 const MOST_WIDTH = 420;
@@ -38,8 +39,9 @@ function Preview({ found, selection: { chosen: winery, at, total, step }, onClos
   const styles = useStyles();
   const navigation = useNavigation();
   const offline = useOffline();
+  const cramped = useIsCramped();
   const panel = usePanel(onClose);
-  const { matches, origin, shortlist, filters } = found;
+  const { matches, origin, shortlist, stops, filters } = found;
   const { opening, offering, words } = useNextTasting(found, winery);
   const match = matches.forWinery(winery);
   const km = distanceKm(origin.position, winery);
@@ -54,9 +56,11 @@ function Preview({ found, selection: { chosen: winery, at, total, step }, onClos
   return (
     <Stack ref={panel} tabIndex={-1} role="group" aria-label={winery.name} gap="sm" style={styles.preview}>
       <Row gap="md" style={styles.top}>
-        <View style={styles.cover}>
-          <PlaceArt provider={winery} />
-        </View>
+        {!cramped && (
+          <View style={styles.cover}>
+            <PlaceArt provider={winery} />
+          </View>
+        )}
         <Stack grow gap="none" aria-live="polite" style={styles.words}>
           <Text variant="subheading" level={2} numberOfLines={2}>
             {winery.name}
@@ -64,9 +68,8 @@ function Preview({ found, selection: { chosen: winery, at, total, step }, onClos
           <Text variant="caption" color="softInk">
             {joinFacts(winery.appellation ?? winery.town, formatTier(winery.priceTier), formatMiles(km))}
           </Text>
-          {match ? (
-            <MatchLine match={match} />
-          ) : (
+          <MatchLine match={match} />
+          {!match && !cramped && (
             <Text variant="caption" color="faintInk" numberOfLines={2}>
               {winery.description}
             </Text>
@@ -77,6 +80,7 @@ function Preview({ found, selection: { chosen: winery, at, total, step }, onClos
           <SaveButton winery={winery} saved={shortlist.ids.includes(winery.id)} onToggle={shortlist.toggle} />
         </View>
       </Row>
+      {stops.has(winery.id) && <StopTag booking={stops.get(winery.id)[0]} />}
       <Row style={[styles.slot, opening && styles.free]}>
         <Icon name="time-outline" size={18} color={opening ? 'successInk' : 'softInk'} />
         <Stack grow gap="none">
@@ -90,7 +94,7 @@ function Preview({ found, selection: { chosen: winery, at, total, step }, onClos
           )}
         </Stack>
       </Row>
-      <Row>
+      <Row wrap={cramped}>
         {total > 1 && (
           <Row
             gap="none"

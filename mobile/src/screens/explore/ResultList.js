@@ -6,43 +6,17 @@ import { viewTest } from '#core/explore/camera.js';
 import { firstOpening } from '#core/explore/openings.js';
 import { SORTS } from '#core/explore/order.js';
 import { distanceKm } from '#core/valley/distance.js';
-import { WineryCard } from '../../components/catalog/cards';
 import { Banner } from '../../components/explore/Banner';
-import { SaveButton } from '../../components/explore/SaveButton';
-import { Button, Chip, Row, Segments, Stack, Tag, useBottomClearance } from '../../components/ui';
-import { formatMiles, formatMoment } from '../../lib/format';
-import { GUTTER, SPACE, TARGET } from '../../theme';
+import { Button, Chip, Row, Segments, Stack, useBottomClearance } from '../../components/ui';
+import { GUTTER, SPACE } from '../../theme';
 import { NoResults } from './NoResults';
 import { OriginBanner } from './OriginBanner';
 import { originName } from './OriginDialog';
+import { ResultRow } from './ResultRow';
 import { useKeptPlace } from './useKeptPlace';
 
 // A ranked list must follow its ranking, and not hold on to the row that happened to be on top.
 const FOLLOW_THE_ORDER = { disabled: true };
-
-function ResultRow({ winery, found, ...card }) {
-  const { matches, origin, shortlist, openings, filters } = found;
-  const opening = firstOpening(openings?.get(winery.id), filters);
-  return (
-    <View style={styles.row}>
-      <WineryCard
-        winery={winery}
-        match={matches.forWinery(winery)}
-        detail={formatMiles(distanceKm(origin.position, winery))}
-        end={<View style={styles.roomToSave} />}
-        {...card}
-      >
-        {opening && <Tag tone="success" icon="time-outline" title={formatMoment(opening.start)} />}
-      </WineryCard>
-      <SaveButton
-        winery={winery}
-        saved={shortlist.ids.includes(winery.id)}
-        onToggle={shortlist.toggle}
-        style={styles.save}
-      />
-    </View>
-  );
-}
 
 function Whereabouts({ origin, link, onChooseOrigin }) {
   const { t } = useTranslation('explore');
@@ -70,13 +44,13 @@ function Whereabouts({ origin, link, onChooseOrigin }) {
   );
 }
 
-/** Beside the map, `pairing` is { chosen, lit, onChoose, onHover }, and a row then shows its pin instead of opening. */
+/** Beside the map, `pairing` is { chosen, lit, onChoose, onHover }. */
 export function ResultList({ found, link, scene, pairing, onChooseOrigin }) {
   const { t } = useTranslation('explore');
   const list = useRef();
   const { onScroll, onLayout } = useKeptPlace(list);
   const paddingBottom = useBottomClearance();
-  const { results, sort, filters, origin, matches } = found;
+  const { results, sort, filters, origin, matches, openings, stops, shortlist } = found;
   const sorts = SORTS.filter((value) => value !== 'match' || matches.personalized);
   const rows = link.inArea ? results.filter(viewTest(scene.camera, scene.size)) : results;
 
@@ -91,13 +65,20 @@ export function ResultList({ found, link, scene, pairing, onChooseOrigin }) {
   const chosen = pairing?.chosen;
   useEffect(() => void (chosen && reveal(chosen)), [chosen]);
 
-  const pairedWith = (winery) =>
-    pairing && {
-      highlighted: winery === chosen || pairing.lit.includes(winery),
-      onPress: () => pairing.onChoose(winery),
-      onHoverIn: () => pairing.onHover([winery]),
-      onHoverOut: () => pairing.onHover([]),
-    };
+  const rowOf = ({ item: winery }) => (
+    <ResultRow
+      winery={winery}
+      match={matches.forWinery(winery)}
+      km={distanceKm(origin.position, winery)}
+      opening={firstOpening(openings?.get(winery.id), filters)}
+      booking={stops.get(winery.id)?.[0]}
+      saved={shortlist.ids.includes(winery.id)}
+      highlighted={winery === chosen || pairing?.lit.includes(winery)}
+      onSave={shortlist.toggle}
+      onChoose={pairing?.onChoose}
+      onHover={pairing?.onHover}
+    />
+  );
 
   return (
     <View role="group" aria-label={t('list.label')} onLayout={onLayout} style={styles.fill}>
@@ -114,7 +95,7 @@ export function ResultList({ found, link, scene, pairing, onChooseOrigin }) {
         data={rows}
         onScroll={onScroll}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <ResultRow winery={item} found={found} {...pairedWith(item)} />}
+        renderItem={rowOf}
         maintainVisibleContentPosition={FOLLOW_THE_ORDER}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
@@ -142,7 +123,4 @@ const styles = {
   gutter: { paddingHorizontal: GUTTER },
   sorts: { marginHorizontal: GUTTER, marginBottom: SPACE.sm },
   whereabouts: { paddingBottom: SPACE.xs },
-  row: { paddingBottom: 10 },
-  roomToSave: { width: TARGET - SPACE.xl },
-  save: { position: 'absolute', top: SPACE.xs, right: SPACE.xs },
 };

@@ -5,12 +5,14 @@ import { sortWineries } from '#core/explore/order.js';
 import { useMatches } from '../../stores/matches';
 import { useOrigin } from '../../stores/origin';
 import { useShortlist } from '../../stores/shortlist';
+import { useStops } from '../../stores/stops';
 import { useDayOpenings } from './useOpenings';
 
 export function useResults(catalog, link) {
   const matches = useMatches();
   const origin = useOrigin();
   const shortlist = useShortlist();
+  const stops = useStops();
   const { personalized } = matches;
 
   // A shared link can ask for matches of someone who has no palate yet.
@@ -58,6 +60,7 @@ export function useResults(catalog, link) {
     matches,
     origin,
     shortlist,
+    stops,
     filters,
     sort,
     results,

@@ -1,5 +1,5 @@
 // The winery on the preview card, and the walk from it to its neighbours.
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { nearestFirst } from '#core/explore/order.js';
 
 export function useSelection(results, { winery: chosenId, change }) {
@@ -25,7 +25,7 @@ export function useSelection(results, { winery: chosenId, change }) {
     total: route.length,
     /** Changes with each new choice, but not with a step. */
     walkNumber: walk.number,
-    choose: (winery) => change({ winery: winery?.id }),
+    choose: useCallback((winery) => change({ winery: winery?.id }), [change]),
     step(by) {
       const { id } = route.at((at + by) % route.length);
       setWalk({ ...walk, nextId: id });
