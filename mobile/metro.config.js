@@ -1,3 +1,4 @@
+const { readdirSync } = require('node:fs');
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
@@ -6,9 +7,17 @@ const config = getDefaultConfig(__dirname);
 
 config.watchFolders.push(CORE);
 // On the web a module runs when it is first used, so the first screen does not wait for the others' code.
+// The Explorer is fetched ahead of need, and is spared this so that it is also run ahead of need.
+const RUN_AT_ONCE = ['src/screens/explore', 'src/lib/map', '../core/explore']
+  .map((folder) => path.resolve(__dirname, folder))
+  .flatMap((folder) => readdirSync(folder).map((file) => [path.join(folder, file), true]));
 config.transformer.getTransformOptions = async (entries, { platform }) => ({
-  transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' },
+  transform: {
+    experimentalImportSupport: true,
+    inlineRequires: platform === 'web' && { blockList: Object.fromEntries(RUN_AT_ONCE) },
+  },
 });
+
 config.resolver.assetExts.push('woff2');
 config.resolver.resolveRequest = (context, name, platform) => {
   // Paper's own icon font is over a megabyte, and the theme gives it Ionicons instead.

@@ -3,7 +3,7 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, renameSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { join } from 'node:path';
+import { join, relative, sep } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import { copyLabelReader } from './copy-label-reader.js';
@@ -46,6 +46,16 @@ async function compress(file) {
   writeFileSync(`${file}.gz`, zipped);
 }
 
+// Otherwise the fonts are asked for only once the app has run, and the first screen waits for them.
+function preloadFonts() {
+  const links = filesIn(BUILDING)
+    .filter((file) => file.endsWith('.woff2'))
+    .map((file) => relative(BUILDING, file).replaceAll(sep, '/'))
+    .map((path) => `<link rel="preload" href="/${path}" as="font" crossorigin>`);
+  const page = join(BUILDING, 'index.html');
+  writeFileSync(page, readFileSync(page, 'utf8').replace('</head>', `${links.join('')}</head>`));
+}
+
 const wanted = fingerprint();
 
 if (!existsSync(join(WEB, STAMP)) || readFileSync(join(WEB, STAMP), 'utf8') !== wanted) {
@@ -58,6 +68,7 @@ if (!existsSync(join(WEB, STAMP)) || readFileSync(join(WEB, STAMP), 'utf8') !== 
     stdio: ['ignore', process.stderr, 'inherit'],
     env: { ...process.env, EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1', NODE_ENV: 'production', ICON_SUBSET },
   });
+  preloadFonts();
   if (!quick)
     await Promise.all(
       filesIn(BUILDING)

@@ -6,8 +6,6 @@ import { LEAST_ZOOM, MOST_ZOOM } from '#core/explore/camera.js';
 import { TARGET } from '../../theme';
 import { useReducedMotion } from '../motion';
 import { Anchored } from './Anchored';
-// Starts the worker with the map's download, and not at its first use, when the signal may have gone.
-import './painter';
 import { ValleyBase } from './ValleyBase';
 
 const FLIGHT_SECONDS = 0.45;
