@@ -6,10 +6,11 @@ import { ApiError } from '../lib/errors.js';
 const SIGN_IN_WINDOW = 10 * MINUTE;
 const SIGN_IN_CALLS = 200;
 
-const limiter = (windowMs, limit) =>
+const limiter = (windowMs, limit, more) =>
   rateLimit({
     windowMs,
     limit,
+    ...more,
     legacyHeaders: false,
     // Its check of the proxy set-up logs whenever a client sends a header that we rightly ignore.
     validate: false,
@@ -20,4 +21,6 @@ const limiter = (windowMs, limit) =>
   });
 
 export const limitRequests = (config) => limiter(MINUTE, config.requestsPerMinute);
-export const limitSignIns = () => limiter(SIGN_IN_WINDOW, SIGN_IN_CALLS);
+// A busy lobby must not keep anyone's session alive.
+export const limitSignIns = () =>
+  limiter(SIGN_IN_WINDOW, SIGN_IN_CALLS, { skip: ({ path }) => path === '/sign-out' });
