@@ -14,7 +14,6 @@ import {
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import Cursor from 'pg-cursor';
-import { postgresPool } from './pool.js';
 
 export const SQLITE_FILE = 'wine-tasting-booking.sqlite';
 
@@ -67,7 +66,8 @@ export const openSqlite = (file, timeoutMs) => new Kysely({ dialect: sqliteDiale
 /** A server gives `databaseTimeoutMs`. A command does not, and its statements take as long as they need. */
 export function connect({ databaseUrl, dataDir, databaseTimeoutMs, inMemory = false }) {
   if (databaseUrl) {
-    const pool = postgresPool(databaseUrl, databaseTimeoutMs);
+    // Loaded here, so that an installation on SQLite starts without the driver.
+    const pool = async () => (await import('./pool.js')).postgresPool(databaseUrl, databaseTimeoutMs);
     return new Kysely({ dialect: new PostgresDialect({ pool, cursor: Cursor }) });
   }
   if (inMemory) return openSqlite(':memory:');

@@ -6,10 +6,10 @@ const CONNECT_MS = 10_000;
 // pg gives up on the query but keeps the connection, where every later one would queue behind it.
 class ClosingOnTimeout extends pg.Client {
   query(...call) {
-    return super.query(...call).catch((error) => {
-      if (error.message === 'Query read timeout') this.end();
-      throw error;
-    });
+    const outcome = super.query(...call);
+    // A cursor is not a promise.
+    outcome.catch?.((error) => error.message === 'Query read timeout' && this.end());
+    return outcome;
   }
 }
 
