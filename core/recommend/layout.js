@@ -1,5 +1,5 @@
 // A catalog as columns of numbers, built once. A wine's "place" is its position in order of id.
-import { oncePer } from '../collections.js';
+import { groupBy, oncePer } from '../collections.js';
 import { tasteOf } from '../taste/matcher.js';
 import { compareText, fold } from '../text.js';
 
@@ -43,6 +43,7 @@ export const layoutOf = oncePer((catalog) => {
     placeOf,
     wineryPlaceOf: placesOf(wineries),
     tastes,
+    tastesByStyle: groupBy(tastes.items.keys(), (taste) => tastes.items[taste].style),
     varietals,
     kinds,
     poured: new Int32Array(poured),

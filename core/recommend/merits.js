@@ -4,11 +4,15 @@ import { layoutOf } from './layout.js';
 
 const UNSCORED = -1;
 
-function pointsOfKinds({ tastes, varietals, kinds }, matcher) {
-  const byTaste = tastes.items.map((taste) => {
-    const fit = fitOfLevels(matcher.wantedByStyle.get(taste.style), taste.levels);
-    return fit === null ? UNSCORED : fit + stylePoints(matcher.profile, taste);
-  });
+function pointsOfKinds({ tastes, tastesByStyle, varietals, kinds }, matcher) {
+  const byTaste = new Int32Array(tastes.items.length);
+  for (const [style, own] of tastesByStyle) {
+    const [wanted, bonus] = [matcher.wantedByStyle.get(style), stylePoints(matcher.profile, { style })];
+    for (const taste of own) {
+      const fit = fitOfLevels(wanted, tastes.items[taste].levels);
+      byTaste[taste] = fit === null ? UNSCORED : fit + bonus;
+    }
+  }
   const byVarietal = new Int32Array(varietals.items.length);
   for (const [varietal, liked] of matcher.likedByVarietal)
     byVarietal[varietals.numbers.get(varietal)] = varietalPoints(liked);

@@ -1,6 +1,6 @@
 // Who may call a route: 'anyone', 'optional' (a token is read if sent), 'user', or one staff role.
 import { resumeSession } from '../lib/accounts/sessions.js';
-import { ApiError } from '../lib/errors.js';
+import { ApiError, signedOut } from '../lib/errors.js';
 
 export const STAFF_ROLES = ['concierge', 'editor'];
 export const ACCESS_LEVELS = ['anyone', 'optional', 'user', ...STAFF_ROLES];
@@ -11,7 +11,7 @@ export async function admit(context, access, { headers: { authorization } }) {
   if (access === 'anyone' || (access === 'optional' && !authorization)) return GUEST;
 
   const session = await resumeSession(context, authorization?.replace(/^Bearer /i, ''));
-  if (!session) throw new ApiError(401, 'signed_out', 'Sign in to continue.');
+  if (!session) throw signedOut();
   if (STAFF_ROLES.includes(access) && session.user.role !== access) {
     throw new ApiError(403, 'forbidden', `This needs the ${access} role.`);
   }
