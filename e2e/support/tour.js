@@ -4,7 +4,15 @@ import { anOffering, aWine, aWinery } from '../../server/test/support/factories.
 import { expect, moveTo, screenOf } from './fixtures.js';
 
 const LONG = 'Château Montaña de los Robles Family Estate & Vineyards';
-const PALATE = { sweetness: 1, body: 5, acidity: 3, tannin: 4, oak: 5, styles: ['red', 'white'] };
+const PALATE = {
+  sweetness: 1,
+  body: 5,
+  acidity: 3,
+  tannin: 4,
+  oak: 5,
+  styles: ['red', 'white'],
+  byStyle: { sparkling: { body: 2 } },
+};
 const COMPANION = {
   id: '1',
   name: 'Maximiliana',
@@ -90,8 +98,8 @@ export const KEPT = {
 };
 
 /**
- * A stop opens `route` with `id` (a key of `furnish`'s ids, or an id) and `query`, waits until it `shows` some
- * words, and is checked. It is checked again after each of `taps`, the names of controls; `typed` is entered first.
+ * A stop opens `route` with `id` (a key of `furnish`'s ids, or an id) and `query`, enters what is `typed`, taps
+ * the control named `first`, waits until it `shows` some words, and is checked. It is checked again after each of `taps`.
  */
 export const TOURS = {
   guest: [
@@ -101,6 +109,12 @@ export const TOURS = {
     { route: 'search', shows: 'in your glass' },
     { route: 'trip', shows: 'Your trip, day by day' },
     { route: 'sign-in', shows: 'Date of birth', taps: ['Email me a code'] },
+    {
+      route: 'sign-in',
+      typed: { Email: 'sam@example.com', Month: '03', Day: '15', Year: '1990' },
+      first: 'Email me a code',
+      shows: 'Check your email',
+    },
     { route: 'passkey', query: '?code_challenge=c', shows: 'Continue only if' },
     { route: 'help-me-choose', shows: 'With food', taps: ['Cheese', /Any style/, /Familiar/] },
     { route: 'services', shows: 'Sunrise Flight' },
@@ -118,6 +132,7 @@ export const TOURS = {
     { route: 'wineries/:id', id: 'long', shows: 'Wines poured', taps: [/score adds up/] },
     { route: 'ratings', shows: 'stars on average' },
     { route: 'offerings/:id/rate', id: 'long-tasting', shows: '1 of 3 rated' },
+    { route: 'wineries/:id', id: 'larkspur', offline: true, shows: 'Offline' },
   ],
   traveller: [
     { route: 'offerings/:id', id: 'long-tasting', shows: 'Four vintages' },
@@ -160,22 +175,28 @@ export async function topOf(page) {
 
 /** Makes the stops in turn, and awaits `check(name)` on each state that they reach. */
 export async function walk(page, stops, ids, check) {
+  async function tap(name) {
+    const top = await topOf(page);
+    const named = (role) => top.getByRole(role, { name, exact: true });
+    await named('button').or(named('radio')).or(named('tab')).first().click();
+  }
+
   async function reached(name) {
     await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
     await check(name);
   }
 
-  for (const { route, id, query = '', typed = {}, shows, taps = [] } of stops) {
+  for (const { route, id, query = '', offline = false, typed = {}, first, shows, taps = [] } of stops) {
     const path = `/${route.replace(/:id\??|\*/, ids[id] ?? id)}${query}`;
+    await page.context().setOffline(offline);
     await moveTo(page, path);
     for (const [name, text] of Object.entries(typed))
       await screenOf(page).getByRole('textbox', { name }).fill(text);
+    if (first) await tap(first);
     await expect(screenOf(page).getByText(shows).filter({ visible: true }).first(), path).toBeVisible();
     await reached(path);
     for (const name of taps) {
-      const top = await topOf(page);
-      const named = (role) => top.getByRole(role, { name, exact: true });
-      await named('button').or(named('radio')).or(named('tab')).first().click();
+      await tap(name);
       await reached(`${path} after ${name}`);
     }
     if (await page.getByRole('dialog').count()) await page.keyboard.press('Escape');
