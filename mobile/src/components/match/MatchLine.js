@@ -1,12 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import Svg, { Path } from 'react-native-svg';
-import { useColors } from '../../theme';
+import { useColors, useTextScale } from '../../theme';
 import { Row, Stack, Text } from '../ui';
 import { BAND_SHAPES } from './bandShapes';
 
+const MOST_MARK_GROWTH = 1.5;
+
 export function BandMark({ band, size = 13 }) {
+  const side = size * useTextScale(MOST_MARK_GROWTH);
   return (
-    <Svg width={size} height={size} viewBox="0 0 24 24" aria-hidden>
+    <Svg width={side} height={side} viewBox="0 0 24 24" aria-hidden>
       <Path d={BAND_SHAPES[band]} fill={useColors().band[band]} />
     </Svg>
   );

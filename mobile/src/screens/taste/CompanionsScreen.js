@@ -12,6 +12,7 @@ import {
   IconButton,
   Notice,
   Placeholder,
+  Row,
   Screen,
   Skeleton,
   Stack,
@@ -32,26 +33,28 @@ function CompanionCard({ companion: { id, name, profile, coming }, onEdit }) {
   return (
     <Card role="group" aria-label={name} style={styles.card}>
       <PalateSummary title={name} profile={profile} />
-      <FoldingRow gap="none">
+      <FoldingRow spread gap="none">
         <Chip
           title={t('companions.coming')}
           icon={coming ? 'checkmark-circle' : 'ellipse-outline'}
           selected={coming}
           onPress={() => editCompanion(id, { coming: !coming })}
-          style={styles.coming}
         />
-        <IconButton
-          icon="create-outline"
-          color="softInk"
-          label={t('companions.edit', { name })}
-          onPress={onEdit}
-        />
-        <IconButton
-          icon="trash-outline"
-          color="softInk"
-          label={t('companions.remove', { name })}
-          onPress={() => setRemoving(true)}
-        />
+        <Row gap="none">
+          {' '}
+          <IconButton
+            icon="create-outline"
+            color="softInk"
+            label={t('companions.edit', { name })}
+            onPress={onEdit}
+          />
+          <IconButton
+            icon="trash-outline"
+            color="softInk"
+            label={t('companions.remove', { name })}
+            onPress={() => setRemoving(true)}
+          />
+        </Row>
       </FoldingRow>
       <ConfirmDialog
         danger
@@ -138,4 +141,4 @@ export function CompanionsScreen({ route, navigation }) {
   );
 }
 
-const styles = { card: { gap: 4, paddingBottom: 8 }, coming: { marginRight: 'auto' } };
+const styles = { card: { gap: 4, paddingBottom: 8 } };
