@@ -26,7 +26,8 @@ export async function upsert(tx, kind, records) {
   await insertAll(tx, kind.table, rows, (insert) =>
     insert.onConflict((conflict) =>
       conflict.column('id').doUpdateSet({
-        ...takeOffered([...kind.fields, 'changedIn']),
+        // Setting `id`, even to itself, would have SQLite search every table that points to it, for each row.
+        ...takeOffered([...kind.fields.filter((field) => field !== 'id'), 'changedIn']),
         revision: (eb) => eb(`${kind.table}.revision`, '+', 1),
       }),
     ),

@@ -1,8 +1,7 @@
 // A county's address points, in the columns of OpenAddresses.
 import { z } from 'zod';
 import { providerFields } from '#core/schemas/catalog.js';
-import { saveAddressPoints } from '../../geocode/addressPoints.js';
-import { parseStreet, townKey } from '../../geocode/address.js';
+import { keyOfPoint, keyOfRow, saveAddressPoints } from '../../geocode/addressPoints.js';
 import { oneLine } from '../cells.js';
 import { checkPosition, positionColumns } from '../position.js';
 import { refuse } from '../refusal.js';
@@ -11,15 +10,13 @@ import { refuse } from '../refusal.js';
 const houseNumber = (cell) =>
   Number(/^\d{1,6}(?!\d|[.,\s]\d{3}|[.,]\d*[1-9])/.exec(cell)?.[0] ?? refuse('is not a house number'));
 
-const storedKey = ({ street, side, town, number }) => [street, side, town, number].join();
-
 async function prepare(tx) {
   const points = await tx.selectFrom('addressPoints').selectAll().execute();
   return {
-    stored: new Map(points.map((point) => [storedKey(point), point])),
+    stored: new Map(points.map((point) => [keyOfRow(point), point])),
     toRecord(point) {
       checkPosition(point);
-      return { town: null, ...point };
+      return point;
     },
   };
 }
@@ -38,7 +35,7 @@ export default {
     town: { aliases: ['city'], read: oneLine, rule: providerFields.shape.town },
   },
   prepare,
-  keyOf: ({ street, town, number }) => storedKey({ ...parseStreet(street), town: townKey(town), number }),
+  keyOf: keyOfPoint,
   isSame: (stored, { lat, lng }) => stored.lat === lat && stored.lng === lng,
   // The flats of one building repeat its address.
   merge: (first) => first,
