@@ -27,6 +27,7 @@ test("a card saved on the processor's page pays for the half-filled booking", as
   // The port is known only once the server has started.
   server.context.publicUrl = server.url;
   await openAs(page, await server.signIn(), '/offerings/aloft-sunrise/book');
+  await page.getByRole('radio', { name: '6:30 AM' }).click();
   await page.getByLabel('Notes for your host').fill('A birthday');
   stripe.next.setup = 'page';
   const tooSoon = page.waitForResponse((response) => response.status() === 409);

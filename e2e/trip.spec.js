@@ -16,10 +16,13 @@ test('in Tokyo on the 12th, a slot and a personal plan at 19:00 in the valley ar
   await server.addToCatalog({ offerings: [anOffering(evening)] });
   await openAs(page, await aPayer(server), '/offerings/evening/book');
   await expect(page.getByRole('radio', { name: 'Friday, June 11' })).toBeChecked();
+  await expect(page.getByRole('radio', { name: '7:00 PM PT' })).not.toBeChecked();
+  await page.getByRole('radio', { name: '7:00 PM PT' }).click();
   await expect(page.getByText('Today, 7:00 PM PT')).toBeVisible();
   await expect(page.getByText('Non-refundable: it starts within 24 hours.')).toBeInViewport();
-  await button(page, 'Pay $100').click();
+  await button(page, 'Pay $100').evaluate((pay) => [1, 2, 3].forEach(() => pay.click()));
   await button(page, 'See my trip').click();
+  expect(await payments(server)).toEqual([10000]);
   await expect(today(page)).toContainText(/Friday, June 11.*7:00 PM PT.*Evening Pour/);
 
   const title = 'Call <b>home</b> $t(save)';
@@ -81,6 +84,7 @@ test('a booking whose answer is lost is checked, and charged once', async ({ pag
     await route.fetch();
     await route.abort();
   };
+  await page.getByRole('radio', { name: '6:30 AM PT' }).click();
   await expect(button(page, 'Pay $590')).toBeEnabled();
   await page.route('**/api/bookings', loseAnswer);
   await button(page, 'Pay $590').click();
@@ -89,4 +93,23 @@ test('a booking whose answer is lost is checked, and charged once', async ({ pag
   await button(page, 'Check again').click();
   await expect(page.getByRole('heading', { name: 'Booking confirmed' })).toBeVisible();
   expect(await payments(server)).toEqual([59000]);
+});
+
+test('a stay says which way it does not fit: the party, a later night, or the first', async ({
+  page,
+  server,
+}) => {
+  const other = await aPayer(server);
+  for (const room of [1, 2]) await other.book(slotAt('inn-room', '2027-06-13', '15:00'), { partySize: room });
+  await openAs(page, await aPayer(server), '/offerings/inn-room/book?date=2027-06-12&partySize=6');
+  await expect(page.getByText('This room sleeps 4. For a party of 6, book more than one.')).toBeVisible();
+  await button(page, 'Increase: Nights').click();
+  await button(page, 'Pay $640').click();
+  await expect(page.getByRole('alert')).toContainText('one of these nights has no room left');
+
+  await page.getByRole('radio', { name: 'June 13' }).click();
+  await button(page, 'Next available: Mon, Jun 14').click();
+  await button(page, 'Pay $640').click();
+  await expect(screenOf(page).getByRole('heading', { name: 'Booking confirmed' })).toBeVisible();
+  await expect(screenOf(page).getByText('Wed, Jun 16, 11:00 AM PT')).toBeVisible();
 });

@@ -37,7 +37,8 @@ export const namedBooking = booking.extend({ travellerName: text.nullable() });
 
 export const troubledRefund = named('TroubledRefund', {
   bookingId: text,
-  booking: booking.extend({ travellerName: text.nullish() }),
+  booking,
+  traveller: z.object({ displayName: text.nullable(), email: text }).optional(),
   paymentRef: text,
   amount: cents,
   status: z.enum(['pending', 'failed']),

@@ -33,8 +33,9 @@ export function useChoice(offering, items, wanted = {}) {
     (day) => day >= today,
   );
   const slots = useSlots(offering.id, date);
-  // A day's only time needs no choosing, but it never stands in for another that was chosen and has gone.
-  const slotId = chosen.slotId ?? (slots.data?.length === 1 ? slots.data[0].id : undefined);
+  // A day's only time is taken as chosen, but not on an untouched form, where a second tap on Book would pay for it.
+  const onlySlot = chosen.date && slots.data?.length === 1 ? slots.data[0] : undefined;
+  const slotId = chosen.slotId ?? onlySlot?.id;
   const { nights } = chosen;
 
   return {
