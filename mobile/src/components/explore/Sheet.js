@@ -1,4 +1,3 @@
-import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { onDemand } from '../../lib/onDemand';
 import { toast } from '../ui';
@@ -15,9 +14,5 @@ export function Sheet(props) {
     toast(t('sheetFailed'), { tone: 'danger' });
     props.onClose();
   }
-  return (
-    <ErrorBoundary fallback={null} onError={giveUp}>
-      <SlidingSheet {...props} />
-    </ErrorBoundary>
-  );
+  return <SlidingSheet onFailure={giveUp} {...props} />;
 }
