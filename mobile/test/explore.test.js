@@ -1,10 +1,14 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
+import { wineTitle } from '#core/catalog/catalog.js';
 import { regionOf } from '#core/explore/camera.js';
+import { largeStorage } from '../src/lib/largeStorage';
+import { refreshCatalog, useCatalogStore } from '../src/stores/catalog';
 // Loaded here, so that compiling them on a cold cache does not count against a test's wait.
+import '../src/components/explore/SlidingSheet';
 import '../src/lib/map/surface';
 import '../src/screens/explore/ExplorerTab';
-import { openApp, withStandIn } from './support/app';
+import { loseSignal, openApp, withStandIn } from './support/app';
 
 const mockAnimateToRegion = jest.fn();
 
@@ -25,6 +29,7 @@ jest.mock('expo-location', () => ({
 }));
 
 const server = withStandIn();
+const ANDROID_VALUE_LIMIT = 2_000_000;
 const SIZE = { width: 390, height: 600 };
 
 const markerNames = () =>
@@ -95,4 +100,22 @@ test('a pin carries its band, and is redrawn only just after its look changes', 
   expect(screen.getByLabelText('Larkspur Bench Cellars, Top match, Saved').props.tracksViewChanges).toBe(
     true,
   );
+});
+
+test('ten times the demo catalog is kept in a file, and the map and search open from it with no signal', async () => {
+  const { count, wine } = await server.addValley(10);
+  await refreshCatalog();
+  expect(JSON.stringify(await largeStorage.read('catalog')).length).toBeGreaterThan(ANDROID_VALUE_LIMIT);
+
+  useCatalogStore.setState({ data: undefined, etag: null });
+  const regainSignal = loseSignal();
+  await openMap('/explore');
+  expect(screen.getByText(`${count.toLocaleString('en')} wineries`)).toBeOnTheScreen();
+  expect(await screen.findByText('Offline')).toBeOnTheScreen();
+  expect(markerNames().length).toBeGreaterThan(5);
+
+  fireEvent.press(screen.getByLabelText('Search'));
+  fireEvent.changeText(await screen.findByLabelText('Search wines'), `${wine.producer} ${wine.name}`);
+  expect(await screen.findAllByText(wineTitle(wine))).not.toHaveLength(0);
+  regainSignal();
 });

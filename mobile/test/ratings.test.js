@@ -3,7 +3,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { http } from '../src/api';
 import { accountKey } from '../src/stores/device';
-import { openApp, withStandIn } from './support/app';
+import { loseSignal, openApp, withStandIn } from './support/app';
 
 const server = withStandIn();
 const FLIGHT = '/offerings/fogline-tasting/rate';
@@ -22,11 +22,6 @@ const expectOnServer = (account, count) =>
 
 const storedEdits = async ({ user }) =>
   (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(accountKey(user.id, 'rating:')));
-
-function loseSignal() {
-  const blocker = http.interceptors.request.use(() => Promise.reject(new Error('No signal')));
-  return () => http.interceptors.request.eject(blocker);
-}
 
 afterEach(() => {
   http.interceptors.request.clear();

@@ -45,6 +45,7 @@ export function withStandIn() {
   return {
     codeFor: call('codeFor'),
     addToCatalog: call('addToCatalog'),
+    addValley: call('addValley'),
     runJobs: call('runJobs'),
     setClock: call('setClock'),
     /** A new account: { token, user, http }, where `http` is an axios client signed in as it. */
@@ -57,6 +58,12 @@ export function withStandIn() {
       };
     },
   };
+}
+
+/** Fails every request, until the function that it gives is called. */
+export function loseSignal() {
+  const blocker = http.interceptors.request.use(() => Promise.reject(new Error('No signal')));
+  return () => http.interceptors.request.eject(blocker);
 }
 
 /** Opens the app at a link, as a guest or as an account from `signIn`. */

@@ -1,4 +1,5 @@
 // The real server on an in-memory database, in a process of its own because Jest cannot load it.
+import { generateValley } from '../../../server/demo/generate.js';
 import { startTestServer } from '../../../server/test/support/server.js';
 
 const server = await startTestServer();
@@ -7,6 +8,12 @@ const CALLS = {
   url: () => server.url,
   codeFor: server.codeFor,
   addToCatalog: server.addToCatalog,
+  /** Adds the fictional valley, and gives the count of wineries and the last wine. */
+  async addValley(scale) {
+    const valley = generateValley({ scale });
+    await server.addToCatalog(valley);
+    return { count: server.context.catalog.current.wineries.length, wine: valley.wines.at(-1) };
+  },
   runJobs: server.runJobs,
   setClock: server.clock.set,
   signIn: async (fields) => {
