@@ -97,6 +97,8 @@ test('an editor adds photos, must confirm the pin of a new address, and is told 
   expect(after.lat).toBeCloseTo(38.44, 1);
 
   await moveTo(page, '/wineries/quail');
-  await button(page, 'Photo 1 of 2. Show the next').click();
-  await expect(button(page, 'Photo 2 of 2. Show the next')).toBeVisible();
+  await expect(screen.getByText('Tastings')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Photo 1 / 2. Show the next').click();
+  await expect(button(page, 'Photo 2 / 2. Show the next')).toBeVisible();
 });

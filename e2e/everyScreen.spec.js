@@ -71,10 +71,11 @@ test("the app follows the browser's font size, and the checks catch planted faul
   await page.setContent(`<!doctype html><main style="font: 16px/20px sans-serif">
     <div style="height: 20px; overflow: hidden">Kept<br>Cut</div>
     <div style="width: 30px; overflow-wrap: break-word">Squeezed</div>
-    <div style="height: 0">Under</div><div>Over</div>
+    <div style="height: 0">Under</div><div>Over</div><div style="color: #bbb">Faint</div>
     <div style="width: 400px; height: 60px; overflow: auto"><div style="height: 300px"></div></div>
     <button style="width: 80px; height: 30px">Small</button>
     <button style="position: fixed; top: 100%; width: 80px; height: 44px">Lost</button></main>`);
+  expect(await axeFaults(page)).toContainEqual(expect.stringMatching(/^color-contrast.*Faint/));
   expect(await layoutFaults(page)).toEqual([
     '“Cut” leaves its box',
     '“Cut” overlaps “Squeezed”',

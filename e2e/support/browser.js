@@ -22,6 +22,6 @@ export const painted = (page) =>
 /** Changes the browser's own font size setting, which is 16 at a scale of 1. */
 export async function setFontScale(page, scale) {
   const session = await page.context().newCDPSession(page);
-  await session.send('Page.setFontSizes', { fontSizes: { standard: 16 * scale } });
+  await session.send('Page.setFontSizes', { fontSizes: { standard: Math.round(16 * scale) } });
   await painted(page);
 }

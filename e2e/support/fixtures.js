@@ -1,6 +1,6 @@
 // Each browser test gets a real server of its own, and fails on a console error or a request to another host.
-import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
+import axe from 'axe-core';
 import { startTestServer } from '../../server/test/support/server.js';
 
 // The browser logs every refused or unanswered API call, and tests provoke those on purpose.
@@ -74,11 +74,13 @@ export const screenOf = (page) => page.getByRole('main');
 
 /** What axe-core finds serious or critical. `options` are those of `axe.run`. */
 export async function axeFaults(page, options) {
-  // Legacy mode opens no second page for gathering results from frames, of which the app has none.
-  const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'], ...options });
-  return (await axe.analyze()).violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`));
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
+  return page.evaluate(async (chosen) => {
+    const { violations } = await window.axe.run({ resultTypes: ['violations'], ...chosen });
+    return violations
+      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+      .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`));
+  }, options);
 }
 
 export async function expectAccessible(page) {

@@ -12,7 +12,7 @@ const VARIANTS = {
   danger: { ground: 'dangerWash', ink: 'dangerInk' },
 };
 
-/** `title` is shown; `label`, if given, is spoken instead. */
+/** `title` is shown; `label`, if given, is spoken instead, and must contain it for voice control. */
 export function Button({ title, variant = 'primary', compact, icon, busy, disabled, grow, style, ...props }) {
   const { colors } = useTheme();
   const growth = useGrowth();

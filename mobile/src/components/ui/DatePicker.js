@@ -111,6 +111,7 @@ export function DatePicker({ label, value, first, last, onChange }) {
   if (value >= addDays(start, STRIP_DAYS) || (value >= first && value < start) || start < first)
     setStart(startFor(value));
 
+  const month = formatDate(value ?? start, { month: 'long', year: 'numeric' });
   const pickFromMonth = (date) => {
     setBrowsing(false);
     setStart(startFor(date));
@@ -125,8 +126,8 @@ export function DatePicker({ label, value, first, last, onChange }) {
           compact
           variant="quiet"
           icon="calendar-outline"
-          title={formatDate(value ?? start, { month: 'long', year: 'numeric' })}
-          label={t('calendar.open')}
+          title={month}
+          label={t('calendar.open', { month })}
           onPress={() => setBrowsing(true)}
           style={styles.opener}
         />

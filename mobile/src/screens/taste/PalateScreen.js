@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { likedWines, meanLevels, scoredBy, tastingsOf } from '#core/taste/palate.js';
 import { isEmptyProfile } from '#core/taste/score.js';
-import { Button, Loaded, Placeholder, Row, RowCard, Screen, Stack } from '../../components/ui';
+import { Button, Loaded, Placeholder, RowCard, Screen, Stack } from '../../components/ui';
 import { useCatalog } from '../../stores/catalog';
 import { useCompanions } from '../../stores/companions';
 import { useHasUnfinishedQuiz, useTasteProfile } from '../../stores/palate';
@@ -19,10 +19,9 @@ function Palate({ profile, quizButton, companionsLink }) {
   const loved = catalog ? likedWines(tastingsOf(catalog, ratings)) : [];
   const isEmpty = isEmptyProfile(profile);
   const sideBySide = isDesk && !isEmpty;
-  const Columns = sideBySide ? Row : Stack;
 
   return (
-    <Columns gap="xl" style={sideBySide && styles.columns}>
+    <Stack gap="xl" style={sideBySide && styles.columns}>
       <Stack gap="xl" grow={sideBySide}>
         {!isEmpty && <Portrait profile={profile} loved={loved} />}
         <SuggestionCard />
@@ -42,7 +41,7 @@ function Palate({ profile, quizButton, companionsLink }) {
         {!isEmpty && <StyleSliders profile={profile} />}
         <RowCard icon="people-outline" title={t('titles.companions')} {...companionsLink} />
       </Stack>
-    </Columns>
+    </Stack>
   );
 }
 
@@ -70,4 +69,4 @@ export function PalateScreen({ navigation }) {
   );
 }
 
-const styles = { columns: { alignItems: 'flex-start' } };
+const styles = { columns: { flexDirection: 'row', alignItems: 'flex-start' } };
