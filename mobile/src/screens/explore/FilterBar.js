@@ -1,5 +1,5 @@
 // The search field, the way into the filter sheet, and the filters in use as chips.
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { HORIZON_DAYS } from '#core/booking/schedule.js';
@@ -78,8 +78,11 @@ function SearchField({ linked, onSearch }) {
 }
 
 // A mouse cannot swipe, so at a desk the chips wrap.
-function ChipLine({ children }) {
+function ChipLine({ inUse, children }) {
   const styles = useStyles();
+  const line = useRef();
+  // A shortcut that is tapped moves to the head of the line, among the filters in use.
+  useEffect(() => void line.current?.scrollTo({ x: 0 }), [inUse]);
   if (useIsDesk())
     return (
       <Row wrap style={styles.chips}>
@@ -88,6 +91,7 @@ function ChipLine({ children }) {
     );
   return (
     <ScrollView
+      ref={line}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -122,7 +126,7 @@ export function FilterBar({ found, onChange }) {
           )}
         </Tap>
       </Row>
-      <ChipLine>
+      <ChipLine inUse={active.length}>
         {active.map((filter) => (
           <Chip
             key={`${filter.name}:${filter.value}`}

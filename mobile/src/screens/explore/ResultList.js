@@ -63,7 +63,8 @@ export function ResultList({ found, link, scene, pairing, onChooseOrigin }) {
     if (index >= 0 && !pairing.lit.includes(winery)) list.current.scrollToIndex({ index, viewPosition: 0.4 });
   });
   const chosen = pairing?.chosen;
-  useEffect(() => void (chosen && reveal(chosen)), [chosen]);
+  // A new order, or the day's times arriving, moves the chosen row.
+  useEffect(() => void (chosen && reveal(chosen)), [chosen, sort, found.checking]);
 
   const rowOf = ({ item: winery }) => (
     <ResultRow
