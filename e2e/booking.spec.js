@@ -1,4 +1,5 @@
 import { aPayer, payments, seatsBooked, slotAt } from '../server/test/support/bookings.js';
+import { button } from './support/button.js';
 import { expect, expectAccessible, openAs, screenOf, test } from './support/fixtures.js';
 import { signInByCode } from './support/signIn.js';
 
@@ -6,7 +7,6 @@ test.use({ timezoneId: 'Asia/Tokyo' });
 
 const SLOT = slotAt('larkspur-tasting', '2027-06-13', '10:00');
 const FORM = '/offerings/larkspur-tasting/book?date=2027-06-13';
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const tenOClock = (page) => page.getByRole('radio', { name: /10:00 AM PT/ });
 
 test('acceptance check 1: a newcomer signs in, takes the quiz and gets "For you" cards', async ({

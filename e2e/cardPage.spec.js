@@ -1,6 +1,7 @@
 // Production mode, with the real Stripe SDK talking to a fake on loopback.
 import { startFakeStripe } from '../server/test/support/fakeStripe.js';
 import { PRODUCTION_SETTINGS } from '../server/test/support/production.js';
+import { button } from './support/button.js';
 import { expect, expectAccessible, openAs, test as base } from './support/fixtures.js';
 
 const test = base.extend({
@@ -16,8 +17,6 @@ const test = base.extend({
       env: { ...PRODUCTION_SETTINGS, PUBLIC_URL: 'http://127.0.0.1', STRIPE_API_URL: stripe.url },
     }),
 });
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 
 test("a card saved on the processor's page pays for the half-filled booking", async ({
   page,

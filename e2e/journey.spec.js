@@ -5,6 +5,7 @@ import { valleyTime } from '#core/valley/time.js';
 import { seedDemo } from '../server/demo/seed.js';
 import { payments } from '../server/test/support/bookings.js';
 import { DESK } from './support/browser.js';
+import { button } from './support/button.js';
 import { rowOf } from './support/explore.js';
 import { expect, expectAccessible, openAs, screenOf, test } from './support/fixtures.js';
 
@@ -22,7 +23,6 @@ const TASTINGS = [
   { date: SUNDAY, time: '14:00', chip: '2:00 PM PT', instantBook: false },
 ];
 
-const button = (within, name) => within.getByRole('button', { name, exact: true });
 const group = (page, name) => screenOf(page).getByRole('group', { name, exact: true });
 const text = (page, words) => screenOf(page).getByText(words);
 const day = (page, date) => page.getByRole('radio', { name: `June ${Number(date.slice(8))}` });

@@ -1,9 +1,9 @@
 import { sha256 } from '../server/lib/accounts/tickets.js';
+import { button } from './support/button.js';
 import { expect, expectAccessible, openAs, screenOf, test } from './support/fixtures.js';
 import { requestCode, signInByCode } from './support/signIn.js';
 
 const email = 'newcomer@example.com';
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 
 test('acceptance check 2: a 19-year-old is refused, and nothing is stored or sent', async ({
   page,

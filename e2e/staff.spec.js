@@ -1,8 +1,7 @@
 import { aPayer, payments, slotAt } from '../server/test/support/bookings.js';
 import { DESK } from './support/browser.js';
+import { button } from './support/button.js';
 import { expect, expectAccessible, openAs, screenOf, test } from './support/fixtures.js';
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 
 test('acceptance check 9: an accepted proposal is booked and appears in the itinerary', async ({
   page,

@@ -1,10 +1,10 @@
 import { aPayer, payments, slotAt } from '../server/test/support/bookings.js';
 import { anOffering } from '../server/test/support/factories.js';
+import { button } from './support/button.js';
 import { expect, expectAccessible, openAs, screenOf, test } from './support/fixtures.js';
 
 test.use({ timezoneId: 'Asia/Tokyo' });
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const today = (page) => screenOf(page).getByRole('group', { name: 'Today' });
 
 test('in Tokyo on the 12th, a slot and a personal plan at 19:00 in the valley are today, 11 June', async ({
