@@ -65,7 +65,7 @@ export function OfferingScreen({ navigation, route: { params } }) {
   return (
     <WithOffering id={params.id} title={t('titles.offering')}>
       {(offering, provider, { wineById }) => (
-        <Screen cover={<PlaceArt provider={provider} />} footer={footer}>
+        <Screen title={offering.title} cover={<PlaceArt provider={provider} />} footer={footer}>
           <Stack gap="sm">
             <Text variant="title" level={1}>
               {offering.title}

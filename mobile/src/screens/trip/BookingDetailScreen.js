@@ -26,7 +26,7 @@ function BookingPage({ booking, navigation }) {
   };
 
   return (
-    <Screen cover={<PlaceArt provider={provider} />}>
+    <Screen title={booking.title} cover={<PlaceArt provider={provider} />}>
       <Stack gap="sm">
         <StatusTag status={booking.status} />
         <Stack gap="none">
