@@ -8,7 +8,8 @@ export function useKeptPlace(list) {
   const place = useRef({ index: 0, hidden: false });
   return {
     onScroll() {
-      if (!place.current.hidden) place.current.index = list.current.getFirstVisibleIndex();
+      // A last scroll event can arrive after the list has gone.
+      if (list.current && !place.current.hidden) place.current.index = list.current.getFirstVisibleIndex();
     },
     onLayout({ nativeEvent: { layout } }) {
       const { index, hidden } = place.current;
