@@ -96,6 +96,10 @@ test('an editor adds photos, must confirm the pin of a new address, and is told 
   expect(after).toMatchObject({ phone: '707-555-0199', addressLine: '7900 St. Helena Hwy' });
   expect(after.lat).toBeCloseTo(38.44, 1);
 
+  await moveTo(page, '/console?section=log');
+  await expect(screen.getByText('Edited Quail Gate Winery')).toHaveCount(2);
+  await expect(screen.getByText('Uploaded a photo')).toHaveCount(2);
+
   await moveTo(page, '/wineries/quail');
   await expect(screen.getByText('Tastings')).toBeVisible();
   await expectAccessible(page);

@@ -33,17 +33,18 @@ function Tags({ kind, row }) {
   );
 }
 
-export function RecordTable({ kind, rows, onOpen, narrow }) {
+/** `ofOneProvider` leaves out the column that would name it on every row. */
+export function RecordTable({ kind, rows, onOpen, narrow, ofOneProvider }) {
   const { t } = useTranslation('console');
-  const columns = COLUMNS[kind];
+  const columns = Object.entries(COLUMNS[kind]).slice(ofOneProvider ? 1 : 0);
   return (
     <Table
       narrow={narrow}
       label={t(`section.${kind}`)}
-      headings={['name', ...Object.keys(columns)].map((column) => t(`column.${column}`))}
+      headings={['name', ...columns.map(([column]) => column)].map((column) => t(`column.${column}`))}
       rows={rows.map((row) => ({
         id: row.id,
-        cells: [row.name, ...Object.values(columns).map((cellOf) => cellOf(row))],
+        cells: [row.name, ...columns.map(([, cellOf]) => cellOf(row))],
         tags: <Tags kind={kind} row={row} />,
         onPress: () => onOpen(row),
       }))}

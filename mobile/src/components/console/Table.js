@@ -68,7 +68,7 @@ const useStyles = themedStyles(({ colors }) => ({
   line: { minHeight: TARGET, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
   head: { backgroundColor: colors.inset },
   ruled: { borderTopWidth: 1, borderColor: colors.line },
-  firstCell: { flex: 2, minWidth: 0 },
+  firstCell: { flex: 1.4, minWidth: 0 },
   cell: { flex: 1, minWidth: 0 },
   naming: { rowGap: SPACE.xs },
   name: { flexShrink: 1 },

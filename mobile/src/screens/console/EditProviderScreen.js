@@ -31,7 +31,13 @@ function Belongings({ kind, providerId }) {
       <Loaded query={provider}>
         {({ [kind]: rows }) =>
           rows.length ? (
-            <RecordTable narrow kind={kind} rows={rows} onOpen={({ id }) => openEditor(kind, id)} />
+            <RecordTable
+              narrow
+              ofOneProvider
+              kind={kind}
+              rows={rows}
+              onOpen={({ id }) => openEditor(kind, id)}
+            />
           ) : (
             <Text color="softInk">{t(`none.${kind}`)}</Text>
           )

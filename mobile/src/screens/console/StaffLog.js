@@ -8,6 +8,9 @@ import { Loaded, Placeholder, Section } from '../../components/ui';
 import { formatMoment } from '../../lib/format';
 import { useOpenEditor } from './records';
 
+// What is logged besides catalog edits. Anything else is shown as its request.
+const NAMED_WRITE = /\/(photos|confirm|decline|cancel)\b/;
+
 export function StaffLog({ onTurn }) {
   const { t } = useTranslation('console');
   const openEditor = useOpenEditor();
@@ -21,7 +24,9 @@ export function StaffLog({ onTurn }) {
   const rowOf = ({ id, at, method, path, displayName, email, change }) => ({
     id,
     cells: [
-      change ? t(`log.${change.action}`, { name: change.name }) : `${method} ${path}`,
+      change
+        ? t(`log.${change.action}`, { name: change.name })
+        : t('log.other', { context: NAMED_WRITE.exec(path)?.[1], method, path }),
       displayName || email || t('log.formerStaff'),
       formatMoment(at),
     ],
