@@ -1,3 +1,4 @@
+import { DESK } from './support/browser.js';
 import { expect, openAs, screenOf, test } from './support/fixtures.js';
 
 test('acceptance check 8: one star drops a wine from "For you"', async ({ page, server }) => {
@@ -21,4 +22,19 @@ test('acceptance check 8: one star drops a wine from "For you"', async ({ page, 
   await page.goto('/');
   await expect(card(/Old Vine Zinfandel/)).toBeVisible();
   await expect(card(/Creekside Merlot/)).toBeHidden();
+});
+
+test('at a desk, arrows page through a shelf', async ({ page }) => {
+  await page.setViewportSize({ ...DESK, height: 1200 });
+  await page.goto('/');
+  const shelf = screenOf(page).getByRole('group', { name: 'Wines', exact: true });
+  const cards = shelf.getByRole('button', { name: /20\d\d/ });
+  const arrow = (name) => shelf.getByRole('button', { name });
+  await expect(arrow('Show more cards')).toBeVisible();
+  await expect(cards.last()).not.toBeInViewport({ ratio: 0.9 });
+  await arrow('Show more cards').click();
+  await expect(cards.last()).toBeInViewport({ ratio: 0.9 });
+  await expect(arrow('Show more cards')).toBeHidden();
+  await arrow('Show earlier cards').click();
+  await expect(arrow('Show earlier cards')).toBeHidden();
 });

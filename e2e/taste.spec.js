@@ -195,6 +195,13 @@ test('a red lover and a white lover get the winery that pours both', async ({ pa
   await firstOn(screen, 'Wineries').click();
   const pours = screen.getByRole('group', { name: 'What each of you would drink' });
   await expect(button(pours, /For Samira/)).toContainText('Creek Albariño');
+  await button(pours, /For Samira/).click();
+  await expect(screen.getByRole('group', { name: 'For your group' }).getByRole('listitem')).toHaveText([
+    'For youA stretch',
+    'For SamiraTop match',
+  ]);
+  await expectAccessible(page);
+  await button(screen, 'Back').click();
   await button(screen, 'Back').click();
 
   const me = screen.getByRole('radio', { name: 'Me' });

@@ -19,7 +19,7 @@ export function BandMark({ band, size = 13 }) {
 export function MatchLine({ match }) {
   const { t } = useTranslation('match');
   const colors = useColors();
-  if (!match) return null;
+  if (!match?.band && !match?.reason) return null;
   return (
     <Stack gap="none">
       {match.band && (

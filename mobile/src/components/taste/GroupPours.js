@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { WineCard } from '../catalog/cards';
 import { Section, Text } from '../ui';
+import { forWhom } from './wording';
 
 /** What each of a group would drink at a winery; nothing for any other match. */
 export function GroupPours({ match }) {
@@ -15,7 +16,7 @@ export function GroupPours({ match }) {
           match={{ score, band }}
           caption={
             <Text variant="label" color="softInk">
-              {name === null ? t('group.forYou') : t('group.forName', { name })}
+              {forWhom(name)}
             </Text>
           }
         />

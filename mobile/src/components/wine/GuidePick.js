@@ -11,7 +11,11 @@ import { Card, Icon, Row, Stack, Tap, Text } from '../ui';
 export function GuidePick({ pick: { wine, pairing, mood, tasting }, purpose, band, place, onWine, onPlace }) {
   const { t } = useTranslation('wine');
   const styles = useStyles();
-  const words = { varietal: wine.varietal, purpose: t(`guide.purposes.${purpose}.phrase`) };
+  const words = {
+    varietal: wine.varietal,
+    wines: t(`taste:plural.${wine.style}`),
+    purpose: t(`guide.purposes.${purpose}.phrase`),
+  };
   const reason = [t(`guide.pairing.${pairing}`, words), mood && t(`guide.reason.${mood}`, words)];
   return (
     <Card flush role="group" aria-label={wineTitle(wine)}>

@@ -15,11 +15,13 @@ export function WineList({ wines, highlighted }) {
   const ratings = useMyRatings();
   return wines.map((wine) => {
     const stars = ratings.find((rating) => rating.wineId === wine.id)?.stars;
+    const match = forWine(wine);
     return (
       <WineCard
         key={wine.id}
         wine={wine}
-        match={forWine(wine)}
+        // The reason for a rated wine is its stars, which follow.
+        match={stars ? { band: match?.band } : match}
         caption={joinFacts(wine.producer, !wine.name.includes(wine.varietal) && wine.varietal)}
         highlighted={highlighted}
       >

@@ -1,5 +1,5 @@
 // The six questions, for me or for a companion.
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, BackHandler, Platform, useWindowDimensions } from 'react-native';
 import { isEmptyProfile } from '#core/taste/score.js';
@@ -37,6 +37,8 @@ export function Quiz({ quiz, title, actions, onLeave, finish, notice }) {
   const place = { step: step + 1, total: QUESTIONS.length };
   const wording = t(`${question}.question`);
 
+  const page = useRef(null);
+  useEffect(() => void page.current.scrollTo({ y: 0, animated: false }), [step]);
   useHardwareBack(quiz.back);
   useEffect(() => void AccessibilityInfo.announceForAccessibility(wording), [wording]);
 
@@ -47,6 +49,7 @@ export function Quiz({ quiz, title, actions, onLeave, finish, notice }) {
       modal={!quiz.back}
       onBack={quiz.back ?? onLeave}
       actions={actions}
+      scrollProps={{ ref: page }}
       footer={
         <>
           {isLast && notice}

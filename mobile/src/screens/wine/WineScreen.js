@@ -8,7 +8,7 @@ import { vintagesOf } from '#core/wine/vintages.js';
 import { compareLevels } from '#core/wine/working.js';
 import { OfferingCard, WineCard, WineryCard } from '../../components/catalog/cards';
 import { WineArt } from '../../components/catalog/WineArt';
-import { MatchLine } from '../../components/match/MatchLine';
+import { GroupVerdict } from '../../components/taste/GroupVerdict';
 import { Card, ChipGroup, Screen, Section, Shelf, Text } from '../../components/ui';
 import { LevelTracks } from '../../components/wine/LevelTracks';
 import { WhyThisMatch } from '../../components/wine/WhyThisMatch';
@@ -92,11 +92,7 @@ function WinePage({ wine, catalog }) {
       ) : (
         <Character wine={wine} personalized={mine.personalized} />
       )}
-      {groupMatch && (
-        <Section minor title={t('forGroup')}>
-          <MatchLine match={groupMatch} />
-        </Section>
-      )}
+      {groupMatch && <GroupVerdict match={groupMatch} />}
       <WhereToTaste wine={wine} winery={winery} catalog={catalog} />
       <Shelf title={t('wine.similar')} subtitle={t('wine.similarNote')}>
         {similar.map((other) => (
