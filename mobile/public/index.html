@@ -20,6 +20,10 @@
       #root {
         display: flex;
       }
+      /* The splash screen, for as long as the app's code is on its way. */
+      #root:empty {
+        background: url('/favicon.ico') center / 48px no-repeat;
+      }
       :focus-visible {
         outline: 2px solid #2a66ae;
         outline-offset: 2px;
