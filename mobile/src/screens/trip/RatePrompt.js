@@ -43,7 +43,7 @@ export function RatePrompt() {
         </Stack>
       </FoldingRow>
       <FoldingRow>
-        <Button compact grow title={t('prompt.rate')} onPress={rate} />
+        <Button compact title={t('prompt.rate')} onPress={rate} />
         <Button compact variant="quiet" title={t('prompt.skip')} onPress={dismiss} />
       </FoldingRow>
     </Card>
