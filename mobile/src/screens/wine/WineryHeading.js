@@ -16,7 +16,7 @@ function Actions({ winery }) {
     <Row wrap>
       <Button
         {...action}
-        icon={saved ? 'bookmark' : 'bookmark-outline'}
+        icon={saved ? 'heart' : 'heart-outline'}
         title={t(saved ? 'winery.saved' : 'save')}
         label={t(saved ? 'winery.unsave' : 'winery.save')}
         onPress={() => shortlist.toggle(winery.id)}

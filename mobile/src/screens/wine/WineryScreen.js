@@ -13,6 +13,7 @@ import { formatPrice, joinFacts } from '../../lib/format';
 import { useOffline } from '../../stores/connection';
 import { useMatches } from '../../stores/matches';
 import { BAR_GROWTH } from '../../theme';
+import { useVisit } from '../../stores/visit';
 import { CatalogRecord } from './CatalogRecord';
 import { QuizInvitation } from './QuizInvitation';
 import { WineryHeading } from './WineryHeading';
@@ -91,7 +92,8 @@ function WineryPage({ winery, catalog }) {
     (screen, { id }) =>
     () =>
       navigation.push(screen, { id });
-  const first = flights[0]?.offering;
+  const { partySize = 1 } = useVisit();
+  const first = (flights.find(({ offering }) => offering.maxParty >= partySize) ?? flights[0])?.offering;
   return (
     <Screen
       title={winery.name}
