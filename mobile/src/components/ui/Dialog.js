@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { Surface } from 'react-native-paper';
 import { GUTTER, RADIUS, SPACE, themedStyles } from '../../theme';
 import { Button } from './Button';
@@ -14,19 +14,22 @@ export function Dialog({ visible, title, footer, onClose, children }) {
   return (
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <Surface mode="flat" style={styles.dialog}>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            <Text variant="heading" level={2}>
-              {title}
-            </Text>
-            {children}
+        {/* On iOS a Surface is two layers, and the outer one would not get these size limits. */}
+        <View style={styles.dialog}>
+          <ScrollView keyboardShouldPersistTaps="handled">
+            <Surface mode="flat" style={styles.content}>
+              <Text variant="heading" level={2}>
+                {title}
+              </Text>
+              {children}
+            </Surface>
           </ScrollView>
           {footer && (
             <Stack gap="sm" style={styles.footer}>
               {footer}
             </Stack>
           )}
-        </Surface>
+        </View>
       </KeyboardAvoidingView>
     </Modal>
   );

@@ -153,7 +153,7 @@ const useStyles = themedStyles(({ colors }) => ({
   header: { paddingBottom: SPACE.xs, borderBottomWidth: 1, borderColor: 'transparent' },
   raised: { borderColor: colors.line, backgroundColor: colors.page },
   overCover: { position: 'absolute', left: 0, right: 0, zIndex: 1 },
-  bar: { minHeight: TARGET, paddingHorizontal: GUTTER },
+  bar: { minHeight: TARGET, alignContent: 'center', paddingHorizontal: GUTTER },
   barWithBack: { paddingLeft: SPACE.sm },
   titles: { flexGrow: 1, flexShrink: 1, pointerEvents: 'none' },
   actions: { flexWrap: 'wrap', maxWidth: '100%' },
