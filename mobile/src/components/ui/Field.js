@@ -8,6 +8,8 @@ import { Icon } from './Icon';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 
+const MULTILINE_HEIGHT = 92;
+
 /** A labelled text input, with its hint or error below and an optional `icon` and `end` inside. */
 export function Field({ label, hideLabel, hint, error, icon, end, onBlur, style, inputStyle, ...input }) {
   const styles = useStyles();
@@ -36,7 +38,14 @@ export function Field({ label, hideLabel, hint, error, icon, end, onBlur, style,
             onBlur?.(event);
           }}
           maxFontSizeMultiplier={MOST_GROWTH}
-          style={scaledText([styles.input, input.multiline && styles.multiline, inputStyle], scale)}
+          style={scaledText(
+            [
+              styles.input,
+              input.multiline && [styles.multiline, { minHeight: MULTILINE_HEIGHT * scale }],
+              inputStyle,
+            ],
+            scale,
+          )}
           {...input}
         />
         {end}
@@ -101,5 +110,5 @@ const useStyles = themedStyles(({ colors }) => ({
     color: colors.ink,
     outlineWidth: 0,
   },
-  multiline: { minHeight: 92, paddingVertical: SPACE.md, textAlignVertical: 'top' },
+  multiline: { paddingVertical: SPACE.md, textAlignVertical: 'top' },
 }));

@@ -19,7 +19,11 @@ export function Placeholder({ icon, title, message, children }) {
           {message}
         </Text>
       )}
-      {children}
+      {children && (
+        <Stack gap="sm" style={styles.buttons}>
+          {children}
+        </Stack>
+      )}
     </Stack>
   );
 }
@@ -43,6 +47,7 @@ export function Loaded({ query, shape, children }) {
 }
 
 const styles = {
+  buttons: { minWidth: 180, maxWidth: '100%', marginTop: SPACE.sm },
   placeholder: {
     alignItems: 'center',
     alignSelf: 'center',

@@ -1,16 +1,16 @@
 import { Children } from 'react';
 import { View } from 'react-native';
-import { RADIUS, SPACE, themedStyles, useIsCramped } from '../../theme';
+import { RADIUS, SPACE, themedStyles, TYPE, useIsCramped } from '../../theme';
 import { Row, Text } from '../ui';
 
-/** One figure with its caption. `mark` stands before it: a star, or a band's shape. */
-export function Figure({ value, caption, mark, color }) {
+/** One figure with its caption. `mark` stands before it: a star, or a band's shape. A `worded` one is set smaller. */
+export function Figure({ value, caption, mark, color, worded }) {
   const styles = useStyles();
   return (
     <View accessible style={styles.figure}>
-      <Row gap="xs">
+      <Row gap="xs" style={styles.amount}>
         {mark}
-        <Text variant="heading" color={color} tabular centered style={styles.value}>
+        <Text variant={worded ? 'strong' : 'heading'} color={color} tabular centered style={styles.value}>
           {value}
         </Text>
       </Row>
@@ -44,8 +44,9 @@ const useStyles = themedStyles(({ colors }) => ({
   },
   across: { flexDirection: 'row' },
   line: { padding: SPACE.sm },
-  cell: { flex: 1, minWidth: 0, paddingHorizontal: SPACE.sm },
+  cell: { flexGrow: 1, flexShrink: 1, minWidth: '28%', paddingHorizontal: SPACE.sm },
   ruled: { borderLeftWidth: 1, borderColor: colors.firmLine },
   figure: { alignItems: 'center' },
+  amount: { minHeight: TYPE.heading.lineHeight },
   value: { flexShrink: 1 },
 }));

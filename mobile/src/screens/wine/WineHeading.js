@@ -67,6 +67,7 @@ export function WineHeading({ wine, winery, match, children }) {
             color={colors.band[match.band]}
             value={t(`band.${match.band}`)}
             caption={t('wine.forYou')}
+            worded
           />
         )}
       </FigureStrip>
@@ -81,6 +82,7 @@ const styles = {
     alignItems: 'center',
     alignSelf: 'flex-start',
     marginVertical: -SPACE.sm,
+    paddingVertical: SPACE.sm,
     gap: 2,
     maxWidth: '100%',
   },
