@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { viewTest } from '#core/explore/camera.js';
@@ -14,6 +14,7 @@ import { OriginBanner } from './OriginBanner';
 import { originName } from './OriginDialog';
 import { ResultRow } from './ResultRow';
 import { useKeptPlace } from './useKeptPlace';
+import { useRevealedRow } from './useRevealedRow';
 
 // A ranked list must follow its ranking, and not hold on to the row that happened to be on top.
 const FOLLOW_THE_ORDER = { disabled: true };
@@ -58,13 +59,13 @@ export function ResultList({ found, link, scene, pairing, onChooseOrigin }) {
     list.current.scrollToOffset({ offset: 0, animated: false });
   }, [sort, filters, origin.source, link.inArea]);
 
-  const reveal = useEffectEvent((winery) => {
-    const index = rows.indexOf(winery);
-    if (index >= 0 && !pairing.lit.includes(winery)) list.current.scrollToIndex({ index, viewPosition: 0.4 });
-  });
   const chosen = pairing?.chosen;
-  // A new order, or the day's times arriving, moves the chosen row.
-  useEffect(() => void (chosen && reveal(chosen)), [chosen, sort, found.checking]);
+  // A row under the pointer is in sight already. A new order, or the day's times arriving, moves the chosen row.
+  useRevealedRow(
+    list,
+    () => (pairing?.lit.includes(chosen) ? -1 : rows.indexOf(chosen)),
+    [chosen?.id, sort, found.checking].join(),
+  );
 
   const rowOf = ({ item: winery }) => (
     <ResultRow
