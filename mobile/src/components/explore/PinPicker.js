@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { clampZoom, project, scaleAt, unproject, viewTest } from '#core/explore/camera.js';
 import { VALLEY_CENTRE } from '#core/valley/distance.js';
 import { RADIUS, SPACE, themedStyles } from '../../theme';
-import { IconButton, Row, Stack, Text } from '../ui';
+import { FoldingRow, IconButton, Row, Stack, Text } from '../ui';
 import { PinFace } from './faces';
 import { MapSurface } from './MapSurface';
 import { useSize } from './useSize';
@@ -70,20 +70,24 @@ export function PinPicker({ position, onChange, label }) {
           style={styles.zoom}
         />
       </View>
-      <Row wrap gap="none">
-        <Text variant="caption" color="softInk" style={styles.hint}>
-          {t('picker.hint')}
-        </Text>
-        {NUDGES.map((step) => (
-          <IconButton
-            key={step.way}
-            icon={step.icon}
-            size={18}
-            label={t(`picker.${step.way}`)}
-            onPress={() => nudge(step)}
-          />
-        ))}
-      </Row>
+      <FoldingRow gap="none">
+        <Stack grow>
+          <Text variant="caption" color="softInk">
+            {t('picker.hint')}
+          </Text>
+        </Stack>
+        <Row gap="none">
+          {NUDGES.map((step) => (
+            <IconButton
+              key={step.way}
+              icon={step.icon}
+              size={18}
+              label={t(`picker.${step.way}`)}
+              onPress={() => nudge(step)}
+            />
+          ))}
+        </Row>
+      </FoldingRow>
     </Stack>
   );
 }
@@ -98,5 +102,4 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.inset,
   },
   zoom: { position: 'absolute', top: SPACE.sm, right: SPACE.sm },
-  hint: { flex: 1, minWidth: 120 },
 }));
