@@ -3,17 +3,19 @@ import { test } from 'node:test';
 import { HOUR } from '#core/valley/time.js';
 import { seatsBooked, slotAt } from './support/bookings.js';
 import { addStripeCard, startFakeStripe } from './support/fakeStripe.js';
+import { mailServer } from './support/mailServer.js';
 import { PRODUCTION_SETTINGS } from './support/production.js';
 import { serverFor } from './support/server.js';
 
 const slotId = slotAt('larkspur-tasting', '2027-06-20', '10:00');
 
 async function checkout(t, env) {
-  const stripe = await startFakeStripe();
+  const [stripe, smtp] = await Promise.all([startFakeStripe(), mailServer()]);
   t.after(stripe.stop);
+  t.after(smtp.stop);
   const server = await serverFor(t, {
     demo: false,
-    env: { ...PRODUCTION_SETTINGS, STRIPE_API_URL: stripe.url, ...env },
+    env: { ...PRODUCTION_SETTINGS, STRIPE_API_URL: stripe.url, SMTP_URL: smtp.url, ...env },
   });
   const payer = await server.signIn();
   const { setupId, paymentMethodId } = await addStripeCard(payer);

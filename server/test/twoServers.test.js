@@ -9,7 +9,6 @@ import { apiClient } from './support/client.js';
 import { anOffering, saveCatalog } from './support/factories.js';
 import { addStripeCard } from './support/fakeStripe.js';
 import { eventually, startFleet } from './support/fleet.js';
-import { mailServer } from './support/mailServer.js';
 
 // Longer than the pause between two runs of a job, so each server looks for work while the other is at it.
 const SLOW_PROCESSOR_MS = 1500;
@@ -19,15 +18,12 @@ let fleet;
 let guests;
 
 before(async () => {
-  smtp = await mailServer();
-  fleet = await startFleet({ env: { SMTP_URL: smtp.url } });
+  fleet = await startFleet({});
+  smtp = fleet.smtp;
   guests = fleet.servers.map(({ url }) => apiClient(url));
 });
 
-after(async () => {
-  await fleet?.stop();
-  await smtp.stop();
-});
+after(() => fleet?.stop());
 
 const times = (count, call) => Promise.all(Array.from({ length: count }, (_, at) => call(at)));
 const countOf = (records, status) => records.filter((record) => record.status === status).length;
@@ -172,7 +168,9 @@ test('timed work that both servers find due is done once', async () => {
     );
     const seats = [over, asked, cancelled, charged, uncharged].map((slotId) => seatsBooked(fleet, slotId));
     assert.deepEqual(await Promise.all(seats), [4, 0, 0, 4, 0]);
+    assert.deepEqual(await db.selectFrom('notices').selectAll().execute(), []);
   });
+  assert.equal(smtp.received.filter(({ message }) => /^Subject: Declined/m.test(message)).length, 4);
   assert.deepEqual(
     Object.fromEntries(calls.map((call) => [call, calls.filter((other) => other === call).length])),
     {

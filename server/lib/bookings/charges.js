@@ -4,6 +4,7 @@
 import { toIso } from '#core/valley/time.js';
 import { ApiError } from '../errors.js';
 import { newId } from '../ids.js';
+import { decideBooking } from './notices.js';
 import { oweRefund, sendRefund } from './refunds.js';
 import { claimDue, leaseEnd, updateBooking, withBooking } from './rows.js';
 import { releaseSeats } from './seats.js';
@@ -54,14 +55,15 @@ async function recordPaid(context, charge) {
     const closing = await updateOpen(tx, charge, { status: 'paid', dueAt: null }).executeTakeFirst();
     if (!closing.numUpdatedRows) return undefined;
     if (booking.status === 'cancelled') return oweRefund(context, tx, booking.id);
-    await updateBooking(tx, booking, { status: 'confirmed' });
+    if (booking.status === 'attempt') await updateBooking(tx, booking, { status: 'confirmed' });
+    else await decideBooking(context, tx, booking, { status: 'confirmed' });
     return undefined;
   });
   if (refund) await sendRefund(context, refund);
 }
 
-const recordVoid = ({ db }, charge) =>
-  withBooking(db, charge.bookingId, async (tx, booking) => {
+const recordVoid = (context, charge) =>
+  withBooking(context.db, charge.bookingId, async (tx, booking) => {
     const voided = await updateOpen(tx, charge, { status: 'void', dueAt: null })
       // A payment that another server has opened since was not the one cancelled.
       .where('paymentRef', charge.paymentRef ? '=' : 'is', charge.paymentRef)
@@ -74,7 +76,7 @@ const recordVoid = ({ db }, charge) =>
       await tx.deleteFrom('bookings').where('id', '=', booking.id).execute();
     } else if (voided.refusal) {
       await releaseSeats(tx, booking);
-      await updateBooking(tx, booking, { status: 'declined', declineReason: voided.refusal });
+      await decideBooking(context, tx, booking, { status: 'declined', declineReason: voided.refusal });
     } else {
       await updateBooking(tx, booking, { status: 'requested' });
     }

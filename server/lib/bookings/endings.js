@@ -2,6 +2,7 @@
 import { canCancel, refundOnCancel } from '#core/booking/terms.js';
 import { toIso } from '#core/valley/time.js';
 import { ApiError, found } from '../errors.js';
+import { decideBooking } from './notices.js';
 import { findSlot } from './quote.js';
 import { readBooking, readOwnBooking } from './read.js';
 import { oweRefund, sendRefunds } from './refunds.js';
@@ -19,8 +20,9 @@ export async function cancelOnTerms(context, tx, ids, decide) {
   for (const booking of await lockBookings(tx, ids)) {
     const terms = decide(booking);
     if (!terms) continue;
-    const { refunded, ...changes } = terms;
-    await updateBooking(tx, booking, { status: 'cancelled', ...changes });
+    const { refunded, ...changes } = { ...terms, status: 'cancelled' };
+    if (changes.cancelledBy === 'staff') await decideBooking(context, tx, booking, changes);
+    else await updateBooking(tx, booking, changes);
     cancelled.push(booking);
     if (refunded) refunds.push(await oweRefund(context, tx, booking.id));
   }

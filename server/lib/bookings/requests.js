@@ -2,12 +2,13 @@
 import { toIso } from '#core/valley/time.js';
 import { ApiError, found } from '../errors.js';
 import { collectCharge, openCharge, paymentError } from './charges.js';
+import { decideBooking } from './notices.js';
 import { readBooking } from './read.js';
 import { updateBooking, withBooking } from './rows.js';
 import { releaseSeats } from './seats.js';
 
-async function decline(tx, booking, reason) {
-  await updateBooking(tx, booking, { status: 'declined', ...reason });
+async function decline(context, tx, booking, reason) {
+  await decideBooking(context, tx, booking, { status: 'declined', ...reason });
   await releaseSeats(tx, booking);
 }
 
@@ -25,9 +26,9 @@ const answerRequest = ({ db, now }, id, answer) =>
 /** Gives the booking confirmed, or declined if its card was refused. */
 export async function confirmRequest(context, id) {
   const charge = await answerRequest(context, id, async (tx, booking) => {
-    const isFree = booking.amount === 0;
-    await updateBooking(tx, booking, { status: isFree ? 'confirmed' : 'confirming' });
-    return isFree ? null : openCharge(context, tx, booking);
+    if (booking.amount === 0) return decideBooking(context, tx, booking, { status: 'confirmed' });
+    await updateBooking(tx, booking, { status: 'confirming' });
+    return openCharge(context, tx, booking);
   });
   const failure = charge && (await collectCharge(context, charge));
   if (failure === 'payment_pending' || failure === 'payment_unavailable') throw paymentError(failure);
@@ -36,12 +37,13 @@ export async function confirmRequest(context, id) {
 
 export async function declineRequest(context, id, { note = '' } = {}) {
   await answerRequest(context, id, (tx, booking) =>
-    decline(tx, booking, { declineReason: 'concierge', staffNote: note }),
+    decline(context, tx, booking, { declineReason: 'concierge', staffNote: note }),
   );
   return readBooking(context, id);
 }
 
-export async function expireRequests({ db, now }) {
+export async function expireRequests(context) {
+  const { db, now } = context;
   const expired = await db
     .selectFrom('bookings')
     .select('id')
@@ -50,7 +52,7 @@ export async function expireRequests({ db, now }) {
     .execute();
   for (const { id } of expired) {
     await withBooking(db, id, async (tx, booking) => {
-      if (booking.status === 'requested') await decline(tx, booking, { declineReason: 'expired' });
+      if (booking.status === 'requested') await decline(context, tx, booking, { declineReason: 'expired' });
     });
   }
 }

@@ -35,7 +35,7 @@ export const updateBooking = (tx, { id, status }, changes) =>
 export const leaseEnd = ({ now, processor }) => toIso(now() + processor.patience);
 
 /** Takes rows whose `dueAt` has come by moving it on, so that of several servers only one gets each. */
-export async function claimDue(context, table, key) {
+export async function claimDue(context, table, key, until = leaseEnd(context)) {
   const isDue = (eb) => eb('dueAt', '<=', toIso(context.now()));
   const due = await context.db
     .selectFrom(table)
@@ -47,7 +47,7 @@ export async function claimDue(context, table, key) {
   const claims = due.map((row) =>
     context.db
       .updateTable(table)
-      .set({ dueAt: leaseEnd(context) })
+      .set({ dueAt: until })
       .where(key, '=', row[key])
       .where(isDue)
       .returningAll()

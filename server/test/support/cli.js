@@ -73,9 +73,9 @@ export async function installationFor(t, settings, command) {
 export async function signInThrough({ dataDir }, { url }, email) {
   await apiClient(url).post('/auth/code/request', { email, birthDate: '1990-01-01' });
   const outbox = join(dataDir, 'outbox');
-  const [, code] = readFileSync(join(outbox, readdirSync(outbox).sort().at(-1)), 'utf8').match(
-    /^Subject: (\d{6})/m,
-  );
+  const codeIn = (file) =>
+    file.endsWith('.eml') && readFileSync(join(outbox, file), 'utf8').match(/^Subject: (\d{6})/m)?.[1];
+  const code = codeIn(readdirSync(outbox).sort().findLast(codeIn));
   const { body } = await apiClient(url).post('/auth/code/verify', { email, code });
   return { ...apiClient(url, body.token), ...body };
 }

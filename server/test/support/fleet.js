@@ -1,4 +1,4 @@
-// Production as an operator runs it: processes of the real command on one database, with a fake Stripe.
+// Production as an operator runs it: processes of the real command on one database, with a fake Stripe and mail server.
 import { createSecretKey } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { connect } from '../../db/connect.js';
@@ -9,6 +9,7 @@ import { scratchInstallation } from './cli.js';
 import { apiClient } from './client.js';
 import { saveCatalog } from './factories.js';
 import { startFakeStripe } from './fakeStripe.js';
+import { mailServer } from './mailServer.js';
 import { PRODUCTION_SETTINGS } from './production.js';
 import { SMALL_VALLEY } from './smallValley.js';
 
@@ -29,10 +30,11 @@ export async function eventually(check) {
 
 /** `size` servers start at once on an empty database. `envFor(installation)` may add to their settings. */
 export async function startFleet({ size = 2, catalog = SMALL_VALLEY, env, envFor = () => ({}) }) {
-  const stripe = await startFakeStripe();
+  const [stripe, smtp] = await Promise.all([startFakeStripe(), mailServer()]);
   const installation = await scratchInstallation({
     ...PRODUCTION_SETTINGS,
     STRIPE_API_URL: stripe.url,
+    SMTP_URL: smtp.url,
     DATABASE_TIMEOUT_MS: '60000',
     REQUESTS_PER_MINUTE: '1000000',
     ...env,
@@ -42,6 +44,7 @@ export async function startFleet({ size = 2, catalog = SMALL_VALLEY, env, envFor
     await db?.destroy();
     await installation.remove();
     stripe.stop();
+    await smtp.stop();
   }
 
   try {
@@ -61,7 +64,7 @@ export async function startFleet({ size = 2, catalog = SMALL_VALLEY, env, envFor
       const { token } = await openSession(context, user);
       return { user, token, on: servers.map(({ url }) => apiClient(url, token)) };
     }
-    return { stripe, installation, db, servers, signIn, stop };
+    return { stripe, smtp, installation, db, servers, signIn, stop };
   } catch (error) {
     await stop();
     throw error;

@@ -14,6 +14,8 @@ export async function mailServer(port = 0) {
       done();
     },
   });
+  // A sender that is killed resets its connection.
+  smtp.on('error', () => {});
   await once(smtp.listen(port, '127.0.0.1'), 'listening');
   return {
     port: smtp.server.address().port,

@@ -82,7 +82,11 @@ export async function startTestServer({
     guest: apiClient(url),
     /** The code in the latest mail to an address. */
     codeFor: (email) =>
-      announced.findLast((line) => line.startsWith(`Mail to ${email}:`))?.match(/: (\d{6}) /)[1],
+      announced
+        .filter((line) => line.startsWith(`Mail to ${email}:`))
+        .join()
+        .match(/(?<=: )\d{6}(?= )/g)
+        ?.at(-1),
     /** An API client for a new or existing account, with its `user` and `token`. */
     async signIn({ email = `${newId()}@example.com`, displayName = 'Traveller', ...fields } = {}) {
       const user = await ensureUser(context, { email, displayName, birthDate: '1990-01-01', ...fields });
