@@ -1,4 +1,5 @@
 const { readdirSync } = require('node:fs');
+const { availableParallelism } = require('node:os');
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
@@ -6,6 +7,8 @@ const CORE = path.resolve(__dirname, '../core');
 const config = getDefaultConfig(__dirname);
 
 config.watchFolders.push(CORE);
+// Metro's own choice leaves one of two cores idle.
+config.maxWorkers = Math.min(availableParallelism(), 8);
 // On the web a module runs when it is first used, so the first screen does not wait for the others' code.
 // The Explorer is fetched ahead of need, and is spared this so that it is also run ahead of need.
 const RUN_AT_ONCE = ['src/screens/explore', 'src/lib/map', '../core/explore']
