@@ -74,6 +74,8 @@ const useStyles = themedStyles(({ colors }) => ({
   tiles: { justifyContent: 'center', alignItems: 'stretch' },
   tile: {
     flexGrow: 1,
+    // Three to a row at most, so that the fifth is not left alone.
+    minWidth: '26%',
     alignItems: 'center',
     gap: SPACE.sm,
     paddingVertical: SPACE.lg,
