@@ -10,11 +10,12 @@ const KINDS = [PROVIDERS, WINES, OFFERINGS];
 const isActive = (record) => record.active;
 const withoutWinery = oncePer((wine) => ({ ...wine, wineryId: null }));
 
+// New fields come before the spread, or V8 gives every copy a shape of its own and reads them all slowly.
 const asOfferedBy = oncePer(({ type, isPartner }) =>
   oncePer((offering) => ({
-    ...offering,
     currency: 'USD',
     providerType: type,
+    ...offering,
     exclusive: offering.exclusive && isPartner,
   })),
 );
