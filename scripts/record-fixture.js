@@ -79,7 +79,6 @@ async function book() {
   await done(
     traveller.post(`/balloon/${bookings.flight.id}/checkin`, { passengers, safetyAcknowledged: true }),
   );
-  await done(concierge.post(`/bookings/${bookings.declined.id}/decline`, { note: 'Harvest day' }));
   await done(traveller.post(`/bookings/${bookings.refunded.id}/cancel`));
   await done(concierge.post(`/desk/slots/${bookings.calledOff.slotId}/cancel`, { note: 'Wind' }));
   await done(traveller.patch(`/itinerary/${bookings.stay.id}`, { notes: 'Late arrival' }));
@@ -91,6 +90,8 @@ async function book() {
 
   server.clock.advance(6 * HOUR);
   await server.runJobs();
+  // After the timed work, so that its mail is still owed.
+  await done(concierge.post(`/bookings/${bookings.declined.id}/decline`, { note: 'Harvest day' }));
   bookings.owed = await place('fogline-tasting', 26, '11:00');
 
   // The processor goes down, leaving a refund owed and a payment that it took but never reported.

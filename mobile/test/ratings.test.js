@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import STORED_BY_V1 from '../../fixtures/v1/device.json';
 import { http } from '../src/api';
 import { accountKey } from '../src/stores/device';
 import { loseSignal, openApp, withStandIn } from './support/app';
@@ -51,6 +52,23 @@ test('a rating made before a slow storage has given up the queue joins the three
   answer();
   await expectOnServer(me, 4);
   await waitFor(async () => expect(await storedEdits(me)).toEqual([]));
+});
+
+test('the queue that version 1 stored is opened and sent', async () => {
+  const me = await server.signIn();
+  const { id } = JSON.parse(STORED_BY_V1['personal:account']);
+  await AsyncStorage.multiSet(
+    Object.entries(JSON.parse(JSON.stringify(STORED_BY_V1).replaceAll(id, me.user.id))),
+  );
+  await server.setClock('2027-06-11T16:00:00Z');
+  await openApp('/ratings', me);
+  await waitFor(async () =>
+    expect((await me.http.get('/ratings')).data.ratings).toMatchObject([
+      { wineId: 'fogline-pinot', stars: 5, note: 'Très bon 🍷' },
+      { wineId: 'fogline-chardonnay', stars: 2 },
+    ]),
+  );
+  expect(await screen.findByText(/That wine was not found/)).toBeOnTheScreen();
 });
 
 test('while NetInfo still says offline, the banner clears and the queue drains once the API answers', async () => {

@@ -56,5 +56,6 @@ for (const release of readdirSync(FIXTURES)) {
       ['cancelled', 1],
       ['cancelled', 1],
     ]);
+    assert.ok(server.announced.some((line) => line.startsWith(`Mail to ${signIn.email}: Declined`)));
   });
 }

@@ -79,6 +79,7 @@ export async function startTestServer({
     db: context.db,
     clock,
     dataDir,
+    announced,
     guest: apiClient(url),
     /** The code in the latest mail to an address. */
     codeFor: (email) =>
