@@ -84,6 +84,15 @@ test('a closed slot is mailed to each party, with the reason as plain text', asy
     assert.match(text, /^Content-Type: text\/plain.*\r\n\r\nWe had to cancel.*<b>Fog<\/b>/ms);
 });
 
+test('a flight is named by its meeting time', async (t) => {
+  const { server, concierge, mailsAfterJobs } = await aValleyWithMail(t);
+  const flight = slotAt('aloft-sunrise', '2027-06-20', '06:30');
+  await request(await aPayer(server), flight);
+  await concierge.post(`/desk/slots/${flight}/cancel`);
+  const [{ text }] = await mailsAfterJobs();
+  assert.match(text, /^Subject: Cancelled: Sunrise Flight, meeting Sun, Jun 20 at 5:45 AM PT/m);
+});
+
 test('a mail outage delays the news, and what is no longer news is dropped', async (t) => {
   const { server, concierge, setMailUp, mailsAfterJobs } = await aValleyWithMail(t);
   const confirmedRequest = async () => {

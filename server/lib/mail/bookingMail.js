@@ -1,11 +1,11 @@
 // The words of the mail about a booking that was confirmed, declined or cancelled by staff.
+import { isFlight, meetingTime } from '#core/trip/balloon.js';
 import { inValley } from '#core/valley/time.js';
 
 const DOLLARS = new Intl.NumberFormat('en-US', { style: 'currency', currency: 'USD' });
 
 const money = (cents) => DOLLARS.format(cents / 100);
-const moment = (instant) =>
-  inValley(Date.parse(instant)).toFormat("ccc, LLL d 'at' h:mm a 'PT'", { locale: 'en-US' });
+const moment = (instant) => inValley(instant).toFormat("ccc, LLL d 'at' h:mm a 'PT'", { locale: 'en-US' });
 
 const WHY_DECLINED = {
   concierge: 'Your request could not be met.',
@@ -29,16 +29,20 @@ const NEWS = {
 };
 
 export function bookingMail(booking, publicUrl) {
-  const { id, title, providerName, start, partySize, staffNote } = booking;
+  const { id, title, providerName, partySize, staffNote } = booking;
   const [verdict, news] = NEWS[booking.status](booking);
+  // Whoever came at lift-off would miss the flight.
+  const when = isFlight(booking)
+    ? `meeting ${moment(meetingTime(booking))}`
+    : moment(Date.parse(booking.start));
   const paragraphs = [
     news,
     staffNote && `From the concierge: ${staffNote}`,
-    `${title}\n${providerName}\n${moment(start)}\nParty of ${partySize}`,
+    `${title} at ${providerName}, ${when}, for a party of ${partySize}.`,
     `${publicUrl}/bookings/${id}`,
   ];
   return {
-    subject: `${verdict}: ${title}, ${moment(start)}`,
+    subject: `${verdict}: ${title}, ${when}`,
     text: `${paragraphs.filter(Boolean).join('\n\n')}\n`,
   };
 }
