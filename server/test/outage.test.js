@@ -33,11 +33,14 @@ async function oneServer(t, envFor) {
 
 test('one server process outlives a PostgreSQL that is', { ...OPTIONS, skip: !onPostgres }, async (t) => {
   let relay;
-  const { stripe, traveller, book, assertBooksOnce } = await oneServer(t, async ({ databaseUrl }) => {
-    relay = await startRelay(databaseUrl);
-    t.after(relay.stop);
-    return { DATABASE_URL: relay.url };
-  });
+  const { stripe, servers, traveller, book, assertBooksOnce } = await oneServer(
+    t,
+    async ({ databaseUrl }) => {
+      relay = await startRelay(databaseUrl);
+      t.after(relay.stop);
+      return { DATABASE_URL: relay.url };
+    },
+  );
   const recover = (slotId) => (relay.mend(), assertBooksOnce(slotId));
   async function interruptedBooking(slotId) {
     // On a busy machine a try may time out before it reaches the fault.
@@ -76,6 +79,11 @@ test('one server process outlives a PostgreSQL that is', { ...OPTIONS, skip: !on
       relay.cut();
     };
     await interruptedBooking(slotOn(8));
+  });
+
+  await t.test('silent when the server is told to stop', async () => {
+    relay.hang();
+    assert.deepEqual(await servers[0].stop(), [0, null]);
   });
 });
 
