@@ -49,6 +49,13 @@ export default [
       ...react.configs['jsx-runtime'].rules,
       'react/prop-types': 'off',
       'react/jsx-no-literals': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'JSXElement[openingElement.name.name!="Text"] > JSXExpressionContainer > Literal',
+          message: 'A phone draws text only inside <Text>, even a space.',
+        },
+      ],
       'react-hooks/rules-of-hooks': 'error',
       'react-hooks/exhaustive-deps': 'error',
     },

@@ -41,7 +41,6 @@ function CompanionCard({ companion: { id, name, profile, coming }, onEdit }) {
           onPress={() => editCompanion(id, { coming: !coming })}
         />
         <Row gap="none">
-          {' '}
           <IconButton
             icon="create-outline"
             color="softInk"
