@@ -1,6 +1,7 @@
 // A traveller is mailed what was decided in their absence. The mail is written down with the decision and
 // sent by timed work, so a mail outage or a crash neither holds the decision up nor loses the news.
 import { DAY, MINUTE, toIso } from '#core/valley/time.js';
+import { findUser } from '../accounts/users.js';
 import { ApiError } from '../errors.js';
 import { newId } from '../ids.js';
 import { bookingMail } from '../mail/bookingMail.js';
@@ -23,11 +24,7 @@ export async function decideBooking({ now }, tx, booking, changes) {
 async function sendNotice(context, { id, bookingId, status, createdAt }) {
   const { db, mailer, now, publicUrl } = context;
   const booking = await readBooking(context, bookingId);
-  const traveller = await db
-    .selectFrom('users')
-    .select('email')
-    .where('id', '=', booking.userId)
-    .executeTakeFirst();
+  const traveller = await findUser(db, booking.userId);
   const isStillNews = booking.status === status && now() - Date.parse(createdAt) <= TRY_FOR;
   if (traveller && isStillNews)
     await mailer.send({ to: traveller.email, ...bookingMail(booking, publicUrl) });

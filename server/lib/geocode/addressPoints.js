@@ -1,18 +1,17 @@
 // Address points that an operator has loaded, such as the county's.
-import { LRUCache } from 'lru-cache';
+import { remembering } from '#core/collections.js';
 import { insertAll, takeOffered } from '../../db/queries.js';
 import { parseStreet, townKey } from './address.js';
 
 const KEY = ['street', 'side', 'town', 'number'];
 
 // A county's file repeats each street and town many times.
-const [streets, towns] = [parseStreet, townKey].map(
-  (read) => new LRUCache({ max: 10_000, memoMethod: read }),
-);
+const streetOf = remembering(parseStreet);
+const townOf = remembering(townKey);
 
 function toRow({ number, street: name, town, lat, lng }) {
-  const { street, side } = streets.memo(name);
-  return { street, side, town: towns.memo(town ?? ''), number, lat, lng };
+  const { street, side } = streetOf(name);
+  return { street, side, town: townOf(town), number, lat, lng };
 }
 
 export const keyOfRow = ({ street, side, town, number }) => `${street},${side},${town},${number}`;

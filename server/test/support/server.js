@@ -19,6 +19,8 @@ import { SMALL_VALLEY } from './smallValley.js';
 /** Friday 11 June 2027, 08:00 in the valley. */
 export const TEST_NOW = '2027-06-11T15:00:00.000Z';
 
+const CODE_IN_SUBJECT = /: (\d{6}) /;
+
 function settableClock(start) {
   const clock = {
     now: Date.now,
@@ -81,13 +83,11 @@ export async function startTestServer({
     dataDir,
     announced,
     guest: apiClient(url),
-    /** The code in the latest mail to an address. */
+    /** The code in the latest sign-in mail to an address. */
     codeFor: (email) =>
       announced
-        .filter((line) => line.startsWith(`Mail to ${email}:`))
-        .join()
-        .match(/(?<=: )\d{6}(?= )/g)
-        ?.at(-1),
+        .findLast((line) => line.startsWith(`Mail to ${email}:`) && CODE_IN_SUBJECT.test(line))
+        ?.match(CODE_IN_SUBJECT)[1],
     /** An API client for a new or existing account, with its `user` and `token`. */
     async signIn({ email = `${newId()}@example.com`, displayName = 'Traveller', ...fields } = {}) {
       const user = await ensureUser(context, { email, displayName, birthDate: '1990-01-01', ...fields });
