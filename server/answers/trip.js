@@ -16,6 +16,7 @@ export const checkIn = named('BalloonCheckIn', {
 
 export const booking = named('Booking', {
   id: text,
+  reference: text.nullable().describe('Short and unique, to quote to the provider'),
   userId: text.nullable(),
   offeringId: text,
   slotId: text,
@@ -46,6 +47,9 @@ export const booking = named('Booking', {
   providerType: z.enum(PROVIDER_TYPES),
   providerName: text,
   addressLine: text,
+  town: text.nullable(),
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
   phone: text.nullable(),
   wineIds: z.array(text),
   balloon: offering.shape.balloon,

@@ -11,21 +11,42 @@ import { claimDue, updateBooking } from './rows.js';
 const TRY_EVERY = 2 * MINUTE;
 const TRY_FOR = 3 * DAY;
 
-/** Changes a booking's status, and owes its traveller the news. */
-export async function decideBooking({ now }, tx, booking, changes) {
-  await updateBooking(tx, booking, changes);
+function owe({ now }, tx, bookingId, kind) {
   const createdAt = toIso(now());
-  await tx
+  return tx
     .insertInto('notices')
-    .values({ id: newId(), bookingId: booking.id, status: changes.status, createdAt, dueAt: createdAt })
+    .values({ id: newId(), bookingId, kind, createdAt, dueAt: createdAt })
     .execute();
 }
 
-async function sendNotice(context, { id, bookingId, status, createdAt }) {
+/** Owes the mail for a change of status. Both are rows of `bookings`; `before` is null for a new one. */
+export async function oweNotices(context, tx, before, after) {
+  const isAnswer = after.status === 'confirmed' && ['requested', 'confirming'].includes(before?.status);
+  if (isAnswer || after.status === 'declined' || after.cancelledBy === 'staff')
+    await owe(context, tx, after.id, after.status);
+}
+
+/** Owes the mail for a change in a refund. Both are rows of `refunds`. */
+export async function oweRefundNotice(context, tx, before, after) {
+  if (after.status === 'refunded' && before.status !== 'refunded')
+    await owe(context, tx, after.bookingId, 'refunded');
+}
+
+/** Owes the mail about new details. `before` is the booking's row with the old ones. */
+export async function oweChangeNotice(context, tx, before) {
+  if (before.status !== 'attempt') await owe(context, tx, before.id, 'changed');
+}
+
+export async function decideBooking(context, tx, booking, changes) {
+  await updateBooking(tx, booking, changes);
+  await oweNotices(context, tx, booking, { ...booking, ...changes });
+}
+
+async function sendNotice(context, { id, bookingId, kind, createdAt }) {
   const { db, mailer, now, publicUrl } = context;
   const booking = await readBooking(context, bookingId);
   const traveller = await findUser(db, booking.userId);
-  const isStillNews = booking.status === status && now() - Date.parse(createdAt) <= TRY_FOR;
+  const isStillNews = booking.status === kind && now() - Date.parse(createdAt) <= TRY_FOR;
   if (traveller && isStillNews)
     await mailer.send({ to: traveller.email, ...bookingMail(booking, publicUrl) });
   await db.deleteFrom('notices').where('id', '=', id).execute();

@@ -3,6 +3,8 @@ import { prepared } from '../../db/queries.js';
 
 const OWN_COLUMNS = [
   'id',
+  'reference',
+  'details',
   'userId',
   'offeringId',
   'slotId',
@@ -47,6 +49,9 @@ const selectBookings = (db) =>
       'providers.name as providerName',
       'providers.addressLine',
       'providers.phone',
+      'providers.town',
+      'providers.lat',
+      'providers.lng',
       'balloonCheckIns.passengers',
       'balloonCheckIns.safetyAcknowledgedAt',
       'balloonCheckIns.checkedInAt',
@@ -56,7 +61,7 @@ const selectBookings = (db) =>
     .orderBy('bookings.createdAt')
     .orderBy('bookings.id');
 
-const asBooking = ({ passengers, safetyAcknowledgedAt, checkedInAt, ...row }) => ({
+const asBooking = ({ details, passengers, safetyAcknowledgedAt, checkedInAt, ...row }) => ({
   ...row,
   status: row.status === 'confirming' ? 'requested' : row.status,
   paymentPending: row.status === 'confirming',
@@ -65,6 +70,7 @@ const asBooking = ({ passengers, safetyAcknowledgedAt, checkedInAt, ...row }) =>
   refundedAmount: row.refundStatus === 'refunded' ? row.refundAmount : 0,
   wineIds: JSON.parse(row.wineIds),
   balloon: JSON.parse(row.balloon),
+  ...JSON.parse(details),
   checkIn: passengers && {
     bookingId: row.id,
     passengers: JSON.parse(passengers),
