@@ -49,10 +49,3 @@ export const slotsOfStay = (first, nights, slotsOn) =>
     const slots = slotsOn(addDays(valleyDate(Date.parse(first.start)), night));
     return slots.find((slot) => timeOf(slot) === timeOf(first)) ?? slots[0];
   });
-
-export const canCancel = ({ status, start }, now) =>
-  (status === 'requested' || status === 'confirmed') && now <= Date.parse(start);
-
-/** What the traveller gets back by cancelling now. A request has not been charged. */
-export const refundOnCancel = ({ status, amount, cancelDeadline }, now) =>
-  status === 'confirmed' && now <= Date.parse(cancelDeadline) ? amount : 0;

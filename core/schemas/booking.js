@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { PUBLIC_STATUSES } from '../booking/states.js';
 import { MOST_NIGHTS } from '../booking/terms.js';
 import { id, text } from './common.js';
 
@@ -19,7 +20,10 @@ export const bookingOrder = z.object({
   expectedAmount: cents.optional(),
 });
 
-export const cancellation = z.object({ expectedRefund: cents.optional() });
+export const cancellation = z.object({
+  expectedStatus: z.enum(PUBLIC_STATUSES).optional(),
+  expectedRefund: cents.optional(),
+});
 
 /** What staff tell the traveller when they decline or cancel. */
 export const staffExplanation = z.object({ note: text(MOST_NOTES).default('') });

@@ -4,7 +4,7 @@ import { idParams, isoDate } from '#core/schemas/common.js';
 import { inboxThread, namedBooking, thread, troubledRefund } from '../answers/concierge.js';
 import { profile } from '../answers/taste.js';
 import { booking, item } from '../answers/trip.js';
-import { cancelSlot } from '../lib/bookings/endings.js';
+import { cancelSlot } from '../lib/bookings/staffCancel.js';
 import { bookingsOn, requestQueue, requestsOf, troubledRefunds } from '../lib/concierge/desk.js';
 import { listInbox, threadFor } from '../lib/concierge/threads.js';
 import { listItinerary } from '../lib/itinerary/itinerary.js';

@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { sum } from '#core/collections.js';
 import { addDays, HOUR } from '#core/valley/time.js';
 import { deleteAccount } from '../lib/accounts/deletion.js';
-import { cancelSlot } from '../lib/bookings/endings.js';
+import { cancelSlot } from '../lib/bookings/staffCancel.js';
 import { placeBooking } from '../lib/bookings/place.js';
 import { aPayer, payments, seatsBooked, slotAt } from './support/bookings.js';
 import { anOffering } from './support/factories.js';

@@ -1,21 +1,20 @@
 // What deleting an account does to its bookings.
-import { canCancel, refundOnCancel } from '#core/booking/terms.js';
+import { canCancel, forfeitOnCancel, isUnpaid, refundOnCancel } from '#core/booking/states.js';
 import { sum } from '#core/collections.js';
 import { cancelOnTerms } from './endings.js';
 import { listBookings } from './read.js';
 import { lockUser } from './rows.js';
-
-const UNPAID = ['attempt', 'requested', 'confirming'];
 
 /** The bookings that deletion would cancel, each with its `refund` and what is `forfeited`, and the totals. */
 export async function deletionPreview(context, userId) {
   const now = context.now();
   const bookings = (await listBookings(context, userId))
     .filter((booking) => canCancel(booking, now))
-    .map((booking) => {
-      const refund = refundOnCancel(booking, now);
-      return { ...booking, refund, forfeited: booking.status === 'confirmed' ? booking.amount - refund : 0 };
-    });
+    .map((booking) => ({
+      ...booking,
+      refund: refundOnCancel(booking, now),
+      forfeited: forfeitOnCancel(booking, now),
+    }));
   return {
     bookings,
     refund: sum(bookings.map(({ refund }) => refund)),
@@ -33,8 +32,8 @@ export async function releaseBookings(context, tx, userId) {
     tx,
     bookings.map(({ id }) => id),
     (booking) =>
-      UNPAID.includes(booking.status) || canCancel(booking, now)
-        ? { cancelledBy: 'user', refunded: refundOnCancel(booking, now) > 0 }
+      isUnpaid(booking) || canCancel(booking, now)
+        ? { cancelledBy: 'user', refund: refundOnCancel(booking, now) }
         : null,
   );
   await tx

@@ -1,13 +1,14 @@
 // A charge is 'open' until the processor's word makes it 'paid' or 'void'. Its payment's reference is stored
 // before any money can move, and the payment is cancelled before the charge is called void, so any number
 // of servers may carry the same charge forward, from wherever another stopped.
+import { isAttempt, isCancelled, STATUS } from '#core/booking/states.js';
 import { toIso } from '#core/valley/time.js';
 import { ApiError } from '../errors.js';
 import { newId } from '../ids.js';
-import { decideBooking } from './notices.js';
 import { oweRefund, sendRefund } from './refunds.js';
-import { claimDue, leaseEnd, updateBooking, withBooking } from './rows.js';
+import { claimDue, leaseEnd, withBooking } from './rows.js';
 import { releaseSeats } from './seats.js';
+import { changeStatus } from './status.js';
 
 const NOT_THE_CARD = 'payment_unavailable';
 
@@ -54,9 +55,8 @@ async function recordPaid(context, charge) {
   const refund = await withBooking(context.db, charge.bookingId, async (tx, booking) => {
     const closing = await updateOpen(tx, charge, { status: 'paid', dueAt: null }).executeTakeFirst();
     if (!closing.numUpdatedRows) return undefined;
-    if (booking.status === 'cancelled') return oweRefund(context, tx, booking.id);
-    if (booking.status === 'attempt') await updateBooking(tx, booking, { status: 'confirmed' });
-    else await decideBooking(context, tx, booking, { status: 'confirmed' });
+    if (isCancelled(booking)) return oweRefund(context, tx, booking.id);
+    await changeStatus(context, tx, booking, { status: STATUS.CONFIRMED });
     return undefined;
   });
   if (refund) await sendRefund(context, refund);
@@ -69,16 +69,16 @@ const recordVoid = (context, charge) =>
       .where('paymentRef', charge.paymentRef ? '=' : 'is', charge.paymentRef)
       .returning('refusal')
       .executeTakeFirst();
-    if (!voided || booking.status === 'cancelled') return;
+    if (!voided || isCancelled(booking)) return;
 
-    if (booking.status === 'attempt') {
+    if (isAttempt(booking)) {
       await releaseSeats(tx, booking);
-      await tx.deleteFrom('bookings').where('id', '=', booking.id).execute();
+      await changeStatus(context, tx, booking, null);
     } else if (voided.refusal) {
       await releaseSeats(tx, booking);
-      await decideBooking(context, tx, booking, { status: 'declined', declineReason: voided.refusal });
+      await changeStatus(context, tx, booking, { status: STATUS.DECLINED, declineReason: voided.refusal });
     } else {
-      await updateBooking(tx, booking, { status: 'requested' });
+      await changeStatus(context, tx, booking, { status: STATUS.REQUESTED });
     }
   });
 

@@ -1,18 +1,26 @@
-// How a booking ends: cancelled by the traveller or by staff, or completed by the clock.
-import { canCancel, refundOnCancel } from '#core/booking/terms.js';
+// How a booking ends: cancelled, or completed by the clock.
+import {
+  canCancel,
+  forfeitOnCancel,
+  isCancelled,
+  isConfirmed,
+  isDeclined,
+  publicStatusOf,
+  refundOnCancel,
+  STATUS,
+} from '#core/booking/states.js';
 import { toIso } from '#core/valley/time.js';
 import { ApiError, found } from '../errors.js';
-import { decideBooking } from './notices.js';
-import { findSlot } from './quote.js';
 import { readBooking, readOwnBooking } from './read.js';
 import { oweRefund, sendRefunds } from './refunds.js';
-import { lockBookings, lockOffering, updateBooking } from './rows.js';
-import { releaseSeats, storeSlots } from './seats.js';
+import { lockBookings, withBooking } from './rows.js';
+import { releaseSeats } from './seats.js';
+import { changeStatus } from './status.js';
 
 /**
- * Cancels bookings within `tx`, each on the terms that `decide` gives for it: { refunded, ...changes }, or null
- * to leave it. Gives the refunds to send once `tx` is committed. A payment that is still under way is refunded
- * if it goes through.
+ * Cancels bookings within `tx`, each on the terms that `decide` gives for it: { refund, ...changes } with the
+ * refund in cents, or null to leave it. Gives the refunds to send once `tx` is committed. A payment that is still
+ * under way is refunded in full if it goes through.
  */
 export async function cancelOnTerms(context, tx, ids, decide) {
   const cancelled = [];
@@ -20,70 +28,65 @@ export async function cancelOnTerms(context, tx, ids, decide) {
   for (const booking of await lockBookings(tx, ids)) {
     const terms = decide(booking);
     if (!terms) continue;
-    const { refunded, ...changes } = { ...terms, status: 'cancelled' };
-    if (changes.cancelledBy === 'staff') await decideBooking(context, tx, booking, changes);
-    else await updateBooking(tx, booking, changes);
+    const { refund, ...changes } = terms;
+    if (refund > 0) refunds.push(await oweRefund(context, tx, booking.id, refund));
+    await changeStatus(context, tx, booking, { ...changes, status: STATUS.CANCELLED });
     cancelled.push(booking);
-    if (refunded) refunds.push(await oweRefund(context, tx, booking.id));
   }
   await releaseSeats(tx, ...cancelled);
   return refunds.filter(Boolean);
 }
 
-function travellersTerms(booking, now, expectedRefund) {
-  if (booking.status === 'cancelled') return null;
-  if (booking.status === 'declined') {
-    throw new ApiError(409, 'already_handled', 'This request was declined, and nothing was charged.');
+/** Refuses a cancellation that would cost the traveller more than they were told. */
+function insistOnTermsSeen(booking, now, { expectedStatus, expectedRefund = 0 }) {
+  const terms = { status: publicStatusOf(booking), refund: refundOnCancel(booking, now) };
+  if (forfeitOnCancel(booking, now) > 0 && expectedStatus && expectedStatus !== terms.status) {
+    throw new ApiError(
+      409,
+      'status_changed',
+      'This has been confirmed and charged, and is non-refundable.',
+      terms,
+    );
   }
-  const status = booking.status === 'confirming' ? 'requested' : booking.status;
-  if (!canCancel({ ...booking, status }, now)) {
-    throw new ApiError(409, 'already_started', 'A booking cannot be cancelled once it has started.');
+  if (terms.refund < expectedRefund) {
+    throw new ApiError(409, 'refund_changed', 'This booking has become non-refundable.', terms);
   }
-  const refund = refundOnCancel(booking, now);
-  if (expectedRefund !== undefined && refund < expectedRefund) {
-    throw new ApiError(409, 'refund_changed', 'This booking has become non-refundable.', { refund });
-  }
-  return { cancelledBy: 'user', refunded: refund > 0 };
 }
 
-/** Cancels a person's own booking. With `expectedRefund`, a deadline that has just passed costs nothing. */
-export async function cancelBooking(context, userId, id, { expectedRefund } = {}) {
+function travellersTerms(booking, now, seen) {
+  if (isCancelled(booking)) return null;
+  if (isDeclined(booking)) {
+    throw new ApiError(409, 'already_handled', 'This request was declined, and nothing was charged.');
+  }
+  if (!canCancel(booking, now)) {
+    throw new ApiError(409, 'already_started', 'A booking cannot be cancelled once it has started.');
+  }
+  insistOnTermsSeen(booking, now, seen);
+  return { cancelledBy: 'user', refund: refundOnCancel(booking, now) };
+}
+
+/** Cancels a person's own booking. `seen` is { expectedStatus?, expectedRefund? }, the terms shown to them. */
+export async function cancelBooking(context, userId, id, seen = {}) {
   const now = context.now();
   found(await readOwnBooking(context, userId, id), 'booking');
   const refunds = await context.db
     .transaction()
-    .execute((tx) =>
-      cancelOnTerms(context, tx, [id], (booking) => travellersTerms(booking, now, expectedRefund)),
-    );
+    .execute((tx) => cancelOnTerms(context, tx, [id], (booking) => travellersTerms(booking, now, seen)));
   await sendRefunds(context, refunds);
   return readBooking(context, id);
 }
 
-/** Closes a slot, as for bad weather, and cancels and refunds all its bookings, or does nothing. Safe to repeat. */
-export async function cancelSlot(context, slotId, { note = '' } = {}) {
-  const { offering, slot } = await findSlot(context.db, slotId);
-  const terms = { cancelledBy: 'staff', staffNote: note, refunded: true };
-  const { ids, refunds } = await context.db.transaction().execute(async (tx) => {
-    // Holds new bookings back until the slot is closed.
-    await lockOffering(tx, offering.id);
-    const held = await tx.selectFrom('heldSeats').select('bookingId').where('slotId', '=', slotId).execute();
-    const ids = held.map(({ bookingId }) => bookingId);
-    const refunds = await cancelOnTerms(context, tx, ids, ({ status }) =>
-      status === 'cancelled' || status === 'declined' ? null : terms,
-    );
-    await storeSlots(tx, [slot]);
-    await tx.updateTable('slots').set({ closed: 1 }).where('id', '=', slotId).execute();
-    return { ids, refunds };
-  });
-  await sendRefunds(context, refunds);
-  return (await Promise.all(ids.map((id) => readBooking(context, id)))).filter(Boolean);
-}
-
-export async function completeBookings({ db, now }) {
-  await db
-    .updateTable('bookings')
-    .set({ status: 'completed' })
-    .where('status', '=', 'confirmed')
+export async function completeBookings(context) {
+  const { db, now } = context;
+  const over = await db
+    .selectFrom('bookings')
+    .select('id')
+    .where('status', '=', STATUS.CONFIRMED)
     .where('end', '<=', toIso(now()))
     .execute();
+  for (const { id } of over) {
+    await withBooking(db, id, async (tx, booking) => {
+      if (isConfirmed(booking)) await changeStatus(context, tx, booking, { status: STATUS.COMPLETED });
+    });
+  }
 }

@@ -6,7 +6,7 @@ import { ApiError } from '../errors.js';
 import { newId } from '../ids.js';
 import { bookingMail } from '../mail/bookingMail.js';
 import { readBooking } from './read.js';
-import { claimDue, updateBooking } from './rows.js';
+import { claimDue } from './rows.js';
 
 const TRY_EVERY = 2 * MINUTE;
 const TRY_FOR = 3 * DAY;
@@ -35,11 +35,6 @@ export async function oweRefundNotice(context, tx, before, after) {
 /** Owes the mail about new details. `before` is the booking's row with the old ones. */
 export async function oweChangeNotice(context, tx, before) {
   if (before.status !== 'attempt') await owe(context, tx, before.id, 'changed');
-}
-
-export async function decideBooking(context, tx, booking, changes) {
-  await updateBooking(tx, booking, changes);
-  await oweNotices(context, tx, booking, { ...booking, ...changes });
 }
 
 async function sendNotice(context, { id, bookingId, kind, createdAt }) {

@@ -1,5 +1,6 @@
 // Making a booking: seats are taken in one transaction, and the card is charged after it.
 import { parseSlotId } from '#core/booking/schedule.js';
+import { isAttempt, STATUS } from '#core/booking/states.js';
 import { requestExpiryOf } from '#core/booking/terms.js';
 import { toIso } from '#core/valley/time.js';
 import { ApiError, found, invalidInput, signedOut } from '../errors.js';
@@ -10,6 +11,7 @@ import { quoteBooking } from './quote.js';
 import { readBooking } from './read.js';
 import { lockOffering, lockUser } from './rows.js';
 import { storeSlots, takeSeats } from './seats.js';
+import { changeStatus } from './status.js';
 
 const findByKey = (db, { userId, idempotencyKey }) =>
   db
@@ -27,23 +29,20 @@ async function cardFor(tx, { userId, paymentMethodId }, amount) {
 
 function openingState({ offering, terms }, createdBy, now) {
   if (offering.instantBook || createdBy === 'concierge') {
-    return { status: terms.amount > 0 ? 'attempt' : 'confirmed' };
+    return { status: terms.amount > 0 ? STATUS.ATTEMPT : STATUS.CONFIRMED };
   }
-  return { status: 'requested', expiresAt: requestExpiryOf(terms.start, now) };
-}
-
-async function resume(tx, order) {
-  const { id, status } = await findByKey(tx, order);
-  return { id, charge: status === 'attempt' && (await findOpenCharge(tx, id)) };
+  return { status: STATUS.REQUESTED, expiresAt: requestExpiryOf(terms.start, now) };
 }
 
 async function hold(context, tx, order) {
   const { userId, idempotencyKey, notes, createdBy, expectedAmount } = order;
-  // Keeps the account from being deleted around a booking that the deletion has not seen.
+  // Keeps the account from being deleted around a booking that the deletion has not seen, and makes
+  // two calls with one key take turns.
   if (!(await lockUser(tx, userId))) throw signedOut();
   // Keeps an editor from changing the price or the capacity between the quote and the hold.
   await lockOffering(tx, found(parseSlotId(order.slotId), 'slot').offeringId);
-  if (await findByKey(tx, order)) return resume(tx, order);
+  const known = await findByKey(tx, order);
+  if (known) return { id: known.id, charge: isAttempt(known) && (await findOpenCharge(tx, known.id)) };
 
   const quote = await quoteBooking({ ...context, db: tx }, order);
   const { amount } = quote.terms;
@@ -62,15 +61,9 @@ async function hold(context, tx, order) {
     createdAt: toIso(context.now()),
   };
   await storeSlots(tx, quote.slots);
-  const { numInsertedOrUpdatedRows } = await tx
-    .insertInto('bookings')
-    .values(booking)
-    .onConflict((conflict) => conflict.columns(['userId', 'idempotencyKey']).doNothing())
-    .executeTakeFirst();
-  if (!numInsertedOrUpdatedRows) return resume(tx, order);
-
+  await changeStatus(context, tx, null, booking);
   await takeSeats(tx, booking.id, quote.slots, quote.seats);
-  return { id: booking.id, charge: booking.status === 'attempt' && (await openCharge(context, tx, booking)) };
+  return { id: booking.id, charge: isAttempt(booking) && (await openCharge(context, tx, booking)) };
 }
 
 /**
@@ -93,5 +86,5 @@ export async function placeBooking(context, { idempotencyKey = newId(), createdB
 /** What became of a key: its booking, 'pending' while its payment is unsettled, or undefined. */
 export async function outcomeOfKey(context, userId, idempotencyKey) {
   const known = await findByKey(context.db, { userId, idempotencyKey });
-  return known?.status === 'attempt' ? 'pending' : known && readBooking(context, known.id);
+  return known && (isAttempt(known) ? 'pending' : readBooking(context, known.id));
 }

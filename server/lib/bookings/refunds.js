@@ -8,8 +8,8 @@ const LONGEST_WAIT = 6 * HOUR;
 // A bank can send back a refund that it had accepted.
 const WATCHED_FOR = 30 * DAY;
 
-/** Records that a booking's payment, if it has one, is owed back in full. */
-export async function oweRefund(context, tx, bookingId) {
+/** Records that a booking's payment, if it has one, is owed back: `amount` cents of it, or else all. */
+export async function oweRefund(context, tx, bookingId, amount = Infinity) {
   const charge = await tx
     .selectFrom('charges')
     .select(['bookingId', 'paymentRef', 'amount'])
@@ -19,7 +19,13 @@ export async function oweRefund(context, tx, bookingId) {
   if (!charge) return undefined;
   return tx
     .insertInto('refunds')
-    .values({ ...charge, status: 'pending', dueAt: leaseEnd(context), createdAt: toIso(context.now()) })
+    .values({
+      ...charge,
+      amount: Math.min(amount, charge.amount),
+      status: 'pending',
+      dueAt: leaseEnd(context),
+      createdAt: toIso(context.now()),
+    })
     .returningAll()
     .executeTakeFirst();
 }
@@ -28,12 +34,14 @@ export async function oweRefund(context, tx, bookingId) {
 async function askProcessor(processor, { bookingId, paymentRef, amount, tries, failuresSeen }) {
   const sent = await processor.listRefunds(paymentRef);
   const failures = () => sent.filter(({ status }) => status === 'failed');
-  const covers = (...statuses) =>
-    sum(sent.filter(({ status }) => statuses.includes(status)).map((refund) => refund.amount)) >= amount;
+  const total = (...statuses) =>
+    sum(sent.filter(({ status }) => statuses.includes(status)).map((refund) => refund.amount));
+  const covers = (...statuses) => total(...statuses) >= amount;
 
   // A failure that is news is shown to staff for a while before the next try.
   if (!covers('refunded', 'pending') && failures().length <= failuresSeen) {
-    sent.unshift(await processor.refundPayment(paymentRef, `refund-${bookingId}-${tries}`));
+    const rest = amount - total('refunded', 'pending');
+    sent.unshift(await processor.refundPayment(paymentRef, rest, `refund-${bookingId}-${tries}`));
   }
   const seen = { failuresSeen: failures().length };
   if (covers('refunded')) return { ...seen, status: 'refunded' };

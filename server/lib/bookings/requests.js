@@ -1,20 +1,21 @@
 // A request holds its seats until a concierge answers it or it expires.
+import { STATUS } from '#core/booking/states.js';
 import { toIso } from '#core/valley/time.js';
 import { ApiError, found } from '../errors.js';
 import { collectCharge, openCharge, paymentError } from './charges.js';
-import { decideBooking } from './notices.js';
 import { readBooking } from './read.js';
-import { updateBooking, withBooking } from './rows.js';
+import { withBooking } from './rows.js';
 import { releaseSeats } from './seats.js';
+import { changeStatus } from './status.js';
 
 async function decline(context, tx, booking, reason) {
-  await decideBooking(context, tx, booking, { status: 'declined', ...reason });
+  await changeStatus(context, tx, booking, { status: STATUS.DECLINED, ...reason });
   await releaseSeats(tx, booking);
 }
 
 const answerRequest = ({ db, now }, id, answer) =>
   withBooking(db, id, (tx, booking) => {
-    if (found(booking, 'booking').status !== 'requested') {
+    if (found(booking, 'booking').status !== STATUS.REQUESTED) {
       throw new ApiError(409, 'already_handled', 'This request has already been handled.');
     }
     if (booking.expiresAt <= toIso(now())) {
@@ -26,9 +27,9 @@ const answerRequest = ({ db, now }, id, answer) =>
 /** Gives the booking confirmed, or declined if its card was refused. */
 export async function confirmRequest(context, id) {
   const charge = await answerRequest(context, id, async (tx, booking) => {
-    if (booking.amount === 0) return decideBooking(context, tx, booking, { status: 'confirmed' });
-    await updateBooking(tx, booking, { status: 'confirming' });
-    return openCharge(context, tx, booking);
+    const status = booking.amount > 0 ? STATUS.CONFIRMING : STATUS.CONFIRMED;
+    await changeStatus(context, tx, booking, { status });
+    return booking.amount > 0 && openCharge(context, tx, booking);
   });
   const failure = charge && (await collectCharge(context, charge));
   if (failure === 'payment_pending' || failure === 'payment_unavailable') throw paymentError(failure);
@@ -47,12 +48,13 @@ export async function expireRequests(context) {
   const expired = await db
     .selectFrom('bookings')
     .select('id')
-    .where('status', '=', 'requested')
+    .where('status', '=', STATUS.REQUESTED)
     .where('expiresAt', '<=', toIso(now()))
     .execute();
   for (const { id } of expired) {
     await withBooking(db, id, async (tx, booking) => {
-      if (booking.status === 'requested') await decline(context, tx, booking, { declineReason: 'expired' });
+      if (booking.status === STATUS.REQUESTED)
+        await decline(context, tx, booking, { declineReason: 'expired' });
     });
   }
 }

@@ -28,9 +28,6 @@ export async function lockBookings(tx, ids) {
 export const withBooking = (db, id, change) =>
   db.transaction().execute(async (tx) => change(tx, await lockBooking(tx, id)));
 
-export const updateBooking = (tx, { id, status }, changes) =>
-  tx.updateTable('bookings').set(changes).where('id', '=', id).where('status', '=', status).execute();
-
 /** Until when a charge or refund that is begun now is left to whoever began it. */
 export const leaseEnd = ({ now, processor }) => toIso(now() + processor.patience);
 

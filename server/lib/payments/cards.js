@@ -1,4 +1,5 @@
 // Saved cards. The processor holds the card; we hold its reference and what a person knows it by.
+import { UNPAID_STATUSES } from '#core/booking/states.js';
 import { toIso } from '#core/valley/time.js';
 import { ApiError, found, signedOut } from '../errors.js';
 import { newId } from '../ids.js';
@@ -91,7 +92,7 @@ export async function removeCard(context, userId, id) {
     .selectFrom('bookings')
     .select('title')
     .where('paymentMethodId', '=', id)
-    .where('status', 'in', ['attempt', 'requested', 'confirming'])
+    .where('status', 'in', UNPAID_STATUSES)
     .executeTakeFirst();
   if (waiting) {
     throw new ApiError(409, 'card_in_use', `This card is to pay for ${waiting.title}. Cancel that first.`);

@@ -10,7 +10,7 @@
 //   confirmPayment(ref, key)                      -> null if paid, or else a refusal; pays at most once
 //   cancelPayment(ref)                            -> true if it can never be paid, false if it has been
 //   listRefunds(ref)                              -> [{ amount, status: pending | refunded | failed, reason }]
-//   refundPayment(ref, key)                       -> one of those, for all that is left of the payment
+//   refundPayment(ref, amount, key)               -> one of those
 //
 // A refusal is 'payment_refused', 'authentication_required', or 'payment_unavailable' when the card is
 // not at fault.

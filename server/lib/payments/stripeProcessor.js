@@ -125,7 +125,7 @@ export function stripeProcessor({ stripeSecretKey, stripeApiUrl, stripeTimeoutMs
       return (await refunds.autoPagingToArray({ limit: 10_000 })).map(refundOf);
     },
 
-    refundPayment: async (ref, idempotencyKey) =>
-      refundOf(await stripe.refunds.create({ payment_intent: ref }, { idempotencyKey })),
+    refundPayment: async (ref, amount, idempotencyKey) =>
+      refundOf(await stripe.refunds.create({ payment_intent: ref, amount }, { idempotencyKey })),
   };
 }

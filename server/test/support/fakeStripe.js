@@ -106,7 +106,7 @@ export async function startFakeStripe() {
     fake.refunds.unshift({
       ...body,
       id: `re_${newId()}`,
-      amount: fake.intents.get(body.payment_intent).amount,
+      amount: Number(body.amount),
       status,
     });
     res.json(fake.refunds[0]);

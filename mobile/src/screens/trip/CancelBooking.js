@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { canCancel, refundOnCancel } from '#core/booking/terms.js';
+import { canCancel, refundOnCancel } from '#core/booking/states.js';
 import { api } from '../../api';
 import { formatDeadline } from '../../components/trip/wording';
 import { Button, ConfirmDialog, Stack, Text, toast } from '../../components/ui';
