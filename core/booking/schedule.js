@@ -40,8 +40,6 @@ export function scheduledSlots(offering, date) {
   return [...slots.values()].sort((a, b) => compareText(a.start, b.start));
 }
 
-/** The empty slot that an offering's templates give at an instant, if any. */
-export const scheduledSlotAt = (offering, start) =>
-  scheduledSlots(offering, valleyDate(Date.parse(start))).find((slot) => slot.start === start);
+export const dateOfSlot = ({ start }) => valleyDate(Date.parse(start));
 
 export const seatsLeft = (slot) => slot.capacity - slot.booked;

@@ -1,17 +1,10 @@
 // What a booking costs, takes and promises. The app shows these terms and the server holds to them.
-import {
-  addDays,
-  HOUR,
-  inValley,
-  MINUTE,
-  toIso,
-  VALLEY_ZONE,
-  valleyDate,
-  valleyTime,
-} from '../valley/time.js';
+import { addDays, HOUR, MINUTE, toIso, valleyDate, valleyInstant, valleyTime } from '../valley/time.js';
 
 export const MOST_NIGHTS = 14;
 export const REQUEST_HOURS = 48;
+export const USUAL_CHECK_IN = '15:00';
+export const USUAL_CHECK_OUT = '11:00';
 
 export const isStay = (offering) => offering.priceUnit === 'night';
 
@@ -26,26 +19,31 @@ export const seatsNeeded = (offering, partySize) => (isStay(offering) ? 1 : part
 
 export const cancelDeadlineOf = (offering, start) => toIso(Date.parse(start) - offering.cancelHours * HOUR);
 
-export const requestExpiryOf = (start, now) => toIso(Math.min(now + REQUEST_HOURS * HOUR, Date.parse(start)));
+const dayAfter = (start) => addDays(valleyDate(Date.parse(start)), 1);
 
-/** When the last slot of a booking ends. Check-out keeps its time of day on a night when the clocks change. */
+/** When a slot stops being sold: a room at midnight, a flight at its meeting time, anything else at its start. */
+export const saleEndOf = (offering, start) =>
+  toIso(
+    isStay(offering)
+      ? valleyInstant(dayAfter(start))
+      : Date.parse(start) - (offering.balloon?.meetMinutesBefore ?? 0) * MINUTE,
+  );
+
+export const isOnSale = (offering, start, now) => now < Date.parse(saleEndOf(offering, start));
+
+export const requestExpiryOf = (saleEnd, now) =>
+  toIso(Math.min(now + REQUEST_HOURS * HOUR, Date.parse(saleEnd)));
+
+/** A stay's check-out time. Without one of its own, it follows from a duration that reaches the next day. */
+export function checkOutOf({ checkOut, durationMin }, checkIn) {
+  if (checkOut) return checkOut;
+  const wallClock = toIso(Date.parse(`1970-01-01T${checkIn}Z`) + durationMin * MINUTE);
+  return wallClock.startsWith('1970-01-02') ? wallClock.slice(11, 16) : USUAL_CHECK_OUT;
+}
+
+/** When the last slot of a booking ends. */
 export function endOf(offering, lastStart) {
   const start = Date.parse(lastStart);
   if (!isStay(offering)) return toIso(start + offering.durationMin * MINUTE);
-  const onTheWall = inValley(start).setZone('utc', { keepLocalTime: true });
-  const checkOut = onTheWall.plus({ minutes: offering.durationMin });
-  return toIso(checkOut.setZone(VALLEY_ZONE, { keepLocalTime: true }).toMillis());
+  return toIso(valleyInstant(dayAfter(lastStart), checkOutOf(offering, valleyTime(start))));
 }
-
-const timeOf = (slot) => valleyTime(Date.parse(slot.start));
-
-/**
- * The slot for each night of a stay that begins with `first`: the one at the same time of day, or else the
- * day's earliest. `slotsOn` gives a date's slots, and a night that has none is undefined.
- */
-export const slotsOfStay = (first, nights, slotsOn) =>
-  Array.from({ length: nights }, (_, night) => {
-    if (night === 0) return first;
-    const slots = slotsOn(addDays(valleyDate(Date.parse(first.start)), night));
-    return slots.find((slot) => timeOf(slot) === timeOf(first)) ?? slots[0];
-  });

@@ -8,7 +8,7 @@ import {
   TASTING_TYPES,
   WINE_STYLES,
 } from '../catalog/vocabulary.js';
-import { clockTime, id, queryNumber } from './common.js';
+import { clockTime, id, isoDate, queryNumber } from './common.js';
 
 export const MOST_PHOTOS = 8;
 export const MOST_PHOTO_MB = 15;
@@ -42,6 +42,10 @@ function degrees(least, most) {
 export const valleyLatitude = degrees(REGION.south, REGION.north);
 export const valleyLongitude = degrees(REGION.west, REGION.east);
 
+const closedDates = setOf(isoDate, 400)
+  .overwrite((dates) => [...dates].sort())
+  .default([]);
+
 export const providerFields = z.object({
   type: oneOf(PROVIDER_TYPES).default('winery'),
   name: requiredText(120),
@@ -51,6 +55,12 @@ export const providerFields = z.object({
   lat: valleyLatitude.nullable().default(null),
   lng: valleyLongitude.nullable().default(null),
   phone: requiredText(40).nullable().default(null),
+  email: text(254).check(z.email('must be an email address')).nullable().default(null),
+  website: text(300)
+    .check(z.url({ protocol: /^https?$/, hostname: z.regexes.domain, error: 'must be a web address' }))
+    .nullable()
+    .default(null),
+  closedDates,
   photos: setOf(z.string().regex(/^\/api\/photos\/\w+$/, 'must be an uploaded photo'), MOST_PHOTOS).default(
     [],
   ),
@@ -59,6 +69,12 @@ export const providerFields = z.object({
   tastingTypes: setOf(oneOf(TASTING_TYPES), 50).default([]),
   isPartner: z.boolean().default(false),
 });
+
+/** A record as a schema starts it: each field's default, or null. */
+export const defaultsOf = ({ shape }) =>
+  Object.fromEntries(
+    Object.entries(shape).map(([name, rule]) => [name, rule.safeParse(undefined).data ?? null]),
+  );
 
 export const providerEdit = providerFields.refine(({ lat, lng }) => (lat === null) === (lng === null), {
   path: ['lat'],
@@ -110,6 +126,8 @@ export const offeringEdit = z.object({
   tastingType: oneOf(TASTING_TYPES).nullable().default(null),
   maxParty: whole(1, 100).default(6),
   durationMin: whole(5, 1440).default(60),
+  checkOut: clockTime.nullable().default(null),
+  private: z.boolean().default(false),
   exclusive: z.boolean().default(false),
   instantBook: z.boolean().default(true),
   cancelHours: whole(0, 2160).default(24),
@@ -119,8 +137,11 @@ export const offeringEdit = z.object({
     .max(20, 'must have at most 20 entries')
     .refine(startsDiffer, 'must not give the same day and time twice')
     .default([]),
+  closedDates,
   balloon: balloonDetails.nullable().default(null),
 });
+
+export const usualPriceUnit = (provider) => (provider.type === 'lodging' ? 'night' : 'person');
 
 /** What an offering may not be, given its provider: { field, problem }, or undefined if all is well. */
 export function offeringFault(offering, provider) {

@@ -16,7 +16,11 @@ const recordOf = ({ shape }) => ({
   revision,
 });
 
-export const provider = named('Provider', { ...recordOf(providerFields), appellation: text.nullable() });
+export const providerRecord = named('ProviderRecord', {
+  ...recordOf(providerFields),
+  appellation: text.nullable(),
+});
+export const provider = providerRecord.omit({ email: true }).meta({ id: 'Provider' });
 
 export const winerySummary = provider.pick({
   id: true,

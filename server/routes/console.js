@@ -8,7 +8,7 @@ import {
   wineEdit,
 } from '#core/schemas/catalog.js';
 import { idParams } from '#core/schemas/common.js';
-import { consoleRow, offeringRecord, provider, slot, staffLogEntry, wine } from '../answers/catalog.js';
+import { consoleRow, offeringRecord, providerRecord, slot, staffLogEntry, wine } from '../answers/catalog.js';
 import { count, flag, text } from '../answers/common.js';
 import { createRecord, setActive, updateRecord } from '../lib/catalog/editing.js';
 import { findRecords, openRecord } from '../lib/catalog/listing.js';
@@ -79,7 +79,7 @@ export default [
   ...routesFor(PROVIDERS, {
     schema: providerEdit,
     noun: 'a provider',
-    record: provider,
+    record: providerRecord,
     opened: { wines: rows, offerings: rows },
   }),
   ...routesFor(WINES, { schema: wineEdit, noun: 'a wine', record: wine }),

@@ -1,4 +1,5 @@
-import { id, isoDate, queryFlag } from '#core/schemas/common.js';
+import { z } from 'zod';
+import { id, isoDate, queryFlag, queryNumber } from '#core/schemas/common.js';
 import { queryNear } from '#core/schemas/explore.js';
 import { valleyDate } from '#core/valley/time.js';
 import { slot } from '../answers/catalog.js';
@@ -7,22 +8,29 @@ import { sameDayPieces } from '../lib/explore/availability.js';
 import { listOf, sendJson } from '../lib/json.js';
 import { DAYS_AHEAD, listSlots } from '../lib/slots/slots.js';
 
+const MAX_DAYS = 31;
+
 export default [
   {
     method: 'get',
     path: '/slots',
     summary:
-      "An offering's slots on a date or over the next 14 days, or today's free slots at wineries nearby",
+      "An offering's slots on a date (or `days` from it) or over the next 14 days, or today's free slots at wineries nearby",
     access: 'anyone',
-    query: queryNear({ offeringId: id, date: isoDate, sameDay: queryFlag }),
+    query: queryNear({
+      offeringId: id,
+      date: isoDate,
+      days: queryNumber(z.int().min(1).max(MAX_DAYS)),
+      sameDay: queryFlag,
+    }),
     answer: { slots: slot.array() },
-    async handle(context, { query: { offeringId, date, sameDay, ...position }, res }) {
+    async handle(context, { query: { offeringId, date, days, sameDay, ...position }, res }) {
       if (Boolean(offeringId) === Boolean(sameDay))
         throw invalidInput('offeringId', 'give either this or sameDay');
       if (sameDay) return sendJson(res, listOf('slots', await sameDayPieces(context, position)));
 
       const offering = found(context.catalog.current.offeringById.get(offeringId), 'offering');
-      const span = date ? { date, days: 1 } : { date: valleyDate(context.now()), days: DAYS_AHEAD };
+      const span = { date: date ?? valleyDate(context.now()), days: days ?? (date ? 1 : DAYS_AHEAD) };
       return { slots: await listSlots(context, offering, span) };
     },
   },

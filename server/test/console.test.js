@@ -73,6 +73,7 @@ test('capacity does not drop below what is booked, and the editor is told', asyn
     start,
     capacity: 8,
     booked,
+    dayStarts: JSON.stringify(['18', '23'].map((hour) => `${start.slice(0, 11)}${hour}:00:00.000Z`)),
   });
   const slots = [
     stored('2027-06-10T18:00:00.000Z', 8),
@@ -92,10 +93,12 @@ test('capacity does not drop below what is booked, and the editor is told', asyn
       [2, 0],
     ],
   );
-  const after = await server.db.selectFrom('slots').select('capacity').orderBy('start').execute();
+  const { slots: after } = (
+    await server.guest.get('/slots?offeringId=fogline-tasting&date=2027-06-12&days=2')
+  ).body;
   assert.deepEqual(
     after.map(({ capacity }) => capacity),
-    [8, 5, 2, 3],
+    [5, 2, 3],
   );
 });
 

@@ -152,7 +152,7 @@ test('offerings that the console would refuse are refused', async (t) => {
 });
 
 test('an import that lowers capacity keeps bookings and says so', async (t) => {
-  const { server, load, rowsOf } = await importerFor(t);
+  const { server, load } = await importerFor(t);
   const start = '2027-06-12T17:00:00.000Z';
   await server.db
     .insertInto('slots')
@@ -163,7 +163,11 @@ test('an import that lowers capacity keeps bookings and says so', async (t) => {
     lines('provider,title,price,times,capacity', 'quail,At the Bar,0,10:00,2'),
   );
   assert.match(summary, /1 slot booked past the new capacity/);
-  assert.equal((await rowsOf('slots'))[0].capacity, 5);
+  await server.context.catalog.refresh();
+  assert.equal(
+    (await server.guest.get('/slots?offeringId=quail-bar&date=2027-06-12')).body.slots[0].capacity,
+    5,
+  );
 });
 
 test('ratings replace earlier ones and do not move the catalog version', async (t) => {

@@ -1,58 +1,68 @@
 // The terms of a booking that is not made yet, from the database and never from the catalog in memory.
+import { firstFullNight, hasSeats } from '#core/booking/capacity.js';
+import { dateOfSlot, isWithinHorizon } from '#core/booking/schedule.js';
 import {
-  isWithinHorizon,
-  parseSlotId,
-  scheduledSlotAt,
-  scheduledSlots,
-  seatsLeft,
-} from '#core/booking/schedule.js';
-import { cancelDeadlineOf, endOf, isStay, seatsNeeded, slotsOfStay, totalOf } from '#core/booking/terms.js';
-import { byId } from '#core/collections.js';
-import { valleyDate } from '#core/valley/time.js';
-import { OFFERINGS, PROVIDERS, readRecord } from '../catalog/records.js';
+  cancelDeadlineOf,
+  endOf,
+  isOnSale,
+  isStay,
+  saleEndOf,
+  seatsNeeded,
+  totalOf,
+} from '#core/booking/terms.js';
+import { datesFrom, valleyTime } from '#core/valley/time.js';
 import { ApiError, found, invalidInput } from '../errors.js';
+import { findSlot, readSlots } from '../slots/slots.js';
+import { detailsOf } from './details.js';
 import { slotFull } from './seats.js';
+
+export { findSlot };
 
 // What a card processor will charge, in cents.
 const LEAST_CHARGE = 50;
 const MOST_CHARGE = 99_999_999;
 
-const readSlots = (db, ids) => db.selectFrom('slots').selectAll().where('id', 'in', ids).execute();
+const timeOf = ({ start }) => valleyTime(Date.parse(start));
 
-/** A slot, stored or only scheduled, with its offering. */
-export async function findSlot(db, slotId) {
-  const { offeringId, start } = found(parseSlotId(slotId), 'slot');
-  const offering = found(await readRecord(db, OFFERINGS, offeringId), 'slot');
-  const [stored] = await readSlots(db, [slotId]);
-  return { offering, slot: found(stored ?? scheduledSlotAt(offering, start), 'slot') };
-}
+const unavailable = (offering, date) =>
+  offering.closedDates.includes(date)
+    ? new ApiError(409, 'slot_full', `Closed on ${date}. Choose another date.`, { date, closed: true })
+    : slotFull({ date });
 
-async function slotsToHold(db, now, offering, first, nights) {
-  if (nights === 1) return [first];
-  const slotsOn = (date) => (isWithinHorizon(date, now) ? scheduledSlots(offering, date) : []);
-  const slots = slotsOfStay(first, nights, slotsOn);
-  if (slots.includes(undefined)) throw slotFull();
-  const stored = byId(await readSlots(db, [...byId(slots).keys()]));
-  return slots.map((slot) => stored.get(slot.id) ?? slot);
+/** The first slot, and for each further night of a stay the one at the same time, or else the earliest. */
+async function slotsToHold(db, now, offering, first, { seats, nights }) {
+  const date = dateOfSlot(first);
+  if (!hasSeats(first, seats)) throw unavailable(offering, date);
+  const dates = datesFrom(date, nights).slice(1);
+  const later = await readSlots(
+    db,
+    offering,
+    dates.filter((night) => isWithinHorizon(night, now)),
+  );
+  const fullNight = firstFullNight([first, ...later], date, nights);
+  if (fullNight) throw unavailable(offering, fullNight);
+  const slotOn = (night) => {
+    const free = later.filter((slot) => dateOfSlot(slot) === night && hasSeats(slot));
+    return free.find((slot) => timeOf(slot) === timeOf(first)) ?? free[0];
+  };
+  return [first, ...dates.map(slotOn)];
 }
 
 /** Throws what booking would throw, 409 `slot_full` included, but holds nothing. */
 export async function quoteBooking({ db, now }, { slotId, partySize, nights = 1 }) {
-  const { offering, slot } = await findSlot(db, slotId);
-  const provider = await readRecord(db, PROVIDERS, offering.providerId);
+  const { offering, provider, slot } = await findSlot(db, slotId);
   if (!offering.active || !provider.active || provider.lat === null) {
     throw new ApiError(409, 'offering_withdrawn', 'This is no longer offered.');
   }
   if (partySize > offering.maxParty) throw invalidInput('partySize', `must be at most ${offering.maxParty}`);
   if (nights > 1 && !isStay(offering)) throw invalidInput('nights', 'is only for a stay');
 
-  const start = Date.parse(slot.start);
-  if (start <= now()) throw new ApiError(409, 'slot_started', 'That time has passed. Choose a later one.');
-  found(isWithinHorizon(valleyDate(start), now()), 'slot');
+  if (!isOnSale(offering, slot.start, now()))
+    throw new ApiError(409, 'slot_started', 'That time has passed. Choose a later one.');
+  found(isWithinHorizon(dateOfSlot(slot), now()), 'slot');
 
   const seats = seatsNeeded(offering, partySize);
-  const slots = await slotsToHold(db, now(), offering, slot, nights);
-  if (slots.some((night) => night.closed || seatsLeft(night) < seats)) throw slotFull();
+  const slots = await slotsToHold(db, now(), offering, slot, { seats, nights });
 
   const amount = totalOf(offering, { partySize, nights });
   if (amount > MOST_CHARGE || (amount > 0 && amount < LEAST_CHARGE)) {
@@ -63,6 +73,7 @@ export async function quoteBooking({ db, now }, { slotId, partySize, nights = 1 
     provider,
     slots,
     seats,
+    saleEnd: saleEndOf(offering, slot.start),
     terms: {
       offeringId: offering.id,
       slotId,
@@ -73,6 +84,7 @@ export async function quoteBooking({ db, now }, { slotId, partySize, nights = 1 
       partySize,
       amount,
       cancelDeadline: cancelDeadlineOf(offering, slot.start),
+      ...detailsOf(offering, provider),
     },
   };
 }

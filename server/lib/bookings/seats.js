@@ -1,27 +1,42 @@
-// The only code that changes a slot's `booked`. Slots are always taken in order, so that stays cannot deadlock.
-import { scheduledSlotAt } from '#core/booking/schedule.js';
+// The only code that changes a stored slot. Slots are always taken in order, so that stays cannot deadlock.
+import { dateOfSlot, scheduledSlots } from '#core/booking/schedule.js';
 import { compareText } from '#core/text.js';
+import { takeOffered } from '../../db/queries.js';
 import { OFFERINGS, readRecord } from '../catalog/records.js';
 import { ApiError } from '../errors.js';
 
-export const slotFull = () => new ApiError(409, 'slot_full', 'Slot full. Choose another time or date.');
+export const slotFull = (details) =>
+  new ApiError(409, 'slot_full', 'Slot full. Choose another time or date.', details);
 
-export const storeSlots = (tx, slots) =>
-  tx
+/** Gives one offering's slots their rows. `dayStarts` later tells a time that was moved from one that was dropped. */
+export async function storeSlots(tx, slots) {
+  const offering = await readRecord(tx, OFFERINGS, slots[0].offeringId);
+  const rows = slots.map(({ id, offeringId, start, capacity }) => {
+    const day = scheduledSlots(offering, dateOfSlot({ start }));
+    return { id, offeringId, start, capacity, dayStarts: JSON.stringify(day.map((slot) => slot.start)) };
+  });
+  await tx
     .insertInto('slots')
-    .values(slots.map(({ id, offeringId, start, capacity }) => ({ id, offeringId, start, capacity })))
-    .onConflict((conflict) => conflict.column('id').doNothing())
+    .values(rows)
+    .onConflict((conflict) =>
+      conflict
+        .column('id')
+        .doUpdateSet(takeOffered(['dayStarts']))
+        .where('slots.booked', '=', 0)
+        .where('slots.closed', '=', 0),
+    )
     .execute();
+}
 
-/** Takes `seats` of every stored slot, or throws, which undoes the transaction. */
+/** Takes `seats` of stored slots that were read under the offering's lock, or throws, which undoes the transaction. */
 export async function takeSeats(tx, bookingId, slots, seats) {
-  for (const { id } of slots) {
+  for (const { id, capacity } of slots) {
     const { numUpdatedRows } = await tx
       .updateTable('slots')
-      .set((eb) => ({ booked: eb('booked', '+', seats) }))
+      .set((eb) => ({ capacity, booked: eb('booked', '+', seats) }))
       .where('id', '=', id)
       .where('closed', '=', 0)
-      .where((eb) => eb(eb('booked', '+', seats), '<=', eb.ref('capacity')))
+      .where('booked', '<=', capacity - seats)
       .executeTakeFirst();
     if (!numUpdatedRows) throw slotFull();
   }
@@ -43,14 +58,21 @@ export async function releaseSeats(tx, ...bookings) {
     .returning(['slotId', 'seats'])
     .execute();
   for (const { slotId, seats } of held.sort((a, b) => compareText(a.slotId, b.slotId))) {
-    const change = (changes) => tx.updateTable('slots').set(changes).where('id', '=', slotId);
-    const slot = await change((eb) => ({ booked: eb('booked', '-', seats) }))
-      .returningAll()
-      .executeTakeFirstOrThrow();
-    // Read under the slot's lock, so that an edit which has already resized the slot is seen.
-    const offering = await readRecord(tx, OFFERINGS, slot.offeringId);
-    // Seats that an editor has withdrawn were kept only for those who held them.
-    const capacity = Math.max(slot.booked, scheduledSlotAt(offering, slot.start)?.capacity ?? 0);
-    if (capacity < slot.capacity) await change({ capacity }).execute();
+    await tx
+      .updateTable('slots')
+      .set((eb) => ({ booked: eb('booked', '-', seats) }))
+      .where('id', '=', slotId)
+      .execute();
   }
+}
+
+/** Closes or reopens a slot that was read under the offering's lock, and the rest of its pool. Bookings stand. */
+export async function setSlotClosed(tx, slot, closed) {
+  if (closed) await storeSlots(tx, [slot]);
+  for (const id of slot.pool.slotIds)
+    await tx
+      .updateTable('slots')
+      .set({ closed: Number(closed) })
+      .where('id', '=', id)
+      .execute();
 }

@@ -1,6 +1,16 @@
-// Each kind of catalog record: its fields with their defaults, and how it lies in a row.
-function recordKind(table, defaults, { json, flags }) {
+// Each kind of catalog record, and how it lies in a row. Its fields and their defaults come from its schema.
+import { z } from 'zod';
+import { defaultsOf, offeringEdit, providerFields, wineEdit } from '#core/schemas/catalog.js';
+
+const typeOf = ({ def }) => (def.innerType ? typeOf(def.innerType) : def.type);
+
+/** `derived` are the fields that the server fills in. */
+function recordKind(table, edited, derived) {
+  const schema = z.object({ id: z.string(), ...edited.shape, ...derived, active: z.boolean().default(true) });
+  const defaults = defaultsOf(schema);
   const fields = Object.keys(defaults);
+  const fieldsOfType = (...types) => fields.filter((field) => types.includes(typeOf(schema.shape[field])));
+  const [json, flags] = [fieldsOfType('array', 'object'), fieldsOfType('boolean')];
   const encode = (field, value) => {
     if (json.includes(field)) return JSON.stringify(value);
     return flags.includes(field) ? Number(value) : value;
@@ -20,75 +30,9 @@ function recordKind(table, defaults, { json, flags }) {
   };
 }
 
-export const PROVIDERS = recordKind(
-  'providers',
-  {
-    id: null,
-    type: 'winery',
-    name: null,
-    description: '',
-    addressLine: '',
-    town: null,
-    appellation: null,
-    lat: null,
-    lng: null,
-    phone: null,
-    photos: [],
-    amenities: [],
-    priceTier: null,
-    tastingTypes: [],
-    isPartner: false,
-    active: true,
-  },
-  { json: ['photos', 'amenities', 'tastingTypes'], flags: ['isPartner', 'active'] },
-);
-
-export const WINES = recordKind(
-  'wines',
-  {
-    id: null,
-    wineryId: null,
-    producer: null,
-    name: null,
-    vintage: null,
-    varietal: null,
-    style: null,
-    sweetness: null,
-    body: null,
-    acidity: null,
-    tannin: null,
-    oak: null,
-    estimated: [],
-    tastingNotes: '',
-    active: true,
-  },
-  { json: ['estimated'], flags: ['active'] },
-);
-
-export const OFFERINGS = recordKind(
-  'offerings',
-  {
-    id: null,
-    providerId: null,
-    title: null,
-    description: '',
-    price: null,
-    priceUnit: 'person',
-    tastingType: null,
-    maxParty: 6,
-    durationMin: 60,
-    exclusive: false,
-    instantBook: true,
-    cancelHours: 24,
-    wineIds: [],
-    // Each is { days: [1 for Monday … 7], times: ['10:00'], capacity }.
-    slotTemplates: [],
-    // For a flight: { launchSite, meetMinutesBefore, weightGuidance, clothingGuidance, safetySheet }.
-    balloon: null,
-    active: true,
-  },
-  { json: ['wineIds', 'slotTemplates', 'balloon'], flags: ['exclusive', 'instantBook', 'active'] },
-);
+export const PROVIDERS = recordKind('providers', providerFields, { appellation: z.string().nullable() });
+export const WINES = recordKind('wines', wineEdit, { estimated: z.array(z.string()).default([]) });
+export const OFFERINGS = recordKind('offerings', offeringEdit);
 
 export const readCatalogVersion = async (db) =>
   (await db.selectFrom('catalogVersion').select('version').executeTakeFirstOrThrow()).version;
@@ -98,6 +42,14 @@ const selectRecords = (db, { table, fields }) => db.selectFrom(table).select([..
 /** Every record of a kind, or those that changed after a version of the catalog. */
 export async function readRecords(db, kind, after = 0) {
   return (await selectRecords(db, kind).where('changedIn', '>', after).execute()).map(kind.fromRow);
+}
+
+export async function readOfferingsOf(db, providerId) {
+  const rows = await selectRecords(db, OFFERINGS)
+    .where('providerId', '=', providerId)
+    .orderBy('id')
+    .execute();
+  return rows.map(OFFERINGS.fromRow);
 }
 
 export async function readRecord(db, kind, id) {

@@ -1,4 +1,5 @@
 // Holds the catalog in memory, and takes in the records that changed when the version in the database moves.
+import { withProviderClosures } from '#core/booking/capacity.js';
 import { buildCatalog } from '#core/catalog/catalog.js';
 import { byId, oncePer } from '#core/collections.js';
 import { compareText } from '#core/text.js';
@@ -10,13 +11,17 @@ const KINDS = [PROVIDERS, WINES, OFFERINGS];
 const isActive = (record) => record.active;
 const withoutWinery = oncePer((wine) => ({ ...wine, wineryId: null }));
 
+const withoutEmail = oncePer((provider) =>
+  Object.fromEntries(Object.entries(provider).filter(([field]) => field !== 'email')),
+);
+
 // New fields come before the spread, or V8 gives every copy a shape of its own and reads them all slowly.
-const asOfferedBy = oncePer(({ type, isPartner }) =>
+const asOfferedBy = oncePer((provider) =>
   oncePer((offering) => ({
     currency: 'USD',
-    providerType: type,
-    ...offering,
-    exclusive: offering.exclusive && isPartner,
+    providerType: provider.type,
+    ...withProviderClosures(offering, provider),
+    exclusive: offering.exclusive && provider.isPartner,
   })),
 );
 
@@ -37,7 +42,9 @@ function merge(records, changed) {
 
 /** What travellers may see of the records. */
 function publicCatalog(records, fictional) {
-  const providers = records.providers.filter((provider) => provider.active && provider.lat !== null);
+  const providers = records.providers
+    .filter((provider) => provider.active && provider.lat !== null)
+    .map(withoutEmail);
   const live = byId(providers);
   const wines = records.wines
     .filter(isActive)

@@ -1,9 +1,10 @@
 // Every change to the catalog goes through here, inside `editCatalog`.
-import { scheduledSlotAt } from '#core/booking/schedule.js';
-import { byId, chunks } from '#core/collections.js';
+import { dateOfSlot } from '#core/booking/schedule.js';
+import { byId, chunks, groupBy } from '#core/collections.js';
 import { toIso } from '#core/valley/time.js';
 import { nearestTown } from '#core/valley/towns.js';
 import { insertAll, takeOffered } from '../../db/queries.js';
+import { readSlots } from '../slots/slots.js';
 import { appellationFinder, readAppellations } from './appellations.js';
 import { OFFERINGS, PROVIDERS, readCatalogVersion, readRecords, WINES } from './records.js';
 
@@ -56,31 +57,24 @@ export async function saveOfferings(tx, offerings, { now = 0 } = {}) {
   const saved = byId(offerings);
   const overbooked = [];
   for (const ids of chunks([...saved.keys()], IDS_PER_QUERY)) {
-    const slots = await tx
+    const booked = await tx
       .selectFrom('slots')
-      .selectAll()
+      .select(['offeringId', 'start'])
       .where('offeringId', 'in', ids)
       .where('start', '>', toIso(now))
+      .where('booked', '>', 0)
       .orderBy('start')
       .execute();
-    for (const { id, offeringId, start, booked, capacity: before } of slots) {
-      const capacity = scheduledSlotAt(saved.get(offeringId), start)?.capacity ?? 0;
-      if (capacity !== before) await resizeSlot(tx, id, capacity);
-      if (booked > capacity) overbooked.push({ id, start, booked, capacity });
+    for (const [id, own] of groupBy(booked, ({ offeringId }) => offeringId)) {
+      const offering = { ...OFFERINGS.defaults, ...saved.get(id) };
+      const slots = await readSlots(tx, offering, [...new Set(own.map(dateOfSlot))]);
+      const coming = slots.filter((slot) => slot.booked && slot.start > toIso(now));
+      for (const [{ booked, capacity }, [{ id, start }]] of groupBy(coming, ({ pool }) => pool))
+        if (booked > capacity) overbooked.push({ id, start, booked, capacity });
     }
   }
   return overbooked;
 }
-
-// A booking may land at any moment, so the floor is applied by the statement itself.
-const resizeSlot = (tx, id, capacity) =>
-  tx
-    .updateTable('slots')
-    .set((eb) => ({
-      capacity: eb.case().when('booked', '>', capacity).then(eb.ref('booked')).else(capacity).end(),
-    }))
-    .where('id', '=', id)
-    .execute();
 
 export async function saveAppellations(tx, appellations) {
   const rows = appellations.map(({ name, geometry }) => ({ name, geometry: JSON.stringify(geometry) }));

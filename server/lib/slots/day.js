@@ -1,68 +1,67 @@
 // Every winery's free slots on one valley date. The database is asked each time; what is kept is only
 // the work of laying its answer over the schedules, until that answer or the catalog changes.
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { sql } from 'kysely';
+import { isDeepStrictEqual } from 'node:util';
 import { LRUCache } from 'lru-cache';
-import {
-  isWithinHorizon,
-  parseSlotId,
-  SAME_DAY_NOTICE,
-  scheduledSlots,
-  seatsLeft,
-} from '#core/booking/schedule.js';
-import { byId, oncePer } from '#core/collections.js';
+import { hasSeats, slotsOfDay } from '#core/booking/capacity.js';
+import { isWithinHorizon, SAME_DAY_NOTICE } from '#core/booking/schedule.js';
+import { groupBy, oncePer } from '#core/collections.js';
 import { compareText } from '#core/text.js';
-import { addDays, toIso, valleyDate, valleyInstant } from '#core/valley/time.js';
+import { toIso, valleyDate } from '#core/valley/time.js';
 import { prepared } from '../../db/queries.js';
+import { boundsOf, publicSlot, storedSlotOf } from './slots.js';
 
 const MOST_SLOTS_KEPT = 500_000;
 const MOST_DAYS_KEPT = 31;
 const NO_SLOTS = Object.freeze([]);
 
-// One text for the whole day is far cheaper to fetch than its rows, and says by itself whether anything changed.
-const storedAsText = prepared((db, from, until) =>
-  db
-    .selectFrom('slots')
-    .select(sql`string_agg(id || '=' || capacity || ',' || booked || ',' || closed || ';', '')`.as('text'))
-    .where('start', '>=', from)
-    .where('start', '<', until),
+const storedBetween = prepared((db, from, until) =>
+  db.selectFrom('slots').selectAll().where('start', '>=', from).where('start', '<', until),
 );
-const STORED_SLOT = /(.+?~\d{8}T\d{4})=(\d+),(\d+),(\d);/gs;
-
-const slotsIn = (text) =>
-  Array.from(text.matchAll(STORED_SLOT), ([, id, capacity, booked, closed]) => ({
-    id,
-    ...parseSlotId(id),
-    capacity: closed === '1' ? 0 : Number(capacity),
-    booked: Number(booked),
-  }));
 
 const byStart = (a, b) => compareText(a.start, b.start);
 const isTasting = (offering) => offering?.providerType === 'winery';
+
+const freeSlotsOf = (offering, date, rows) =>
+  slotsOfDay(offering, date, rows.map(storedSlotOf))
+    .filter((slot) => hasSeats(slot))
+    .map(publicSlot);
 
 const daysOf = oncePer(
   (catalog) =>
     new LRUCache({
       max: MOST_DAYS_KEPT,
       maxSize: MOST_SLOTS_KEPT,
-      sizeCalculation: ({ scheduled }) => scheduled.length + 1,
+      sizeCalculation: ({ unbooked }) => unbooked.length + 1,
       memoMethod(date) {
         const offerings = catalog.offerings.filter(isTasting);
-        return { scheduled: offerings.flatMap((offering) => scheduledSlots(offering, date)).sort(byStart) };
+        return { unbooked: offerings.flatMap((offering) => freeSlotsOf(offering, date, [])).sort(byStart) };
       },
     }),
 );
 
-// Requests that arrive together share one read. It begins after they all asked, so none is given old news.
-async function readSoon(db, day, date) {
-  await nextTurn();
-  day.nextRead = null;
-  return storedAsText(db, ...[date, addDays(date, 1)].map((edge) => toIso(valleyInstant(edge))));
+function overlay({ unbooked }, date, rows, catalog) {
+  const stored = groupBy(rows, ({ offeringId }) => offeringId);
+  const touched = [...stored.keys()].map((id) => catalog.offeringById.get(id)).filter(isTasting);
+  return [
+    ...unbooked.filter(({ offeringId }) => !stored.has(offeringId)),
+    ...touched.flatMap((offering) => freeSlotsOf(offering, date, stored.get(offering.id))),
+  ].sort(byStart);
 }
 
-function overlay(scheduled, stored, catalog) {
-  const tastings = stored.filter((slot) => isTasting(catalog.offeringById.get(slot.offeringId)));
-  return [...byId([...scheduled, ...tastings]).values()].filter((slot) => seatsLeft(slot) > 0).sort(byStart);
+// Requests that arrive together share one read. It begins after they all asked, so none is given old news.
+async function refreshSoon(db, catalog, day, date) {
+  await nextTurn();
+  day.nextRead = null;
+  const rows = await storedBetween(db, ...boundsOf(date));
+  if (isDeepStrictEqual(rows, day.rows)) return;
+  const slots = overlay(day, date, rows, catalog);
+  Object.assign(day, {
+    rows,
+    slots,
+    starts: [...new Set(slots.map(({ start }) => start))],
+    since: new Map(),
+  });
 }
 
 /**
@@ -73,16 +72,7 @@ export async function freeSlots({ db, now }, catalog, { sameDay, date = valleyDa
   if (!isWithinHorizon(date, now()) || (sameDay && date !== valleyDate(now()))) return NO_SLOTS;
 
   const day = daysOf(catalog).memo(date);
-  const [{ text }] = await (day.nextRead ??= readSoon(db, day, date));
-  if (day.text !== text) {
-    const slots = overlay(day.scheduled, slotsIn(text ?? ''), catalog);
-    Object.assign(day, {
-      text,
-      slots,
-      starts: [...new Set(slots.map(({ start }) => start))],
-      since: new Map(),
-    });
-  }
+  await (day.nextRead ??= refreshSoon(db, catalog, day, date));
 
   const earliest = toIso(now() + (sameDay ? SAME_DAY_NOTICE : 1));
   const first = day.starts.find((start) => start >= earliest);
