@@ -15,17 +15,20 @@ export const ROUTES = (await loadFolder(new URL('routes/', import.meta.url))).fl
 
 const firstSegment = (path) => path.split(/[/?]/, 2)[1];
 
+// Every write on a staff route is logged, unless it is `unlogged`, and so is any that sets `res.locals.change`.
+async function logIfStaffWrite(context, route, user, { method, originalUrl }, { locals }) {
+  const isStaffWrite = route.method !== 'get' && STAFF_ROLES.includes(route.access) && !route.unlogged;
+  if (!isStaffWrite && !locals.change) return;
+  const path = [originalUrl.slice('/api'.length).split('?')[0], locals.createdId].filter(Boolean).join('/');
+  await logStaffWrite(context, { userId: user.id, method, path, change: locals.change });
+}
+
 // What `handle` returns is the JSON answer. Nothing is a 204, unless it answered through `res` itself.
 const handlerFor = (context, route) => async (req, res) => {
   const caller = await admit(context, route.access, req);
   const input = await readInput(route, req, res);
   const answer = await route.handle(context, { ...caller, ...input, req, res });
-  if (route.method !== 'get' && STAFF_ROLES.includes(route.access)) {
-    const path = [req.originalUrl.slice('/api'.length).split('?')[0], res.locals.createdId]
-      .filter(Boolean)
-      .join('/');
-    await logStaffWrite(context, { userId: caller.user.id, method: req.method, path });
-  }
+  await logIfStaffWrite(context, route, caller.user, req, res);
   if (res.headersSent) return;
   if (answer === undefined) res.status(204).end();
   else sendJson(res.status(route.status ?? 200), JSON.stringify(answer));

@@ -28,12 +28,35 @@ export const message = named('Message', {
   proposalNights: count.nullable(),
   proposalAmount: cents.nullable(),
   proposalTitle: text.nullable(),
-  proposalState: z.enum(['open', 'accepted', 'declined']).nullable(),
+  proposalState: z.enum(['open', 'accepted', 'declined', 'withdrawn']).nullable(),
   proposalObstacle: text.nullish().describe('The error code that accepting would meet now'),
   proposalBookingId: text.optional(),
 });
 
 export const namedBooking = booking.extend({ travellerName: text.nullable() });
+
+export const staffLogEntry = named('StaffLogEntry', {
+  id: text,
+  at: instant,
+  method: text,
+  path: text,
+  displayName: text.nullable(),
+  email: text.nullable(),
+  change: z
+    .object({
+      action: text,
+      kind: text,
+      id: text,
+      name: text,
+      fields: z.array(text).optional().describe('Those that an edit changed'),
+      start: instant.optional(),
+      reference: text.optional().describe("A booking's"),
+      references: z.array(text).optional().describe('Of the bookings that went with a slot'),
+      amount: cents.optional().describe('US cents proposed'),
+      refund: cents.optional(),
+    })
+    .optional(),
+});
 
 export const troubledRefund = named('TroubledRefund', {
   bookingId: text,

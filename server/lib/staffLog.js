@@ -1,24 +1,59 @@
-// Who among the staff changed what, and when. An entry outlives its author's account, without the name.
+// Who among the staff changed what, and when. An entry outlives its author's account, without the name,
+// and never names a traveller.
+import { isDeepStrictEqual } from 'node:util';
+import { parseSlotId } from '#core/booking/schedule.js';
 import { wineTitle } from '#core/catalog/catalog.js';
 import { toIso } from '#core/valley/time.js';
+import { readBooking } from './bookings/read.js';
 import { OFFERINGS, PROVIDERS, readRecord, WINES } from './catalog/records.js';
 import { newId } from './ids.js';
 
 const PAGE_SIZE = 50;
-const CATALOG_PATH = /^\/console\/(\w+)\/([^/]+)(?:\/(archive|restore))?$/;
+// As in /console/wines/ID, /desk/slots/ID/close and /bookings/ID/confirm.
+const WRITE_PATH = /^(?:\/console|\/desk)?\/(\w+)\/([^/]+)(?:\/(\w+))?$/;
 
-export const logStaffWrite = ({ db, now }, { userId, method, path }) =>
-  db
-    .insertInto('staffLog')
-    .values({ id: newId(), at: toIso(now()), userId, method: method.toUpperCase(), path })
-    .execute();
+/** The names of the fields in which two revisions of a record differ. */
+export const changedFields = (before, after) =>
+  Object.keys(after).filter(
+    (field) => field !== 'revision' && !isDeepStrictEqual(before[field], after[field]),
+  );
 
-/** For a write to the catalog: what was done, and to which record. */
+const nameRecord = (kind) => async (db, id) => {
+  const record = await readRecord(db, kind, id);
+  return record && { name: record.title ?? wineTitle(record) };
+};
+
+const NAMERS = {
+  providers: nameRecord(PROVIDERS),
+  wines: nameRecord(WINES),
+  offerings: nameRecord(OFFERINGS),
+  async bookings(db, id) {
+    const { title, providerName, start, reference } = (await readBooking({ db }, id)) ?? {};
+    return title && { name: `${title} · ${providerName}`, start, reference };
+  },
+  async slots(db, id) {
+    const { offeringId, start } = parseSlotId(id);
+    const offering = await readRecord(db, OFFERINGS, offeringId);
+    const provider = await readRecord(db, PROVIDERS, offering.providerId);
+    return { name: `${offering.title} · ${provider.name}`, start };
+  },
+};
+
+/** What a write did, and to which record, as far as its path tells. */
 async function describeChange(db, { method, path }) {
-  const [, table, encodedId, action = method === 'PUT' ? 'edit' : 'create'] = CATALOG_PATH.exec(path) ?? [];
-  const kind = [PROVIDERS, WINES, OFFERINGS].find((known) => known.table === table);
-  const record = kind && (await readRecord(db, kind, decodeURIComponent(encodedId)));
-  return record && { action, kind: table, id: record.id, name: record.title ?? wineTitle(record) };
+  const [, kind, encodedId, action = method === 'POST' ? 'create' : 'edit'] = WRITE_PATH.exec(path) ?? [];
+  const id = encodedId && decodeURIComponent(encodedId);
+  const naming = await NAMERS[kind]?.(db, id);
+  return naming && { action, kind, id, ...naming };
+}
+
+/** `change` is what the path does not tell, such as the `fields` of an edit. */
+export async function logStaffWrite({ db, now }, { change, ...write }) {
+  const whole = { ...(await describeChange(db, write)), ...change };
+  await db
+    .insertInto('staffLog')
+    .values({ ...write, id: newId(), at: toIso(now()), change: whole.name ? JSON.stringify(whole) : null })
+    .execute();
 }
 
 /** One page of the log, newest first. */
@@ -26,14 +61,15 @@ export async function readStaffLog(db, page) {
   const entries = await db
     .selectFrom('staffLog')
     .leftJoin('users', 'users.id', 'staffLog.userId')
-    .select(['staffLog.id', 'at', 'method', 'path', 'displayName', 'email'])
+    .select(['staffLog.id', 'at', 'method', 'path', 'change', 'displayName', 'email'])
     .orderBy('at', 'desc')
     .orderBy('staffLog.id')
     .limit(PAGE_SIZE + 1)
     .offset((page - 1) * PAGE_SIZE)
     .execute();
-  const described = entries
-    .slice(0, PAGE_SIZE)
-    .map(async (entry) => ({ ...entry, change: await describeChange(db, entry) }));
+  const described = entries.slice(0, PAGE_SIZE).map(async (entry) => ({
+    ...entry,
+    change: JSON.parse(entry.change) ?? (await describeChange(db, entry)),
+  }));
   return { entries: await Promise.all(described), hasMore: entries.length > PAGE_SIZE };
 }

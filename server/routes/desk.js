@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { bookingOrder, staffExplanation } from '#core/schemas/booking.js';
-import { idParams, isoDate } from '#core/schemas/common.js';
+import { id, idParams, isoDate } from '#core/schemas/common.js';
 import { inboxThread, namedBooking, thread, troubledRefund } from '../answers/concierge.js';
 import { profile } from '../answers/taste.js';
 import { booking, item } from '../answers/trip.js';
 import { cancelSlot } from '../lib/bookings/staffCancel.js';
 import { bookingsOn, requestQueue, requestsOf, troubledRefunds } from '../lib/concierge/desk.js';
-import { listInbox, threadFor } from '../lib/concierge/threads.js';
+import { listInbox, threadFor, threadWith } from '../lib/concierge/threads.js';
 import { listItinerary } from '../lib/itinerary/itinerary.js';
 import { readProfile } from '../lib/taste/profiles.js';
 
@@ -22,6 +22,16 @@ export default [
       requests: await requestQueue(context),
       refunds: await troubledRefunds(context),
     }),
+  },
+  {
+    method: 'post',
+    path: '/desk/threads',
+    summary: "A traveller's thread, begun if they have not written",
+    access: 'concierge',
+    unlogged: true,
+    body: z.object({ travellerId: id }),
+    answer: { thread },
+    handle: async (context, { body }) => ({ thread: await threadWith(context, body.travellerId) }),
   },
   {
     method: 'get',

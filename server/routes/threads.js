@@ -3,7 +3,12 @@ import { id, idParams, queryNumber } from '#core/schemas/common.js';
 import { newMessage } from '#core/schemas/concierge.js';
 import { message, thread } from '../answers/concierge.js';
 import { booking } from '../answers/trip.js';
-import { acceptProposal, declineProposal } from '../lib/concierge/proposals.js';
+import {
+  acceptProposal,
+  declineProposal,
+  proposalChange,
+  withdrawProposal,
+} from '../lib/concierge/proposals.js';
 import { ownThread, readMessages, sendMessage, threadFor } from '../lib/concierge/threads.js';
 
 export default [
@@ -35,9 +40,11 @@ export default [
     params: idParams,
     body: newMessage,
     answer: { message },
-    handle: async (context, { user, params, body }) => ({
-      message: await sendMessage(context, user, await threadFor(context, user, params.id), body),
-    }),
+    async handle(context, { user, params, body, res }) {
+      const message = await sendMessage(context, user, await threadFor(context, user, params.id), body);
+      if (message.proposalState) res.locals.change = proposalChange('propose', message);
+      return { message };
+    },
   },
   {
     method: 'post',
@@ -61,5 +68,18 @@ export default [
     handle: async (context, { user, params }) => ({
       message: await declineProposal(context, user, params.id),
     }),
+  },
+  {
+    method: 'post',
+    path: '/messages/:id/withdraw',
+    summary: 'Withdraw a proposal that has not been answered',
+    access: 'concierge',
+    params: idParams,
+    answer: { message },
+    async handle(context, { params, res }) {
+      const message = await withdrawProposal(context, params.id);
+      res.locals.change = proposalChange('withdraw', message);
+      return { message };
+    },
   },
 ];

@@ -1,9 +1,12 @@
 // A proposal names a slot, a party and a price, and holds no seats. Accepting it is the traveller's consent to pay.
+import { parseSlotId } from '#core/booking/schedule.js';
 import { outcomeOfKey, placeBooking } from '../bookings/place.js';
 import { quoteBooking } from '../bookings/quote.js';
+import { lockUser } from '../bookings/rows.js';
 import { ApiError, found } from '../errors.js';
 
 const answered = () => new ApiError(409, 'already_handled', 'This proposal has already been answered.');
+const withdrawn = () => new ApiError(409, 'proposal_withdrawn', 'The concierge has withdrawn this proposal.');
 const keyOf = (id) => `proposal:${id}`;
 const orderOf = (proposal) => ({
   slotId: proposal.proposalSlotId,
@@ -45,24 +48,42 @@ export async function withStanding(context, travellerId, message) {
   return { ...message, proposalObstacle: await obstacleTo(context, message) };
 }
 
-async function proposalTo({ db }, user, id) {
+/** A proposal as the staff log names it. */
+export const proposalChange = (action, { id, proposalTitle, proposalSlotId, proposalAmount }) => ({
+  action,
+  kind: 'proposals',
+  id,
+  name: proposalTitle,
+  start: parseSlotId(proposalSlotId).start,
+  amount: proposalAmount,
+});
+
+/** A proposal with its `travellerId`; if that is given, only one made to them. */
+async function findProposal(db, id, travellerId) {
   const proposal = await db
     .selectFrom('messages')
     .innerJoin('threads', 'threads.id', 'messages.threadId')
     .selectAll('messages')
+    .select('travellerId')
     .where('messages.id', '=', id)
-    .where('travellerId', '=', user.id)
     .where('proposalState', 'is not', null)
+    .$if(Boolean(travellerId), (query) => query.where('travellerId', '=', travellerId))
     .executeTakeFirst();
   return found(proposal, 'proposal');
 }
 
-const mark = ({ db }, id, proposalState) =>
-  db.updateTable('messages').set({ proposalState }).where('id', '=', id).returningAll();
+const mark = (db, id, proposalState) =>
+  db.updateTable('messages').set({ proposalState }).where('id', '=', id).returningAll().executeTakeFirst();
+
+async function refuseIfEnded(db, id, unlessAs) {
+  const { proposalState } = await findProposal(db, id);
+  if (proposalState === 'open' || proposalState === unlessAs) return;
+  throw proposalState === 'withdrawn' ? withdrawn() : answered();
+}
 
 export async function acceptProposal(context, user, id, paymentMethodId) {
-  const proposal = await proposalTo(context, user, id);
-  if (proposal.proposalState === 'declined') throw answered();
+  const proposal = await findProposal(context.db, id, user.id);
+  await refuseIfEnded(context.db, id, 'accepted');
   const booking = await placeBooking(context, {
     userId: user.id,
     ...orderOf(proposal),
@@ -70,17 +91,23 @@ export async function acceptProposal(context, user, id, paymentMethodId) {
     paymentMethodId,
     createdBy: 'concierge',
     idempotencyKey: keyOf(id),
+    verify: (tx) => refuseIfEnded(tx, id),
   });
-  await mark(context, id, 'accepted').execute();
+  await mark(context.db, id, 'accepted');
   return booking;
 }
 
-export async function declineProposal(context, user, id) {
-  await proposalTo(context, user, id);
-  if (await outcomeOfKey(context, user.id, keyOf(id))) throw answered();
-  const message = await mark(context, id, 'declined')
-    .where('proposalState', '!=', 'accepted')
-    .executeTakeFirst();
-  if (!message) throw answered();
-  return message;
-}
+// Accept takes the same lock, so a proposal is never both booked and ended.
+const endProposal = (context, { id, travellerId }, state) =>
+  context.db.transaction().execute(async (tx) => {
+    await lockUser(tx, travellerId);
+    if (await outcomeOfKey({ ...context, db: tx }, travellerId, keyOf(id))) throw answered();
+    await refuseIfEnded(tx, id, state);
+    return mark(tx, id, state);
+  });
+
+export const declineProposal = async (context, user, id) =>
+  endProposal(context, await findProposal(context.db, id, user.id), 'declined');
+
+export const withdrawProposal = async (context, id) =>
+  endProposal(context, await findProposal(context.db, id), 'withdrawn');

@@ -1,11 +1,16 @@
 // Each traveller has one thread, which every concierge can read. Messages are numbered within it.
-import { toIso } from '#core/valley/time.js';
-import { found } from '../errors.js';
+import { byId } from '#core/collections.js';
+import { HOUR, toIso } from '#core/valley/time.js';
+import { findUser } from '../accounts/users.js';
+import { lockUser } from '../bookings/rows.js';
+import { ApiError, found, signedOut } from '../errors.js';
 import { newId } from '../ids.js';
 import { proposalFields, withStanding } from './proposals.js';
 
 const PAGE = 50;
-const MOST_IN_INBOX = 200;
+const MAX_ANSWERED_IN_INBOX = 200;
+const MAX_MESSAGES_AN_HOUR = 60;
+const MAX_CONCIERGE_MESSAGES_AN_HOUR = 600;
 
 const readMarkOf = (thread, user) => (thread.travellerId === user.id ? 'readByTraveller' : 'readByStaff');
 const withUnread = (thread, mark) => ({ ...thread, unread: thread.messageCount - thread[mark] });
@@ -28,21 +33,35 @@ export async function ownThread({ db }, user) {
   );
 }
 
+/** A traveller's thread, begun if they have never opened the chat. */
+export async function threadWith(context, travellerId) {
+  const { id } = await ownThread(context, found(await findUser(context.db, travellerId), 'traveller'));
+  return threads(context.db).where('threads.id', '=', id).executeTakeFirst();
+}
+
 export async function threadFor({ db }, user, id) {
   const thread = await threads(db).where('threads.id', '=', id).executeTakeFirst();
   return found((user.role === 'concierge' || thread?.travellerId === user.id) && thread, 'thread');
 }
 
+/** Every thread that waits for a reply, and then the latest of the rest. */
 export async function listInbox({ db }) {
-  const rows = await threads(db)
+  const latest = threads(db)
     .innerJoin('messages', (join) =>
       join.onRef('threadId', '=', 'threads.id').onRef('position', '=', 'messageCount'),
     )
     .select(['senderId', 'body', 'proposalTitle'])
     .orderBy('lastMessageAt', 'desc')
-    .limit(MOST_IN_INBOX)
-    .execute();
-  return rows.map(({ senderId, body, proposalTitle, ...thread }) => ({
+    .orderBy('threads.id');
+  const rows = [
+    ...(await latest.whereRef('senderId', '=', 'travellerId').execute()),
+    ...(await latest
+      .whereRef('senderId', 'is distinct from', 'travellerId')
+      .limit(MAX_ANSWERED_IN_INBOX)
+      .execute()),
+  ];
+  // A thread that was answered between the two queries is in both.
+  return [...byId(rows).values()].map(({ senderId, body, proposalTitle, ...thread }) => ({
     ...withUnread(thread, 'readByStaff'),
     lastWords: body || proposalTitle,
     awaitsReply: senderId === thread.travellerId,
@@ -71,10 +90,26 @@ export async function readMessages(context, user, thread, before = thread.messag
   return Promise.all(messages.map((message) => withStanding(context, thread.travellerId, message)));
 }
 
+async function holdToLimit(tx, user, now) {
+  // The lock makes messages that are sent at once count each other.
+  if (!(await lockUser(tx, user.id))) throw signedOut();
+  const { sent } = await tx
+    .selectFrom('messages')
+    .select((eb) => eb.fn.countAll().as('sent'))
+    .where('senderId', '=', user.id)
+    .where('sentAt', '>', toIso(now - HOUR))
+    .executeTakeFirst();
+  const limit = user.role === 'concierge' ? MAX_CONCIERGE_MESSAGES_AN_HOUR : MAX_MESSAGES_AN_HOUR;
+  if (Number(sent) >= limit) {
+    throw new ApiError(429, 'too_many_messages', `You can send ${limit} messages an hour. Try again later.`);
+  }
+}
+
 export async function sendMessage(context, user, thread, { body, ...proposal }) {
   const fields = proposal.proposalSlotId ? await proposalFields(context, user, proposal) : {};
   const sentAt = toIso(context.now());
   return context.db.transaction().execute(async (tx) => {
+    await holdToLimit(tx, user, context.now());
     const { messageCount: position } = await tx
       .updateTable('threads')
       .set((eb) => ({
