@@ -141,6 +141,7 @@ test('four people and a dog plan three days from New York, and fog grounds their
     /Pending/,
     tastings[3].winery,
     'Meet at 5:15 PM PT',
+    'Night 2 of 2',
   ]);
   await expect(text(page, /Overlaps/)).toHaveCount(0);
   await expect(text(page, `${dollars(sum(paid))} paid for this trip`)).toContainText(

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { readClockFace } from '../trip/clockFace.js';
-import { LEAST_KG, MOST_KG, poundsToKg } from '../trip/balloon.js';
+import { LEAST_KG, MOST_KG } from '../trip/balloon.js';
+import { passengerOfRow, poundsToKg } from '../trip/weights.js';
 import { clockTime, isoDate, requiredText, text } from './common.js';
 
 export const MOST_TITLE = 120;
@@ -36,28 +37,26 @@ export const planForm = plan.extend({
     .pipe(clockTime),
 });
 
+const passenger = z
+  .object({
+    name: requiredText(MOST_NAME),
+    weightKg: z.int(WEIGHT_RULE).min(LEAST_KG, WEIGHT_RULE).max(MOST_KG, WEIGHT_RULE),
+    weightLb: z.number().optional().describe('The pounds that were typed, kept only to be shown again'),
+  })
+  .refine(({ weightKg, weightLb }) => weightLb === undefined || poundsToKg(weightLb) === weightKg, {
+    path: ['weightLb'],
+    message: 'must round to weightKg',
+  });
+
 export const checkIn = z.object({
-  passengers: z
-    .array(
-      z.object({
-        name: requiredText(MOST_NAME),
-        weightKg: z.int(WEIGHT_RULE).min(LEAST_KG, WEIGHT_RULE).max(MOST_KG, WEIGHT_RULE),
-      }),
-    )
-    .min(1),
+  passengers: z.array(passenger).min(1),
   safetyAcknowledged: z.literal(true, 'the safety sheet must be read and confirmed'),
 });
-
-/** A typed weight in kg. Pounds are rounded to whole kg; kilograms must be typed whole. */
-export function typedKg(typed, unit) {
-  const amount = Number(typed.replace(',', '.'));
-  return unit === 'lb' ? poundsToKg(amount) : amount;
-}
 
 /** The same rules over a form whose weights are text, in its `unit`. */
 export const checkInForm = z.preprocess(
   ({ unit, passengers, safetyAcknowledged }) => ({
-    passengers: passengers.map(({ name, weightKg }) => ({ name, weightKg: typedKg(weightKg, unit) })),
+    passengers: passengers.map((row) => passengerOfRow(row, unit)),
     safetyAcknowledged,
   }),
   checkIn,

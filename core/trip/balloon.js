@@ -1,11 +1,11 @@
 // When a balloon flight may be checked in, and how its passengers are weighed.
+import { isConfirmed } from '../booking/states.js';
 import { HOUR, MINUTE } from '../valley/time.js';
 
 export const LEAST_KG = 20;
 export const MOST_KG = 180;
 
 const OPENS_BEFORE_FLIGHT = 24 * HOUR;
-const KG_PER_POUND = 0.45359237;
 
 export const isFlight = (booking) => booking.providerType === 'balloon';
 
@@ -22,9 +22,6 @@ export const checkInWindow = (booking) => ({
 export function checkInState(booking, now) {
   const { opensAt, closesAt } = checkInWindow(booking);
   if (now > closesAt) return 'closed';
-  if (booking.status !== 'confirmed') return 'unconfirmed';
+  if (!isConfirmed(booking)) return 'unconfirmed';
   return now < opensAt ? 'early' : 'open';
 }
-
-export const poundsToKg = (pounds) => Math.round(pounds * KG_PER_POUND);
-export const kgToPounds = (kg) => Math.round(kg / KG_PER_POUND);

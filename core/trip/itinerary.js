@@ -1,12 +1,11 @@
 // The itinerary: bookings and personal plans as one kind of item, in the valley's days.
+import { isCalledOff } from '../booking/states.js';
 import { compareText } from '../text.js';
 import { toIso, valleyDate, valleyInstant, valleyTime } from '../valley/time.js';
 import { isFlight, meetingTime } from './balloon.js';
 
 // A room or a driver runs beside the day's plans, and can clash only with another of its kind.
 const RUNS_ALONGSIDE = ['lodging', 'transport'];
-
-export const isCalledOff = ({ status }) => status === 'cancelled' || status === 'declined';
 
 export function itemOfBooking(booking) {
   const start = Date.parse(booking.start);
@@ -20,7 +19,7 @@ export function itemOfBooking(booking) {
     bookingId: booking.id,
     notes: booking.itineraryNotes,
     status: booking.status,
-    kind: booking.providerType,
+    kind: booking.nights ? 'lodging' : booking.providerType,
     partySize: booking.partySize,
     startsAt: booking.start,
     endsAt: booking.end,

@@ -1,7 +1,8 @@
 // What the trip so far says about the next thing to be added to it.
-import { endOf } from '../booking/terms.js';
+import { isCalledOff } from '../booking/states.js';
+import { endOf, isStay } from '../booking/terms.js';
 import { addDays, toIso, valleyDate, valleyInstant, valleyTime } from '../valley/time.js';
-import { isAhead, isCalledOff, itemOfBooking } from './itinerary.js';
+import { isAhead, itemOfBooking } from './itinerary.js';
 
 const USUAL_PARTY = 2;
 
@@ -24,5 +25,6 @@ export const plannedOn = (items, date) => items.filter((item) => item.date === d
 export function itemIfBooked(offering, start, nights) {
   const first = Date.parse(start);
   const lastStart = valleyInstant(addDays(valleyDate(first), (nights ?? 1) - 1), valleyTime(first));
-  return itemOfBooking({ ...offering, start, end: endOf(offering, toIso(lastStart)) });
+  const end = endOf(offering, toIso(lastStart));
+  return itemOfBooking({ ...offering, start, end, nights: isStay(offering) ? (nights ?? 1) : null });
 }

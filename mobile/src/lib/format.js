@@ -34,9 +34,12 @@ export function formatTime(instant) {
   return local.offset === -date.getTimezoneOffset() ? time : t('pacific', { time });
 }
 
-/** A YYYY-MM-DD date, by default as "Sat, Jun 12". */
-export const formatDate = (date, parts = { weekday: 'short', month: 'short', day: 'numeric' }) =>
-  DateTime.fromISO(date, { zone: 'utc' }).toLocaleString(parts, { locale: i18next.language });
+/** A YYYY-MM-DD date, by default as "Sat, Jun 12". Wherever its month is shown, so is a year that is not this one. */
+export function formatDate(date, parts = { weekday: 'short', month: 'short', day: 'numeric' }) {
+  const needsYear = parts.month && date.slice(0, 4) !== valleyDate(serverNow()).slice(0, 4);
+  const shown = needsYear ? { year: 'numeric', ...parts } : parts;
+  return DateTime.fromISO(date, { zone: 'utc' }).toLocaleString(shown, { locale: i18next.language });
+}
 
 /** Like `formatDate`, but "Today" and "Tomorrow" where they hold in the valley. */
 export function formatDay(date) {

@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
+import { STATUS } from '#core/booking/states.js';
 import { Tag } from '../ui';
 
 const LOOKS = {
-  requested: { tone: 'amber', icon: 'time-outline' },
-  confirmed: { tone: 'success', icon: 'checkmark' },
-  completed: { tone: 'neutral', icon: 'checkmark-done' },
-  cancelled: { tone: 'danger', icon: 'close' },
-  declined: { tone: 'danger', icon: 'close' },
+  [STATUS.REQUESTED]: { tone: 'amber', icon: 'time-outline' },
+  [STATUS.CONFIRMED]: { tone: 'success', icon: 'checkmark' },
+  [STATUS.COMPLETED]: { tone: 'neutral', icon: 'checkmark-done' },
+  [STATUS.CANCELLED]: { tone: 'danger', icon: 'close' },
+  [STATUS.DECLINED]: { tone: 'danger', icon: 'close' },
 };
 
 export function StatusTag({ status }) {

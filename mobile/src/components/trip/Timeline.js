@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { isCalledOff } from '#core/booking/states.js';
 import { groupBy } from '#core/collections.js';
-import { isCalledOff, overlapsOf } from '#core/trip/itinerary.js';
-import { MINUTE, valleyDate } from '#core/valley/time.js';
-import { serverNow } from '../../lib/clock';
+import { dayRows } from '#core/trip/days.js';
+import { overlapsOf } from '#core/trip/itinerary.js';
+import { MINUTE } from '#core/valley/time.js';
 import { formatDate, formatDay, formatDuration, formatTime, joinFacts } from '../../lib/format';
 import { RADIUS, SPACE, themedStyles } from '../../theme';
 import { Card, Icon, Row, Section, Stack, Tag, Text } from '../ui';
@@ -11,12 +12,22 @@ import { nameOfItem } from './wording';
 import { KIND_ICONS } from './kindIcons';
 import { StatusTag } from './StatusTag';
 
-function Entry({ item, overlaps, isLast, onPress }) {
+function timeOf({ item, part, at, night, nights }, t) {
+  if (part !== 'whole') return t(`timeline.${part}`, { time: formatTime(at), night, count: nights });
+  const minutes = (Date.parse(item.endsAt) - Date.parse(at)) / MINUTE;
+  return joinFacts(formatTime(at), item.kind !== 'lodging' && minutes > 0 && formatDuration(minutes));
+}
+
+function Entry({ row, items, isLast, onPress }) {
   const { t } = useTranslation('trip');
   const styles = useStyles();
+  const { item, part } = row;
   const off = isCalledOff(item);
-  const checkOut = item.kind === 'lodging' && formatDate(valleyDate(Date.parse(item.endsAt)));
-  const minutes = (Date.parse(item.endsAt) - Date.parse(item.startsAt)) / MINUTE;
+  // The later rows of a stay only say where the traveller sleeps.
+  const isFirst = part === 'whole' || part === 'checkIn';
+  const overlaps = isFirst ? overlapsOf(item, items) : [];
+  // A personal plan is known by its own words, and a booking by its place.
+  const [heading, detail] = item.bookingId ? [item.place, item.title] : [item.title, item.place];
   return (
     <Row gap="md" style={styles.entry}>
       <View style={styles.rail}>
@@ -28,23 +39,19 @@ function Entry({ item, overlaps, isLast, onPress }) {
       <Card onPress={onPress} style={[styles.card, off && styles.cardOff]}>
         <Row spread wrap style={styles.top}>
           <Text variant="label" color={off ? 'softInk' : 'amberInk'} tabular>
-            {joinFacts(formatTime(item.startsAt), !checkOut && minutes > 0 && formatDuration(minutes))}
+            {timeOf(row, t)}
           </Text>
           {item.bookingId && <StatusTag status={item.status} />}
         </Row>
         <Text variant="subheading" color={off ? 'softInk' : 'ink'} style={off && styles.struck}>
-          {item.title}
+          {heading}
         </Text>
-        {Boolean(item.place) && (
+        {Boolean(detail) && (
           <Text variant="caption" color="softInk">
-            {joinFacts(
-              item.place,
-              item.partySize && t('guests', { count: item.partySize }),
-              checkOut && t('timeline.until', { day: checkOut }),
-            )}
+            {joinFacts(detail, item.partySize && t('guests', { count: item.partySize }))}
           </Text>
         )}
-        {Boolean(item.notes) && (
+        {isFirst && Boolean(item.notes) && (
           <Text color="softInk" numberOfLines={3}>
             {item.notes}
           </Text>
@@ -72,31 +79,25 @@ function Entry({ item, overlaps, isLast, onPress }) {
 }
 
 function nameOfDay(date) {
-  const isThisYear = date.slice(0, 4) === valleyDate(serverNow()).slice(0, 4);
-  const full = formatDate(date, {
-    weekday: 'long',
-    month: 'long',
-    day: 'numeric',
-    year: isThisYear ? undefined : 'numeric',
-  });
+  const full = formatDate(date, { weekday: 'long', month: 'long', day: 'numeric' });
   const near = formatDay(date);
   return near === formatDate(date) ? { title: full } : { title: near, subtitle: full };
 }
 
-/** Itinerary items, given in order, day by day. With `onOpen`, each is a button. */
-export function Timeline({ items, onOpen }) {
+/** Itinerary items, given in order, day by day; or only some `rows` of them. With `onOpen`, each is a button. */
+export function Timeline({ items, rows = dayRows(items), onOpen }) {
   return (
     <Stack gap="lg">
-      {[...groupBy(items, (item) => item.date)].map(([date, ofDay]) => (
+      {[...groupBy(rows, (row) => row.date)].map(([date, ofDay]) => (
         <Section key={date} minor {...nameOfDay(date)}>
           <View>
-            {ofDay.map((item) => (
+            {ofDay.map((row) => (
               <Entry
-                key={item.id}
-                item={item}
-                overlaps={overlapsOf(item, items)}
-                isLast={item === ofDay.at(-1)}
-                onPress={onOpen && (() => onOpen(item))}
+                key={row.item.id}
+                row={row}
+                items={items}
+                isLast={row === ofDay.at(-1)}
+                onPress={onOpen && (() => onOpen(row.item))}
               />
             ))}
           </View>

@@ -1,8 +1,9 @@
 // The parts of a flight's page that only tell.
 import i18next from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { checkInWindow, kgToPounds } from '#core/trip/balloon.js';
+import { checkInWindow } from '#core/trip/balloon.js';
 import { itemOfBooking } from '#core/trip/itinerary.js';
+import { poundsOf } from '#core/trip/weights.js';
 import { formatMoment } from '../../lib/format';
 import { Card, Fact, Notice, RowCard, Section, Stack, Text } from '../ui';
 import { WhenFacts } from './BookingSummary';
@@ -72,8 +73,12 @@ export function WindowNotice({ booking, state }) {
 
 export const passengerLines = ({ passengers }) =>
   passengers
-    .map(({ name, weightKg }) =>
-      i18next.t('trip:checkIn.passengerLine', { name, pounds: kgToPounds(weightKg), kg: weightKg }),
+    .map((passenger) =>
+      i18next.t('trip:checkIn.passengerLine', {
+        name: passenger.name,
+        pounds: poundsOf(passenger),
+        kg: passenger.weightKg,
+      }),
     )
     .join('\n');
 

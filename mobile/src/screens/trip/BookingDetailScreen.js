@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { isCalledOff, isCompleted } from '#core/booking/states.js';
 import { isFlight } from '#core/trip/balloon.js';
-import { isCalledOff } from '#core/trip/itinerary.js';
+import { winesWithIds } from '#core/wine/flights.js';
 import { PlaceArt } from '../../components/catalog/PlaceArt';
 import { dial } from '../../components/shell/dial';
 import { BookingFacts, BookingOutcome } from '../../components/trip/BookingSummary';
@@ -19,6 +20,7 @@ function BookingPage({ booking, navigation }) {
   const { id, offeringId, providerId, providerType, providerName, phone } = booking;
   // A booking outlives its place in the catalog.
   const isListed = catalog?.offeringById.has(offeringId);
+  const wines = catalog ? winesWithIds(catalog, booking.wineIds) : [];
   const provider = catalog?.providerById.get(providerId) ?? {
     id: providerId,
     type: providerType,
@@ -39,12 +41,12 @@ function BookingPage({ booking, navigation }) {
       <Stack>
         <BookingOutcome booking={booking} />
         {isFlight(booking) && !isCalledOff(booking) && <FlightLink booking={booking} />}
-        <BookingFacts booking={booking} town={provider.town} />
-        {isListed && booking.status === 'completed' && booking.wineIds.length > 0 && (
+        <BookingFacts booking={booking} wines={wines} />
+        {isCompleted(booking) && wines.length > 0 && (
           <RowCard
             icon="star-outline"
             title={t('prompt.rate')}
-            onPress={() => navigation.navigate('RateFlight', { id: offeringId })}
+            onPress={() => navigation.navigate('RateFlight', { id: offeringId, bookingId: id })}
           />
         )}
         <RowCard

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { isCalledOff } from '#core/booking/states.js';
 import { compareText } from '#core/text.js';
-import { isCalledOff } from '#core/trip/itinerary.js';
-import { refundKey } from '../../components/trip/BookingSummary';
+import { refundFigures, refundKey } from '../../components/trip/BookingSummary';
 import { KIND_ICONS } from '../../components/trip/kindIcons';
 import { StatusTag } from '../../components/trip/StatusTag';
 import { Button, Loaded, Placeholder, Row, RowCard, Screen, Section, Text } from '../../components/ui';
 import { useNow } from '../../lib/clock';
-import { formatMoment, formatMoney } from '../../lib/format';
+import { formatMoment } from '../../lib/format';
 import { useBookings } from '../../stores/trip';
 import { useRefreshOnFocus } from './useRefreshOnFocus';
 
@@ -19,8 +19,8 @@ function BookingList({ title, bookings, onOpen }) {
         <RowCard
           key={booking.id}
           icon={KIND_ICONS[booking.providerType]}
-          title={booking.title}
-          caption={booking.providerName}
+          title={booking.providerName}
+          caption={booking.title}
           onPress={() => onOpen(booking)}
         >
           <Text variant="label">{formatMoment(booking.start)}</Text>
@@ -29,7 +29,7 @@ function BookingList({ title, bookings, onOpen }) {
             {booking.amount > 0 && (
               <Text variant="label" color="softInk" tabular>
                 {t('history.amount', {
-                  amount: formatMoney(booking.amount),
+                  ...refundFigures(booking),
                   context: isCalledOff(booking) ? refundKey(booking) : undefined,
                 })}
               </Text>

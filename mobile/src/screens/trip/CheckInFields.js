@@ -1,7 +1,8 @@
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { MOST_NAME } from '#core/schemas/trip.js';
-import { kgToPounds, LEAST_KG, MOST_KG } from '#core/trip/balloon.js';
+import { LEAST_KG, MOST_KG } from '#core/trip/balloon.js';
+import { convertRow, kgToPounds } from '#core/trip/weights.js';
 import { Card, FormField, Icon, Row, Section, Segments, Stack, Tap, Text } from '../../components/ui';
 import { RADIUS, SPACE, themedStyles } from '../../theme';
 
@@ -10,11 +11,16 @@ const RANGES = {
   kg: { least: LEAST_KG, most: MOST_KG },
 };
 
-export function Passengers({ control }) {
+export function Passengers({ form: { control, setValue, formState } }) {
   const { t } = useTranslation('trip');
   const styles = useStyles();
   const { field: unit } = useController({ control, name: 'unit' });
   const passengers = useWatch({ control, name: 'passengers' });
+  const switchUnit = (chosen) => {
+    const converted = passengers.map((row) => convertRow(row, unit.value, chosen));
+    unit.onChange(chosen);
+    setValue('passengers', converted, { shouldValidate: formState.isSubmitted });
+  };
   return (
     <Section
       title={t('flight.passengers')}
@@ -23,7 +29,7 @@ export function Passengers({ control }) {
           label={t('checkIn.unit')}
           options={Object.keys(RANGES).map((value) => ({ value, title: t(`checkIn.units.${value}`) }))}
           value={unit.value}
-          onChange={unit.onChange}
+          onChange={switchUnit}
         />
       }
     >

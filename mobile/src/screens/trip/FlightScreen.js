@@ -3,13 +3,14 @@ import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { isCalledOff } from '#core/booking/states.js';
 import { checkInForm } from '#core/schemas/trip.js';
-import { checkInState, isFlight, kgToPounds } from '#core/trip/balloon.js';
-import { isCalledOff } from '#core/trip/itinerary.js';
+import { checkInState, isFlight } from '#core/trip/balloon.js';
+import { rowOfPassenger } from '#core/trip/weights.js';
 import { api } from '../../api';
 import { LeaveGuard } from '../../components/shell/LeaveGuard';
 import { CheckedIn, FlightFacts, SafetySheet, WindowNotice } from '../../components/trip/flight';
-import { Button, Failure, Notice, Screen, Text, toast } from '../../components/ui';
+import { Button, Failure, FoldingRow, Notice, Screen, Text, toast } from '../../components/ui';
 import { useNow } from '../../lib/clock';
 import { haptics } from '../../lib/haptics';
 import { useOffline } from '../../stores/connection';
@@ -18,20 +19,21 @@ import { useUser } from '../../stores/session';
 import { useBookings } from '../../stores/trip';
 import { Absent } from './Absent';
 import { Acknowledgement, Passengers } from './CheckInFields';
+import { useClearOnEdit } from './useClearOnEdit';
 import { useRefreshOnFocus } from './useRefreshOnFocus';
 
 // A weight stays as text, in the form's unit, until the form's schema reads it.
-const formFor = ({ partySize, checkIn }, ownName) => ({
-  unit: 'lb',
-  passengers: Array.from({ length: partySize }, (_, at) => {
-    const known = checkIn?.passengers[at];
-    return {
-      name: known?.name ?? ((at === 0 && ownName) || ''),
-      weightKg: known ? String(kgToPounds(known.weightKg)) : '',
-    };
-  }),
-  safetyAcknowledged: Boolean(checkIn),
-});
+function formFor({ partySize, checkIn }, ownName) {
+  const unit = !checkIn || checkIn.passengers.every(({ weightLb }) => weightLb) ? 'lb' : 'kg';
+  const blankRow = (_, at) => ({ name: (at === 0 && ownName) || '', weightKg: '' });
+  return {
+    unit,
+    passengers:
+      checkIn?.passengers.map((passenger) => rowOfPassenger(passenger, unit)) ??
+      Array.from({ length: partySize }, blankRow),
+    safetyAcknowledged: Boolean(checkIn),
+  };
+}
 
 function Flight({ booking }) {
   const { t } = useTranslation('trip');
@@ -40,25 +42,33 @@ function Flight({ booking }) {
   const page = useRef(null);
   const [correcting, setCorrecting] = useState(false);
   const state = checkInState(booking, useNow());
-  const isDue = !isCalledOff(booking) && (!booking.checkIn || correcting);
+  const isDue = !isCalledOff(booking) && (!booking.checkIn || (correcting && state === 'open'));
   const showsForm = isDue && state === 'open';
 
-  const { control, handleSubmit, formState, reset } = useForm({
+  const form = useForm({
     resolver: zodResolver(checkInForm),
     defaultValues: formFor(booking, user.displayName),
   });
+  const { control, handleSubmit, formState, reset } = form;
+  const closeForm = () => {
+    setCorrecting(false);
+    page.current?.scrollTo({ y: 0, animated: false });
+  };
   const checkIn = useMutation({
     mutationFn: (details) => api.post(`/balloon/${booking.id}/checkin`, details),
     async onSuccess() {
       await refreshQueries('bookings', 'itinerary');
-      setCorrecting(false);
+      closeForm();
       haptics.success();
       toast(t('checkIn.saved'));
-      page.current?.scrollTo({ y: 0, animated: false });
     },
+    // The flight may have been moved or called off meanwhile.
+    onError: () => void refreshQueries('bookings', 'itinerary'),
   });
+  useClearOnEdit(form, checkIn);
   const correct = () => {
     reset(formFor(booking));
+    checkIn.reset();
     setCorrecting(true);
   };
 
@@ -70,12 +80,23 @@ function Flight({ booking }) {
           {t('checkIn.unread')}
         </Text>
       )}
-      <Button
-        title={t('checkIn.submit')}
-        busy={checkIn.isPending}
-        disabled={!showsForm || offline}
-        onPress={handleSubmit((details) => checkIn.mutate(details))}
-      />
+      <FoldingRow>
+        {correcting && (
+          <Button
+            variant="secondary"
+            title={t('common:cancel')}
+            disabled={checkIn.isPending}
+            onPress={closeForm}
+          />
+        )}
+        <Button
+          title={t(correcting ? 'save' : 'checkIn.submit')}
+          busy={checkIn.isPending}
+          disabled={!showsForm || offline}
+          onPress={handleSubmit((details) => checkIn.mutate(details))}
+          grow
+        />
+      </FoldingRow>
     </>
   );
   return (
@@ -101,7 +122,7 @@ function Flight({ booking }) {
         </CheckedIn>
       )}
       <FlightFacts booking={booking} />
-      {showsForm && <Passengers control={control} />}
+      {showsForm && <Passengers form={form} />}
       <SafetySheet balloon={booking.balloon} operator={booking.providerName}>
         {showsForm && <Acknowledgement control={control} />}
       </SafetySheet>

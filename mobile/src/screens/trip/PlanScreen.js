@@ -27,6 +27,7 @@ import { useOffline } from '../../stores/connection';
 import { refreshQueries } from '../../stores/queries';
 import { useItinerary } from '../../stores/trip';
 import { Absent } from './Absent';
+import { useClearOnEdit } from './useClearOnEdit';
 
 function PlanFields({ control, firstDate }) {
   const { t } = useTranslation('trip');
@@ -77,7 +78,7 @@ function PlanForm({ item, usualDate, navigation }) {
   const [removing, setRemoving] = useState(false);
   const isBooking = Boolean(item?.bookingId);
   const date = item?.date ?? usualDate;
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(isBooking ? notesForm : planForm),
     defaultValues: {
       title: item?.title ?? '',
@@ -87,6 +88,7 @@ function PlanForm({ item, usualDate, navigation }) {
       notes: item?.notes ?? '',
     },
   });
+  const { control, handleSubmit, formState } = form;
 
   const finish = (message) => async () => {
     await refreshQueries('itinerary', 'bookings');
@@ -97,6 +99,7 @@ function PlanForm({ item, usualDate, navigation }) {
       item ? api.patch(`/itinerary/${item.id}`, fields) : api.post('/itinerary', fields),
     onSuccess: finish(t('plan.saved')),
   });
+  useClearOnEdit(form, save);
   const remove = useMutation({
     mutationFn: () => api.delete(`/itinerary/${item.id}`),
     onSuccess: finish(t('plan.removed')),
@@ -142,7 +145,10 @@ function PlanForm({ item, usualDate, navigation }) {
             variant="danger"
             title={t('plan.remove')}
             disabled={offline}
-            onPress={() => setRemoving(true)}
+            onPress={() => {
+              remove.reset();
+              setRemoving(true);
+            }}
           />
         )}
       </Stack>

@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { tastingToRate } from '#core/trip/ratePrompt.js';
+import { winesWithIds } from '#core/wine/flights.js';
 import { api } from '../../api';
 import { Button, Card, FoldingRow, IconTile, Stack, Text } from '../../components/ui';
 import { useNow } from '../../lib/clock';
+import { useCatalog } from '../../stores/catalog';
 import { personalStore } from '../../stores/device';
 import { useMyRatings } from '../../stores/ratings';
 import { useBookings } from '../../stores/trip';
@@ -15,11 +17,10 @@ export function RatePrompt() {
   const { t } = useTranslation('trip');
   const navigation = useNavigation();
   const { bookingIds, hydrated } = useAnswered();
-  const booking = tastingToRate(useBookings().data ?? [], {
-    ratings: useMyRatings(),
-    answeredIds: bookingIds,
-    now: useNow(),
-  });
+  const catalog = useCatalog();
+  const bookings = useBookings().data ?? [];
+  const known = { catalog, ratings: useMyRatings(), answeredIds: bookingIds, now: useNow() };
+  const booking = catalog && tastingToRate(bookings, known);
   if (!booking || !hydrated) return null;
 
   const dismiss = () => {
@@ -29,7 +30,7 @@ export function RatePrompt() {
   };
   const rate = () => {
     dismiss();
-    navigation.navigate('RateFlight', { id: booking.offeringId });
+    navigation.navigate('RateFlight', { id: booking.offeringId, bookingId: booking.id });
   };
   return (
     <Card highlighted>
@@ -39,7 +40,9 @@ export function RatePrompt() {
           <Text variant="subheading" level={2}>
             {t('prompt.title', { winery: booking.providerName })}
           </Text>
-          <Text color="softInk">{t('prompt.message', { count: booking.wineIds.length })}</Text>
+          <Text color="softInk">
+            {t('prompt.message', { count: winesWithIds(catalog, booking.wineIds).length })}
+          </Text>
         </Stack>
       </FoldingRow>
       <FoldingRow>

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { sum } from '#core/collections.js';
 import { isFlight } from '#core/trip/balloon.js';
-import { isAhead, isCalledOff, itemOfBooking } from '#core/trip/itinerary.js';
+import { tripCosts } from '#core/trip/costs.js';
+import { dayRows, isRowAhead } from '#core/trip/days.js';
+import { itemOfBooking } from '#core/trip/itinerary.js';
 import { nameOfItem } from '../../components/trip/wording';
 import { KIND_ICONS } from '../../components/trip/kindIcons';
 import { Timeline } from '../../components/trip/Timeline';
@@ -45,12 +46,13 @@ function Days({ items, navigation }) {
   const { t } = useTranslation('trip');
   const now = useNow();
   const [withPast, setWithPast] = useState(false);
-  const ahead = items.filter((item) => isAhead(item, now));
-  const shown = withPast ? items : ahead;
+  const rows = dayRows(items);
+  const ahead = rows.filter((row) => isRowAhead(row, now));
+  const shown = withPast ? rows : ahead;
   const open = ({ id, bookingId }) => navigation.navigate(bookingId ? 'BookingDetail' : 'Plan', { id });
   return (
     <Stack gap="sm">
-      {ahead.length < items.length && (
+      {ahead.length < rows.length && (
         <Button
           compact
           variant="quiet"
@@ -60,7 +62,7 @@ function Days({ items, navigation }) {
         />
       )}
       {shown.length ? (
-        <Timeline items={shown} onOpen={open} />
+        <Timeline items={items} rows={shown} onOpen={open} />
       ) : (
         <Placeholder icon="calendar-outline" title={t('trip.empty.title')} message={t('trip.empty.message')}>
           <Button title={t('findTasting')} onPress={() => navigation.navigate('Explore')} />
@@ -70,18 +72,14 @@ function Days({ items, navigation }) {
   );
 }
 
-/** Leads to every booking, and says what those still to come add up to. */
+/** Leads to every booking, and says what the trip adds up to. */
 function Costs({ bookings, navigation }) {
   const { t } = useTranslation('trip');
   const now = useNow();
-  const ahead = bookings.filter((booking) => !isCalledOff(booking) && isAhead(itemOfBooking(booking), now));
-  const costOf = (key, belongs) => {
-    const cents = sum(ahead.filter(belongs).map(({ amount }) => amount));
-    return cents > 0 && t(key, { amount: formatMoney(cents) });
-  };
   const costs = joinFacts(
-    costOf('trip.paid', ({ status }) => status !== 'requested'),
-    costOf('trip.requested', ({ status }) => status === 'requested'),
+    ...Object.entries(tripCosts(bookings, now)).map(
+      ([kind, cents]) => cents > 0 && t(`trip.${kind}`, { amount: formatMoney(cents) }),
+    ),
   );
   return (
     <RowCard
