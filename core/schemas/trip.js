@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { readClockFace } from '../trip/clockFace.js';
+import { parseTime } from '../catalog/typed.js';
 import { LEAST_KG, MOST_KG } from '../trip/balloon.js';
 import { passengerOfRow, poundsToKg } from '../trip/weights.js';
 import { clockTime, isoDate, requiredText, text } from './common.js';
@@ -33,7 +33,7 @@ export const notesForm = plan.pick({ notes: true });
 export const planForm = plan.extend({
   start: z
     .object({ time: z.string(), half: z.enum(['am', 'pm']) })
-    .transform(readClockFace)
+    .transform(({ time, half }) => parseTime(time, half))
     .pipe(clockTime),
 });
 
