@@ -42,7 +42,9 @@ export function BookingOutcome({ booking }) {
     <Notice
       tone="neutral"
       title={t('outcome.cancelled', { context: booking.cancelledBy })}
-      message={withNote(t(`outcome.${refundKey(booking)}`, refundFigures(booking)))}
+      message={withNote(
+        t(`outcome.${refundKey(booking)}`, { ...refundFigures(booking), context: booking.cancelledBy }),
+      )}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { isCalledOff } from '#core/booking/states.js';
+import { isCalledOff, isRequest } from '#core/booking/states.js';
 import { groupBy } from '#core/collections.js';
 import { dayRows } from '#core/trip/days.js';
 import { overlapsOf } from '#core/trip/itinerary.js';
@@ -13,7 +13,7 @@ import { KIND_ICONS } from './kindIcons';
 import { StatusTag } from './StatusTag';
 
 function timeOf({ item, part, at, night, nights }, t) {
-  if (part !== 'whole') return t(`timeline.${part}`, { time: formatTime(at), night, count: nights });
+  if (part !== 'whole') return t(`timeline.${part}`, { time: formatTime(at), night, nights });
   const minutes = (Date.parse(item.endsAt) - Date.parse(at)) / MINUTE;
   return joinFacts(formatTime(at), item.kind !== 'lodging' && minutes > 0 && formatDuration(minutes));
 }
@@ -41,14 +41,18 @@ function Entry({ row, items, isLast, onPress }) {
           <Text variant="label" color={off ? 'softInk' : 'amberInk'} tabular>
             {timeOf(row, t)}
           </Text>
-          {item.bookingId && <StatusTag status={item.status} />}
+          {item.bookingId && (isFirst || isRequest(item)) && <StatusTag status={item.status} />}
         </Row>
         <Text variant="subheading" color={off ? 'softInk' : 'ink'} style={off && styles.struck}>
           {heading}
         </Text>
         {Boolean(detail) && (
           <Text variant="caption" color="softInk">
-            {joinFacts(detail, item.partySize && t('guests', { count: item.partySize }))}
+            {joinFacts(
+              detail,
+              part === 'checkIn' && t('timeline.nights', { count: row.nights }),
+              item.partySize && t('guests', { count: item.partySize }),
+            )}
           </Text>
         )}
         {isFirst && Boolean(item.notes) && (

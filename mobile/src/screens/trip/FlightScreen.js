@@ -121,7 +121,7 @@ function Flight({ booking }) {
           )}
         </CheckedIn>
       )}
-      <FlightFacts booking={booking} />
+      {!(correcting && showsForm) && <FlightFacts booking={booking} />}
       {showsForm && <Passengers form={form} />}
       <SafetySheet balloon={booking.balloon} operator={booking.providerName}>
         {showsForm && <Acknowledgement control={control} />}
