@@ -189,10 +189,12 @@ test('four people and a dog plan three days from New York, and fog grounds their
   const { refundPayment } = processor;
   processor.refundPayment = async () => ({ status: 'failed', reason: 'expired_or_canceled_card' });
   await desk.goto('/desk');
-  await expect(group(desk, 'Golden Hour Flight')).toContainText(`Checked in${NAME}: 154 lb (70 kg)`);
-  await button(group(desk, 'Golden Hour Flight'), 'Cancel slot').click();
+  await desk.getByRole('button', { name: /Morning Thermal Balloons/ }).click();
+  const flight = screenOf(desk).getByRole('group', { name: /^Golden Hour Flight/ });
+  await expect(flight).toContainText(`Checked in${NAME}: 154 lb (70 kg)`);
+  await button(flight, 'Cancel slot').click();
   await desk.getByLabel('Reason (optional)').fill(FOG);
-  await button(desk, 'Cancel and refund everyone').click();
+  await button(desk, 'Cancel and refund $1,300').click();
   await expect(group(desk, 'Refunds that need attention')).toContainText(
     `$1,300 to ${NAME} failedThe processor said: expired or canceled card.`,
   );

@@ -1,8 +1,11 @@
 import { z } from 'zod';
-import { bookingOrder, nights, partySize } from './booking.js';
+import { bookingOrder, nights, partySize, staffExplanation } from './booking.js';
 import { text } from './common.js';
 
 export const MOST_MESSAGE = 2000;
+
+/** With the fingerprint of a preview, nothing is cancelled unless the outcome is still the one that it showed. */
+export const staffCancellation = staffExplanation.extend({ expectedFingerprint: text(100).optional() });
 
 export const newMessage = z
   .object({

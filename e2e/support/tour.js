@@ -151,7 +151,11 @@ export const TOURS = {
     { route: 'delete-account', shows: 'refunded' },
   ],
   concierge: [
-    { route: 'desk', shows: 'Cave and Library Tour', taps: [/June 12/, 'Cancel slot'] },
+    {
+      route: 'desk',
+      shows: 'Cave and Library Tour',
+      taps: [/June 12/, /First Light Balloons/, 'Cancel slot'],
+    },
     {
       route: 'desk/threads/:id',
       id: 'thread',

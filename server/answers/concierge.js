@@ -29,11 +29,31 @@ export const message = named('Message', {
   proposalAmount: cents.nullable(),
   proposalTitle: text.nullable(),
   proposalState: z.enum(['open', 'accepted', 'declined', 'withdrawn']).nullable(),
-  proposalObstacle: text.nullish().describe('The error code that accepting would meet now'),
+  proposalObstacle: text.nullish().describe('The error code that accepting would meet now, or date_closed'),
   proposalBookingId: text.optional(),
 });
 
 export const namedBooking = booking.extend({ travellerName: text.nullable() });
+
+export const deskSlot = named('DeskSlot', {
+  id: text,
+  title: text,
+  start: instant,
+  isNight: flag,
+  capacity: count,
+  booked: count,
+  closedBy: z.enum(['staff', 'date']).nullable(),
+  saleEnded: flag,
+  bookings: namedBooking.array(),
+});
+
+export const cancellationPreview = {
+  affected: namedBooking.extend({ refund: cents, nightsSlept: count }).array(),
+  used: namedBooking.array().describe('These have taken place, and are left alone'),
+  unsettledPayments: count.describe('Bookings still being paid for, which are refunded if they go through'),
+  refund: cents,
+  fingerprint: text,
+};
 
 export const staffLogEntry = named('StaffLogEntry', {
   id: text,

@@ -1,14 +1,51 @@
 import { z } from 'zod';
-import { bookingOrder, staffExplanation } from '#core/schemas/booking.js';
+import { sum } from '#core/collections.js';
+import { bookingOrder } from '#core/schemas/booking.js';
 import { id, idParams, isoDate } from '#core/schemas/common.js';
-import { inboxThread, namedBooking, thread, troubledRefund } from '../answers/concierge.js';
+import { staffCancellation } from '#core/schemas/concierge.js';
+import {
+  cancellationPreview,
+  deskSlot,
+  inboxThread,
+  namedBooking,
+  thread,
+  troubledRefund,
+} from '../answers/concierge.js';
 import { profile } from '../answers/taste.js';
 import { booking, item } from '../answers/trip.js';
-import { cancelSlot } from '../lib/bookings/staffCancel.js';
-import { bookingsOn, requestQueue, requestsOf, troubledRefunds } from '../lib/concierge/desk.js';
+import {
+  cancelForTraveller,
+  cancelSlot,
+  planBookingCancellation,
+  planSlotCancellation,
+} from '../lib/bookings/staffCancel.js';
+import { bookingsOn, namePlan, requestQueue, requestsOf, troubledRefunds } from '../lib/concierge/desk.js';
+import { closeOrReopen, providerDay } from '../lib/concierge/slots.js';
 import { listInbox, threadFor, threadWith } from '../lib/concierge/threads.js';
 import { listItinerary } from '../lib/itinerary/itinerary.js';
 import { readProfile } from '../lib/taste/profiles.js';
+
+const date = isoDate.refine((day) => day >= '2000' && day < '3000', 'is out of range');
+const slotParams = z.object({ id: bookingOrder.shape.slotId });
+
+const closing = (action, summary, closed) => ({
+  method: 'post',
+  path: `/desk/slots/:id/${action}`,
+  summary,
+  access: 'concierge',
+  params: slotParams,
+  handle: (context, { params }) => closeOrReopen(context, params.id, closed),
+});
+
+const previewing = (resource, params, plan) => ({
+  method: 'get',
+  path: `/desk/${resource}/:id/cancellation`,
+  summary: 'Whom cancelling would affect, and what it would refund',
+  access: 'concierge',
+  params,
+  answer: cancellationPreview,
+  handle: async (context, { params: { id } }) => namePlan(context, await plan(context, id)),
+});
 
 export default [
   {
@@ -53,20 +90,54 @@ export default [
   {
     method: 'get',
     path: '/desk/bookings',
-    summary: "A day's confirmed bookings",
+    summary: "A day's confirmed bookings, and the stays over its night",
     access: 'concierge',
-    query: z.object({ date: isoDate.refine((date) => date >= '2000' && date < '3000', 'is out of range') }),
+    query: z.object({ date }),
     answer: { bookings: namedBooking.array() },
     handle: async (context, { query }) => ({ bookings: await bookingsOn(context, query.date) }),
   },
+  previewing('bookings', idParams, planBookingCancellation),
+  {
+    method: 'post',
+    path: '/desk/bookings/:id/cancel',
+    summary: 'Cancel one booking, and refund what has not been used',
+    access: 'concierge',
+    params: idParams,
+    body: staffCancellation,
+    answer: { booking },
+    async handle(context, { params, body, res }) {
+      const booking = await cancelForTraveller(context, params.id, body);
+      res.locals.change = { refund: booking.refundAmount };
+      return { booking };
+    },
+  },
+  {
+    method: 'get',
+    path: '/desk/slots',
+    summary: "A provider's slots on a day, closed ones included, each with its parties",
+    access: 'concierge',
+    query: z.object({ providerId: id, date }),
+    answer: { slots: deskSlot.array() },
+    handle: async (context, { query }) => ({ slots: await providerDay(context, query) }),
+  },
+  closing('close', 'Stop selling a slot; its bookings stand', true),
+  closing('reopen', 'Sell a closed slot again, unless its date is closed', false),
+  previewing('slots', slotParams, planSlotCancellation),
   {
     method: 'post',
     path: '/desk/slots/:id/cancel',
-    summary: 'Close a slot, as for weather, and refund all its bookings',
+    summary: 'Close a slot, as for weather, cancel its bookings, and refund what has not been used',
     access: 'concierge',
-    params: z.object({ id: bookingOrder.shape.slotId }),
-    body: staffExplanation,
+    params: slotParams,
+    body: staffCancellation,
     answer: { bookings: booking.array() },
-    handle: async (context, { params, body }) => ({ bookings: await cancelSlot(context, params.id, body) }),
+    async handle(context, { params, body, res }) {
+      const bookings = await cancelSlot(context, params.id, body);
+      res.locals.change = {
+        references: bookings.map(({ reference }) => reference),
+        refund: sum(bookings.map(({ refundAmount }) => refundAmount)),
+      };
+      return { bookings };
+    },
   },
 ];

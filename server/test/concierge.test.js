@@ -1,6 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { setTimeout } from 'node:timers/promises';
+import { HOUR } from '#core/valley/time.js';
 import { aPayer, payments, seatsBooked, slotAt } from './support/bookings.js';
+import { aWinery } from './support/factories.js';
 import { serverFor } from './support/server.js';
 
 const SLOT = slotAt('larkspur-tasting', '2027-06-11', '14:00');
@@ -106,4 +109,72 @@ test('the inbox shows the last words, and who still waits for a reply once they 
   assert.deepEqual(await row(), ['Hello', 0, true]);
   await concierge.post(path, PROPOSAL);
   assert.deepEqual(await row(), ['Bench Tasting · Larkspur Bench Cellars', 0, false]);
+});
+
+test('a proposal that is withdrawn as it is accepted ends as one or the other', async (t) => {
+  const { server, traveller, concierge, path } = await chat(t);
+  const propose = async (day) => {
+    const proposalSlotId = slotAt('larkspur-tasting', `2027-07-${day}`, '14:00');
+    const { id } = (await concierge.post(path, { ...PROPOSAL, proposalSlotId })).body.message;
+    return {
+      accept: () => traveller.post(`/messages/${id}/accept`, { paymentMethodId: traveller.paymentMethodId }),
+      withdraw: () => concierge.post(`/messages/${id}/withdraw`),
+    };
+  };
+  const first = await propose(10);
+  await first.withdraw();
+  assert.equal((await first.accept()).body.error.code, 'proposal_withdrawn');
+
+  const states = ['withdrawn'];
+  for (let day = 11; day < 21; day += 1) {
+    const { accept, withdraw } = await propose(day);
+    const [accepted, withdrawn] = await Promise.all([accept(), setTimeout(day % 5).then(withdraw)]);
+    assert.deepEqual([accepted.status, withdrawn.status].sort(), [200, 409]);
+    states.push(accepted.status === 200 ? 'accepted' : 'withdrawn');
+  }
+  assert.deepEqual(
+    (await traveller.get(path)).body.messages.map(({ proposalState }) => proposalState),
+    states,
+  );
+  assert.equal((await payments(server)).length, states.filter((state) => state === 'accepted').length);
+});
+
+test('a proposal on a date that has since been closed says so, and is refused', async (t) => {
+  const { server, traveller, concierge, path } = await chat(t);
+  const { id } = (await concierge.post(path, PROPOSAL)).body.message;
+  await server.addToCatalog({ providers: [aWinery({ id: 'larkspur', closedDates: ['2027-06-11'] })] });
+  assert.equal((await traveller.get(path)).body.messages[0].proposalObstacle, 'date_closed');
+  const accepting = traveller.post(`/messages/${id}/accept`, { paymentMethodId: traveller.paymentMethodId });
+  for (const reply of [await accepting, await concierge.post(path, PROPOSAL)])
+    assert.match(reply.body.error.message, /^Closed on/);
+  assert.deepEqual(await payments(server), []);
+});
+
+test('a concierge writes first, and a waiting thread outlasts any number of newer ones', async (t) => {
+  const { server, traveller, concierge, path } = await chat(t);
+  await traveller.post(path, { body: 'Anyone there?' });
+  let latest;
+  for (let count = 0; count < 201; count += 1) {
+    server.clock.advance(1000);
+    latest = await server.signIn();
+    const { thread } = (await concierge.post('/desk/threads', { travellerId: latest.user.id })).body;
+    await concierge.post(`/threads/${thread.id}/messages`, { body: 'Welcome' });
+  }
+  assert.equal((await latest.post('/threads')).body.thread.unread, 1);
+  const { threads } = (await concierge.get('/desk')).body;
+  assert.deepEqual(
+    [threads.length, threads[0].lastWords, threads[1].travellerId],
+    [201, 'Anyone there?', latest.user.id],
+  );
+});
+
+test('an account sends 60 messages an hour, however many arrive at once', async (t) => {
+  const { server, traveller, concierge, path } = await chat(t);
+  const send = (sender) => sender.post(path, { body: 'Hello' });
+  const replies = await Promise.all(Array.from({ length: 65 }, () => send(traveller)));
+  const refusals = replies.filter(({ body }) => body.error).map(({ body }) => body.error.code);
+  assert.deepEqual(refusals, Array(5).fill('too_many_messages'));
+  assert.equal((await send(concierge)).status, 200);
+  server.clock.advance(HOUR);
+  assert.equal((await send(traveller)).status, 200);
 });

@@ -27,13 +27,13 @@ export async function proposalFields(context, user, proposal) {
   };
 }
 
-/** The code of the error that accepting a proposal would meet now, or null. */
+/** Why accepting a proposal would fail now, as an error's code or 'date_closed', or null. */
 async function obstacleTo(context, proposal) {
   try {
     const { terms } = await quoteBooking(context, orderOf(proposal));
     return terms.amount === proposal.proposalAmount ? null : 'price_changed';
   } catch (error) {
-    if (error instanceof ApiError) return error.code;
+    if (error instanceof ApiError) return error.details.closed ? 'date_closed' : error.code;
     throw error;
   }
 }

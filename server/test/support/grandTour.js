@@ -86,7 +86,13 @@ async function travel({ me, concierge }, round) {
     await me.get(path);
   for (const path of ['/desk', `/desk/threads/${thread.id}`, `/desk/bookings?date=${date}`])
     await concierge.get(path);
-  await concierge.post(`/desk/slots/${encodeURIComponent(slot.id)}/cancel`, { note: 'Smoke' });
+  await concierge.get(`/desk/slots?providerId=${flight.providerId}&date=${date}`);
+  const slotPath = `/desk/slots/${encodeURIComponent(slot.id)}`;
+  for (const action of ['close', 'reopen']) await concierge.post(`${slotPath}/${action}`);
+  for (const path of [slotPath, `/desk/bookings/${flight.id}`]) {
+    const { fingerprint } = await concierge.get(`${path}/cancellation`);
+    await concierge.post(`${path}/cancel`, { note: 'Smoke', expectedFingerprint: fingerprint });
+  }
   await me.delete(`/itinerary/${item.id}`);
   await me.delete(`/payment-methods/${paymentMethod.id}`);
 }

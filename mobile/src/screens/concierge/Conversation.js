@@ -36,6 +36,7 @@ export function Conversation({ thread, items }) {
   const { t } = useTranslation('concierge');
   const myId = useUser()?.id;
   const asTraveller = myId === thread.travellerId;
+  const empty = asTraveller ? 'empty' : 'emptyAtDesk';
   const query = useInfiniteQuery({
     queryKey: ['messages', thread.id],
     queryFn: async ({ pageParam }) =>
@@ -93,7 +94,11 @@ export function Conversation({ thread, items }) {
             messages.length ? (
               [...groupBy(messages, ({ sentAt }) => valleyDate(Date.parse(sentAt)))].map(day)
             ) : (
-              <Placeholder icon="chatbubbles-outline" title={t('empty.title')} message={t('empty.message')} />
+              <Placeholder
+                icon="chatbubbles-outline"
+                title={t(`${empty}.title`)}
+                message={t(`${empty}.message`)}
+              />
             )
           }
         </Loaded>

@@ -1,90 +1,96 @@
-// Who is coming where on one day, and calling a slot off.
+// Who is coming where on one day: the providers, and then one provider's slots.
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HORIZON_DAYS } from '#core/booking/schedule.js';
 import { groupBy, sum } from '#core/collections.js';
-import { isFlight } from '#core/trip/balloon.js';
+import { compareText, fold } from '#core/text.js';
 import { addDays, valleyDate } from '#core/valley/time.js';
 import { api } from '../../api';
-import { Party } from '../../components/concierge/Party';
-import { SlotHeading } from '../../components/concierge/SlotHeading';
-import { passengerLines } from '../../components/trip/flight';
-import { Button, Card, DatePicker, FoldingRow, Loaded, Section, Stack, Tag, Text } from '../../components/ui';
+import { KIND_ICONS } from '../../components/trip/kindIcons';
+import { DatePicker, Field, Loaded, RowCard, Section, Stack, Text } from '../../components/ui';
 import { useNow } from '../../lib/clock';
-import { formatMoment, formatMoney } from '../../lib/format';
-import { useOffline } from '../../stores/connection';
-import { SPACE } from '../../theme';
-import { ExplainDialog } from './ExplainDialog';
+import { joinFacts } from '../../lib/format';
+import { useCatalog } from '../../stores/catalog';
+import { ProviderDay } from './ProviderDay';
 import { useLive } from './useLive';
 
-function CheckInLine({ checkIn }) {
-  const { t } = useTranslation('concierge');
-  if (!checkIn) return <Tag tone="amber" title={t('notCheckedIn')} />;
-  return (
-    <>
-      <Tag tone="success" icon="checkmark" title={t('trip:checkIn.done')} />
-      <Text variant="caption" color="softInk">
-        {passengerLines(checkIn)}
-      </Text>
-    </>
+const MAX_UNBOOKED_SHOWN = 5;
+
+const sortedByName = (providers) => providers.sort((a, b) => compareText(fold(a.name), fold(b.name)));
+
+/** The providers that have parties, and once something is typed, those that match it with or without. */
+function findProviders(bookings, catalog, typed) {
+  const wanted = fold(typed).split(' ');
+  const matches = (...texts) => {
+    const words = fold(texts.join(' '));
+    return wanted.every((word) => words.includes(word));
+  };
+  const partiesOf = groupBy(bookings, ({ providerId }) => providerId);
+  const booked = [...partiesOf]
+    .map(([id, parties]) => {
+      const [{ providerName: name, providerType: type, phone }] = parties;
+      return { name, type, phone, ...catalog?.providerById.get(id), id, parties };
+    })
+    .filter(({ name, parties }) =>
+      parties.some((party) => matches(name, party.travellerName, party.reference)),
+    );
+  const unbooked = [...((typed.trim() && catalog?.providerById.values()) || [])].filter(
+    ({ id, name }) => !partiesOf.has(id) && matches(name),
   );
+  return [...sortedByName(booked), ...sortedByName(unbooked).slice(0, MAX_UNBOOKED_SHOWN)];
 }
 
-function BookedSlot({ bookings }) {
+function ProviderFinder({ date, typed, onType, onPick }) {
   const { t } = useTranslation('concierge');
-  const [asking, setAsking] = useState(false);
-  const [first] = bookings;
-  const { title, slotId } = first;
-  const words = {
-    title,
-    moment: formatMoment(first.start),
-    count: bookings.length,
-    total: formatMoney(sum(bookings.map(({ amount }) => amount))),
+  const catalog = useCatalog();
+  const query = useQuery({
+    queryKey: ['desk', date],
+    queryFn: () => api.get('/desk/bookings', { date }),
+    ...useLive(),
+  });
+  const row = ({ parties = [], ...provider }) => (
+    <RowCard
+      key={provider.id}
+      icon={KIND_ICONS[provider.type]}
+      title={provider.name}
+      caption={joinFacts(
+        t('parties', { count: parties.length }),
+        parties.length && t('guests', { count: sum(parties.map(({ partySize }) => partySize)) }),
+      )}
+      onPress={() => onPick(provider)}
+    />
+  );
+  const list = ({ bookings }) => {
+    const providers = findProviders(bookings, catalog, typed);
+    if (providers.length) return <Stack gap="sm">{providers.map(row)}</Stack>;
+    return <Text color="softInk">{t(typed.trim() ? 'noMatch' : 'noBookings')}</Text>;
   };
   return (
-    <Card role="group" aria-label={title}>
-      <FoldingRow style={styles.top}>
-        <Stack grow>
-          <SlotHeading booking={first} />
-        </Stack>
-        <Button
-          compact
-          variant="quiet"
-          title={t('callOff.button')}
-          disabled={useOffline()}
-          onPress={() => setAsking(true)}
-          style={styles.callOff}
-        />
-      </FoldingRow>
-      {bookings.map((booking) => (
-        <Party key={booking.id} booking={booking}>
-          {isFlight(booking) && <CheckInLine checkIn={booking.checkIn} />}
-        </Party>
-      ))}
-      {asking && (
-        <ExplainDialog
-          path={`/desk/slots/${encodeURIComponent(slotId)}/cancel`}
-          title={t('callOff.question', words)}
-          message={t('callOff.message', words)}
-          confirmTitle={t('callOff.confirm')}
-          done={t('callOff.done', words)}
-          onClose={() => setAsking(false)}
-        />
-      )}
-    </Card>
+    <>
+      <Field
+        icon="search"
+        label={t('find')}
+        hint={t('findHint')}
+        autoCorrect={false}
+        value={typed}
+        onChangeText={onType}
+      />
+      <Loaded query={query} shape="row">
+        {list}
+      </Loaded>
+    </>
   );
 }
 
 export function DayList() {
   const { t } = useTranslation('concierge');
   const today = valleyDate(useNow());
-  const [date, setDate] = useState(today);
-  const query = useQuery({
-    queryKey: ['desk', date],
-    queryFn: () => api.get('/desk/bookings', { date }),
-    ...useLive(),
-  });
+  const [chosenDate, setDate] = useState(today);
+  const [typed, setTyped] = useState('');
+  const [provider, setProvider] = useState(null);
+  // A desk is often left open overnight.
+  const date = chosenDate < today ? today : chosenDate;
   return (
     <Section title={t('day')}>
       <DatePicker
@@ -94,22 +100,11 @@ export function DayList() {
         last={addDays(today, HORIZON_DAYS)}
         onChange={setDate}
       />
-      <Loaded query={query} shape="row">
-        {({ bookings }) =>
-          bookings.length ? (
-            [...groupBy(bookings, ({ slotId }) => slotId)].map(([slotId, ofSlot]) => (
-              <BookedSlot key={slotId} bookings={ofSlot} />
-            ))
-          ) : (
-            <Text color="softInk">{t('noBookings')}</Text>
-          )
-        }
-      </Loaded>
+      {provider ? (
+        <ProviderDay provider={provider} date={date} onBack={() => setProvider(null)} />
+      ) : (
+        <ProviderFinder date={date} typed={typed} onType={setTyped} onPick={setProvider} />
+      )}
     </Section>
   );
 }
-
-const styles = {
-  top: { alignItems: 'flex-start' },
-  callOff: { marginVertical: -SPACE.md, marginHorizontal: -SPACE.md },
-};

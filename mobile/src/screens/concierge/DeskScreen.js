@@ -7,6 +7,7 @@ import { useIsDesk } from '../../theme';
 import { DayList } from './DayList';
 import { Request } from './Request';
 import { useLive } from './useLive';
+import { WriteButton } from './WriteButton';
 
 function InboxRow({ thread: { travellerName, lastMessageAt, lastWords, unread, awaitsReply }, onPress }) {
   const { t } = useTranslation('concierge');
@@ -64,7 +65,11 @@ export function DeskScreen({ navigation }) {
         )}
         <Section title={t('requests')}>
           {listOr(
-            requests.map((booking) => <Request key={booking.id} booking={booking} />),
+            requests.map((booking) => (
+              <Request key={booking.id} booking={booking}>
+                <WriteButton booking={booking} />
+              </Request>
+            )),
             'noRequests',
           )}
         </Section>

@@ -6,17 +6,18 @@ import { api } from '../../api';
 import { ConfirmDialog, Field, toast } from '../../components/ui';
 import { refreshQueries } from '../../stores/queries';
 
-/** Asks before travellers are given bad news, and posts the reason that they will read to `path`. */
-export function ExplainDialog({ path, done, onClose, ...dialog }) {
+/** Asks before travellers are given bad news, and posts the reason that they will read to `path`, with `fields`. */
+export function ExplainDialog({ path, fields, done, onRefused, onClose, children, ...dialog }) {
   const { t } = useTranslation('concierge');
   const [note, setNote] = useState('');
   const sending = useMutation({
-    mutationFn: () => api.post(path, { note }),
+    mutationFn: () => api.post(path, { ...fields, note }),
     onSuccess() {
       toast(done, { tone: 'info' });
       onClose();
     },
-    onSettled: () => refreshQueries('desk'),
+    onError: (error) => error.status && onRefused?.(),
+    onSettled: () => refreshQueries('desk', 'slots', 'availability'),
   });
   return (
     <ConfirmDialog
@@ -28,6 +29,7 @@ export function ExplainDialog({ path, done, onClose, ...dialog }) {
       onClose={onClose}
       {...dialog}
     >
+      {children}
       <Field
         multiline
         label={t('reason')}

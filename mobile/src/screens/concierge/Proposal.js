@@ -20,6 +20,7 @@ import {
   Stack,
   Tag,
   Text,
+  toast,
 } from '../../components/ui';
 import { useNow } from '../../lib/clock';
 import { formatMoment, formatMoney } from '../../lib/format';
@@ -30,7 +31,13 @@ import { refreshAfterBooking } from '../../stores/trip';
 import { CardChooser } from '../booking/CardChooser';
 import { useChosenCardId } from '../booking/useCards';
 
-const TONE = { open: 'amber', accepted: 'success', declined: 'neutral', lapsed: 'neutral' };
+const TONE = {
+  open: 'amber',
+  accepted: 'success',
+  declined: 'neutral',
+  withdrawn: 'neutral',
+  lapsed: 'neutral',
+};
 
 function Answer({ message: { id, proposalAmount: amount } }) {
   const { t } = useTranslation('concierge');
@@ -60,6 +67,26 @@ function Answer({ message: { id, proposalAmount: amount } }) {
         />
       </FoldingRow>
     </>
+  );
+}
+
+function Withdrawal({ message: { id } }) {
+  const { t } = useTranslation('concierge');
+  const withdrawal = useMutation({
+    mutationFn: () => api.post(`/messages/${id}/withdraw`),
+    // A toast, since the card that refuses has usually just been answered.
+    onError: (error) => toast(error.message, { tone: 'danger' }),
+    onSettled: () => refreshQueries('messages'),
+  });
+  return (
+    <Button
+      compact
+      variant="secondary"
+      title={t('proposal.withdraw')}
+      busy={withdrawal.isPending}
+      disabled={useOffline()}
+      onPress={() => withdrawal.mutate()}
+    />
   );
 }
 
@@ -101,6 +128,7 @@ export function Proposal({ message, items, answerable }) {
       {isOpen && item && <Clashes items={overlapsOf(item, items)} />}
       {isOpen && answerable && <Answer message={message} />}
       {isOpen && item && amount > 0 && <RefundTerms offering={offering} start={start} now={now} />}
+      {(isOpen || state === 'lapsed') && !answerable && <Withdrawal message={message} />}
       {bookingId && answerable && (
         <Button
           compact

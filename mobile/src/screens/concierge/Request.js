@@ -1,28 +1,33 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isConfirmed } from '#core/booking/states.js';
 import { api } from '../../api';
 import { Party } from '../../components/concierge/Party';
 import { SlotHeading } from '../../components/concierge/SlotHeading';
 import { formatDeadline } from '../../components/trip/wording';
-import { Button, Card, Row, Tag, toast } from '../../components/ui';
+import { Button, Card, Notice, Row, Tag, toast } from '../../components/ui';
 import { formatMoney } from '../../lib/format';
 import { useOffline } from '../../stores/connection';
 import { refreshQueries } from '../../stores/queries';
 import { ExplainDialog } from './ExplainDialog';
 
+// The server asks before it charges for a place that is archived or closed.
+const isDoubt = (error) => ['offering_withdrawn', 'date_closed'].includes(error?.code);
+
 /** A pending request, for a concierge to answer. Outcomes are toasts, since an answered card is gone. */
-export function Request({ booking }) {
+export function Request({ booking, children }) {
   const { t } = useTranslation('concierge');
   const { id, title, amount, paymentPending } = booking;
   const [declining, setDeclining] = useState(false);
+  const [doubt, setDoubt] = useState(null);
   const confirm = useMutation({
-    mutationFn: () => api.post(`/bookings/${id}/confirm`),
-    onSuccess: ({ booking: { status } }) =>
-      status === 'confirmed'
+    mutationFn: () => api.post(`/bookings/${id}/confirm`, { anyway: Boolean(doubt) }),
+    onSuccess: (answer) =>
+      isConfirmed(answer.booking)
         ? toast(t('request.confirmed', { title }))
         : toast(t('request.refused', { title }), { tone: 'danger' }),
-    onError: (error) => toast(error.message, { tone: 'danger' }),
+    onError: (error) => (isDoubt(error) ? setDoubt(error.message) : toast(error.message, { tone: 'danger' })),
     onSettled: () => refreshQueries('desk'),
   });
   const disabled = useOffline() || confirm.isPending || paymentPending;
@@ -40,10 +45,15 @@ export function Request({ booking }) {
             : t('request.lapses', { moment: formatDeadline(booking.expiresAt) })
         }
       />
+      {doubt && <Notice tone="danger" message={doubt} />}
       <Row wrap>
         <Button
           compact
-          title={t(amount ? 'request.charge' : 'request.confirm', { total: formatMoney(amount) })}
+          title={t(amount ? 'request.charge' : 'request.confirm', {
+            total: formatMoney(amount),
+            context: doubt && 'anyway',
+          })}
+          variant={doubt ? 'danger' : 'primary'}
           busy={confirm.isPending}
           disabled={disabled}
           onPress={() => confirm.mutate()}
@@ -55,6 +65,7 @@ export function Request({ booking }) {
           disabled={disabled}
           onPress={() => setDeclining(true)}
         />
+        {children}
       </Row>
       {declining && (
         <ExplainDialog

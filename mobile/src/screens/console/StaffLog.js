@@ -5,14 +5,29 @@ import { api } from '../../api';
 import { Pager } from '../../components/console/Pager';
 import { Table } from '../../components/console/Table';
 import { Loaded, Placeholder, Section } from '../../components/ui';
-import { formatMoment } from '../../lib/format';
+import { formatMoment, formatMoney, joinFacts } from '../../lib/format';
 import { useOpenEditor } from './records';
 
-// What is logged besides catalog edits. Anything else is shown as its request.
-const NAMED_WRITE = /\/(photos|confirm|decline|cancel)\b/;
+const EDITABLE = ['providers', 'wines', 'offerings'];
+
+function wordsOf(t, { path, change }) {
+  if (!change) return t('log.other', { context: path.split('/')[1], path });
+  const { action, kind, name, fields = [], start, reference, references, amount, refund } = change;
+  const labels = fields.map((field) =>
+    t([`log.field.${field}`, `console:field.${field}.label`], { defaultValue: field }),
+  );
+  return joinFacts(
+    t(`log.${action}`, { context: kind, name, reference }),
+    start && formatMoment(start),
+    [...new Set(labels)].join(', '),
+    references?.join(', '),
+    amount && formatMoney(amount),
+    refund && t('log.refund', { total: formatMoney(refund) }),
+  );
+}
 
 export function StaffLog({ onTurn }) {
-  const { t } = useTranslation('console');
+  const { t } = useTranslation('concierge');
   const openEditor = useOpenEditor();
   const [page, setPage] = useState(1);
   const log = useQuery({
@@ -21,31 +36,28 @@ export function StaffLog({ onTurn }) {
     gcTime: 0,
   });
 
-  const rowOf = ({ id, at, method, path, displayName, email, change }) => ({
-    id,
-    cells: [
-      change
-        ? t(`log.${change.action}`, { name: change.name })
-        : t('log.other', { context: NAMED_WRITE.exec(path)?.[1], method, path }),
-      displayName || email || t('log.formerStaff'),
-      formatMoment(at),
-    ],
-    onPress: change && (() => openEditor(change.kind, change.id)),
-  });
+  const rowOf = (entry) => {
+    const { id, at, displayName, email, change } = entry;
+    return {
+      id,
+      cells: [wordsOf(t, entry), displayName || email || t('log.formerStaff'), formatMoment(at)],
+      onPress: EDITABLE.includes(change?.kind) ? () => openEditor(change.kind, change.id) : undefined,
+    };
+  };
   const turnTo = (next) => {
     setPage(next);
     onTurn();
   };
 
   return (
-    <Section title={t('section.log')} subtitle={t('log.about')}>
+    <Section title={t('console:section.log')} subtitle={t('log.about')}>
       <Loaded query={log}>
         {({ entries, hasMore }) =>
           entries.length ? (
             <>
               <Table
-                label={t('section.log')}
-                headings={['what', 'who', 'when'].map((column) => t(`column.${column}`))}
+                label={t('console:section.log')}
+                headings={['what', 'who', 'when'].map((column) => t(`console:column.${column}`))}
                 rows={entries.map(rowOf)}
               />
               <Pager page={page} hasMore={hasMore} onChange={turnTo} />
