@@ -1,4 +1,4 @@
-// Prices and times as people type them, in a console field or a spreadsheet cell.
+// Prices, times and web addresses as people type them, in a console field or a spreadsheet cell.
 const PLAIN = /^(\d+)(?:[.,](\d\d?))?$/;
 const COMMA_THOUSANDS = /^(\d{1,3}(?:,\d{3})+)(?:\.(\d\d?))?$/;
 const DOT_THOUSANDS = /^(\d{1,3}(?:\.\d{3})+),(\d\d?)$/;
@@ -21,6 +21,8 @@ export function parseDollars(typed, { decimalComma = false } = {}) {
     PLAIN.exec(amount) ?? COMMA_THOUSANDS.exec(amount) ?? DOT_THOUSANDS.exec(amount) ?? [];
   return dollars && Number(dollars.replace(/\D/g, '') + cents.padEnd(2, '0'));
 }
+
+export const withScheme = (address) => (/^[a-z]+:/i.test(address) ? address : `https://${address}`);
 
 function partsOf(typed) {
   const [, hours, minutes = '00', half] = TIME.exec(typed.trim()) ?? [];

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { parseDollars, parseTime } from './typed.js';
+import { parseDollars, parseTime, parseTimes } from './typed.js';
 
 test('every price reads back to the cent, as Americans and as Germans write it', () => {
   fc.assert(
@@ -38,4 +38,24 @@ test('times are read on either clock', () => {
   for (const [typed, time] of Object.entries(read)) assert.equal(parseTime(typed), time);
   for (const typed of ['2:30', '24:00', '13pm', '10:60', '10:5', 'noonish', ''])
     assert.equal(parseTime(typed), undefined, typed);
+});
+
+test('a chosen half of the day settles a bare hour, and only that', () => {
+  const read = (typed) => parseTime(typed, 'pm');
+  assert.deepEqual(['2', '230', '2 30', '12', '14:30', '0:15', '9 am', '25'].map(read), [
+    ...['14:00', '14:30', '14:30', '12:00', '14:30', '00:15', '09:00'],
+    undefined,
+  ]);
+});
+
+test('a list is not read if one of its times may have lost its "pm"', () => {
+  for (const typed of ['2:30 pm, 5:30', '5:30, 7 pm', '11:00, 5:30', '14:30;5:30', '7 pm, 10', '10, soon'])
+    assert.equal(parseTimes(typed), undefined, typed);
+  const read = {
+    '10:00, 2:30 pm': '10:00 14:30',
+    '6:30;18:00': '06:30 18:00',
+    '14:00|9:00': '14:00 09:00',
+    '5 pm, 06:30': '17:00 06:30',
+  };
+  for (const [typed, times] of Object.entries(read)) assert.equal(parseTimes(typed).join(' '), times);
 });

@@ -76,6 +76,9 @@ export const defaultsOf = ({ shape }) =>
     Object.entries(shape).map(([name, rule]) => [name, rule.safeParse(undefined).data ?? null]),
   );
 
+/** What a field holds, such as 'string' or 'array', whether or not it may be left out. */
+export const typeOf = ({ def }) => (def.innerType ? typeOf(def.innerType) : def.type);
+
 export const providerEdit = providerFields.refine(({ lat, lng }) => (lat === null) === (lng === null), {
   path: ['lat'],
   error: 'needs both a latitude and a longitude',

@@ -66,13 +66,3 @@ export const packedTable = named('PackedTable', { count, columns: z.record(text,
 export const consoleRow = z
   .looseObject({ id: text, name: text, state: z.enum(RECORD_STATES) })
   .meta({ id: 'ConsoleRow' });
-
-export const staffLogEntry = named('StaffLogEntry', {
-  id: text,
-  at: instant,
-  method: text,
-  path: text,
-  displayName: text.nullable(),
-  email: text.nullable(),
-  change: z.object({ action: text, kind: text, id: text, name: text }).optional(),
-});

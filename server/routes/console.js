@@ -8,16 +8,46 @@ import {
   wineEdit,
 } from '#core/schemas/catalog.js';
 import { idParams } from '#core/schemas/common.js';
-import { consoleRow, offeringRecord, providerRecord, slot, staffLogEntry, wine } from '../answers/catalog.js';
+import { consoleRow, offeringRecord, providerRecord, slot, wine } from '../answers/catalog.js';
 import { count, flag, text } from '../answers/common.js';
+import { staffLogEntry } from '../answers/concierge.js';
+import { updateAffected } from '../lib/catalog/bookingsAffected.js';
 import { createRecord, setActive, updateRecord } from '../lib/catalog/editing.js';
 import { findRecords, openRecord } from '../lib/catalog/listing.js';
 import { OFFERINGS, PROVIDERS, WINES } from '../lib/catalog/records.js';
-import { readStaffLog } from '../lib/staffLog.js';
+import { changedFields, readStaffLog } from '../lib/staffLog.js';
 
 const rows = consoleRow.array();
 const page = { rows, total: count, hasMore: flag, counts: z.record(text, count) };
 const overbookedSlots = slot.omit({ offeringId: true }).array();
+
+const affected = {
+  outdatedBookings: count.describe('Upcoming bookings made under another place, wines or flight details'),
+  bookingsOnClosedDates: count,
+};
+
+const withoutDefaults = (schema, names) =>
+  schema.safeExtend(
+    Object.fromEntries(
+      names
+        .filter((name) => name in schema.shape)
+        .map((name) => [name, schema.shape[name].unwrap().optional()]),
+    ),
+  );
+
+// A program that does not know these fields must not clear them.
+const KEPT_IF_LEFT_OUT = ['email', 'website', 'closedDates', 'private', 'checkOut'];
+
+const bookingsRouteFor = (kind) => ({
+  method: 'post',
+  path: `/console/${kind.table}/:id/update-bookings`,
+  summary:
+    'Give upcoming bookings the place, wines and flight details as they now are, and mail their travellers',
+  params: idParams,
+  body: z.object({ revision }),
+  answer: { updatedBookings: count },
+  handle: (context, { params, body }) => updateAffected(context, kind, params.id, body.revision),
+});
 
 /** `opened` and `saved` are what comes with the record when it is opened and when it is saved. */
 function routesFor(kind, { schema, noun, record, opened, saved }) {
@@ -66,9 +96,13 @@ function routesFor(kind, { schema, noun, record, opened, saved }) {
       path: `${path}/:id`,
       summary: `Replace ${noun}; 409 edited_elsewhere if its revision has moved`,
       params: idParams,
-      body: schema.safeExtend({ revision }),
+      body: withoutDefaults(schema, KEPT_IF_LEFT_OUT).safeExtend({ revision }),
       answer: { record, ...saved },
-      handle: (context, { params, body }) => updateRecord(context, kind, params.id, body),
+      async handle(context, { params, body, res }) {
+        const { before, ...answer } = await updateRecord(context, kind, params.id, body);
+        res.locals.change = { fields: changedFields(before, answer.record) };
+        return answer;
+      },
     },
     activation('archive', `Hide ${noun} from travellers`, false),
     activation('restore', `Show ${noun} again`, true),
@@ -80,15 +114,19 @@ export default [
     schema: providerEdit,
     noun: 'a provider',
     record: providerRecord,
-    opened: { wines: rows, offerings: rows },
+    opened: { wines: rows, offerings: rows, ...affected },
   }),
+  bookingsRouteFor(PROVIDERS),
   ...routesFor(WINES, { schema: wineEdit, noun: 'a wine', record: wine }),
   ...routesFor(OFFERINGS, {
-    schema: offeringEdit,
+    // Left out, the price unit is the provider's usual one.
+    schema: withoutDefaults(offeringEdit, ['priceUnit']),
     noun: 'an offering',
     record: offeringRecord,
+    opened: { wines: rows, ...affected },
     saved: { overbookedSlots },
   }),
+  bookingsRouteFor(OFFERINGS),
   {
     method: 'get',
     path: '/console/log',

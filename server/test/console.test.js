@@ -3,15 +3,7 @@ import { test } from 'node:test';
 import { withoutEstimates } from '#core/catalog/catalog.js';
 import { slotIdOf } from '#core/booking/schedule.js';
 import { EVERY_DAY } from '#core/catalog/vocabulary.js';
-import { serverFor } from './support/server.js';
-
-async function consoleFor(t) {
-  const server = await serverFor(t);
-  const editor = await server.signIn({ role: 'editor', displayName: 'Edith' });
-  const open = async (path) => (await editor.get(`/console/${path}`)).body.record;
-  const edit = async (path, changes) => editor.put(`/console/${path}`, { ...(await open(path)), ...changes });
-  return { server, editor, open, edit, live: () => server.context.catalog.current };
-}
+import { consoleFor } from './support/editor.js';
 
 const refusal = ({ status, body }) => [status, body.error.field];
 

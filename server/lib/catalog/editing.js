@@ -1,5 +1,5 @@
 // An editor's changes. Each names the revision that it was made on, so that nobody's work is overwritten.
-import { offeringFault } from '#core/schemas/catalog.js';
+import { offeringFault, usualPriceUnit } from '#core/schemas/catalog.js';
 import { completeWine } from '#core/taste/varietals.js';
 import { ApiError, found, invalidInput } from '../errors.js';
 import { newId } from '../ids.js';
@@ -22,11 +22,12 @@ const WRITERS = {
     await saveWines(tx, [completeWine(wine)]);
   },
 
-  async offerings(tx, offering, { before, now }) {
-    if (before && before.providerId !== offering.providerId)
+  async offerings(tx, fields, { before, now }) {
+    if (before && before.providerId !== fields.providerId)
       throw invalidInput('providerId', 'cannot be changed');
-    const provider = await readRecord(tx, PROVIDERS, offering.providerId);
+    const provider = await readRecord(tx, PROVIDERS, fields.providerId);
     if (!provider) throw invalidInput('providerId', 'is not a provider');
+    const offering = { priceUnit: usualPriceUnit(provider), ...fields };
     const fault = offeringFault(offering, provider);
     if (fault) throw invalidInput(fault.field, fault.problem);
     for (const wineId of offering.wineIds)
@@ -45,7 +46,7 @@ async function changeRecord({ db, catalog }, kind, id, change) {
   return answer;
 }
 
-async function readAtRevision(tx, kind, id, revision) {
+export async function readAtRevision(tx, kind, id, revision) {
   const current = found(await readRecord(tx, kind, id), 'record');
   if (current.revision === revision) return current;
   throw new ApiError(409, 'edited_elsewhere', 'Someone else changed this record after you opened it.', {
@@ -63,7 +64,8 @@ export function createRecord(context, kind, fields) {
 export const updateRecord = (context, kind, id, { revision, ...fields }) =>
   changeRecord(context, kind, id, async (tx) => {
     const before = await readAtRevision(tx, kind, id, revision);
-    return WRITERS[kind.table](tx, { ...before, ...fields }, { before, now: context.now() });
+    const told = await WRITERS[kind.table](tx, { ...before, ...fields }, { before, now: context.now() });
+    return { before, ...told };
   });
 
 /** Archives or restores. Bookings and ratings that point at the record stand either way. */

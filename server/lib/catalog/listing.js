@@ -3,7 +3,8 @@ import { wineTitle } from '#core/catalog/catalog.js';
 import { byId, oncePer } from '#core/collections.js';
 import { compareText, fold } from '#core/text.js';
 import { found } from '../errors.js';
-import { PROVIDERS, readRecord } from './records.js';
+import { countAffected } from './bookingsAffected.js';
+import { OFFERINGS, readRecord, WINES } from './records.js';
 
 const PAGE_SIZE = 30;
 
@@ -94,10 +95,16 @@ export async function findRecords(context, { table }, { q, state, type, page }) 
   };
 }
 
-/** A record for its form. A provider comes with its wines and offerings. */
+/** A record for its form. A provider comes with its wines and offerings, and an offering with what it pours. */
 export async function openRecord(context, kind, id) {
   const record = found(await readRecord(context.db, kind, id), 'record');
-  if (kind !== PROVIDERS) return { record };
+  if (kind === WINES) return { record };
+  const opened = { record, ...(await countAffected(context, kind, record)) };
+  if (kind === OFFERINGS)
+    return {
+      ...opened,
+      wines: await latestRows(context, 'wines', ({ row }) => record.wineIds.includes(row.id)),
+    };
   const own = (table) => latestRows(context, table, ({ parentId }) => parentId === id);
-  return { record, wines: await own('wines'), offerings: await own('offerings') };
+  return { ...opened, wines: await own('wines'), offerings: await own('offerings') };
 }

@@ -1,8 +1,6 @@
 // Each kind of catalog record, and how it lies in a row. Its fields and their defaults come from its schema.
 import { z } from 'zod';
-import { defaultsOf, offeringEdit, providerFields, wineEdit } from '#core/schemas/catalog.js';
-
-const typeOf = ({ def }) => (def.innerType ? typeOf(def.innerType) : def.type);
+import { defaultsOf, offeringEdit, providerFields, typeOf, wineEdit } from '#core/schemas/catalog.js';
 
 /** `derived` are the fields that the server fills in. */
 function recordKind(table, edited, derived) {

@@ -1,5 +1,5 @@
 // Readers that turn a cell, as people type it, into a value. The catalog's schemas then judge the value.
-import { parseDollars, parseTime } from '#core/catalog/typed.js';
+import { parseDollars, parseTime, parseTimes } from '#core/catalog/typed.js';
 import { fold } from '#core/text.js';
 import { refuse } from './refusal.js';
 
@@ -58,9 +58,12 @@ export const listOf = (readItem) => (cell) =>
     .filter(Boolean)
     .flatMap(readItem);
 
-export const times = listOf(
-  (item) => parseTime(item) ?? refuse('is not a list of times, such as 10:00;14:30 or 10am;2:30pm'),
-);
+export const time = (cell) => parseTime(cell) ?? refuse('is not a time, such as 11:00 or 11am');
+
+export const times = (cell) =>
+  parseTimes(cell) ?? refuse('is not a clear list of times, such as 10:00;14:30 or 10am;2:30pm');
+
+export const dates = listOf(asWritten);
 
 function weekday(name) {
   const start = fold(name).replace(/s$/, '');

@@ -1,19 +1,24 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { isStay, USUAL_CHECK_IN } from '#core/booking/terms.js';
 import { byId } from '#core/collections.js';
 import { PRICE_UNITS, TASTING_TYPES } from '#core/catalog/vocabulary.js';
+import { usualPriceUnit } from '#core/schemas/catalog.js';
+import { ClosedDatesPart } from '../../components/console/ClosedDatesPart';
 import { Beside, Check, Choice, Entry, FormPart, NumberEntry } from '../../components/console/fields';
-import { SchedulePart } from '../../components/console/SchedulePart';
 import { Failure, Notice } from '../../components/ui';
 import { formatMoment } from '../../lib/format';
-import { BLANK_FLIGHT, BLANK_TEMPLATE } from './drafts';
+import { AffectedBookings } from './AffectedBookings';
+import { BLANK_FLIGHT, BLANK_TEMPLATE, timesAsText } from './drafts';
 import { EditorFrame, OpenedRecord } from './EditorFrame';
 import { ProviderChooser } from './ProviderChooser';
 import { useRecord } from './records';
+import { SchedulePart } from './SchedulePart';
 import { useRecordEditor } from './useRecordEditor';
 
 const MOST_SLOTS_NAMED = 3;
+const BLANK_NIGHT = { ...BLANK_TEMPLATE, times: timesAsText([USUAL_CHECK_IN]) };
 
 function Overbooked({ slots }) {
   const { t } = useTranslation('console');
@@ -30,10 +35,15 @@ function Overbooked({ slots }) {
   );
 }
 
-function TastingPart({ wines }) {
+/** The wines that the saved offering pours are listed too, so that another winery's can be taken off. */
+function TastingPart({ wines, offeringId }) {
   const { t } = useTranslation('console');
   const poured = useWatch({ name: 'wineIds' });
-  const offered = byId(wines.filter(({ id, state }) => state === 'live' || poured.includes(id)));
+  const saved = useRecord('offerings', offeringId).data?.wines ?? [];
+  const offered = byId([
+    ...wines.filter(({ id, state }) => state === 'live' || poured.includes(id)),
+    ...saved,
+  ]);
   return (
     <FormPart title={t('part.tasting')}>
       <Choice
@@ -65,6 +75,18 @@ function FlightPart() {
   );
 }
 
+/** Takes away what only an earlier choice of provider could have, and sets what this one usually has. */
+function startFor(form, provider) {
+  const { type } = provider;
+  form.setValue('wineIds', []);
+  form.setValue('balloon', type === 'balloon' ? (form.getValues('balloon') ?? BLANK_FLIGHT) : null);
+  if (type !== 'winery') form.setValue('tastingType', null);
+  if (!provider.isPartner) form.setValue('exclusive', false);
+  if (type === 'lodging' || isStay(form.getValues())) form.setValue('priceUnit', usualPriceUnit(provider));
+  if (type === 'lodging' && form.getValues('slotTemplates.0.times') === '')
+    form.setValue('slotTemplates.0.times', BLANK_NIGHT.times);
+}
+
 function OfferingEditor({ opened }) {
   const { t } = useTranslation('console');
   const editor = useRecordEditor('offerings', opened);
@@ -77,19 +99,26 @@ function OfferingEditor({ opened }) {
   const provider = data?.record;
   const type = provider?.type;
 
-  // Choosing a provider of another type takes away what only the earlier type can have.
+  const stay = isStay({ priceUnit });
+
+  const startedFor = useRef(record.id && providerId);
   useEffect(() => {
-    if (!type) return;
-    form.setValue('balloon', type === 'balloon' ? (form.getValues('balloon') ?? BLANK_FLIGHT) : null);
-    if (type !== 'lodging' && form.getValues('priceUnit') === 'night') form.setValue('priceUnit', 'person');
-  }, [form, type]);
+    if (!provider || startedFor.current === provider.id) return;
+    startedFor.current = provider.id;
+    startFor(form, provider);
+  }, [form, provider]);
 
   return (
     <EditorFrame
       editor={editor}
       title={record.title}
       subtitle={provider?.name}
-      notice={<Overbooked slots={editor.overbookedSlots} />}
+      notice={
+        <>
+          <Overbooked slots={editor.overbookedSlots} />
+          <AffectedBookings editor={editor} />
+        </>
+      }
     >
       <Failure error={error} />
       <FormPart title={t('part.about')}>
@@ -113,14 +142,20 @@ function OfferingEditor({ opened }) {
         </Beside>
         <Beside>
           <NumberEntry name="maxParty" />
-          <NumberEntry name="durationMin" />
+          {stay ? (
+            <Entry key="checkOut" name="checkOut" autoCorrect={false} autoCapitalize="none" />
+          ) : (
+            <NumberEntry key="durationMin" name="durationMin" />
+          )}
           <NumberEntry name="cancelHours" />
         </Beside>
         <Check name="instantBook" />
+        <Check name="private" />
       </FormPart>
-      {type === 'winery' && <TastingPart wines={data.wines} />}
+      {type === 'winery' && <TastingPart wines={data.wines} offeringId={record.id} />}
       {balloon && <FlightPart />}
-      <SchedulePart blank={BLANK_TEMPLATE} inRooms={priceUnit === 'night'} />
+      <SchedulePart blank={stay ? BLANK_NIGHT : BLANK_TEMPLATE} inRooms={stay} />
+      <ClosedDatesPart about={t('closed.offering')} />
     </EditorFrame>
   );
 }

@@ -1,11 +1,13 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AMENITIES, PRICE_TIERS, PROVIDER_TYPES, TASTING_TYPES } from '#core/catalog/vocabulary.js';
+import { ClosedDatesPart } from '../../components/console/ClosedDatesPart';
 import { Check, Choice, Entry, FormPart } from '../../components/console/fields';
 import { RecordTable } from '../../components/console/RecordTable';
 import { Button, Loaded, Section, Text } from '../../components/ui';
 import { formatTier } from '../../lib/format';
 import { AddressPart } from './AddressPart';
+import { AffectedBookings } from './AffectedBookings';
 import { EditorFrame, OpenedRecord } from './EditorFrame';
 import { PhotosPart } from './PhotosPart';
 import { NEW, useOpenEditor, useRecord } from './records';
@@ -65,12 +67,15 @@ function ProviderEditor({ opened = {} }) {
       title={record.name}
       subtitle={record.id && t(`type.${record.type}`)}
       aside={belongings}
+      notice={<AffectedBookings editor={editor} />}
     >
       <FormPart title={t('part.about')}>
         {!record.id && <Choice name="type" values={PROVIDER_TYPES} titleOf={(type) => t(`type.${type}`)} />}
         <Entry name="name" />
         <Entry name="description" multiline />
         <Entry name="phone" inputMode="tel" />
+        <Entry name="email" inputMode="email" autoCapitalize="none" autoCorrect={false} />
+        <Entry name="website" inputMode="url" autoCapitalize="none" autoCorrect={false} />
         <Check name="isPartner" />
       </FormPart>
       <AddressPart />
@@ -90,6 +95,7 @@ function ProviderEditor({ opened = {} }) {
         )}
         <Choice multiple name="amenities" values={AMENITIES} titleOf={(amenity) => t(`amenity.${amenity}`)} />
       </FormPart>
+      <ClosedDatesPart about={t('closed.provider')} />
       <PhotosPart />
     </EditorFrame>
   );

@@ -1,19 +1,32 @@
 // Each record as its form holds it (`toDraft`), and back (`fromDraft`). Typed values stay text until they are checked.
+import { DateTime } from 'luxon';
+import { checkOutOf, isStay, USUAL_CHECK_IN } from '#core/booking/terms.js';
 import { withoutEstimates } from '#core/catalog/catalog.js';
-import { parseDollars, parseTime } from '#core/catalog/typed.js';
+import { parseDollars, parseTime, parseTimes, withScheme } from '#core/catalog/typed.js';
 import { EVERY_DAY } from '#core/catalog/vocabulary.js';
-import { offeringEdit, providerEdit, wineEdit } from '#core/schemas/catalog.js';
+import { defaultsOf, offeringEdit, providerEdit, typeOf, wineEdit } from '#core/schemas/catalog.js';
+
+// A provider's text fields that are null when they are left empty.
+const NULLABLE_TEXT = Object.entries(defaultsOf(providerEdit))
+  .filter(([name, value]) => value === null && typeOf(providerEdit.shape[name]) === 'string')
+  .map(([name]) => name);
 
 const asText = (value) => String(value ?? '');
 const orNull = (text) => text.trim() || null;
 const asNumber = (text) => (text.trim() ? Number(text) : NaN);
 const fieldsOf = (schema, record) =>
   Object.fromEntries(
-    Object.entries(schema.shape).map(([name, rule]) => [
-      name,
-      record[name] ?? rule.safeParse(undefined).data ?? null,
-    ]),
+    Object.entries(defaultsOf(schema)).map(([name, value]) => [name, record[name] ?? value]),
   );
+
+/** HH:mm times in the form that is read back unchanged, such as "10:00 AM, 2:30 PM". */
+export const timesAsText = (times) =>
+  times.map((time) => DateTime.fromISO(time, { zone: 'utc', locale: 'en-US' }).toFormat('h:mm a')).join(', ');
+
+const mapNullableText = (fields, convert) => ({
+  ...fields,
+  ...Object.fromEntries(NULLABLE_TEXT.map((name) => [name, convert(fields[name])])),
+});
 
 export const BLANK_TEMPLATE = { days: EVERY_DAY, times: '', capacity: '' };
 export const BLANK_FLIGHT = {
@@ -27,15 +40,14 @@ export const BLANK_FLIGHT = {
 const providers = {
   schema: providerEdit,
   toDraft(record) {
-    const { lat, lng, name, town, phone, ...fields } = fieldsOf(providerEdit, record);
+    const { lat, lng, ...fields } = fieldsOf(providerEdit, record);
     const pin = lat === null ? null : { lat, lng, confirmed: true };
-    return { ...fields, name: asText(name), town: asText(town), phone: asText(phone), pin };
+    return { ...mapNullableText(fields, asText), pin };
   },
   // A pin that is not yet confirmed gives no number, which stops the save.
-  fromDraft: ({ pin, town, phone, ...fields }) => ({
-    ...fields,
-    town: orNull(town),
-    phone: orNull(phone),
+  fromDraft: ({ pin, ...fields }) => ({
+    ...mapNullableText(fields, orNull),
+    website: orNull(fields.website) && withScheme(fields.website.trim()),
     lat: pin && (pin.confirmed ? pin.lat : NaN),
     lng: pin && pin.lng,
   }),
@@ -73,10 +85,13 @@ const offerings = {
       maxParty: asText(maxParty),
       durationMin: asText(durationMin),
       cancelHours: asText(cancelHours),
+      checkOut: timesAsText([
+        checkOutOf({ ...fields, durationMin }, slotTemplates[0]?.times[0] ?? USUAL_CHECK_IN),
+      ]),
       slotTemplates: record.id
         ? slotTemplates.map(({ days, times, capacity }) => ({
             days,
-            times: times.join(', '),
+            times: timesAsText(times),
             capacity: asText(capacity),
           }))
         : [BLANK_TEMPLATE],
@@ -87,7 +102,11 @@ const offerings = {
     ...fields,
     price: parseDollars(price) ?? NaN,
     maxParty: asNumber(maxParty),
-    durationMin: asNumber(durationMin),
+    // A stay's form has no length, so one that was mistyped earlier must not stop the save.
+    durationMin: isStay(fields)
+      ? offeringEdit.shape.durationMin.safeParse(asNumber(durationMin)).data
+      : asNumber(durationMin),
+    checkOut: isStay(fields) ? (parseTime(fields.checkOut) ?? '') : null,
     cancelHours: asNumber(cancelHours),
     slotTemplates: slotTemplates.map(({ days, times, capacity }) => ({
       days,
@@ -99,12 +118,6 @@ const offerings = {
 };
 
 // One unreadable time spoils the whole list, so that the error lands on the field and not on an entry.
-function readTimes(text) {
-  const times = text
-    .split(/[,;]/)
-    .filter((time) => time.trim())
-    .map(parseTime);
-  return times.includes(undefined) ? [] : times.sort();
-}
+export const readTimes = (text) => parseTimes(text)?.sort() ?? [];
 
 export const DRAFTS = { providers, wines, offerings };

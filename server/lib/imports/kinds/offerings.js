@@ -1,12 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
 import { EVERY_DAY, PRICE_UNITS, TASTING_TYPES } from '#core/catalog/vocabulary.js';
 import { byId } from '#core/collections.js';
-import { offeringEdit, offeringFault, slotTemplate } from '#core/schemas/catalog.js';
+import { offeringEdit, offeringFault, slotTemplate, usualPriceUnit } from '#core/schemas/catalog.js';
 import { id } from '#core/schemas/common.js';
 import { OFFERINGS, PROVIDERS, readRecords } from '../../catalog/records.js';
 import { saveOfferings } from '../../catalog/write.js';
 import { tidyCapitals } from '../capitals.js';
-import { asWritten, choice, count, days, dollars, oneLine, times, yesOrNo } from '../cells.js';
+import { asWritten, choice, count, dates, days, dollars, oneLine, time, times, yesOrNo } from '../cells.js';
 import { idFrom, nameKey, providerFinder } from '../names.js';
 import { refuse } from '../refusal.js';
 import { counted, listed } from '../summary.js';
@@ -41,6 +41,7 @@ async function prepare(tx) {
     days: openDays,
     times: starts,
     capacity,
+    priceUnit,
     ...fields
   }) {
     const provider = findProvider(providerCell);
@@ -56,6 +57,7 @@ async function prepare(tx) {
       ...fields,
       id: recordId,
       providerId: provider.id,
+      priceUnit: priceUnit ?? before?.priceUnit ?? usualPriceUnit(provider),
       slotTemplates,
     };
     const fault = offeringFault(record, provider);
@@ -101,7 +103,7 @@ export default {
     priceUnit: {
       aliases: ['unit', 'per'],
       read: (cell) => readUnit(cell.replace(/^per /i, '')),
-      rule: rules.priceUnit,
+      rule: rules.priceUnit.unwrap(),
     },
     tastingType: { aliases: ['type'], read: choice(TASTING_TYPES), rule: rules.tastingType },
     maxParty: { aliases: ['max party size', 'max guests'], read: count, rule: rules.maxParty },
@@ -110,11 +112,19 @@ export default {
       read: count,
       rule: rules.durationMin,
     },
+    checkOut: { aliases: ['check out time'], read: time, rule: rules.checkOut },
+    private: { aliases: ['is private'], read: yesOrNo, rule: rules.private },
+    closedDates: { aliases: ['closed on'], read: dates, rule: rules.closedDates },
     instantBook: { aliases: ['instant', 'instant booking'], read: yesOrNo, rule: rules.instantBook },
     exclusive: { aliases: ['is exclusive'], read: yesOrNo, rule: rules.exclusive },
     cancelHours: { aliases: ['cancellation hours'], read: count, rule: rules.cancelHours },
     days: { aliases: ['weekdays', 'day'], read: days, rule: rules.days.default(EVERY_DAY) },
-    times: { required: true, aliases: ['start times', 'start time', 'time'], read: times, rule: rules.times },
+    times: {
+      required: true,
+      aliases: ['start times', 'start time', 'time', 'check in'],
+      read: times,
+      rule: rules.times,
+    },
     capacity: { required: true, aliases: ['seats'], read: count, rule: rules.capacity },
   },
   prepare,

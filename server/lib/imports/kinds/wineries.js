@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { withScheme } from '#core/catalog/typed.js';
 import { AMENITIES, TASTING_TYPES } from '#core/catalog/vocabulary.js';
 import { byId } from '#core/collections.js';
 import { providerFields } from '#core/schemas/catalog.js';
@@ -8,7 +9,7 @@ import { nearestTown, TOWNS } from '#core/valley/towns.js';
 import { PROVIDERS, readRecords } from '../../catalog/records.js';
 import { saveProviders } from '../../catalog/write.js';
 import { tidyCapitals } from '../capitals.js';
-import { asWritten, choice, listOf, priceTier, yesOrNo } from '../cells.js';
+import { asWritten, choice, dates, listOf, priceTier, yesOrNo } from '../cells.js';
 import { nameKey } from '../names.js';
 import { checkPosition, positionColumns } from '../position.js';
 import { quoted, refuse } from '../refusal.js';
@@ -107,6 +108,9 @@ export default {
     ...positionColumns(),
     description: { aliases: ['about'], read: asWritten, rule: rules.description },
     phone: { aliases: ['phone number', 'telephone'], read: asWritten, rule: rules.phone },
+    email: { aliases: ['email address'], read: asWritten, rule: rules.email },
+    website: { aliases: ['url', 'homepage'], read: withScheme, rule: rules.website },
+    closedDates: { aliases: ['closed on'], read: dates, rule: rules.closedDates },
     amenities: { aliases: ['amenity', 'features'], read: listOf(readAmenity), rule: rules.amenities },
     priceTier: {
       aliases: ['tier', 'price range', 'price level', 'price'],

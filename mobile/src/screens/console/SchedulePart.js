@@ -1,10 +1,27 @@
 import { Info } from 'luxon';
-import { useFieldArray, useFormState } from 'react-hook-form';
+import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { EVERY_DAY } from '#core/catalog/vocabulary.js';
 import { SPACE } from '../../theme';
-import { Button, Card, Row, Section } from '../ui';
-import { Choice, Entry, Note, NumberEntry } from './fields';
+import { Button, Card, Row, Section } from '../../components/ui';
+import { Choice, Entry, Note, NumberEntry } from '../../components/console/fields';
+import { readTimes, timesAsText } from './drafts';
+
+/** Says how the typed times are read, so that a morning is not taken for an evening. */
+function TimesEntry({ name, inRooms }) {
+  const { t } = useTranslation('console');
+  const typed = useWatch({ name }) ?? '';
+  const times = timesAsText(readTimes(typed));
+  return (
+    <Entry
+      name={name}
+      autoCorrect={false}
+      autoCapitalize="none"
+      {...(inRooms && { label: t('schedule.checkIn'), hint: undefined })}
+      {...(times && times !== typed && { hint: t('schedule.readAs', { times }) })}
+    />
+  );
+}
 
 /** The offering's slot templates. `blank` is what a new one starts as; `inRooms` words capacity for a stay. */
 export function SchedulePart({ blank, inRooms }) {
@@ -28,7 +45,7 @@ export function SchedulePart({ blank, inRooms }) {
             values={EVERY_DAY}
             titleOf={(day) => weekdays[day - 1]}
           />
-          <Entry name={`slotTemplates.${at}.times`} autoCorrect={false} autoCapitalize="none" />
+          <TimesEntry name={`slotTemplates.${at}.times`} inRooms={inRooms} />
           <NumberEntry
             name={`slotTemplates.${at}.capacity`}
             hint={t(inRooms ? 'schedule.rooms' : 'schedule.guests')}
