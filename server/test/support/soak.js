@@ -65,7 +65,10 @@ async function checkBooks(db, stripe, acknowledged) {
   );
   const seatsByDay = (shares) =>
     new Map(
-      Array.from(groupBy(shares, ({ day }) => day), ([day, own]) => [day, sum(own.map(({ seats }) => seats))]),
+      Array.from(
+        groupBy(shares, ({ day }) => day),
+        ([day, own]) => [day, sum(own.map(({ seats }) => seats))],
+      ),
     );
   const counted = (await all(db, 'slots'))
     .filter(({ booked }) => booked)
@@ -93,20 +96,20 @@ export async function soak({ kills, seed }) {
   let edits = 0;
 
   // A call to a server that has just been killed has no answer.
-  const call = ({ token }, method, ...request) =>
-    apiClient(random.pick(servers).url, token)
-      [method](...request)
-      .then(
-        ({ body }) => (body.error ? undefined : body),
-        () => undefined,
-      );
+  async function call({ token }, method, ...request) {
+    const client = apiClient(random.pick(servers).url, token);
+    const answer = await client[method](...request).catch(() => undefined);
+    return answer?.status < 300 ? answer.body : undefined;
+  }
 
   async function aSlot(account) {
     const offeringId = random.pick(Object.keys(OFFERS));
     const date = addDays(valleyDate(Date.now()), random.integer(5, 5 + kills * 2));
     const listed = await call(account, 'get', `/slots?offeringId=${offeringId}&date=${date}`);
     // Some are guesses, as from a page that was opened before an edit.
-    return listed?.slots.length && random.chance(0.7) ? random.pick(listed.slots).id : slotAt(offeringId, date, random.pick(TIMES));
+    return listed?.slots.length && random.chance(0.7)
+      ? random.pick(listed.slots).id
+      : slotAt(offeringId, date, random.pick(TIMES));
   }
 
   async function order(traveller, paymentMethodId, concierge) {
@@ -119,7 +122,8 @@ export async function soak({ kills, seed }) {
     const booking = (await call(traveller, 'post', '/bookings', fields))?.booking;
     if (!booking) return;
     acknowledged.push(booking.id);
-    for (const { day } of sharesOf(booking)) if (closedBefore.has(day)) faults.add(`${day} sold while closed`);
+    for (const { day } of sharesOf(booking))
+      if (closedBefore.has(day)) faults.add(`${day} sold while closed`);
     for (const day of await oversoldDays(db)) faults.add(`${day} oversold`);
     if (booking.status === STATUS.REQUESTED) await call(concierge, 'post', `/bookings/${booking.id}/confirm`);
     if (random.chance(0.5)) await call(traveller, 'post', `/bookings/${booking.id}/cancel`);
