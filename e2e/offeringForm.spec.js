@@ -70,11 +70,11 @@ test('an editor closes a date, changes a launch site, and chooses to update who 
     .click();
   await save(page);
   await expect(screenOf(page).getByText(/^1 booking falls on a closed date/)).toBeVisible();
-  await expect(screenOf(page).getByText('1 upcoming booking has the earlier details')).toBeVisible();
+  await expect(screenOf(page).getByText('1 booking has the earlier details')).toBeVisible();
   await expectAccessible(page);
   expect(await site()).toBe('The field behind Millrace Inn');
 
-  await button(page, 'Update and email travelers').click();
+  await button(page, 'Update and email').click();
   await expect(screenOf(page).getByText(/has the earlier details/)).toBeHidden();
   expect(await site()).toBe('The orchard');
 

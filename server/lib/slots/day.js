@@ -1,10 +1,9 @@
 // Every winery's free slots on one valley date. The database is asked each time; what is kept is only
 // the work of laying its answer over the schedules, until that answer or the catalog changes.
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { isDeepStrictEqual } from 'node:util';
 import { LRUCache } from 'lru-cache';
 import { hasSeats, slotsOfDay } from '#core/booking/capacity.js';
-import { isWithinHorizon, SAME_DAY_NOTICE } from '#core/booking/schedule.js';
+import { isWithinHorizon, parseSlotId, SAME_DAY_NOTICE } from '#core/booking/schedule.js';
 import { groupBy, oncePer } from '#core/collections.js';
 import { compareText } from '#core/text.js';
 import { toIso, valleyDate } from '#core/valley/time.js';
@@ -16,7 +15,11 @@ const MOST_DAYS_KEPT = 31;
 const NO_SLOTS = Object.freeze([]);
 
 const storedBetween = prepared((db, from, until) =>
-  db.selectFrom('slots').selectAll().where('start', '>=', from).where('start', '<', until),
+  db
+    .selectFrom('slots')
+    .select(['id', 'booked', 'closed', 'dayStarts'])
+    .where('start', '>=', from)
+    .where('start', '<', until),
 );
 
 const byStart = (a, b) => compareText(a.start, b.start);
@@ -41,7 +44,10 @@ const daysOf = oncePer(
 );
 
 function overlay({ unbooked }, date, rows, catalog) {
-  const stored = groupBy(rows, ({ offeringId }) => offeringId);
+  const stored = groupBy(
+    rows.map((row) => ({ ...row, ...parseSlotId(row.id) })),
+    ({ offeringId }) => offeringId,
+  );
   const touched = [...stored.keys()].map((id) => catalog.offeringById.get(id)).filter(isTasting);
   return [
     ...unbooked.filter(({ offeringId }) => !stored.has(offeringId)),
@@ -54,10 +60,11 @@ async function refreshSoon(db, catalog, day, date) {
   await nextTurn();
   day.nextRead = null;
   const rows = await storedBetween(db, ...boundsOf(date));
-  if (isDeepStrictEqual(rows, day.rows)) return;
+  const lastRead = JSON.stringify(rows);
+  if (lastRead === day.lastRead) return;
   const slots = overlay(day, date, rows, catalog);
   Object.assign(day, {
-    rows,
+    lastRead,
     slots,
     starts: [...new Set(slots.map(({ start }) => start))],
     since: new Map(),
