@@ -111,6 +111,7 @@ async function edit({ url, editor }) {
     await editor.post(`${path}/archive`, { revision: 2 });
     await editor.post(`${path}/restore`, { revision: 3 });
     await editor.get(path);
+    if (kind !== 'wines') await editor.post(`${path}/update-bookings`, { revision: 4 });
     await editor.get(`/console/${kind}?q=tour`);
     return record.id;
   }
