@@ -59,8 +59,9 @@ export const isCalledOff = isAmong([DECLINED, CANCELLED]);
 export const tookPlace = (booking, now) =>
   isCompleted(booking) || (isConfirmed(booking) && Date.parse(booking.end) <= now);
 
-/** Whether the traveller may cancel. */
-export const canCancel = (booking, now) => isStanding(booking) && now <= Date.parse(booking.start);
+/** Whether the traveller may cancel. A request for tonight's room can still be waiting after its start. */
+export const canCancel = (booking, now) =>
+  isRequest(booking) || (isConfirmed(booking) && now <= Date.parse(booking.start));
 
 /** What the traveller gets back by cancelling now. A request has not been charged. */
 export const refundOnCancel = (booking, now) =>

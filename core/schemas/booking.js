@@ -11,6 +11,13 @@ const cents = z.int().min(0);
 export const partySize = z.int().min(1);
 export const nights = z.int().min(1).max(MOST_NIGHTS);
 
+/** The web app's page at which the card page ends. A phone leaves it out. */
+export const returnPath = z
+  .string()
+  .max(1000)
+  .regex(/^\/[!-~]*$/, 'must be a path on this server')
+  .optional();
+
 export const bookingOrder = z.object({
   slotId: z.string().min(1).max(220),
   partySize,
@@ -18,6 +25,7 @@ export const bookingOrder = z.object({
   notes: text(MOST_NOTES).default(''),
   paymentMethodId: id.nullish(),
   expectedAmount: cents.optional(),
+  returnPath,
 });
 
 export const cancellation = z.object({
@@ -25,16 +33,13 @@ export const cancellation = z.object({
   expectedRefund: cents.optional(),
 });
 
+/** `anyway` confirms a request for something that has been archived or closed since. */
+export const confirmation = z.object({ anyway: z.boolean().default(false) });
+
 /** What staff tell the traveller when they decline or cancel. */
 export const staffExplanation = z.object({ note: text(MOST_NOTES).default('') });
 
-export const cardSetup = z.object({
-  returnPath: z
-    .string()
-    .max(1000)
-    .regex(/^\/[!-~]*$/, 'must be a path on this server')
-    .optional(),
-});
+export const cardSetup = z.object({ returnPath });
 
 export const newCard = z.object({ demoCard: z.enum(DEMO_CARDS).optional(), setupId: id.optional() });
 

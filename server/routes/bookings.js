@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { bookingOrder, cancellation, staffExplanation } from '#core/schemas/booking.js';
+import { bookingOrder, cancellation, confirmation, staffExplanation } from '#core/schemas/booking.js';
 import { idParams } from '#core/schemas/common.js';
 import { booking } from '../answers/trip.js';
 import { cancelBooking } from '../lib/bookings/endings.js';
@@ -61,8 +61,11 @@ export default [
     summary: 'Charge and confirm a request. If its card is refused, it comes back declined',
     access: 'concierge',
     params: idParams,
+    body: confirmation,
     answer: { booking },
-    handle: async (context, { params }) => ({ booking: await confirmRequest(context, params.id) }),
+    handle: async (context, { params, body }) => ({
+      booking: await confirmRequest(context, params.id, body),
+    }),
   },
   {
     method: 'post',

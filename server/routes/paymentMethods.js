@@ -2,9 +2,7 @@ import { CARD_RETURN_LINK, cardSetup, newCard } from '#core/schemas/booking.js';
 import { idParams } from '#core/schemas/common.js';
 import { paymentMethod } from '../answers/account.js';
 import { text } from '../answers/common.js';
-import { listCards, removeCard, saveCard, startCardSetup } from '../lib/payments/cards.js';
-
-const RETURN_TO_APP = '/payment-methods/return';
+import { listCards, removeCard, RETURN_TO_APP, saveCard, startCardSetup } from '../lib/payments/cards.js';
 
 export default [
   {
@@ -22,8 +20,7 @@ export default [
     access: 'user',
     body: cardSetup,
     answer: { setupId: text, url: text },
-    handle: (context, { user, body }) =>
-      startCardSetup(context, user, body.returnPath ?? `/api${RETURN_TO_APP}`),
+    handle: (context, { user, body }) => startCardSetup(context, user, body.returnPath),
   },
   {
     method: 'get',

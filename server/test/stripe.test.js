@@ -2,37 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { HOUR } from '#core/valley/time.js';
 import { seatsBooked, slotAt } from './support/bookings.js';
-import { addStripeCard, startFakeStripe } from './support/fakeStripe.js';
-import { mailServer } from './support/mailServer.js';
-import { PRODUCTION_SETTINGS } from './support/production.js';
-import { serverFor } from './support/server.js';
-
-const slotId = slotAt('larkspur-tasting', '2027-06-20', '10:00');
-
-async function checkout(t, env) {
-  const [stripe, smtp] = await Promise.all([startFakeStripe(), mailServer()]);
-  t.after(stripe.stop);
-  t.after(smtp.stop);
-  const server = await serverFor(t, {
-    demo: false,
-    env: { ...PRODUCTION_SETTINGS, STRIPE_API_URL: stripe.url, SMTP_URL: smtp.url, ...env },
-  });
-  const payer = await server.signIn();
-  const { setupId, paymentMethodId } = await addStripeCard(payer);
-  return {
-    stripe,
-    server,
-    payer,
-    setupId,
-    paymentMethodId,
-    book: () =>
-      payer.post('/bookings', { slotId, partySize: 2, paymentMethodId }, { 'idempotency-key': 'one' }),
-    state: async () => [
-      [...stripe.intents.values()].map(({ status }) => status),
-      await seatsBooked(server, slotId),
-    ],
-  };
-}
+import { checkout, CHECKOUT_SLOT as slotId } from './support/checkout.js';
+import { addStripeCard } from './support/fakeStripe.js';
 
 test('a card saved through Checkout pays, and nobody else can claim that Checkout', async (t) => {
   const { server, setupId, book, state } = await checkout(t);
@@ -43,7 +14,6 @@ test('a card saved through Checkout pays, and nobody else can claim that Checkou
 
 for (const [behaviour, code] of [
   ['decline', 'payment_refused'],
-  ['authenticate', 'authentication_required'],
   ['error', 'payment_unavailable'],
 ]) {
   test(`${code} cancels the payment and releases the seats`, async (t) => {
@@ -57,11 +27,15 @@ for (const [behaviour, code] of [
 test('a time-out that did charge keeps the seats, settles by itself, and is not charged again', async (t) => {
   const { stripe, server, payer, book, state } = await checkout(t, { STRIPE_TIMEOUT_MS: '2500' });
   stripe.next.confirm = 'hang';
-  assert.equal((await book()).body.error.code, 'payment_pending');
+  const { code, paymentId } = (await book()).body.error;
+  assert.equal(code, 'payment_pending');
+  const [{ id, status, title, amount }] = (await payer.get('/payments')).body.payments;
+  assert.deepEqual([id, status, title, amount], [paymentId, 'checking', 'Bench Tasting', 17000]);
   server.clock.advance(HOUR);
   await server.runJobs();
   const [settled] = (await payer.get('/bookings')).body.bookings;
   assert.equal(settled.status, 'confirmed');
+  assert.equal((await payer.get('/payments')).body.payments[0].bookingId, settled.id);
   assert.equal((await book()).body.booking.id, settled.id);
   assert.deepEqual(await state(), [['succeeded'], 2]);
 });
@@ -117,4 +91,11 @@ test('an account deleted while its first card is being added leaves no customer 
   assert.equal((await leaver.post('/payment-methods/setup')).status, 401);
   await server.runJobs();
   assert.deepEqual([...stripe.customers], others);
+});
+
+test('a saved method with no card, such as Link, is kept and pays', async (t) => {
+  const { payer, book } = await checkout(t, { card: 'link' });
+  const [{ brand, last4 }] = (await payer.get('/payment-methods')).body.paymentMethods;
+  assert.deepEqual([brand, last4], ['link', '']);
+  assert.equal((await book()).body.booking.status, 'confirmed');
 });

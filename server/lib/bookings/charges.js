@@ -3,34 +3,28 @@
 // of servers may carry the same charge forward, from wherever another stopped.
 import { isAttempt, isCancelled, STATUS } from '#core/booking/states.js';
 import { toIso } from '#core/valley/time.js';
-import { ApiError } from '../errors.js';
+import { found } from '../errors.js';
 import { newId } from '../ids.js';
+import { mayAwaitBank } from './limits.js';
+import { authenticationEndOf, errorOfCharge } from './payments.js';
 import { oweRefund, sendRefund } from './refunds.js';
-import { claimDue, leaseEnd, withBooking } from './rows.js';
+import { claimDue, leaseEnd, lockUser, withBooking } from './rows.js';
 import { releaseSeats } from './seats.js';
 import { changeStatus } from './status.js';
 
 const NOT_THE_CARD = 'payment_unavailable';
+const ASK_ABOUT_BANK_MS = 2000;
 
-const PAYMENT_ERRORS = {
-  payment_refused: [402, 'Your card was declined, and nothing was charged. Try another card.'],
-  authentication_required: [
-    402,
-    'Your bank wants to verify this card, so nothing was charged. Add the card again to verify it.',
-  ],
-  payment_unavailable: [502, 'The card processor is not answering, and nothing was charged. Try again.'],
-  payment_pending: [409, 'We are checking whether the payment went through. The seats are held meanwhile.'],
-};
-
-export const paymentError = (code) => new ApiError(PAYMENT_ERRORS[code][0], code, PAYMENT_ERRORS[code][1]);
-
-export const openCharge = (context, tx, { id: bookingId, amount }) =>
+/** With a `returnUrl` the traveller is present, and their bank may ask them to approve the payment. */
+export const openCharge = (context, tx, { id: bookingId, userId, amount }, returnUrl = null) =>
   tx
     .insertInto('charges')
     .values({
       id: newId(),
       bookingId,
+      userId,
       amount,
+      returnUrl,
       status: 'open',
       dueAt: leaseEnd(context),
       createdAt: toIso(context.now()),
@@ -93,6 +87,11 @@ async function conclude(context, charge) {
   await (unpaid ? recordVoid : recordPaid)(context, charge);
 }
 
+async function giveUp(context, charge, refusal) {
+  if (refusal !== NOT_THE_CARD) await noteRefusal(context.db, charge, refusal);
+  await conclude(context, charge);
+}
+
 /** Gives the charge as it then stands, which has no payment if none could be opened. */
 async function openPayment(context, charge) {
   const { db, processor } = context;
@@ -100,7 +99,7 @@ async function openPayment(context, charge) {
     .selectFrom('bookings')
     .innerJoin('paymentMethods', 'paymentMethods.id', 'bookings.paymentMethodId')
     .innerJoin('processorCustomers', 'processorCustomers.userId', 'bookings.userId')
-    .select(['processorCustomers.ref as customer', 'paymentMethods.ref as card'])
+    .select(['processorCustomers.ref as customer', 'paymentMethods.ref as card', 'brand'])
     .where('bookings.id', '=', charge.bookingId)
     .executeTakeFirst();
   const paymentRef = payer
@@ -113,28 +112,70 @@ async function openPayment(context, charge) {
   return readCharge(db, charge.id);
 }
 
+/** Keeps the seats while the traveller is at their bank's page. False if they may hold no more that way. */
+const awaitBank = ({ db, now }, charge, authenticationUrl) =>
+  db.transaction().execute(async (tx) => {
+    await lockUser(tx, charge.userId);
+    if (!(await mayAwaitBank(tx, charge))) return false;
+    await updateOpen(tx, charge, { authenticationUrl, dueAt: toIso(now() + ASK_ABOUT_BANK_MS) }).execute();
+    return true;
+  });
+
+async function isStillWanted({ db, now }, charge) {
+  const booking = await db
+    .selectFrom('bookings')
+    .select('status')
+    .where('id', '=', charge.bookingId)
+    .executeTakeFirst();
+  return Boolean(booking) && isAttempt(booking) && now() < authenticationEndOf(charge);
+}
+
+/** Acts on what the processor said of a payment. */
+async function follow(context, charge, { paid, authenticationUrl, refusal = 'authentication_required' }) {
+  if (paid) return recordPaid(context, charge);
+  if (authenticationUrl && (await isStillWanted(context, charge))) {
+    if (await awaitBank(context, charge, authenticationUrl)) return undefined;
+    return giveUp(context, charge, 'too_many_holds');
+  }
+  return giveUp(context, charge, refusal);
+}
+
+/** Never charges anyone. */
+async function settle(context, charge) {
+  if (!charge.authenticationUrl || charge.refusal) return conclude(context, charge);
+  return follow(context, charge, await context.processor.readPayment(charge.paymentRef));
+}
+
 async function tryToPay(context, stored) {
   const charge = stored.paymentRef ? stored : await openPayment(context, stored);
   if (charge.status !== 'open') return undefined;
-  if (charge.paymentRef) {
-    const refusal = await context.processor.confirmPayment(charge.paymentRef, `confirm-${charge.id}`);
-    if (!refusal) return recordPaid(context, charge);
-    if (refusal !== NOT_THE_CARD) await noteRefusal(context.db, charge, refusal);
-  }
-  return conclude(context, charge);
+  if (!charge.paymentRef || charge.authenticationUrl) return settle(context, charge);
+  const { id, paymentRef, returnUrl } = charge;
+  return follow(
+    context,
+    charge,
+    await context.processor.confirmPayment(paymentRef, `confirm-${id}`, returnUrl),
+  );
 }
 
-/** Carries a charge as far as it will go. Gives null if it is paid, or else the code for `paymentError`. */
+/** Carries a charge as far as it will go. Gives null if it is paid, or else the ApiError that says why not. */
 export async function collectCharge(context, charge) {
   await tryToPay(context, charge).catch((error) => warn(context, charge, error));
-  const { status, refusal } = await readCharge(context.db, charge.id);
-  return { paid: null, open: 'payment_pending', void: refusal ?? NOT_THE_CARD }[status];
+  return errorOfCharge(await readCharge(context.db, charge.id));
 }
 
-/** Concludes the charges that a time-out or a crash left open. It never charges anyone. */
+/** Stops waiting for the traveller's bank and frees the seats, unless the payment has gone through. */
+export async function abandonCharge(context, userId, id) {
+  const charge = await readCharge(context.db, id);
+  found(charge?.userId === userId, 'payment');
+  if (charge.status !== 'open' || !charge.authenticationUrl) return;
+  await giveUp(context, charge, 'authentication_required').catch((error) => warn(context, charge, error));
+}
+
+/** Follows the charges that wait for a bank, and concludes those that a time-out or a crash left open. */
 export async function settleCharges(context) {
   const charges = await claimDue(context, 'charges', 'id');
   await Promise.all(
-    charges.map((charge) => conclude(context, charge).catch((error) => warn(context, charge, error))),
+    charges.map((charge) => settle(context, charge).catch((error) => warn(context, charge, error))),
   );
 }

@@ -3,10 +3,13 @@ import { parseSlotId } from '#core/booking/schedule.js';
 import { isAttempt, STATUS } from '#core/booking/states.js';
 import { requestExpiryOf } from '#core/booking/terms.js';
 import { toIso } from '#core/valley/time.js';
+import { newReference } from '../../db/reference.js';
 import { ApiError, found, invalidInput, signedOut } from '../errors.js';
 import { newId } from '../ids.js';
-import { findCard } from '../payments/cards.js';
-import { collectCharge, findOpenCharge, openCharge, paymentError } from './charges.js';
+import { findCard, returnUrlOf } from '../payments/cards.js';
+import { collectCharge, findOpenCharge, openCharge } from './charges.js';
+import { insistOnLimits } from './limits.js';
+import { paymentError } from './payments.js';
 import { quoteBooking } from './quote.js';
 import { readBooking } from './read.js';
 import { lockOffering, lockUser } from './rows.js';
@@ -27,11 +30,11 @@ async function cardFor(tx, { userId, paymentMethodId }, amount) {
   return found(await findCard(tx, userId, paymentMethodId), 'card').id;
 }
 
-function openingState({ offering, terms }, createdBy, now) {
+function openingState({ offering, terms, saleEnd }, createdBy, now) {
   if (offering.instantBook || createdBy === 'concierge') {
     return { status: terms.amount > 0 ? STATUS.ATTEMPT : STATUS.CONFIRMED };
   }
-  return { status: STATUS.REQUESTED, expiresAt: requestExpiryOf(terms.start, now) };
+  return { status: STATUS.REQUESTED, expiresAt: requestExpiryOf(saleEnd, now) };
 }
 
 async function hold(context, tx, order) {
@@ -43,6 +46,7 @@ async function hold(context, tx, order) {
   await lockOffering(tx, found(parseSlotId(order.slotId), 'slot').offeringId);
   const known = await findByKey(tx, order);
   if (known) return { id: known.id, charge: isAttempt(known) && (await findOpenCharge(tx, known.id)) };
+  await order.verify?.(tx);
 
   const quote = await quoteBooking({ ...context, db: tx }, order);
   const { amount } = quote.terms;
@@ -53,6 +57,7 @@ async function hold(context, tx, order) {
     ...quote.terms,
     ...openingState(quote, createdBy, context.now()),
     id: newId(),
+    reference: await newReference(tx),
     userId,
     idempotencyKey,
     paymentMethodId: await cardFor(tx, order, amount),
@@ -60,23 +65,29 @@ async function hold(context, tx, order) {
     createdBy,
     createdAt: toIso(context.now()),
   };
+  await insistOnLimits(tx, booking, context.now());
   await storeSlots(tx, quote.slots);
   await changeStatus(context, tx, null, booking);
   await takeSeats(tx, booking.id, quote.slots, quote.seats);
-  return { id: booking.id, charge: isAttempt(booking) && (await openCharge(context, tx, booking)) };
+  const returnUrl = returnUrlOf(context, order.returnPath);
+  return {
+    id: booking.id,
+    charge: isAttempt(booking) && (await openCharge(context, tx, booking, returnUrl)),
+  };
 }
 
 /**
- * Books { userId, slotId, partySize, nights?, notes?, paymentMethodId?, expectedAmount? }. The same
+ * Books { userId, slotId, partySize, nights?, notes?, paymentMethodId?, expectedAmount?, returnPath? }. The same
  * `idempotencyKey` gives the same booking; an attempt that failed leaves nothing, so its key may be used
  * again. With `createdBy: 'concierge'` it is charged and confirmed even if the offering takes requests.
+ * `verify(tx)` runs under the traveller's lock before anything is held, and may throw.
  */
 export async function placeBooking(context, { idempotencyKey = newId(), createdBy = 'user', ...order }) {
   const { id, charge } = await context.db
     .transaction()
     .execute((tx) => hold(context, tx, { ...order, idempotencyKey, createdBy }));
   const failure = charge && (await collectCharge(context, charge));
-  if (failure) throw paymentError(failure);
+  if (failure) throw failure;
   const booking = await readBooking(context, id);
   // Another server voided the attempt while this one was reading it.
   if (!booking) throw paymentError('payment_unavailable');

@@ -1,6 +1,7 @@
 // A refund is written down with the cancellation that owes it, and then pursued until it is paid.
 import { byId, sum } from '#core/collections.js';
 import { DAY, HOUR, toIso } from '#core/valley/time.js';
+import { oweRefundNotice } from './notices.js';
 import { findBookings } from './read.js';
 import { claimDue, leaseEnd } from './rows.js';
 
@@ -65,12 +66,16 @@ export async function sendRefund(context, refund) {
     status: refund.status === 'refunded' ? 'refunded' : 'failed',
     lastFailure: error.message,
   }));
-  await context.db
-    .updateTable('refunds')
-    .set({ ...outcome, ...nextLook(context, { ...refund, ...outcome }), tries: refund.tries + 1 })
-    .where('bookingId', '=', refund.bookingId)
-    .where('tries', '=', refund.tries)
-    .execute();
+  await context.db.transaction().execute(async (tx) => {
+    const after = await tx
+      .updateTable('refunds')
+      .set({ ...outcome, ...nextLook(context, { ...refund, ...outcome }), tries: refund.tries + 1 })
+      .where('bookingId', '=', refund.bookingId)
+      .where('tries', '=', refund.tries)
+      .returningAll()
+      .executeTakeFirst();
+    if (after) await oweRefundNotice(context, tx, refund, after);
+  });
 }
 
 export const sendRefunds = (context, refunds) =>

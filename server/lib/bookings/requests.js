@@ -1,8 +1,10 @@
 // A request holds its seats until a concierge answers it or it expires.
 import { STATUS } from '#core/booking/states.js';
-import { toIso } from '#core/valley/time.js';
+import { dateOfSlot } from '#core/booking/schedule.js';
+import { datesFrom, toIso } from '#core/valley/time.js';
 import { ApiError, found } from '../errors.js';
-import { collectCharge, openCharge, paymentError } from './charges.js';
+import { findSlot } from '../slots/slots.js';
+import { collectCharge, openCharge } from './charges.js';
 import { readBooking } from './read.js';
 import { withBooking } from './rows.js';
 import { releaseSeats } from './seats.js';
@@ -24,15 +26,32 @@ const answerRequest = ({ db, now }, id, answer) =>
     return answer(tx, booking);
   });
 
-/** Gives the booking confirmed, or declined if its card was refused. */
-export async function confirmRequest(context, id) {
+async function insistStillOffered(tx, booking) {
+  const { offering, provider, slot } = await findSlot(tx, booking.slotId);
+  const refuse = (code, cause, details) => {
+    throw new ApiError(409, code, `${cause} Nothing was confirmed or charged.`, details);
+  };
+  if (!provider.active) refuse('offering_withdrawn', `${provider.name} has been archived.`);
+  if (!offering.active) refuse('offering_withdrawn', `${offering.title} has been archived.`);
+  const dates = datesFrom(dateOfSlot(booking), booking.nights ?? 1);
+  const date = dates.find((day) => offering.closedDates.includes(day));
+  if (date) refuse('date_closed', `${offering.title} is closed on ${date}.`, { date });
+  if (slot.closed) refuse('date_closed', 'This time has been closed.', { date: dates[0] });
+}
+
+/**
+ * Gives the booking confirmed, or declined if its card was refused. What has been archived or closed since the
+ * request is confirmed only with `anyway`.
+ */
+export async function confirmRequest(context, id, { anyway } = {}) {
   const charge = await answerRequest(context, id, async (tx, booking) => {
+    if (!anyway) await insistStillOffered(tx, booking);
     const status = booking.amount > 0 ? STATUS.CONFIRMING : STATUS.CONFIRMED;
     await changeStatus(context, tx, booking, { status });
     return booking.amount > 0 && openCharge(context, tx, booking);
   });
   const failure = charge && (await collectCharge(context, charge));
-  if (failure === 'payment_pending' || failure === 'payment_unavailable') throw paymentError(failure);
+  if (['payment_pending', 'payment_unavailable'].includes(failure?.code)) throw failure;
   return readBooking(context, id);
 }
 

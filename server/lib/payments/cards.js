@@ -8,6 +8,11 @@ const MOST_CARDS = 20;
 const FORGOTTEN_PER_RUN = 20;
 const SHOWN = ['id', 'brand', 'last4', 'expMonth', 'expYear', 'createdAt'];
 
+export const RETURN_TO_APP = '/payment-methods/return';
+
+/** Where the card page ends: at a page of the web app or, without one, back in the phone app. */
+export const returnUrlOf = ({ publicUrl }, returnPath = `/api${RETURN_TO_APP}`) => publicUrl + returnPath;
+
 const cardsOf = (db, userId) => db.selectFrom('paymentMethods').where('userId', '=', userId);
 
 /** Waits for the processor, and words its failure for the traveller. */
@@ -62,7 +67,7 @@ async function insistOnRoom(context, user) {
 
 export async function startCardSetup(context, user, returnPath) {
   await insistOnRoom(context, user);
-  const returnUrl = context.publicUrl + returnPath;
+  const returnUrl = returnUrlOf(context, returnPath);
   const start = (customer) => answerOf(context, context.processor.startCardSetup({ customer, returnUrl }));
   const customer = await customerFor(context, user);
   const setup = await start(customer);

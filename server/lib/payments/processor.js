@@ -6,12 +6,15 @@
 //   startCardSetup({ customer, returnUrl })       -> { setupId, url }, or nothing if the customer is gone
 //   collectCard({ customer, setupId, demoCard })  -> { ref, brand, last4, expMonth, expYear }
 //   removeCard(ref)
-//   openPayment({ customer, card, amount, chargeId }) -> ref, or null if the card is gone; moves no money
-//   confirmPayment(ref, key)                      -> null if paid, or else a refusal; pays at most once
+//   openPayment({ customer, card, brand, amount, chargeId }) -> ref, or null if the card is gone; moves no money
+//   confirmPayment(ref, key, returnUrl)           -> an outcome; pays at most once
+//   readPayment(ref)                              -> the outcome of one that gave an authenticationUrl
 //   cancelPayment(ref)                            -> true if it can never be paid, false if it has been
 //   listRefunds(ref)                              -> [{ amount, status: pending | refunded | failed, reason }]
 //   refundPayment(ref, amount, key)               -> one of those
 //
+// An outcome is { paid: true }, { refusal } or, only with a returnUrl, { authenticationUrl }: the page on which
+// the traveller's bank asks them to approve the payment.
 // A refusal is 'payment_refused', 'authentication_required', or 'payment_unavailable' when the card is
 // not at fault.
 import { demoProcessor } from './demoProcessor.js';

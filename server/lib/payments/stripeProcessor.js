@@ -24,6 +24,23 @@ function refusalOf(error) {
   return error.statusCode === 402 ? 'payment_refused' : 'payment_unavailable';
 }
 
+function outcomeOf({ status, next_action: action, last_payment_error: error }) {
+  if (status === 'succeeded') return { paid: true };
+  if (status === 'processing') throw new Error('The payment is still being processed');
+  const authenticationUrl = status === 'requires_action' && action?.redirect_to_url?.url;
+  if (authenticationUrl) return { authenticationUrl };
+  if (status === 'requires_action' || error?.code === 'payment_intent_authentication_failure') {
+    return { refusal: 'authentication_required' };
+  }
+  return { refusal: error?.type === 'card_error' ? 'payment_refused' : 'payment_unavailable' };
+}
+
+// A method with no `card`, such as Link, keeps its card's number and expiry to itself.
+function cardOf({ id: ref, type, card }) {
+  if (!card) return { ref, brand: type, last4: '', expMonth: 0, expYear: 0 };
+  return { ref, brand: card.brand, last4: card.last4, expMonth: card.exp_month, expYear: card.exp_year };
+}
+
 const refundOf = (refund) => ({
   amount: refund.amount,
   status: REFUND_STATUS[refund.status] ?? 'pending',
@@ -73,22 +90,21 @@ export function stripeProcessor({ stripeSecretKey, stripeApiUrl, stripeTimeoutMs
       if (session.setup_intent?.status !== 'succeeded' || method.customer !== customer) {
         throw new ApiError(409, 'setup_unfinished', 'No card was saved on the card page.');
       }
-      const { brand, last4, exp_month: expMonth, exp_year: expYear } = method.card;
-      return { ref: method.id, brand, last4, expMonth, expYear };
+      return cardOf(method);
     },
 
     async removeCard(ref) {
       if (!(await isCardGone(ref))) await stripe.paymentMethods.detach(ref);
     },
 
-    async openPayment({ customer, card, amount, chargeId }) {
+    async openPayment({ customer, card, brand, amount, chargeId }) {
       try {
         const intent = await stripe.paymentIntents.create({
           amount,
           currency: 'usd',
           customer,
           payment_method: card,
-          allowed_payment_method_types: ['card'],
+          allowed_payment_method_types: brand === 'link' ? ['card', 'link'] : ['card'],
           metadata: { chargeId },
         });
         return intent.id;
@@ -99,18 +115,20 @@ export function stripeProcessor({ stripeSecretKey, stripeApiUrl, stripeTimeoutMs
       }
     },
 
-    async confirmPayment(ref, idempotencyKey) {
-      let intent;
+    async confirmPayment(ref, idempotencyKey, returnUrl) {
+      const presence = returnUrl ? { return_url: returnUrl } : { off_session: true };
       try {
-        intent = await stripe.paymentIntents.confirm(ref, { off_session: true }, { idempotencyKey });
+        return outcomeOf(await stripe.paymentIntents.confirm(ref, presence, { idempotencyKey }));
       } catch (error) {
-        if (error.statusCode !== 400) return refusalOf(error);
-        const { payment_method: card } = await stripe.paymentIntents.retrieve(ref);
-        return (await isCardGone(card)) ? 'payment_refused' : refusalOf(error);
+        if (error.statusCode !== 400) return { refusal: refusalOf(error) };
+        const intent = await stripe.paymentIntents.retrieve(ref);
+        const outcome = outcomeOf(intent);
+        const isGone = outcome.refusal && (await isCardGone(intent.payment_method));
+        return isGone ? { refusal: 'payment_refused' } : outcome;
       }
-      if (intent.status === 'succeeded') return null;
-      return intent.status === 'requires_action' ? 'authentication_required' : 'payment_unavailable';
     },
+
+    readPayment: async (ref) => outcomeOf(await stripe.paymentIntents.retrieve(ref)),
 
     async cancelPayment(ref) {
       const { status } = await stripe.paymentIntents.retrieve(ref);

@@ -3,11 +3,11 @@ import { once } from 'node:events';
 import express from 'express';
 import { newId } from '../../lib/ids.js';
 
-const REFUSALS = { decline: 'card_declined', authenticate: 'authentication_required' };
-
 /**
- * `next.confirm` may be 'decline', 'authenticate', 'hang' (which does charge) or 'error'; `next.refund` may be
- * 'fail'; with `next.setup` as 'page', a card is saved only once the Checkout session's `url` has been opened.
+ * `next.confirm` may be 'decline', 'hang' (which does charge) or 'error', and `next.refund` 'fail'.
+ * `next.card` may be 'authenticate', for a card whose bank asks at every payment, or 'link', for a method with no
+ * `card`. The bank's page approves once it is opened, unless `next.bank` is 'refuse'.
+ * With `next.setup` as 'page', a card is saved only once the Checkout session's `url` has been opened.
  * `before(call)` is awaited ahead of each answer, with a call such as 'POST /v1/refunds', and may give 'error'.
  */
 export async function startFakeStripe() {
@@ -20,12 +20,15 @@ export async function startFakeStripe() {
     before: () => {},
   };
   const sessions = new Map();
+  const authenticating = new Set();
   const app = express().use(express.urlencoded({ extended: true }));
   const take = (step) => [fake.next[step], delete fake.next[step]][0];
   const refuse = (res, status, type, code) =>
     res.status(status).json({ error: { type, code, message: code } });
   const unexpected = (res) => refuse(res, 400, 'invalid_request_error', 'payment_intent_unexpected_state');
 
+  const fail = (intent, type, code) =>
+    Object.assign(intent, { status: 'requires_payment_method', last_payment_error: { type, code } });
   const missing = (res) => refuse(res, 400, 'invalid_request_error', 'resource_missing');
   // Stripe gives this error no code.
   const detached = (res) => refuse(res, 400, 'invalid_request_error');
@@ -49,7 +52,10 @@ export async function startFakeStripe() {
     const { customer } = body;
     if (!fake.customers.has(customer)) return missing(res);
     const card = { brand: 'visa', last4: '4242', exp_month: 12, exp_year: 2030 };
-    const method = { id: `pm_${newId()}`, customer, card };
+    const kind = take('card');
+    const details = kind === 'link' ? { type: 'link', link: { email: null } } : { type: 'card', card };
+    const method = { id: `pm_${newId()}`, customer, ...details };
+    if (kind === 'authenticate') authenticating.add(method.id);
     fake.cards.set(method.id, method);
     const status = take('setup') === 'page' ? 'requires_payment_method' : 'succeeded';
     const id = `cs_${newId()}`;
@@ -68,6 +74,8 @@ export async function startFakeStripe() {
   app.post('/v1/payment_intents', ({ body }, res) => {
     if (!fake.customers.has(body.customer)) return missing(res);
     if (isDetached(body)) return detached(res);
+    const { type } = fake.cards.get(body.payment_method);
+    if (!body.allowed_payment_method_types.includes(type)) return refuse(res, 400, 'invalid_request_error');
     const intent = {
       ...body,
       id: `pi_${newId()}`,
@@ -84,9 +92,32 @@ export async function startFakeStripe() {
     if (intent.status !== 'requires_confirmation') return unexpected(res);
     if (isDetached(intent)) return detached(res);
     if (behaviour === 'error') return refuse(res, 500, 'api_error');
-    intent.status = REFUSALS[behaviour] ? 'requires_payment_method' : 'succeeded';
-    if (REFUSALS[behaviour]) return refuse(res, 402, 'card_error', REFUSALS[behaviour]);
+    const { off_session: isAway, return_url: returnUrl } = req.body;
+    const mustAsk = authenticating.has(intent.payment_method);
+    intent.off_session = Boolean(isAway);
+    if (behaviour === 'decline' || (mustAsk && isAway)) {
+      const code = behaviour === 'decline' ? 'card_declined' : 'authentication_required';
+      fail(intent, 'card_error', code);
+      return refuse(res, 402, 'card_error', code);
+    }
+    intent.status = mustAsk ? 'requires_action' : 'succeeded';
+    if (mustAsk) {
+      // Without a return_url, only Stripe's own client libraries can take the next step.
+      const redirect = { url: `${fake.url}/bank/${intent.id}`, return_url: returnUrl };
+      intent.next_action = returnUrl
+        ? { type: 'redirect_to_url', redirect_to_url: redirect }
+        : { type: 'use_stripe_sdk' };
+    }
     return behaviour === 'hang' ? undefined : res.json(intent);
+  });
+  app.get('/bank/:id', (req, res) => {
+    const intent = fake.intents.get(req.params.id);
+    if (intent.status === 'requires_action') {
+      if (take('bank') === 'refuse')
+        fail(intent, 'invalid_request_error', 'payment_intent_authentication_failure');
+      else intent.status = 'succeeded';
+    }
+    res.redirect(intent.next_action.redirect_to_url.return_url);
   });
   app.post('/v1/payment_intents/:id/cancel', (req, res) => {
     const intent = fake.intents.get(req.params.id);

@@ -94,6 +94,7 @@ async function travel({ me, concierge }, round) {
     await concierge.post(`${path}/cancel`, { note: 'Smoke', expectedFingerprint: fingerprint });
   }
   await me.delete(`/itinerary/${item.id}`);
+  await me.get('/payments');
   await me.delete(`/payment-methods/${paymentMethod.id}`);
 }
 
@@ -143,7 +144,7 @@ async function keepAccount({ url, me }) {
 }
 
 /** The demo has no card page; the Stripe tests call it. */
-export const OFF_THE_TOUR = ['POST /payment-methods/setup'];
+export const OFF_THE_TOUR = ['POST /payment-methods/setup', 'POST /payments/:id/cancel'];
 
 /** Signs the staff in to a running demo, and gives a function that takes the tour for the nth time. */
 export async function grandTour(installation, server) {
