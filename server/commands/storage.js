@@ -1,17 +1,6 @@
-import { existsSync } from 'node:fs';
-import { join } from 'node:path';
-import { readStorageConfig } from '../config.js';
-import { SQLITE_FILE } from '../db/connect.js';
 import { copyIntoEmpty, holdAlone, restoreBackup, writeBackup } from '../lib/backups.js';
 import { OperatorError } from '../lib/errors.js';
-import { withDatabase } from '../withDatabase.js';
-
-// Run from the wrong folder, a command would otherwise create an empty database and copy that.
-function withExistingDatabase(work, env = process.env) {
-  const { dataDir, databaseUrl } = readStorageConfig(env);
-  if (databaseUrl || existsSync(join(dataDir, SQLITE_FILE))) return withDatabase(work, env);
-  throw new OperatorError(`There is no database in ${dataDir}. Set DATA_DIR.`);
-}
+import { withDatabase, withExistingDatabase } from '../withDatabase.js';
 
 async function backup(file) {
   const rows = await withExistingDatabase((db) => writeBackup(db, file));
