@@ -1,11 +1,10 @@
 import { z } from 'zod';
+import { PUBLIC_STATUSES } from '#core/booking/states.js';
 import { PROVIDER_TYPES } from '#core/catalog/vocabulary.js';
 import { clockTime } from '#core/schemas/common.js';
 import { checkIn as checkInRequest } from '#core/schemas/trip.js';
 import { offering } from './catalog.js';
 import { cents, count, flag, instant, named, text } from './common.js';
-
-const STATUSES = ['requested', 'confirmed', 'declined', 'cancelled', 'completed'];
 
 export const checkIn = named('BalloonCheckIn', {
   bookingId: text,
@@ -16,7 +15,7 @@ export const checkIn = named('BalloonCheckIn', {
 
 export const booking = named('Booking', {
   id: text,
-  reference: text.nullable().describe('Short and unique, to quote to the provider'),
+  reference: text.describe('Short and unique, to quote to the provider'),
   userId: text.nullable(),
   offeringId: text,
   slotId: text,
@@ -25,7 +24,7 @@ export const booking = named('Booking', {
   end: instant,
   nights: count.nullable(),
   partySize: count,
-  status: z.enum(STATUSES),
+  status: z.enum(PUBLIC_STATUSES),
   expiresAt: instant.nullable().describe('When an unanswered request is declined'),
   declineReason: text.nullable(),
   cancelledBy: z.enum(['user', 'staff']).nullable(),
@@ -53,6 +52,7 @@ export const booking = named('Booking', {
   phone: text.nullable(),
   wineIds: z.array(text),
   balloon: offering.shape.balloon,
+  detailsRevision: count.describe('How often an editor has updated the place, wines or flight details'),
   checkIn: checkIn.or(z.null()),
 });
 
@@ -65,7 +65,7 @@ export const item = named('ItineraryItem', {
   place: text.nullable(),
   bookingId: text.nullable(),
   notes: text,
-  status: z.enum([...STATUSES, 'personal']),
+  status: z.enum([...PUBLIC_STATUSES, 'personal']),
   kind: z.enum([...PROVIDER_TYPES, 'personal']),
   partySize: count.nullable(),
   startsAt: instant,

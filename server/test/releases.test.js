@@ -33,6 +33,8 @@ for (const release of readdirSync(FIXTURES)) {
       Object.entries(answers).map(([person, read]) => [person, Object.keys(read)]),
     );
     assert.deepEqual(withoutAdditions(await readBack(server.url, tokens, paths), answers), answers);
+    const stored = await server.db.selectFrom('bookings').select('reference').execute();
+    assert.equal(new Set(stored.map(({ reference }) => reference).filter(Boolean)).size, stored.length);
 
     const me = apiClient(server.url, (await server.guest.post('/auth/code/verify', signIn)).body.token);
     assert.equal((await me.get('/recommendations')).body.personalized, true);

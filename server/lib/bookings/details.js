@@ -1,10 +1,11 @@
 // A booking keeps the place, wines and flight details that it was made under, until an editor updates it.
 import { isDeepStrictEqual } from 'node:util';
+import { STANDING_STATUSES, STATUS } from '#core/booking/states.js';
 import { toIso } from '#core/valley/time.js';
 import { oweChangeNotice } from './notices.js';
 import { lockBookings } from './rows.js';
 
-const UPCOMING = ['attempt', 'requested', 'confirming', 'confirmed'];
+const UPCOMING = [STATUS.ATTEMPT, ...STANDING_STATUSES];
 
 const presentDetails = (offering, provider) => ({
   providerId: provider.id,
@@ -24,12 +25,19 @@ export const detailsOf = (offering, provider) => ({
   details: JSON.stringify(presentDetails(offering, provider)),
 });
 
-const comparable = (details) => ({ ...details, wineIds: details.wineIds.toSorted() });
+// The order of the wines is no change.
+const flattened = ({ balloon, wineIds, ...place }) => ({ ...place, ...balloon, wineIds: wineIds.toSorted() });
 
-/** Upcoming bookings of the offerings whose kept details differ from these records', each with its `details` to be. */
+/** The names of the details in which a booking's row differs from `present`. */
+function differences(booking, present) {
+  const [before, after] = [JSON.parse(booking.details), present].map(flattened);
+  return Object.keys({ ...before, ...after }).filter((name) => !isDeepStrictEqual(before[name], after[name]));
+}
+
+/** Each offering's details by its id, and the upcoming bookings that differ from them. */
 async function findOutdated({ now }, db, offerings, provider) {
-  if (offerings.length === 0) return [];
   const present = new Map(offerings.map((offering) => [offering.id, presentDetails(offering, provider)]));
+  if (present.size === 0) return { present, outdated: [] };
   const bookings = await db
     .selectFrom('bookings')
     .select(['id', 'offeringId', 'details'])
@@ -37,34 +45,33 @@ async function findOutdated({ now }, db, offerings, provider) {
     .where('status', 'in', UPCOMING)
     .where('end', '>', toIso(now()))
     .execute();
-  return bookings
-    .filter(
-      ({ offeringId, details }) =>
-        !isDeepStrictEqual(comparable(JSON.parse(details)), comparable(present.get(offeringId))),
-    )
-    .map(({ id, offeringId }) => ({ id, details: present.get(offeringId) }));
+  const outdated = bookings.filter((booking) => differences(booking, present.get(booking.offeringId)).length);
+  return { present, outdated };
 }
 
 /** How many upcoming bookings of a provider's `offerings` were made under other details than these. */
 export const countOutdatedBookings = async (context, db, offerings, provider) =>
-  (await findOutdated(context, db, offerings, provider)).length;
+  (await findOutdated(context, db, offerings, provider)).outdated.length;
 
 /** Gives those bookings these details, and owes their travellers the news. Gives how many there were. */
 export async function updateOutdatedBookings(context, tx, offerings, provider) {
-  const outdated = await findOutdated(context, tx, offerings, provider);
-  const detailsById = new Map(outdated.map(({ id, details }) => [id, details]));
-  const locked = await lockBookings(tx, [...detailsById.keys()]);
-  const bookings = locked.filter(({ status }) => UPCOMING.includes(status));
-  for (const booking of bookings) {
+  const { present, outdated } = await findOutdated(context, tx, offerings, provider);
+  let updated = 0;
+  for (const booking of await lockBookings(
+    tx,
+    outdated.map(({ id }) => id),
+  )) {
+    const details = present.get(booking.offeringId);
+    const changed = differences(booking, details);
+    // It may have been cancelled or updated before its lock was had.
+    if (!UPCOMING.includes(booking.status) || changed.length === 0) continue;
     await tx
       .updateTable('bookings')
-      .set({
-        details: JSON.stringify(detailsById.get(booking.id)),
-        detailsRevision: booking.detailsRevision + 1,
-      })
+      .set({ details: JSON.stringify(details), detailsRevision: booking.detailsRevision + 1 })
       .where('id', '=', booking.id)
       .execute();
-    await oweChangeNotice(context, tx, booking);
+    await oweChangeNotice(context, tx, booking, changed);
+    updated += 1;
   }
-  return bookings.length;
+  return updated;
 }

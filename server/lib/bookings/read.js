@@ -1,10 +1,12 @@
 // Bookings in the shape that the API gives them. An attempt whose payment is unsettled is not one yet.
+import { isConfirming, publicStatusOf, STATUS } from '#core/booking/states.js';
 import { prepared } from '../../db/queries.js';
 
 const OWN_COLUMNS = [
   'id',
   'reference',
   'details',
+  'detailsRevision',
   'userId',
   'offeringId',
   'slotId',
@@ -31,7 +33,6 @@ const selectBookings = (db) =>
   db
     .selectFrom('bookings')
     .innerJoin('offerings', 'offerings.id', 'bookings.offeringId')
-    .innerJoin('providers', 'providers.id', 'offerings.providerId')
     .leftJoin('charges', (join) =>
       join.onRef('charges.bookingId', '=', 'bookings.id').on('charges.status', '=', 'paid'),
     )
@@ -42,34 +43,22 @@ const selectBookings = (db) =>
       'charges.id as paymentId',
       'refunds.amount as refundAmount',
       'refunds.status as refundStatus',
-      'offerings.providerId',
-      'offerings.wineIds',
-      'offerings.balloon',
-      'providers.type as providerType',
-      'providers.name as providerName',
-      'providers.addressLine',
-      'providers.phone',
-      'providers.town',
-      'providers.lat',
-      'providers.lng',
       'balloonCheckIns.passengers',
       'balloonCheckIns.safetyAcknowledgedAt',
       'balloonCheckIns.checkedInAt',
     ])
-    .where('bookings.status', '!=', 'attempt')
+    .where('bookings.status', '!=', STATUS.ATTEMPT)
     .orderBy('bookings.start')
     .orderBy('bookings.createdAt')
     .orderBy('bookings.id');
 
 const asBooking = ({ details, passengers, safetyAcknowledgedAt, checkedInAt, ...row }) => ({
   ...row,
-  status: row.status === 'confirming' ? 'requested' : row.status,
-  paymentPending: row.status === 'confirming',
+  status: publicStatusOf(row),
+  paymentPending: isConfirming(row),
   currency: 'USD',
   refundAmount: row.refundAmount ?? 0,
   refundedAmount: row.refundStatus === 'refunded' ? row.refundAmount : 0,
-  wineIds: JSON.parse(row.wineIds),
-  balloon: JSON.parse(row.balloon),
   ...JSON.parse(details),
   checkIn: passengers && {
     bookingId: row.id,

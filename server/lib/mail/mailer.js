@@ -2,6 +2,7 @@
 import { mkdir, rename, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import nodemailer from 'nodemailer';
+import addressparser from 'nodemailer/lib/addressparser';
 import { ApiError } from '../errors.js';
 import { newId } from '../ids.js';
 
@@ -30,9 +31,10 @@ function smtp({ smtpUrl }) {
 export function createMailer({ config, log, announce }) {
   const deliver = config.demo ? outbox(config, announce) : smtp(config);
   return {
-    async send({ to, subject, text }) {
+    sender: addressparser(config.mailFrom, { flatten: true })[0].address,
+    async send({ to, subject, text, attachments }) {
       try {
-        await deliver({ from: config.mailFrom, to, subject, text });
+        await deliver({ from: config.mailFrom, to, subject, text, attachments });
       } catch (error) {
         log.error({ code: error.code, reply: error.responseCode }, 'Mail could not be sent');
         throw new ApiError(503, 'mail_unavailable', 'We could not send the email. Try again in a minute.');

@@ -20,7 +20,7 @@ export async function mailServer(port = 0) {
   return {
     port: smtp.server.address().port,
     url: `smtp://127.0.0.1:${smtp.server.address().port}`,
-    lastCode: () => received.at(-1).message.match(/^Subject: (\d{6})/m)[1],
+    lastCode: () => received.map(({ message }) => message.match(/^Subject: (\d{6})/m)?.[1]).findLast(Boolean),
     received,
     stop: () => new Promise((resolve) => smtp.close(resolve)),
   };
