@@ -137,12 +137,14 @@ test('a slot whose template was removed does not reopen when a booking is cancel
   const booked = [await payer.book(slotId), await payer.book(slotId)];
   await offer(['14:00']);
 
-  for (const { body } of booked) {
+  // The slot goes with its last booking.
+  for (const code of ['slot_full', 'not_found']) {
+    const { body } = booked.pop();
     assert.equal(
       (await payer.post(`/bookings/${body.booking.id}/cancel`)).body.booking.refundedAmount,
       10000,
     );
-    assert.equal((await payer.book(slotId, { partySize: 1 })).body.error.code, 'slot_full');
+    assert.equal((await payer.book(slotId, { partySize: 1 })).body.error.code, code);
   }
   const { slots } = (await payer.get('/slots?offeringId=flight&date=2027-07-01')).body;
   assert.deepEqual(

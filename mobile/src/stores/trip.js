@@ -27,4 +27,5 @@ export function useTripPrefetch() {
 }
 
 /** Refreshes all that making or cancelling a booking changes. */
-export const refreshAfterBooking = () => refreshQueries('bookings', 'itinerary', 'slots', 'availability');
+export const refreshAfterBooking = () =>
+  refreshQueries('bookings', 'payments', 'itinerary', 'slots', 'availability');

@@ -4,7 +4,7 @@ import { isStay, MOST_NIGHTS } from '#core/booking/terms.js';
 import { overlapsOf } from '#core/trip/itinerary.js';
 import { itemIfBooked, plannedOn } from '#core/trip/planning.js';
 import { addDays, valleyDate } from '#core/valley/time.js';
-import { formatDay, formatTime, joinFacts } from '../../lib/format';
+import { formatDate, formatDay, formatTime, joinFacts } from '../../lib/format';
 import { nameOfItem } from '../trip/wording';
 import { Button, ChipGroup, DatePicker, Loaded, Notice, Stack, Stepper, Text } from '../ui';
 
@@ -14,7 +14,8 @@ const clashesAt = ({ offering, nights, items }, slot) =>
 /** One day's times. Those without room for the party are shown, and cannot be chosen. */
 function Times({ slots, choice }) {
   const { t } = useTranslation('booking');
-  const { offering, hasRoom, nextOpenDay, change } = choice;
+  const { offering, date, hasRoom, nextOpenDay, change } = choice;
+  const whyNone = offering.closedDates.includes(date) ? 'dayClosed' : 'noSlots';
   const optionOf = (slot) => {
     const time = formatTime(slot.start);
     const option = { value: slot.id, title: time };
@@ -34,7 +35,7 @@ function Times({ slots, choice }) {
         />
       )}
       {!slots.some(hasRoom) && (
-        <Notice tone="neutral" icon="calendar-outline" message={t(slots.length ? 'noRoom' : 'noSlots')}>
+        <Notice tone="neutral" icon="calendar-outline" message={t(slots.length ? 'noRoom' : whyNone)}>
           {nextOpenDay && (
             <Button
               compact
@@ -47,6 +48,13 @@ function Times({ slots, choice }) {
       )}
     </>
   );
+}
+
+function FullNight({ choice: { offering, fullNight } }) {
+  const { t } = useTranslation('booking');
+  if (!fullNight) return null;
+  const key = offering.closedDates.includes(fullNight) ? 'nightClosed' : 'nightFull';
+  return <Notice tone="amber" icon="calendar-outline" message={t(key, { day: formatDate(fullNight) })} />;
 }
 
 const lineOf = (item) => joinFacts(formatTime(item.startsAt), nameOfItem(item));
@@ -120,6 +128,7 @@ export function ChoiceFields({ choice }) {
         <Loaded query={choice.slots} shape="row">
           {(slots) => <Times slots={slots} choice={choice} />}
         </Loaded>
+        <FullNight choice={choice} />
         <OtherPlans choice={choice} />
       </Stack>
     </>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { cancelDeadlineOf, unitsOf } from '#core/booking/terms.js';
+import { cancelDeadlineOf, isStay, unitsOf } from '#core/booking/terms.js';
 import { itemIfBooked } from '#core/trip/planning.js';
 import { formatMoney, formatPrice } from '../../lib/format';
 import { WhenFacts } from '../trip/BookingSummary';
@@ -11,11 +11,12 @@ export function RefundTerms({ offering, start, now }) {
   const { t } = useTranslation('booking');
   const deadline = cancelDeadlineOf(offering, start);
   const isRefundable = now <= Date.parse(deadline);
+  const whyNot = isStay(offering) && now > Date.parse(start) ? 'checkInOpen' : 'nonRefundable';
   return (
     <Text variant="caption" color={isRefundable ? 'softInk' : 'dangerInk'} centered>
       {isRefundable
         ? t('refundableUntil', { deadline: formatDeadline(deadline) })
-        : t('nonRefundable', { count: offering.cancelHours })}
+        : t(whyNot, { count: offering.cancelHours })}
     </Text>
   );
 }
@@ -30,6 +31,7 @@ export function Terms({ choice }) {
       {slot && <WhenFacts item={itemIfBooked(offering, slot.start, nights)} />}
       {total > 0 && <Fact name={t('priceLine')} value={t(`priceTimes.${offering.priceUnit}`, units)} />}
       <Fact strong name={t('total')} value={total ? formatMoney(total) : formatPrice(offering)} />
+      {offering.private && <Text color="softInk">{t('private')}</Text>}
       {!offering.instantBook && <Text color="softInk">{t('byRequest')}</Text>}
     </Card>
   );

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MOST_NOTES } from '#core/schemas/booking.js';
 import { compareText } from '#core/text.js';
@@ -6,29 +6,31 @@ import { ChoiceFields } from '../../components/booking/ChoiceFields';
 import { RefundTerms, Terms } from '../../components/booking/Terms';
 import { LeaveGuard } from '../../components/shell/LeaveGuard';
 import { Button, Chip, Failure, FormField, Placeholder, Row, Screen, Stack } from '../../components/ui';
-import { formatMoney } from '../../lib/format';
+import { formatDate, formatMoney } from '../../lib/format';
 import { useOffline } from '../../stores/connection';
 import { useUser } from '../../stores/session';
-import { useBookings } from '../../stores/trip';
+import { refreshAfterBooking, useBookings } from '../../stores/trip';
+import { useVisit } from '../../stores/visit';
 import { useSignedInAction } from '../account/flow';
 import { CardChooser } from './CardChooser';
-import { isUnsettled, useOrder } from './useOrder';
+import { UnsettledPayment, UnsettledPayments } from './UnsettledPayments';
+import { useOrder } from './useOrder';
 import { WithOffering } from './WithOffering';
 
-function Footer({ order: { choice, paymentMethodId, placing, submit }, showCards }) {
+function Footer({ order: { choice, paymentMethodId, failure, isSending, submit }, showCards }) {
   const { t } = useTranslation('booking');
   const user = useUser();
   const offline = useOffline();
   const signedIn = useSignedInAction();
-  const { offering, slot, total, now } = choice;
+  const { offering, slot, fullNight, total, now } = choice;
   const needsCard = user && total > 0 && !paymentMethodId;
   const action =
+    (fullNight && 'noRoomOn') ||
     (!slot && 'chooseTime') ||
     (needsCard && 'needCard') ||
     (!user && 'signInToBook') ||
     (!offering.instantBook && (total ? 'requestFor' : 'sendRequest')) ||
     (total ? 'pay' : 'bookFree');
-  const isNightFull = placing.error?.code === 'slot_full' && placing.variables.nights > 1;
 
   const proceed = () => {
     choice.change({ slotId: slot.id });
@@ -36,12 +38,12 @@ function Footer({ order: { choice, paymentMethodId, placing, submit }, showCards
   };
   return (
     <>
-      <Failure error={isNightFull ? { message: t('nightFull') } : placing.error} />
-      {slot && total > 0 && <RefundTerms offering={offering} start={slot.start} now={now} />}
+      <Failure error={fullNight ? null : failure} />
+      {slot && !fullNight && total > 0 && <RefundTerms offering={offering} start={slot.start} now={now} />}
       <Button
-        title={t(action, { total: formatMoney(total) })}
-        busy={placing.isPending}
-        disabled={offline || !slot}
+        title={t(action, { total: formatMoney(total), day: fullNight && formatDate(fullNight) })}
+        busy={isSending}
+        disabled={offline || !slot || Boolean(fullNight)}
         onPress={needsCard ? showCards : proceed}
       />
     </>
@@ -78,16 +80,14 @@ function Notes({ form }) {
   );
 }
 
-function Checking({ placing }) {
+function Checking({ order: { unsettledPayment, sendAgain, isSending } }) {
   const { t } = useTranslation('booking');
+  const offline = useOffline();
+  if (unsettledPayment) return <UnsettledPayment payment={unsettledPayment} />;
+  if (!sendAgain) return <Placeholder icon="time-outline" title={t('checking.title')} />;
   return (
     <Placeholder icon="time-outline" title={t('checking.title')} message={t('checking.message')}>
-      <Button
-        title={t('checking.again')}
-        busy={placing.isPending}
-        disabled={useOffline()}
-        onPress={() => placing.mutate(placing.variables)}
-      />
+      <Button title={t('checking.again')} busy={isSending} disabled={offline} onPress={sendAgain} />
     </Placeholder>
   );
 }
@@ -96,37 +96,38 @@ function OrderForm({ offering, provider, navigation, route }) {
   const user = useUser();
   const page = useRef(null);
   const order = useOrder(offering, route.params);
-  const { choice, form, placing } = order;
-
   // The form is put away until the outcome is known: an edit could not change the order that was sent.
-  const [checking, setChecking] = useState(false);
-  if (placing.isError && checking !== isUnsettled(placing.error)) setChecking(!checking);
+  const { choice, form, isChecking, bookedId } = order;
 
   // In an effect, so that the guard has stood down by the time the screen is replaced.
-  const bookedId = placing.data?.booking.id;
+  const { date } = choice;
   useEffect(() => {
-    if (bookedId) navigation.replace('Confirmation', { id: bookedId });
-  }, [bookedId, navigation]);
+    if (!bookedId) return;
+    useVisit.setState({ date });
+    refreshAfterBooking();
+    navigation.replace('Confirmation', { id: bookedId });
+  }, [bookedId, date, navigation]);
 
   return (
     <Screen
       modal
       title={offering.title}
       subtitle={provider.name}
-      footer={!checking && <Footer order={order} showCards={() => page.current.scrollToEnd()} />}
+      footer={!isChecking && <Footer order={order} showCards={() => page.current.scrollToEnd()} />}
       scrollProps={{ ref: page }}
     >
-      {checking ? (
-        <Checking placing={placing} />
+      {isChecking ? (
+        <Checking order={order} />
       ) : (
         <>
+          <UnsettledPayments />
           <ChoiceFields choice={choice} />
           <Notes form={form} />
           <Terms choice={choice} />
           {user && choice.total > 0 && <CardChooser />}
         </>
       )}
-      <LeaveGuard when={form.formState.isDirty && !bookedId && !checking} />
+      <LeaveGuard when={form.formState.isDirty && !bookedId && !isChecking} />
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, ChipGroup, Loaded, Row, Stack, Text } from '../../components/ui';
 import { SPACE } from '../../theme';
 import { AddCard } from './AddCard';
-import { chooseCard, useCards, useChosenCardId } from './useCards';
+import { chooseCard, useCards, useChosenCardId, wordsOf } from './useCards';
 
 /** Chooses among my saved cards, or adds one. `useChosenCardId` gives the choice. */
 export function CardChooser() {
@@ -11,7 +11,11 @@ export function CardChooser() {
   const query = useCards();
   const chosenId = useChosenCardId();
   const [adding, setAdding] = useState(false);
-  const optionOf = (card) => ({ value: card.id, icon: 'card-outline', title: t('cards.name', card) });
+  const optionOf = (card) => ({
+    value: card.id,
+    icon: 'card-outline',
+    title: t('cards.name', wordsOf(card)),
+  });
 
   return (
     <Stack gap="xs">

@@ -6,7 +6,7 @@ import { ConfirmDialog, IconButton, Loaded, Placeholder, RowCard, Screen, Stack 
 import { useOffline } from '../../stores/connection';
 import { refreshQueries } from '../../stores/queries';
 import { AddCard } from './AddCard';
-import { useCards } from './useCards';
+import { useCards, wordsOf } from './useCards';
 
 export function CardsScreen() {
   const { t } = useTranslation('booking');
@@ -26,13 +26,13 @@ export function CardsScreen() {
     <RowCard
       key={card.id}
       icon="card-outline"
-      title={t('cards.name', card)}
-      caption={t('cards.expires', card)}
+      title={t('cards.name', wordsOf(card))}
+      caption={card.expYear ? t('cards.expires', card) : undefined}
       end={
         <IconButton
           icon="trash-outline"
           color="dangerInk"
-          label={t('cards.remove', card)}
+          label={t('cards.remove', wordsOf(card))}
           disabled={offline}
           onPress={() => ask(card)}
         />
@@ -58,7 +58,7 @@ export function CardsScreen() {
       <ConfirmDialog
         danger
         visible={Boolean(doomed)}
-        title={t('cards.removeQuestion', { last4: doomed?.last4 })}
+        title={t('cards.removeQuestion', wordsOf(doomed))}
         message={t('cards.removeMessage')}
         confirmTitle={t('remove')}
         busy={remove.isPending}

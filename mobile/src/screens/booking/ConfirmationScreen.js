@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { isConfirmed } from '#core/booking/states.js';
 import { isFlight } from '#core/trip/balloon.js';
 import { BookingFacts, BookingOutcome } from '../../components/trip/BookingSummary';
 import { Button, Placeholder, Screen, Stack } from '../../components/ui';
 import { joinFacts } from '../../lib/format';
-import { useCatalog } from '../../stores/catalog';
 import { useBookings } from '../../stores/trip';
 import { Absent } from '../trip/Absent';
 import { CancelTerms } from '../trip/CancelBooking';
@@ -12,7 +12,6 @@ import { FlightLink } from '../trip/FlightLink';
 export function ConfirmationScreen({ navigation, route }) {
   const { t } = useTranslation('booking');
   const bookings = useBookings();
-  const catalog = useCatalog();
   const booking = bookings.data?.find(({ id }) => id === route.params.id);
   if (!booking) return <Absent modal title={t('titles.confirmation')} query={bookings} />;
 
@@ -22,13 +21,13 @@ export function ConfirmationScreen({ navigation, route }) {
       footer={<Button title={t('seeTrip')} onPress={() => navigation.popTo('Tabs', { screen: 'Trip' })} />}
     >
       <Placeholder
-        icon={booking.status === 'confirmed' ? 'checkmark-circle' : 'time-outline'}
+        icon={isConfirmed(booking) ? 'checkmark-circle' : 'time-outline'}
         title={t('result', { context: booking.status })}
         message={joinFacts(booking.title, booking.providerName)}
       />
       <Stack>
         <BookingOutcome booking={booking} />
-        <BookingFacts booking={booking} town={catalog?.providerById.get(booking.providerId)?.town} />
+        <BookingFacts booking={booking} />
         {isFlight(booking) && <FlightLink booking={booking} />}
         <CancelTerms booking={booking} />
       </Stack>

@@ -74,6 +74,7 @@ export function OfferingScreen({ navigation, route: { params } }) {
             <Row wrap>
               {offering.exclusive && <Tag tone="amber" icon="sparkles" title={t('exclusive')} />}
               {offering.tastingType && <Tag title={t(`tastingType.${offering.tastingType}`)} />}
+              {offering.private && <Tag title={t('private')} />}
               <Tag title={t(offering.instantBook ? 'instant' : 'onRequest')} />
             </Row>
             {Boolean(offering.description) && <Text>{offering.description}</Text>}

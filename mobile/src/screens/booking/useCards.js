@@ -12,6 +12,9 @@ export const useCards = () =>
     enabled: Boolean(useUser()),
   });
 
+/** What a card's strings are filled with. Link gives no number, and has strings of its own. */
+export const wordsOf = (card) => ({ ...card, context: card?.last4 ? undefined : card?.brand });
+
 export const chooseCard = (id) => useLastChosen.setState({ id });
 
 /** The id of the card to pay with: the one last chosen on this device, or else the newest. */

@@ -1,6 +1,7 @@
 // The day, time and party being chosen for an offering, by a traveller or by a concierge on their behalf.
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
+import { firstFullNight } from '#core/booking/capacity.js';
 import { seatsLeft } from '#core/booking/schedule.js';
 import { isStay, seatsNeeded, totalOf } from '#core/booking/terms.js';
 import { firstDayOf, partyOf } from '#core/trip/planning.js';
@@ -8,11 +9,11 @@ import { valleyDate } from '#core/valley/time.js';
 import { api } from '../../api';
 import { useNow } from '../../lib/clock';
 
-/** An offering's slots on a date or, without one, over the coming days. */
-const useSlots = (offeringId, date) =>
+/** An offering's slots for `days` from a date or, without one, over the coming days. */
+const useSlots = (offeringId, date, days) =>
   useQuery({
-    queryKey: ['slots', offeringId, date],
-    queryFn: async () => (await api.get('/slots', { offeringId, date })).slots,
+    queryKey: ['slots', offeringId, date, days],
+    queryFn: async () => (await api.get('/slots', { offeringId, date, days })).slots,
     staleTime: 0,
   });
 
@@ -37,6 +38,8 @@ export function useChoice(offering, items, wanted = {}) {
   const onlySlot = chosen.date && slots.data?.length === 1 ? slots.data[0] : undefined;
   const slotId = chosen.slotId ?? onlySlot?.id;
   const { nights } = chosen;
+  const staySlots = useSlots(offering.id, date, nights > 1 ? nights : undefined).data;
+  const fullNight = nights > 1 && staySlots ? firstFullNight(staySlots, date, nights) : undefined;
 
   return {
     offering,
@@ -48,6 +51,9 @@ export function useChoice(offering, items, wanted = {}) {
     date,
     slots,
     hasRoom,
+    slotId,
+    /** A later night of the stay that has no room. The first night's lack shows in its times. */
+    fullNight: fullNight === date ? undefined : fullNight,
     slot: slots.data?.find((slot) => slot.id === slotId && hasRoom(slot)),
     nextOpenDay: openDays.find((day) => day > date),
     total: totalOf(offering, { partySize, nights }),

@@ -6,21 +6,22 @@ import { useForm } from 'react-hook-form';
 import { bookingOrder, partySize } from '#core/schemas/booking.js';
 import { isoDate } from '#core/schemas/common.js';
 import { api } from '../../api';
+import { cardPage } from '../../lib/cardPage';
 import { serverNow } from '../../lib/clock';
 import { refreshCatalog } from '../../stores/catalog';
 import { refreshAfterBooking, useItinerary } from '../../stores/trip';
 import { useVisit } from '../../stores/visit';
 import { useChosenCardId } from './useCards';
 import { useChoice } from './useChoice';
+import { isUnsettled, unsettledIdOf, usePayments } from './usePayments';
 
 const notesForm = bookingOrder.pick({ notes: true });
 
 // Not a secret: it need only differ from this person's other orders.
 const newKey = () => `${serverNow()}-${Math.random()}`;
 
-/** Whether a failed call may have booked all the same. */
-export const isUnsettled = (error) =>
-  ['unreachable', 'payment_pending', 'database_unavailable', 'internal'].includes(error?.code);
+/** Failures that do not say whether the call booked. */
+const NO_ANSWER = ['unreachable', 'database_unavailable', 'internal'];
 
 /** What the link asks for, or else what was last searched for or booked. */
 function wantedBy(params) {
@@ -41,21 +42,50 @@ export function useOrder(offering, params) {
   // One key for the life of the form: a refused try frees it, and a retry of an unsettled one cannot charge twice.
   const [key] = useState(newKey);
   const placing = useMutation({
-    mutationFn: (order) => api.post('/bookings', order, { headers: { 'Idempotency-Key': key } }),
-    onSuccess: () => useVisit.setState({ date: choice.date }),
-    onError: ({ code }) => code === 'price_changed' && refreshCatalog(),
-    onSettled: () => void refreshAfterBooking(),
+    mutationFn: ({ order }) => api.post('/bookings', order, { headers: { 'Idempotency-Key': key } }),
+    onError({ code }) {
+      if (code === 'price_changed') refreshCatalog();
+      refreshAfterBooking();
+    },
   });
+
+  // An error is about these choices, and goes when one of them changes.
+  const { date, slotId, nights } = choice;
+  const choices = JSON.stringify([date, slotId, choice.partySize, nights, paymentMethodId]);
   const submit = form.handleSubmit(({ notes }) =>
     placing.mutate({
-      slotId: choice.slot.id,
-      partySize: choice.partySize,
-      nights: choice.nights,
-      notes,
-      paymentMethodId,
-      expectedAmount: choice.total,
+      choices,
+      order: {
+        slotId: choice.slot.id,
+        partySize: choice.partySize,
+        nights,
+        notes,
+        paymentMethodId,
+        expectedAmount: choice.total,
+        returnPath: cardPage.returnPath,
+      },
     }),
   );
 
-  return { choice, form, paymentMethodId, placing, submit };
+  const paymentId = unsettledIdOf(placing.error);
+  const payment = usePayments(paymentId).find(({ id }) => id === paymentId);
+  // Stays true while the call is being repeated.
+  const [isUnanswered, setUnanswered] = useState(false);
+  if (placing.isError && isUnanswered !== NO_ANSWER.includes(placing.error.code))
+    setUnanswered(!isUnanswered);
+
+  const failure = paymentId ? payment?.failure : placing.error;
+  return {
+    choice,
+    form,
+    paymentMethodId,
+    submit,
+    isSending: placing.isPending,
+    /** The outcome is not known yet. Without a payment to follow, only `sendAgain` can learn it. */
+    isChecking: isUnanswered || (Boolean(paymentId) && !payment?.failure),
+    unsettledPayment: payment && isUnsettled(payment) ? payment : undefined,
+    sendAgain: isUnanswered ? () => placing.mutate(placing.variables) : undefined,
+    failure: placing.variables?.choices === choices ? failure : undefined,
+    bookedId: placing.data?.booking.id ?? (payment?.status === 'paid' ? payment.bookingId : undefined),
+  };
 }

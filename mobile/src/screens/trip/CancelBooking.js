@@ -1,19 +1,22 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { canCancel, refundOnCancel } from '#core/booking/states.js';
+import { canCancel, isRequest, refundOnCancel } from '#core/booking/states.js';
 import { api } from '../../api';
 import { formatDeadline } from '../../components/trip/wording';
-import { Button, ConfirmDialog, Stack, Text, toast } from '../../components/ui';
-import { serverNow, useNow } from '../../lib/clock';
+import { Button, ConfirmDialog, Notice, Stack, Text, toast } from '../../components/ui';
+import { useNow } from '../../lib/clock';
 import { formatMoney } from '../../lib/format';
 import { useOffline } from '../../stores/connection';
+import { refreshQueries } from '../../stores/queries';
 import { refreshAfterBooking } from '../../stores/trip';
 
-function termsOf({ status, amount }, refund) {
-  if (status === 'requested') return 'request';
-  if (!amount) return 'free';
-  return refund ? 'refund' : 'forfeit';
+const TERMS_CHANGED = ['status_changed', 'refund_changed'];
+
+function termsOf(booking, now) {
+  if (isRequest(booking)) return booking.paymentPending ? 'charging' : 'request';
+  if (!booking.amount) return 'free';
+  return refundOnCancel(booking, now) ? 'refund' : 'forfeit';
 }
 
 const valuesOf = ({ amount, cancelDeadline }) => ({
@@ -23,57 +26,68 @@ const valuesOf = ({ amount, cancelDeadline }) => ({
 
 /** What cancelling now would cost. */
 export function CancelTerms({ booking }) {
-  const { t } = useTranslation('trip');
+  const { t } = useTranslation('booking');
   const now = useNow();
   if (!canCancel(booking, now)) return null;
   return (
     <Text variant="caption" color="softInk" centered>
-      {t(`cancel.${termsOf(booking, refundOnCancel(booking, now))}.terms`, valuesOf(booking))}
+      {t(`cancelling.${termsOf(booking, now)}.terms`, valuesOf(booking))}
     </Text>
   );
 }
 
-/** The cancel button with its terms, for as long as the booking can be cancelled. */
+/**
+ * The cancel button with its terms, for as long as the booking can be cancelled. The question always shows the
+ * terms as they stand and sends those, and the server refuses to cancel on worse ones.
+ */
 export function CancelBooking({ booking }) {
-  const { t } = useTranslation('trip');
+  const { t } = useTranslation('booking');
   const offline = useOffline();
   const now = useNow();
-  // The refund that the open question promises. The server refuses to cancel for less.
-  const [promised, setPromised] = useState(null);
+  // The terms that were in view when the question was opened.
+  const [openedOn, setOpenedOn] = useState(null);
+  const recheck = useMutation({ mutationFn: () => refreshQueries('bookings') });
   const cancel = useMutation({
-    mutationFn: () => api.post(`/bookings/${booking.id}/cancel`, { expectedRefund: promised }),
-    onSuccess() {
-      setPromised(null);
-      toast(t('cancel.done'));
+    mutationFn: (seen) => api.post(`/bookings/${booking.id}/cancel`, seen),
+    onSuccess({ booking: { refundAmount } }) {
+      setOpenedOn(null);
+      toast(
+        t(refundAmount ? 'cancelling.refunded' : 'cancelling.done', { amount: formatMoney(refundAmount) }),
+      );
     },
-    onError: ({ code, details }) => code === 'refund_changed' && setPromised(details.refund),
     onSettled: refreshAfterBooking,
   });
   if (!canCancel(booking, now)) return null;
 
+  const terms = termsOf(booking, now);
+  const hasChanged = openedOn !== terms;
+  const say = (key) => t(`cancelling.${terms}.${key}`, valuesOf(booking));
   const ask = () => {
     cancel.reset();
-    setPromised(refundOnCancel(booking, serverNow()));
+    recheck.mutate();
+    setOpenedOn(terms);
   };
-  const values = valuesOf(booking);
-  const terms = termsOf(booking, refundOnCancel(booking, now));
-  const asked = termsOf(booking, promised);
   return (
     <Stack gap="sm">
-      <Button variant="danger" title={t(`cancel.${terms}.button`)} disabled={offline} onPress={ask} />
+      <Button variant="danger" title={say('button')} disabled={offline} onPress={ask} />
       <CancelTerms booking={booking} />
       <ConfirmDialog
         danger
-        visible={promised !== null}
-        title={t('cancel.question', { title: booking.title })}
-        message={t(`cancel.${asked}.outcome`, values)}
-        confirmTitle={t(`cancel.${asked}.confirm`, values)}
-        cancelTitle={t('cancel.keep')}
-        busy={cancel.isPending}
-        error={cancel.error}
-        onConfirm={() => cancel.mutate()}
-        onClose={() => setPromised(null)}
-      />
+        visible={openedOn !== null}
+        title={t('cancelling.question', { title: booking.title })}
+        message={say('outcome')}
+        confirmTitle={say('confirm')}
+        cancelTitle={t('cancelling.keep')}
+        busy={cancel.isPending || recheck.isPending}
+        disabled={offline}
+        error={hasChanged && TERMS_CHANGED.includes(cancel.error?.code) ? null : cancel.error}
+        onConfirm={() =>
+          cancel.mutate({ expectedStatus: booking.status, expectedRefund: refundOnCancel(booking, now) })
+        }
+        onClose={() => setOpenedOn(null)}
+      >
+        {hasChanged && <Notice tone="amber" icon="warning-outline" message={t('cancelling.changed')} />}
+      </ConfirmDialog>
     </Stack>
   );
 }

@@ -1,0 +1,109 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { api } from '../../api';
+import { Button, Failure, Notice, Stack } from '../../components/ui';
+import { cardPage } from '../../lib/cardPage';
+import { formatMoment, formatMoney, formatTime, joinFacts } from '../../lib/format';
+import { useOffline } from '../../stores/connection';
+import { refreshQueries } from '../../stores/queries';
+import { isUnsettled, usePayments } from './usePayments';
+
+const describe = ({ title, start }) => joinFacts(title, start && formatMoment(start));
+
+function Approval({ payment }) {
+  const { t } = useTranslation('booking');
+  const offline = useOffline();
+  const cancel = useMutation({
+    mutationFn: () => api.post(`/payments/${payment.id}/cancel`),
+    onSettled: () => refreshQueries('payments'),
+  });
+  return (
+    <Stack gap="sm">
+      <Notice
+        tone="amber"
+        icon="lock-closed"
+        title={t('payment.approveTitle', { amount: formatMoney(payment.amount) })}
+        message={t('payment.approveMessage', {
+          what: describe(payment),
+          time: formatTime(payment.expiresAt),
+        })}
+      >
+        <Button
+          compact
+          title={t('payment.approve')}
+          disabled={offline || cancel.isPending}
+          onPress={() => cardPage.open(payment.authenticationUrl)}
+        />
+        <Button
+          compact
+          variant="quiet"
+          title={t('payment.cancel')}
+          busy={cancel.isPending}
+          disabled={offline}
+          onPress={() => cancel.mutate()}
+        />
+      </Notice>
+      <Failure error={cancel.error} />
+    </Stack>
+  );
+}
+
+/** A payment that waits for the processor's word or for the traveller's approval. */
+export function UnsettledPayment({ payment }) {
+  const { t } = useTranslation('booking');
+  if (payment.status === 'authenticating') return <Approval payment={payment} />;
+  return (
+    <Notice
+      tone="amber"
+      icon="time-outline"
+      title={t('payment.checkingTitle', { amount: formatMoney(payment.amount) })}
+      message={t('payment.checkingMessage', { what: describe(payment) })}
+    />
+  );
+}
+
+/** My unsettled payments, or only those for `slotId`. One that fails while it is shown says so. */
+export function UnsettledPayments({ slotId }) {
+  const { t } = useTranslation('booking');
+  const payments = usePayments();
+  useFocusEffect(useCallback(() => void refreshQueries('payments'), []));
+
+  // Kept as first seen, because a failed payment no longer says what it was for.
+  const [seen, setSeen] = useState([]);
+  const unsettled = payments.filter(
+    (payment) => isUnsettled(payment) && (!slotId || payment.slotId === slotId),
+  );
+  const unseen = unsettled.filter((payment) => !seen.some(({ id }) => id === payment.id));
+  if (unseen.length) setSeen([...seen, ...unseen]);
+
+  const failed = seen.filter((payment) => {
+    const at = payments.findIndex(({ id, failure }) => id === payment.id && failure);
+    const triedAgain = payments.slice(at + 1).some((later) => later.slotId === payment.slotId);
+    return at >= 0 && !triedAgain;
+  });
+  if (!unsettled.length && !failed.length) return null;
+  return (
+    <Stack gap="sm">
+      {unsettled.map((payment) => (
+        <UnsettledPayment key={payment.id} payment={payment} />
+      ))}
+      {failed.map((payment) => (
+        <Notice
+          key={payment.id}
+          tone="danger"
+          title={t('payment.failedTitle', { amount: formatMoney(payment.amount) })}
+          message={t('payment.failedMessage', { what: describe(payment) })}
+        >
+          <Button
+            compact
+            variant="secondary"
+            title={t('payment.dismiss')}
+            onPress={() => setSeen(seen.filter((other) => other !== payment))}
+          />
+        </Notice>
+      ))}
+    </Stack>
+  );
+}
