@@ -1,4 +1,6 @@
 import { aPayer, payments, slotAt } from '../server/test/support/bookings.js';
+import { checkout, CHECKOUT_SLOT } from '../server/test/support/checkout.js';
+import { aWinery } from '../server/test/support/factories.js';
 import { DESK } from './support/browser.js';
 import { button } from './support/button.js';
 import { expect, expectAccessible, openAs, screenOf, test } from './support/fixtures.js';
@@ -62,4 +64,89 @@ test("an editor's change reaches the public catalog", async ({ page, server }) =
   await expect
     .poll(async () => (await server.guest.get('/wineries/quail')).body.winery.name)
     .toBe('Quail Run Winery');
+});
+
+test('Cancel slot shows every stay over a night, and asks again when another is booked', async ({
+  page,
+  server,
+}) => {
+  const night = (day) => slotAt('inn-room', `2027-06-${day}`, '15:00');
+  const guest = await aPayer(server);
+  const { reference } = (await guest.book(night(11), { nights: 3 })).body.booking;
+  server.clock.set('2027-06-12T20:00:00Z');
+  await openAs(page, await server.signIn({ role: 'concierge' }), '/desk');
+  await page.getByLabel('Provider, traveller or reference').fill(reference);
+  await page.getByRole('button', { name: /Millrace Inn/ }).click();
+  await button(page, 'Cancel slot').click();
+  const dialog = page.getByRole('dialog');
+  await expect(dialog.getByText(`${reference} · 2 guests · 3 nights · 1 already slept`)).toBeVisible();
+  await expectAccessible(page);
+
+  await guest.book(night(12));
+  await button(dialog, 'Cancel and refund $640').click();
+  await expect(dialog.getByText(/nothing was done/)).toBeVisible();
+  await button(dialog, 'Cancel and refund $960').click();
+  await expect(page.getByText('0 of 2 rooms taken')).toBeVisible();
+  await button(page, 'Reopen').click();
+  await expect(button(page, 'Close to new bookings')).toBeVisible();
+});
+
+test('the desk is warned of an archived winery, writes first, withdraws a proposal and cancels one booking', async ({
+  page,
+  server,
+}) => {
+  const traveller = await aPayer(server);
+  await traveller.book(slotAt('larkspur-cave', '2027-06-11', '14:00'));
+  await server.addToCatalog({ providers: [aWinery({ id: 'larkspur', name: 'Larkspur', active: false })] });
+  await openAs(page, await server.signIn({ role: 'concierge' }), '/desk');
+  await button(page, 'Confirm and charge $300').click();
+  await expect(button(page, 'Charge $300 anyway')).toBeVisible();
+  expect(await payments(server)).toEqual([]);
+  await button(page, 'Charge $300 anyway').click();
+  await expect(page.getByText('No request is waiting.')).toBeVisible();
+
+  await page.getByRole('button', { name: /Larkspur/ }).click();
+  await button(page, 'Write to traveller').click();
+  await button(page, 'Propose a booking').click();
+  await page.getByLabel('Offering or provider').fill('fog garden');
+  await page.getByRole('button', { name: /Garden Tasting/ }).click();
+  await page.getByRole('radio', { name: /4:00 PM/ }).click();
+  await button(page, 'Propose for $70').click();
+  await button(page, 'Withdraw proposal').click();
+  await expect(screenOf(page).getByText('Withdrawn', { exact: true })).toBeVisible();
+
+  await page.goBack();
+  await button(page, 'Cancel booking').click();
+  await button(page, 'Cancel and refund $300').click();
+  await expect(page.getByText(/^Booking .* is cancelled$/)).toBeVisible();
+  expect(await payments(server, 'refunded')).toEqual([30000]);
+});
+
+test('a proposal whose bank wants approval is approved from its card', async ({ newDevice }) => {
+  const stops = [];
+  const { server, payer, state } = await checkout(
+    { after: (stop) => stops.push(stop) },
+    { card: 'authenticate' },
+  );
+  try {
+    server.context.publicUrl = server.url;
+    const { thread } = (await payer.post('/threads')).body;
+    const concierge = await server.signIn({ role: 'concierge' });
+    await concierge.post(`/threads/${thread.id}/messages`, {
+      proposalSlotId: CHECKOUT_SLOT,
+      proposalPartySize: 2,
+    });
+    const page = await newDevice({ baseURL: server.url });
+    await openAs(page, payer, '/concierge');
+    await button(page, 'Accept and pay $170').click();
+    const bank = page.context().waitForEvent('page');
+    await page.getByRole('button', { name: /^Approve/ }).click();
+    await expect((await bank).getByRole('heading', { name: 'You can close this tab' })).toBeVisible();
+    server.clock.advance(5000);
+    await server.runJobs();
+    await expect(page.getByText('Accepted', { exact: true })).toBeVisible();
+    expect(await state()).toEqual([['succeeded'], 2]);
+  } finally {
+    await Promise.all(stops.map((stop) => stop()));
+  }
 });

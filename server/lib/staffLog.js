@@ -2,6 +2,7 @@
 // and never names a traveller.
 import { isDeepStrictEqual } from 'node:util';
 import { parseSlotId } from '#core/booking/schedule.js';
+import { isDeclined } from '#core/booking/states.js';
 import { wineTitle } from '#core/catalog/catalog.js';
 import { toIso } from '#core/valley/time.js';
 import { readBooking } from './bookings/read.js';
@@ -27,9 +28,13 @@ const NAMERS = {
   providers: nameRecord(PROVIDERS),
   wines: nameRecord(WINES),
   offerings: nameRecord(OFFERINGS),
-  async bookings(db, id) {
-    const { title, providerName, start, reference } = (await readBooking({ db }, id)) ?? {};
-    return title && { name: `${title} · ${providerName}`, start, reference };
+  async bookings(db, id, action) {
+    const booking = await readBooking({ db }, id);
+    if (!booking) return undefined;
+    const { title, providerName, start, reference } = booking;
+    // Confirming a request whose card is refused declines it.
+    const outcome = action === 'confirm' && isDeclined(booking) ? 'refuse' : action;
+    return { action: outcome, name: `${title} · ${providerName}`, start, reference };
   },
   async slots(db, id) {
     const { offeringId, start } = parseSlotId(id);
@@ -43,7 +48,7 @@ const NAMERS = {
 async function describeChange(db, { method, path }) {
   const [, kind, encodedId, action = method === 'POST' ? 'create' : 'edit'] = WRITE_PATH.exec(path) ?? [];
   const id = encodedId && decodeURIComponent(encodedId);
-  const naming = await NAMERS[kind]?.(db, id);
+  const naming = await NAMERS[kind]?.(db, id, action);
   return naming && { action, kind, id, ...naming };
 }
 

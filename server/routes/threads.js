@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { returnPath } from '#core/schemas/booking.js';
 import { id, idParams, queryNumber } from '#core/schemas/common.js';
 import { newMessage } from '#core/schemas/concierge.js';
 import { message, thread } from '../answers/concierge.js';
@@ -52,10 +53,10 @@ export default [
     summary: 'Accept a proposal, which charges and confirms it',
     access: 'user',
     params: idParams,
-    body: z.object({ paymentMethodId: id.nullish() }),
+    body: z.object({ paymentMethodId: id.nullish(), returnPath }),
     answer: { booking },
     handle: async (context, { user, params, body }) => ({
-      booking: await acceptProposal(context, user, params.id, body.paymentMethodId),
+      booking: await acceptProposal(context, user, params.id, body),
     }),
   },
   {

@@ -81,7 +81,7 @@ async function refuseIfEnded(db, id, unlessAs) {
   throw proposalState === 'withdrawn' ? withdrawn() : answered();
 }
 
-export async function acceptProposal(context, user, id, paymentMethodId) {
+export async function acceptProposal(context, user, id, { paymentMethodId, returnPath }) {
   const proposal = await findProposal(context.db, id, user.id);
   await refuseIfEnded(context.db, id, 'accepted');
   const booking = await placeBooking(context, {
@@ -89,6 +89,7 @@ export async function acceptProposal(context, user, id, paymentMethodId) {
     ...orderOf(proposal),
     expectedAmount: proposal.proposalAmount,
     paymentMethodId,
+    returnPath,
     createdBy: 'concierge',
     idempotencyKey: keyOf(id),
     verify: (tx) => refuseIfEnded(tx, id),

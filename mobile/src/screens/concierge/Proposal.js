@@ -22,6 +22,7 @@ import {
   Text,
   toast,
 } from '../../components/ui';
+import { cardPage } from '../../lib/cardPage';
 import { useNow } from '../../lib/clock';
 import { formatMoment, formatMoney } from '../../lib/format';
 import { useCatalog } from '../../stores/catalog';
@@ -29,7 +30,9 @@ import { useOffline } from '../../stores/connection';
 import { refreshQueries } from '../../stores/queries';
 import { refreshAfterBooking } from '../../stores/trip';
 import { CardChooser } from '../booking/CardChooser';
+import { UnsettledPayments } from '../booking/UnsettledPayments';
 import { useChosenCardId } from '../booking/useCards';
+import { unsettledIdOf } from '../booking/usePayments';
 
 const TONE = {
   open: 'amber',
@@ -43,14 +46,15 @@ function Answer({ message: { id, proposalAmount: amount } }) {
   const { t } = useTranslation('concierge');
   const paymentMethodId = useChosenCardId();
   const answer = useMutation({
-    mutationFn: (verb) => api.post(`/messages/${id}/${verb}`, { paymentMethodId }),
+    mutationFn: (verb) =>
+      api.post(`/messages/${id}/${verb}`, { paymentMethodId, returnPath: cardPage.returnPath }),
     onSettled: () => Promise.all([refreshQueries('messages'), refreshAfterBooking()]),
   });
   const disabled = useOffline() || answer.isPending;
   return (
     <>
       {amount > 0 && <CardChooser />}
-      <Failure error={answer.error} />
+      {!unsettledIdOf(answer.error) && <Failure error={answer.error} />}
       <FoldingRow>
         <Button
           variant="secondary"
@@ -98,7 +102,8 @@ export function Proposal({ message, items, answerable }) {
   const { start, offeringId } = parseSlotId(message.proposalSlotId);
   const offering = useCatalog()?.offeringById.get(offeringId);
   const item = offering && itemIfBooked(offering, start, message.proposalNights);
-  const state = obstacle && obstacle !== 'payment_pending' ? 'lapsed' : message.proposalState;
+  const isPaying = obstacle === 'payment_pending';
+  const state = obstacle && !isPaying ? 'lapsed' : message.proposalState;
   const isOpen = state === 'open' && !obstacle;
 
   return (
@@ -124,7 +129,10 @@ export function Proposal({ message, items, answerable }) {
       )}
       <Fact name={t('trip:booking.party')} value={t('guests', { count: message.proposalPartySize })} />
       <Fact strong name={t('booking:total')} value={amount ? formatMoney(amount) : t('price.free')} />
-      {obstacle && <Notice tone="neutral" message={t('proposal.obstacle', { context: obstacle })} />}
+      {answerable && state === 'open' && <UnsettledPayments slotId={message.proposalSlotId} />}
+      {obstacle && !(isPaying && answerable) && (
+        <Notice tone="neutral" message={t('proposal.obstacle', { context: obstacle })} />
+      )}
       {isOpen && item && <Clashes items={overlapsOf(item, items)} />}
       {isOpen && answerable && <Answer message={message} />}
       {isOpen && item && amount > 0 && <RefundTerms offering={offering} start={start} now={now} />}

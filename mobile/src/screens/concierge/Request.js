@@ -10,6 +10,7 @@ import { Button, Card, Notice, Row, Tag, toast } from '../../components/ui';
 import { formatMoney } from '../../lib/format';
 import { useOffline } from '../../stores/connection';
 import { refreshQueries } from '../../stores/queries';
+import { SPACE } from '../../theme';
 import { ExplainDialog } from './ExplainDialog';
 
 // The server asks before it charges for a place that is archived or closed.
@@ -35,7 +36,7 @@ export function Request({ booking, children }) {
   return (
     <Card role="group" aria-label={title}>
       <SlotHeading booking={booking} />
-      <Party booking={booking} />
+      <Party booking={booking}>{children && <Row style={styles.underName}>{children}</Row>}</Party>
       <Tag
         tone="amber"
         icon="time-outline"
@@ -65,7 +66,6 @@ export function Request({ booking, children }) {
           disabled={disabled}
           onPress={() => setDeclining(true)}
         />
-        {children}
       </Row>
       {declining && (
         <ExplainDialog
@@ -80,3 +80,5 @@ export function Request({ booking, children }) {
     </Card>
   );
 }
+
+const styles = { underName: { marginHorizontal: -SPACE.md, marginVertical: -SPACE.sm } };

@@ -4,26 +4,34 @@ import { useTranslation } from 'react-i18next';
 import { api } from '../../api';
 import { Pager } from '../../components/console/Pager';
 import { Table } from '../../components/console/Table';
-import { Loaded, Placeholder, Section } from '../../components/ui';
+import { Loaded, Placeholder, Section, Text } from '../../components/ui';
 import { formatMoment, formatMoney, joinFacts } from '../../lib/format';
 import { useOpenEditor } from './records';
 
 const EDITABLE = ['providers', 'wines', 'offerings'];
 
-function wordsOf(t, { path, change }) {
+function titleOf(t, { path, change }) {
   if (!change) return t('log.other', { context: path.split('/')[1], path });
-  const { action, kind, name, fields = [], start, reference, references, amount, refund } = change;
+  return t(`log.${change.action}`, { context: change.kind, name: change.name });
+}
+
+function Particulars({ change: { fields = [], start, reference, references, amount, refund } }) {
+  const { t } = useTranslation('concierge');
   const labels = fields.map((field) =>
     t([`log.field.${field}`, `console:field.${field}.label`], { defaultValue: field }),
   );
-  return joinFacts(
-    t(`log.${action}`, { context: kind, name, reference }),
+  const facts = joinFacts(
     start && formatMoment(start),
     [...new Set(labels)].join(', '),
-    references?.join(', '),
+    reference ?? references?.join(', '),
     amount && formatMoney(amount),
     refund && t('log.refund', { total: formatMoney(refund) }),
   );
+  return facts ? (
+    <Text variant="caption" style={styles.particulars}>
+      {facts}
+    </Text>
+  ) : null;
 }
 
 export function StaffLog({ onTurn }) {
@@ -40,7 +48,8 @@ export function StaffLog({ onTurn }) {
     const { id, at, displayName, email, change } = entry;
     return {
       id,
-      cells: [wordsOf(t, entry), displayName || email || t('log.formerStaff'), formatMoment(at)],
+      cells: [titleOf(t, entry), displayName || email || t('log.formerStaff'), formatMoment(at)],
+      tags: change && <Particulars change={change} />,
       onPress: EDITABLE.includes(change?.kind) ? () => openEditor(change.kind, change.id) : undefined,
     };
   };
@@ -70,3 +79,5 @@ export function StaffLog({ onTurn }) {
     </Section>
   );
 }
+
+const styles = { particulars: { width: '100%' } };
