@@ -88,12 +88,14 @@ const NEWS = {
   }),
 };
 
-const addressOf = ({ addressLine, town }) => [addressLine, town].filter(Boolean).join(', ');
+// A passenger who went to the operator's office would miss the flight.
+const placeOf = ({ balloon, addressLine, town }) =>
+  balloon?.launchSite ?? [addressLine, town].filter(Boolean).join(', ');
 
 // One file for each event, since a cancellation may name only one (RFC 5546, 3.2.5).
 function calendarAttachments({ booking, now, sender }, link) {
   const shared = {
-    location: booking.balloon?.launchSite || addressOf(booking),
+    location: placeOf(booking),
     description: paragraphs(
       factLines({
         Reference: booking.reference,
@@ -122,8 +124,7 @@ export function travellerMail(notice) {
   const { news, opening, terms, staffNote, isOn, hasCalendar } = NEWS[kind](notice);
   const link = `${publicUrl}/bookings/${booking.id}`;
   const directions = {
-    'Launch site': booking.balloon?.launchSite,
-    Address: addressOf(booking),
+    [booking.balloon ? 'Launch site' : 'Address']: placeOf(booking),
     Phone: booking.phone,
     Wines: wines.map(({ vintage, name }) => [vintage, name].filter(Boolean).join(' ')).join('; '),
   };

@@ -10,7 +10,9 @@ export async function mailServer(port = 0) {
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
     async onData(stream, { envelope }, done) {
-      received.push({ to: envelope.rcptTo.map(({ address }) => address), message: await text(stream) });
+      // A sender that is killed leaves its mail unfinished.
+      const message = await text(stream).catch(() => null);
+      if (message) received.push({ to: envelope.rcptTo.map(({ address }) => address), message });
       done();
     },
   });
