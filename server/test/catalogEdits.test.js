@@ -97,32 +97,28 @@ test('a hotel with its defaults charges by the night, and checks out the morning
   assert.equal((await stay()).end, '2027-11-07T20:30:00.000Z');
 });
 
-test(
-  'bookings keep their flight details until the editor updates them, which mails once',
-  { todo: true },
-  async (t) => {
-    const { server, editor, open, edit } = await consoleFor(t);
-    const payer = await aPayer(server);
-    const { booking } = (await payer.book(slotAt('aloft-sunrise', CHRISTMAS, '06:30'))).body;
-    await server.runJobs();
-    server.announced.length = 0;
-    const site = async () => (await payer.get(`/bookings/${booking.id}`)).body.booking.balloon.launchSite;
-    const path = 'offerings/aloft-sunrise';
-    const update = (revision) => editor.post(`/console/${path}/update-bookings`, { revision });
+test('bookings keep their flight details until the editor updates them, which mails once', async (t) => {
+  const { server, editor, open, edit } = await consoleFor(t);
+  const payer = await aPayer(server);
+  const { booking } = (await payer.book(slotAt('aloft-sunrise', CHRISTMAS, '06:30'))).body;
+  await server.runJobs();
+  server.announced.length = 0;
+  const site = async () => (await payer.get(`/bookings/${booking.id}`)).body.booking.balloon.launchSite;
+  const path = 'offerings/aloft-sunrise';
+  const update = (revision) => editor.post(`/console/${path}/update-bookings`, { revision });
 
-    const { balloon } = await open(path);
-    await edit(path, { balloon: { ...balloon, launchSite: 'The orchard' } });
-    assert.equal(await site(), balloon.launchSite);
-    assert.equal((await editor.get('/console/providers/aloft')).body.outdatedBookings, 1);
-    assert.equal((await update(1)).body.error.code, 'edited_elsewhere');
+  const { balloon } = await open(path);
+  await edit(path, { balloon: { ...balloon, launchSite: 'The orchard' } });
+  assert.equal(await site(), balloon.launchSite);
+  assert.equal((await editor.get('/console/providers/aloft')).body.outdatedBookings, 1);
+  assert.equal((await update(1)).body.error.code, 'edited_elsewhere');
 
-    const answers = await Promise.all([update(2), update(2)]);
-    assert.deepEqual(answers.map(({ body }) => body.updatedBookings).sort(), [0, 1]);
-    await server.runJobs();
-    assert.equal(await site(), 'The orchard');
-    assert.equal(server.announced.filter((line) => line.includes(payer.user.email)).length, 1);
-  },
-);
+  const answers = await Promise.all([update(2), update(2)]);
+  assert.deepEqual(answers.map(({ body }) => body.updatedBookings).sort(), [0, 1]);
+  await server.runJobs();
+  assert.equal(await site(), 'The orchard');
+  assert.equal(server.announced.filter((line) => line.includes(payer.user.email)).length, 1);
+});
 
 test('files give contacts, closed dates, privacy and check-out', async (t) => {
   const { server, load } = await importerFor(t);

@@ -114,7 +114,7 @@ test('a flight is sold until its meeting time, and a room until midnight', async
   assert.deepEqual([outcomeOf(await book(ROOM, '15:00')), await left(ROOM)], ['slot_started', []]);
 });
 
-test('a request for tonight’s room can be answered until midnight', { todo: true }, async (t) => {
+test('a request for tonight’s room can be answered until midnight', async (t) => {
   const { server, edit, book } = await valleyFor(t);
   await edit(`offerings/${ROOM}`, { instantBook: false });
   server.clock.set('2027-06-20T20:00:00-07:00');
