@@ -82,6 +82,18 @@ test('a flight that was closed for weather stays closed when it is moved', async
   assert.equal(outcomeOf(await book(FLIGHT, '06:45')), 'slot_full');
 });
 
+test('cancelling a moved flight by its former time closes the new time too', async (t) => {
+  const { server, schedule, book, left } = await valleyFor(t);
+  const concierge = await server.signIn({ role: 'concierge' });
+  await book(FLIGHT, '06:30');
+  await schedule(FLIGHT, ['06:45'], 8);
+  await concierge.post(`/desk/slots/${slotAt(FLIGHT, DATE, '06:30')}/cancel`, {});
+  assert.deepEqual(await left(FLIGHT), []);
+
+  await concierge.post(`/desk/slots/${slotAt(FLIGHT, DATE, '06:45')}/reopen`, {});
+  assert.deepEqual(await left(FLIGHT), [8]);
+});
+
 test('a private tasting goes whole to its first party, in every list of free times', async (t) => {
   const { server, payer, schedule, book, left } = await valleyFor(t);
   const openings = async () =>

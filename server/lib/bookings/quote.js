@@ -16,8 +16,6 @@ import { findSlot, readSlots } from '../slots/slots.js';
 import { detailsOf } from './details.js';
 import { slotFull } from './seats.js';
 
-export { findSlot };
-
 // What a card processor will charge, in cents.
 const LEAST_CHARGE = 50;
 const MOST_CHARGE = 99_999_999;

@@ -68,7 +68,8 @@ export async function releaseSeats(tx, ...bookings) {
 
 /** Closes or reopens a slot that was read under the offering's lock, and the rest of its pool. Bookings stand. */
 export async function setSlotClosed(tx, slot, closed) {
-  if (closed) await storeSlots(tx, [slot]);
+  // An unscheduled slot has its row already, and must keep the `dayStarts` that tie it to its pool.
+  if (closed && slot.scheduled) await storeSlots(tx, [slot]);
   for (const id of slot.pool.slotIds)
     await tx
       .updateTable('slots')
