@@ -10,7 +10,8 @@ import { http } from '../../src/api';
 import { tokenVault } from '../../src/lib/tokenVault';
 import { forgetSession, useSession } from '../../src/stores/session';
 
-export function withStandIn() {
+/** With 'stripe' as `mode`, the server is in production mode, and `setStripe` says what its fake does next. */
+export function withStandIn(mode = 'demo') {
   let child;
   let url;
   let calls = 0;
@@ -25,7 +26,7 @@ export function withStandIn() {
       });
 
   beforeAll(async () => {
-    child = fork(require.resolve('./standIn.mjs'), { execArgv: [] });
+    child = fork(require.resolve('./standIn.mjs'), [mode], { execArgv: [] });
     await once(child, 'message');
     url = await call('url')();
     Object.assign(http.defaults, { baseURL: `${url}/api`, adapter: 'http', proxy: false });
@@ -47,6 +48,7 @@ export function withStandIn() {
     addToCatalog: call('addToCatalog'),
     addValley: call('addValley'),
     runJobs: call('runJobs'),
+    setStripe: call('setStripe'),
     setClock: call('setClock'),
     /** A new account: { token, user, http }, where `http` is an axios client signed in as it. */
     async signIn(fields = {}) {

@@ -1,8 +1,14 @@
 // The real server on an in-memory database, in a process of its own because Jest cannot load it.
 import { generateValley } from '../../../server/demo/generate.js';
+import { startFakeStripe } from '../../../server/test/support/fakeStripe.js';
+import { PRODUCTION_SETTINGS } from '../../../server/test/support/production.js';
 import { startTestServer } from '../../../server/test/support/server.js';
 
-const server = await startTestServer();
+const stripe = process.argv[2] === 'stripe' ? await startFakeStripe() : undefined;
+const server = await startTestServer(
+  stripe && { demo: false, env: { ...PRODUCTION_SETTINGS, STRIPE_API_URL: stripe.url } },
+);
+if (stripe) server.context.publicUrl = server.url;
 
 const CALLS = {
   url: () => server.url,
@@ -15,6 +21,7 @@ const CALLS = {
     return { count: server.context.catalog.current.wineries.length, wine: valley.wines.at(-1) };
   },
   runJobs: server.runJobs,
+  setStripe: (next) => Object.assign(stripe.next, next),
   setClock: server.clock.set,
   signIn: async (fields) => {
     const { token, user } = await server.signIn(fields);
@@ -23,5 +30,5 @@ const CALLS = {
 };
 
 process.on('message', async ({ id, call, args }) => process.send({ id, result: await CALLS[call](...args) }));
-process.on('disconnect', server.stop);
+process.on('disconnect', () => Promise.all([server.stop(), stripe?.stop()]));
 process.send({ ready: true });

@@ -80,10 +80,17 @@ function Notes({ form }) {
   );
 }
 
-function Checking({ order: { unsettledPayment, sendAgain, isSending } }) {
+function Checking({ order: { choice, unsettledPayment, sendAgain, isSending } }) {
   const { t } = useTranslation('booking');
   const offline = useOffline();
-  if (unsettledPayment) return <UnsettledPayment payment={unsettledPayment} />;
+  if (unsettledPayment) {
+    return (
+      <Stack>
+        <UnsettledPayment payment={unsettledPayment} />
+        <Terms choice={choice} />
+      </Stack>
+    );
+  }
   if (!sendAgain) return <Placeholder icon="time-outline" title={t('checking.title')} />;
   return (
     <Placeholder icon="time-outline" title={t('checking.title')} message={t('checking.message')}>
