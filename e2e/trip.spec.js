@@ -104,8 +104,8 @@ test('a stay says which way it does not fit: the party, a later night, or the fi
   await openAs(page, await aPayer(server), '/offerings/inn-room/book?date=2027-06-12&partySize=6');
   await expect(page.getByText('This room sleeps 4. For a party of 6, book more than one.')).toBeVisible();
   await button(page, 'Increase: Nights').click();
-  await button(page, 'Pay $640').click();
-  await expect(page.getByRole('alert')).toContainText('one of these nights has no room left');
+  await expect(page.getByText('The night of Sun, Jun 13 has no room left')).toBeVisible();
+  await expect(button(page, 'No room on Sun, Jun 13')).toBeDisabled();
 
   await page.getByRole('radio', { name: 'June 13' }).click();
   await button(page, 'Next available: Mon, Jun 14').click();

@@ -14,9 +14,9 @@ const refuseOnce = (page, path) =>
 
 test('a stay is on each of its days, and what was paid holds as they pass', async ({ page, server }) => {
   const traveller = await aPayer(server);
-  await traveller.book(slotAt('inn-room', '2027-06-15', '15:00'), { nights: 3 });
+  const stay = (await traveller.book(slotAt('inn-room', '2027-06-15', '15:00'), { nights: 3 })).body.booking;
   await traveller.book(slotAt('fogline-tasting', '2027-06-15', '11:00'));
-  await traveller.book(slotAt('larkspur-tasting', '2028-01-08', '10:00'));
+  const { booking } = (await traveller.book(slotAt('larkspur-tasting', '2028-01-08', '10:00'))).body;
   const costs = screenOf(page).getByText('$1,030 paid for this trip · $170 for later trips');
 
   await openAs(page, traveller, '/trip');
@@ -31,6 +31,7 @@ test('a stay is on each of its days, and what was paid holds as they pass', asyn
   await expectAccessible(page);
   await rowsOn(page, 'Saturday, January 8, 2028').click();
   await expect(screenOf(page).getByText('Sat, Jan 8, 2028, 10:00 AM')).toBeVisible();
+  await expect(screenOf(page).getByText(booking.reference)).toBeVisible();
 
   server.clock.set('2027-06-17T09:00:00-07:00');
   await server.runJobs();
@@ -38,6 +39,13 @@ test('a stay is on each of its days, and what was paid holds as they pass', asyn
   await expect(rowsOn(page, 'Today')).toContainText(['Night 3 of 3']);
   await expect(rowsOn(page, 'Tuesday, June 15')).toHaveCount(0);
   await expect(costs).toBeVisible();
+
+  const concierge = await server.signIn({ role: 'concierge' });
+  expect((await concierge.post(`/desk/bookings/${stay.id}/cancel`, {})).status).toBe(200);
+  await rowsOn(page, 'Today').click();
+  await expect(screenOf(page).getByText('$320 of $960 was refunded to your card.')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(screenOf(page).getByText('$710 paid for this trip')).toBeVisible();
 });
 
 test('a correction reads back pounds as typed, converts them, and can be cancelled', async ({

@@ -1,10 +1,9 @@
 import { checkInState, checkInWindow, isFlight } from '#core/trip/balloon.js';
-import { inValley, toIso } from '#core/valley/time.js';
+import { toIso } from '#core/valley/time.js';
 import { takeOffered } from '../../db/queries.js';
 import { readOwnBooking } from '../bookings/read.js';
 import { ApiError, found, invalidInput } from '../errors.js';
-
-const inWords = (instant) => inValley(instant).toFormat("MMM d, h:mm a 'PT'", { locale: 'en' });
+import { moment } from '../mail/wording.js';
 
 function refusal(booking, state) {
   if (state === 'unconfirmed')
@@ -13,7 +12,7 @@ function refusal(booking, state) {
   return new ApiError(
     409,
     'outside_window',
-    `Check-in runs from ${inWords(opensAt)} to ${inWords(closesAt)}.`,
+    `Check-in runs from ${moment(opensAt)} to ${moment(closesAt)}.`,
     {
       opensAt: toIso(opensAt),
       closesAt: toIso(closesAt),

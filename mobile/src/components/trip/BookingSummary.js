@@ -35,16 +35,20 @@ export function BookingOutcome({ booking }) {
   }
   if (isDeclined(booking)) {
     const title = t('outcome.declined', { context: booking.declineReason });
-    return <Notice tone="neutral" title={title} message={withNote(t('outcome.notCharged'))} />;
+    return (
+      <Notice
+        tone="neutral"
+        title={title}
+        message={withNote(t('outcome.notCharged', { context: booking.declineReason }))}
+      />
+    );
   }
   if (!isCancelled(booking)) return null;
   return (
     <Notice
       tone="neutral"
       title={t('outcome.cancelled', { context: booking.cancelledBy })}
-      message={withNote(
-        t(`outcome.${refundKey(booking)}`, { ...refundFigures(booking), context: booking.cancelledBy }),
-      )}
+      message={withNote(t(`outcome.${refundKey(booking)}`, refundFigures(booking)))}
     />
   );
 }

@@ -14,6 +14,7 @@ import { formatMoney, joinFacts } from '../../lib/format';
 import { useOffline } from '../../stores/connection';
 import { useBookings, useItinerary } from '../../stores/trip';
 import { GUTTER, SPACE } from '../../theme';
+import { UnsettledPayments } from '../booking/UnsettledPayments';
 import { ChatButton } from '../concierge/ChatButton';
 import { awaitsCheckIn, FlightLink } from './FlightLink';
 import { RatePrompt } from './RatePrompt';
@@ -118,6 +119,7 @@ export function TripScreen({ navigation }) {
       }
     >
       <BookMore navigation={navigation} />
+      <UnsettledPayments />
       {bookings
         .filter((booking) => isFlight(booking) && awaitsCheckIn(booking, now))
         .map((booking) => (
