@@ -1,4 +1,5 @@
 // Trip as its days pass, and as the catalog changes beneath it.
+import { MINUTE } from '#core/valley/time.js';
 import { aPayer, slotAt } from '../server/test/support/bookings.js';
 import { button } from './support/button.js';
 import { expect, expectAccessible, openAs, screenOf, test } from './support/fixtures.js';
@@ -124,4 +125,26 @@ test('an archived winery’s tasting is still rated, and a plan’s error goes w
   await expect(page.getByRole('alert')).toContainText('Not this way.');
   await page.getByLabel('What').fill('Lunch');
   await expect(page.getByRole('alert')).toHaveCount(0);
+});
+
+test('a payment with no answer is in Trip, and turns into its booking by itself', async ({
+  page,
+  server,
+}) => {
+  const traveller = await aPayer(server);
+  const { processor } = server.context;
+  const { confirmPayment, cancelPayment } = processor;
+  const timeOut = () => Promise.reject(new Error('timed out'));
+  processor.confirmPayment = (...order) => confirmPayment(...order).then(timeOut);
+  processor.cancelPayment = timeOut;
+  await traveller.book(slotAt('larkspur-tasting', '2027-06-15', '10:00'));
+  await openAs(page, traveller, '/trip');
+  const notice = screenOf(page).getByRole('status').filter({ hasText: '$170' });
+  await expect(notice).toContainText('Bench Tasting');
+
+  processor.cancelPayment = cancelPayment;
+  server.clock.advance(5 * MINUTE);
+  await server.runJobs();
+  await expect(rowsOn(page, 'Tuesday, June 15')).toContainText([/Confirmed.*Larkspur Bench Cellars/]);
+  await expect(notice).toHaveCount(0);
 });
