@@ -5,6 +5,7 @@ import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import sharp from 'sharp';
+import { isAttempt } from '#core/booking/states.js';
 import { HOUR, toIso } from '#core/valley/time.js';
 import { tableNames } from '../server/db/copy.js';
 import { writeBackup } from '../server/lib/backups.js';
@@ -101,7 +102,7 @@ async function book() {
   processor.confirmPayment = (ref) => confirmPayment(ref).then(processor.listRefunds);
   await done(traveller.post(`/bookings/${bookings.owed.id}/cancel`));
   await traveller.book(slotAt('fogline-tasting', '2027-06-28', '11:00'));
-  bookings.unsettled = (await rowsOf('bookings')).find(({ status }) => status === 'attempt');
+  bookings.unsettled = (await rowsOf('bookings')).find(isAttempt);
   return Object.fromEntries(Object.entries(bookings).map(([state, { id }]) => [state, id]));
 }
 
