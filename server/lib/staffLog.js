@@ -11,7 +11,7 @@ import { newId } from './ids.js';
 
 const PAGE_SIZE = 50;
 // As in /console/wines/ID, /desk/slots/ID/close and /bookings/ID/confirm.
-const WRITE_PATH = /^(?:\/console|\/desk)?\/(\w+)\/([^/]+)(?:\/(\w+))?$/;
+const WRITE_PATH = /^(?:\/console|\/desk)?\/(\w+)\/([^/]+)(?:\/([\w-]+))?$/;
 
 /** The names of the fields in which two revisions of a record differ. */
 export const changedFields = (before, after) =>
