@@ -1,8 +1,9 @@
 // Production mode, with the real Stripe SDK talking to a fake on loopback.
-import { startFakeStripe } from '../server/test/support/fakeStripe.js';
+import { HOUR } from '#core/valley/time.js';
+import { addStripeCard, startFakeStripe } from '../server/test/support/fakeStripe.js';
 import { PRODUCTION_SETTINGS } from '../server/test/support/production.js';
 import { button } from './support/button.js';
-import { expect, expectAccessible, openAs, test as base } from './support/fixtures.js';
+import { expect, expectAccessible, openAs, screenOf, test as base } from './support/fixtures.js';
 
 const test = base.extend({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
@@ -14,7 +15,12 @@ const test = base.extend({
   serverOptions: ({ stripe }, provide) =>
     provide({
       demo: false,
-      env: { ...PRODUCTION_SETTINGS, PUBLIC_URL: 'http://127.0.0.1', STRIPE_API_URL: stripe.url },
+      env: {
+        ...PRODUCTION_SETTINGS,
+        PUBLIC_URL: 'http://127.0.0.1',
+        STRIPE_API_URL: stripe.url,
+        STRIPE_TIMEOUT_MS: '2000',
+      },
     }),
 });
 
@@ -51,4 +57,62 @@ test("a card saved on the processor's page pays for the half-filled booking", as
   await expect(page.getByText('A birthday')).toBeVisible();
   const paid = [...stripe.intents.values()].filter(({ status }) => status === 'succeeded');
   expect(paid.map(({ amount }) => amount)).toEqual([59000]);
+});
+
+async function payForFlight(page, server) {
+  server.context.publicUrl = server.url;
+  const payer = await server.signIn();
+  await addStripeCard(payer);
+  await openAs(page, payer, '/offerings/aloft-sunrise/book?date=2027-06-20');
+  await page.getByRole('radio', { name: '6:30 AM' }).click();
+  await button(page, 'Pay $590').click();
+}
+
+async function letPass(server, ms) {
+  server.clock.advance(ms);
+  await server.runJobs();
+}
+
+test('a bank that asks every time is answered from the form, which goes on by itself', async ({
+  page,
+  server,
+  stripe,
+}) => {
+  stripe.next.card = 'authenticate';
+  await payForFlight(page, server);
+  await expect(page.getByText('Your bank wants you to approve $590')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Cancel payment').click();
+  await expect(page.getByRole('alert')).toContainText('not approved at your bank, and nothing was charged');
+
+  await button(page, 'Pay $590').click();
+  const opened = page.context().waitForEvent('page');
+  await button(page, 'Approve at my bank').click();
+  await expect((await opened).getByRole('heading', { name: 'You can close this tab' })).toBeVisible();
+  await letPass(server, 3000);
+  await expect(page.getByRole('heading', { name: 'Booking confirmed' })).toBeVisible();
+  await expect(screenOf(page).getByText(/^[A-Z\d]{4}-[A-Z\d]{4}$/)).toBeVisible();
+  expect([...stripe.intents.values()].map(({ status }) => status)).toEqual(['canceled', 'succeeded']);
+});
+
+test('a payment that the processor has not answered shows on the form and in Trip until it settles', async ({
+  page,
+  server,
+  stripe,
+}) => {
+  stripe.next.confirm = 'hang';
+  await payForFlight(page, server);
+  const notice = screenOf(page).getByText('We are checking your $590 payment');
+  await expect(notice).toBeVisible();
+  await button(page, 'See my trip').click();
+  await expect(page.getByRole('tab', { name: 'Trip', selected: true })).toBeVisible();
+  await expect(screenOf(page).getByText(/^Sunrise Flight · First Light Balloons/)).toBeVisible();
+  await expect(notice).toBeVisible();
+  await letPass(server, HOUR);
+  await expect(notice).toBeHidden();
+  await expect(
+    screenOf(page)
+      .getByRole('button', { name: /Sunrise Flight/ })
+      .first(),
+  ).toBeVisible();
 });

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { cents, instant, named, text } from './common.js';
 
-// A failed attempt leaves no booking, and so no slot, title or start.
+// A failed attempt leaves no booking, and so no slot, title, provider or start.
 export const payment = named('Payment', {
   id: text,
   amount: cents,
@@ -9,6 +9,7 @@ export const payment = named('Payment', {
   bookingId: text.nullable(),
   slotId: text.nullable(),
   title: text.nullable(),
+  providerName: text.nullable(),
   start: instant.nullable(),
   authenticationUrl: text.nullable().describe("The page on which the traveller's bank asks for approval"),
   expiresAt: instant.nullable().describe('Until when the seats are held for that approval'),

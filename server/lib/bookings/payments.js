@@ -38,7 +38,7 @@ export function errorOfCharge(charge) {
   return paymentError(refusal ?? 'payment_unavailable');
 }
 
-function asPayment({ id, amount, bookingId, bookingStatus, slotId, title, start, ...charge }) {
+function asPayment({ id, amount, bookingId, bookingStatus, slotId, title, details, start, ...charge }) {
   const error = charge.status === 'void' && errorOfCharge(charge);
   const isWaiting = awaitsBank(charge);
   return {
@@ -48,6 +48,7 @@ function asPayment({ id, amount, bookingId, bookingStatus, slotId, title, start,
     bookingId: isAttempt({ status: bookingStatus }) ? null : bookingId,
     slotId,
     title,
+    providerName: JSON.parse(details)?.providerName ?? null,
     start,
     authenticationUrl: isWaiting ? charge.authenticationUrl : null,
     expiresAt: isWaiting ? toIso(authenticationEndOf(charge)) : null,
@@ -61,7 +62,7 @@ export async function listPayments({ db, now }, userId) {
     .selectFrom('charges')
     .leftJoin('bookings', 'bookings.id', 'charges.bookingId')
     .selectAll('charges')
-    .select(['bookings.status as bookingStatus', 'slotId', 'title', 'start'])
+    .select(['bookings.status as bookingStatus', 'slotId', 'title', 'details', 'start'])
     .where('charges.userId', '=', userId)
     .where((eb) => eb('charges.status', '=', 'open').or('charges.createdAt', '>', toIso(now() - DAY)))
     .orderBy('charges.createdAt')

@@ -13,6 +13,7 @@ import { refreshAfterBooking, useBookings } from '../../stores/trip';
 import { useVisit } from '../../stores/visit';
 import { useSignedInAction } from '../account/flow';
 import { CardChooser } from './CardChooser';
+import { SeeTripButton } from './SeeTripButton';
 import { UnsettledPayment, UnsettledPayments } from './UnsettledPayments';
 import { useOrder } from './useOrder';
 import { WithOffering } from './WithOffering';
@@ -120,7 +121,13 @@ function OrderForm({ offering, provider, navigation, route }) {
       modal
       title={offering.title}
       subtitle={provider.name}
-      footer={!isChecking && <Footer order={order} showCards={() => page.current.scrollToEnd()} />}
+      footer={
+        isChecking ? (
+          order.unsettledPayment && <SeeTripButton variant="secondary" />
+        ) : (
+          <Footer order={order} showCards={() => page.current.scrollToEnd()} />
+        )
+      }
       scrollProps={{ ref: page }}
     >
       {isChecking ? (

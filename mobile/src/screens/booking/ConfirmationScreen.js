@@ -2,24 +2,22 @@ import { useTranslation } from 'react-i18next';
 import { isConfirmed } from '#core/booking/states.js';
 import { isFlight } from '#core/trip/balloon.js';
 import { BookingFacts, BookingOutcome } from '../../components/trip/BookingSummary';
-import { Button, Placeholder, Screen, Stack } from '../../components/ui';
+import { Placeholder, Screen, Stack } from '../../components/ui';
 import { joinFacts } from '../../lib/format';
 import { useBookings } from '../../stores/trip';
 import { Absent } from '../trip/Absent';
 import { CancelTerms } from '../trip/CancelBooking';
 import { FlightLink } from '../trip/FlightLink';
+import { SeeTripButton } from './SeeTripButton';
 
-export function ConfirmationScreen({ navigation, route }) {
+export function ConfirmationScreen({ route }) {
   const { t } = useTranslation('booking');
   const bookings = useBookings();
   const booking = bookings.data?.find(({ id }) => id === route.params.id);
   if (!booking) return <Absent modal title={t('titles.confirmation')} query={bookings} />;
 
   return (
-    <Screen
-      modal
-      footer={<Button title={t('seeTrip')} onPress={() => navigation.popTo('Tabs', { screen: 'Trip' })} />}
-    >
+    <Screen modal footer={<SeeTripButton />}>
       <Placeholder
         icon={isConfirmed(booking) ? 'checkmark-circle' : 'time-outline'}
         title={t('result', { context: booking.status })}

@@ -10,7 +10,8 @@ import { useOffline } from '../../stores/connection';
 import { refreshQueries } from '../../stores/queries';
 import { isUnsettled, usePayments } from './usePayments';
 
-const describe = ({ title, start }) => joinFacts(title, start && formatMoment(start));
+const describe = ({ title, providerName, start }) =>
+  joinFacts(title, providerName, start && formatMoment(start));
 
 function Approval({ payment }) {
   const { t } = useTranslation('booking');
