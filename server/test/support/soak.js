@@ -6,7 +6,7 @@ import { dateOfSlot, parseSlotId } from '#core/booking/schedule.js';
 import { isCalledOff, isStanding, STATUS } from '#core/booking/states.js';
 import { groupBy, sum } from '#core/collections.js';
 import { seededRandom } from '#core/random.js';
-import { addDays, datesFrom, valleyDate } from '#core/valley/time.js';
+import { addDays, datesFrom, toIso, valleyDate } from '#core/valley/time.js';
 import { slotAt } from './bookings.js';
 import { apiClient } from './client.js';
 import { anOffering, aWinery, EVERY_DAY } from './factories.js';
@@ -15,6 +15,7 @@ import { startFleet } from './fleet.js';
 const TRAVELLERS = 3;
 const ORDERS_PER_ACCOUNT = 10;
 const SETTLE_LOOKS = 300;
+const MAX_RETRY_WAIT_MS = 15_000;
 const TIMES = ['10:00', '10:15', '14:00', '18:00'];
 
 // Each has one start a day, or is a stay, so `capacity` is all that a date can ever hold.
@@ -55,7 +56,17 @@ async function checkBooks(db, stripe, acknowledged) {
   const unsettled = async () =>
     (await all(db, 'charges')).some(({ status }) => status === 'open') ||
     (await all(db, 'refunds')).some(({ status }) => status !== 'refunded');
-  for (let look = 0; look < SETTLE_LOOKS && (await unsettled()); look += 1) await sleep(200);
+  for (let look = 0; look < SETTLE_LOOKS && (await unsettled()); look += 1) {
+    // A refund that failed several times waits minutes for its next try.
+    await db
+      .updateTable('refunds')
+      .set({ dueAt: toIso(Date.now()) })
+      .where('status', '=', 'failed')
+      .where('dueAt', '>', toIso(Date.now() + MAX_RETRY_WAIT_MS))
+      .execute();
+    await sleep(200);
+  }
+  assert.equal(await unsettled(), false, 'A payment or refund never settled');
 
   const bookings = await all(db, 'bookings');
   const stored = new Set(bookings.map(({ id }) => id));
