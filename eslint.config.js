@@ -5,13 +5,25 @@ import globals from 'globals';
 
 const SERVER = '(^|/)server/';
 const MOBILE = '(^|/)mobile/';
+// Only data/ makes requests, and knows their keys and what each write refreshes.
+const REQUESTS = ['^axios', '^@tanstack/', '/data/http$'];
+const CACHE_INTERNALS = {
+  regex: '/data/',
+  importNamePattern: '_KEY$|^(queryClient|refresh|sendAndCache|useStoredQuery|create|remove)$',
+  message: 'Add a hook to data/ instead.',
+};
 const folders = (...names) => `^\\.{1,2}/(.*/)?(${names.join('|')})(/|$|\\.js$)`;
 
 /** Imports run one way: these files may not import from anything that matches `patterns`. */
 const layer = (files, message, ...patterns) => ({
   files,
   ignores: ['**/*.test.js'],
-  rules: { 'no-restricted-imports': ['error', { patterns: patterns.map((regex) => ({ regex, message })) }] },
+  rules: {
+    'no-restricted-imports': [
+      'error',
+      { patterns: [...patterns.map((regex) => ({ regex, message })), CACHE_INTERNALS] },
+    ],
+  },
 });
 
 export default [
@@ -77,30 +89,44 @@ export default [
   layer(['server/routes/**'], 'Routes call lib, which holds the SQL.', MOBILE, folders('db')),
   layer(['server/lib/**'], 'routes → lib → db', MOBILE, folders('routes', 'middleware', 'commands', 'jobs')),
   layer(['server/db/**'], 'routes → lib → db', MOBILE, folders('routes', 'middleware', 'lib')),
-  layer(['mobile/src/**'], 'The app does not import the server.', SERVER),
-  layer(['mobile/src/screens/**'], 'navigation → screens', SERVER, folders('navigation')),
+  layer(['mobile/src/**', 'mobile/App.js'], 'The app does not import the server.', SERVER, ...REQUESTS),
+  layer(['mobile/src/screens/**'], 'navigation → screens → data', SERVER, ...REQUESTS, folders('navigation')),
+  layer(
+    ['mobile/src/data/**'],
+    'data/ draws nothing.',
+    SERVER,
+    folders('navigation', 'screens', 'components'),
+  ),
   layer(
     ['mobile/src/stores/**'],
     'Stores draw nothing.',
     SERVER,
+    ...REQUESTS,
     folders('navigation', 'screens', 'components'),
   ),
   layer(
     ['mobile/src/components/**'],
     'Components draw; screens fetch.',
     SERVER,
-    folders('navigation', 'screens', 'stores', 'api'),
+    ...REQUESTS,
+    folders('navigation', 'screens', 'stores', 'data'),
   ),
   layer(
     ['mobile/src/components/ui/**'],
     'ui knows only theme and lib.',
     SERVER,
+    ...REQUESTS,
     '^\\.\\./(?!\\.\\./(theme|lib)(/|$))',
   ),
   layer(
     ['mobile/src/{theme,lib}/**'],
     'theme and lib lie at the bottom.',
     SERVER,
-    folders('navigation', 'screens', 'stores', 'components'),
+    ...REQUESTS,
+    folders('navigation', 'screens', 'stores', 'components', 'data'),
   ),
+  {
+    files: ['mobile/src/**'],
+    rules: { 'no-restricted-globals': ['error', 'fetch', 'XMLHttpRequest'] },
+  },
 ];

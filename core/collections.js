@@ -11,29 +11,34 @@ export function groupBy(items, keyOf) {
 }
 
 export const chunks = (items, size) =>
-  Array.from({ length: Math.ceil(items.length / size) }, (_, at) => items.slice(at * size, (at + 1) * size));
+  Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
+    items.slice(index * size, (index + 1) * size),
+  );
 
 export const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 
-/** Remembers what `derive` makes of an object for as long as that object lives. */
-export function oncePer(derive) {
-  const derived = new WeakMap();
-  return (source) => {
-    const known = derived.get(source);
-    return known === undefined ? derived.set(source, derive(source)).get(source) : known;
-  };
-}
+/** The fields of `after` whose values differ from those in `before`. */
+export const changedFields = (before, after) =>
+  Object.fromEntries(
+    Object.entries(after).filter(([name, value]) => JSON.stringify(value) !== JSON.stringify(before[name])),
+  );
 
-const MOST_REMEMBERED = 20_000;
+const MAX_MEMOIZED_VALUES = 20_000;
 
-/** Remembers what `convert` makes of a text or a number, and starts afresh when it holds too many. */
-export function remembering(convert) {
-  const known = new Map();
+/**
+ * Caches a function of one argument. An object's result is kept for as long as the object lives. Results for
+ * strings and numbers are all dropped when there are too many.
+ */
+export function memoize(compute) {
+  const byObject = new WeakMap();
+  const byValue = new Map();
   return (key) => {
-    if (!known.has(key)) {
-      if (known.size >= MOST_REMEMBERED) known.clear();
-      known.set(key, convert(key));
+    const cache = typeof key === 'object' && key !== null ? byObject : byValue;
+    let result = cache.get(key);
+    if (result === undefined) {
+      if (byValue.size >= MAX_MEMOIZED_VALUES) byValue.clear();
+      cache.set(key, (result = compute(key)));
     }
-    return known.get(key);
+    return result;
   };
 }

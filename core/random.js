@@ -11,11 +11,11 @@ export function seededRandom(seed) {
   for (let spin = 0; spin < 8; spin += 1) generator.next();
 
   const next = () => uniformFloat32(generator);
-  const integer = (least, most) => least + Math.floor(next() * (most - least + 1));
+  const integer = (min, max) => min + Math.floor(next() * (max - min + 1));
   return {
     next,
     integer,
-    between: (least, most) => least + next() * (most - least),
+    between: (min, max) => min + next() * (max - min),
     chance: (probability) => next() < probability,
     pick: (items) => items[integer(0, items.length - 1)],
     normal: () => Math.sqrt(-2 * Math.log(1 - next())) * Math.cos(2 * Math.PI * next()),

@@ -63,7 +63,7 @@ test('acceptance checks 4 and 5: the last two seats are paid for, and the next g
   expect(await payments(server)).toEqual([17000, 17000]);
 });
 
-test('acceptance check 6: cancelling 48 hours ahead refunds in full and frees the seats', async ({
+test('acceptance check 6: canceling 48 hours ahead refunds in full and frees the seats', async ({
   page,
   server,
 }) => {
@@ -73,7 +73,7 @@ test('acceptance check 6: cancelling 48 hours ahead refunds in full and frees th
   await openAs(page, traveller, `/bookings/${booking.id}`);
   await button(page, 'Cancel booking').click();
   await button(page, 'Cancel and refund $170').click();
-  await expect(screenOf(page).getByText('Cancelled', { exact: true }).first()).toBeVisible();
+  await expect(screenOf(page).getByText('Canceled', { exact: true }).first()).toBeVisible();
   await expectAccessible(page);
   expect(await payments(server, 'refunded')).toEqual([17000]);
   expect(await seatsBooked(server, SLOT)).toBe(0);

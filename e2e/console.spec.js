@@ -1,7 +1,15 @@
 import { fileURLToPath } from 'node:url';
 import { aPayer } from '../server/test/support/bookings.js';
-import { DESK } from './support/browser.js';
-import { expect, expectAccessible, moveTo, openAs, screenOf, test } from './support/fixtures.js';
+import { DESKTOP } from './support/browser.js';
+import {
+  expect,
+  expectAccessible,
+  moveTo,
+  loseNextReply,
+  openAs,
+  screenOf,
+  test,
+} from './support/fixtures.js';
 
 const PHOTOS = ['ridge', 'unlisted'].map((name) =>
   fileURLToPath(new URL(`labels/${name}.jpg`, import.meta.url)),
@@ -9,12 +17,12 @@ const PHOTOS = ['ridge', 'unlisted'].map((name) =>
 
 const button = (page, name) => screenOf(page).getByRole('button', { name, exact: true });
 
-test('an editor lists a winery from its address, and a traveller finds it on the map and books it', async ({
+test('an editor lists a winery from its address, and a traveler finds it on the map and books it', async ({
   page,
   server,
   newDevice,
 }) => {
-  const desk = await newDevice({ viewport: DESK });
+  const desk = await newDevice({ viewport: DESKTOP });
   const choose = (role, name) => screenOf(desk).getByRole(role, { name }).click();
   async function fill(fields) {
     for (const [name, text] of Object.entries(fields))
@@ -61,6 +69,35 @@ test('an editor lists a winery from its address, and a traveller finds it on the
   await page.getByRole('radio', { name: /11:00 AM/ }).click();
   await button(page, 'Pay $120').click();
   await expect(page.getByRole('heading', { name: 'Booking confirmed' })).toBeVisible();
+});
+
+test('Save waits for a photo that is uploading, and a repeat after a lost reply makes one provider', async ({
+  page,
+  server,
+}) => {
+  const editor = await server.signIn({ role: 'editor' });
+  const screen = screenOf(page);
+  const save = screen.getByRole('button', { name: 'Save', exact: true });
+  let finishUpload;
+  const uploading = new Promise((resolve) => (finishUpload = resolve));
+  await page.route('**/api/photos', (route) => uploading.then(() => route.continue()));
+  await openAs(page, editor, '/console/providers/new');
+  await screen.getByRole('textbox', { name: 'Name', exact: true }).fill('Slow Photo Cellars');
+  const choosing = page.waitForEvent('filechooser');
+  await screen.getByRole('button', { name: 'Add a photo' }).click();
+  await (await choosing).setFiles(fileURLToPath(new URL('labels/ridge.jpg', import.meta.url)));
+  await expect(screen.getByText('Waiting for the photo to upload')).toBeVisible();
+  await expect(save).toBeDisabled();
+
+  finishUpload();
+  await loseNextReply(page, '/console/providers');
+  await save.click();
+  await expect(screen.getByText('We could not reach the server')).toBeVisible();
+  await save.click();
+  await expect(screen.getByText('All changes saved')).toBeVisible();
+  const { rows } = (await editor.get('/console/providers?q=Slow')).body;
+  expect(rows).toHaveLength(1);
+  expect((await editor.get(`/console/providers/${rows[0].id}`)).body.record.photos).toHaveLength(1);
 });
 
 test('an editor adds photos, must confirm the pin of a new address, and is told of a second editor', async ({

@@ -5,11 +5,13 @@ import { fileURLToPath } from 'node:url';
 import { painted, setFontScale, SMALL_PHONE } from './support/browser.js';
 import { axeFaults, expect, openAs, screenOf, test } from './support/fixtures.js';
 import { controlFaults, textFaults } from './support/layout.js';
-import { furnish, KEPT, topOf, TOURS, walk } from './support/tour.js';
+import { TOURS } from './support/stops.js';
+import { furnish } from './support/tour.js';
+import { topOf, walk } from './support/walk.js';
 
 const SCREENS = fileURLToPath(new URL('../mobile/src/screens', import.meta.url));
-// The themes differ only in colour.
-const COLOUR_RULES = { runOnly: ['color-contrast', 'link-in-text-block'] };
+// The themes differ only in color.
+const COLOR_RULES = { runOnly: ['color-contrast', 'link-in-text-block'] };
 
 test.use({ viewport: SMALL_PHONE });
 
@@ -22,7 +24,7 @@ async function faultsOf(page) {
   const light = [...(await axeFaults(page)), ...(await layoutFaults(page))];
   await page.emulateMedia({ colorScheme: 'dark' });
   await painted(page);
-  const dark = await axeFaults(page, COLOUR_RULES);
+  const dark = await axeFaults(page, COLOR_RULES);
   await page.emulateMedia({ colorScheme: 'light' });
   await setFontScale(page, 2);
   const large = await layoutFaults(page);
@@ -39,7 +41,7 @@ for (const [role, stops] of Object.entries(TOURS))
   }) => {
     test.slow();
     const { accounts, ids } = await furnish(server);
-    await (accounts[role] ? openAs(page, accounts[role], '/', KEPT) : page.goto('/'));
+    await (accounts[role] ? openAs(page, accounts[role]) : page.goto('/'));
     await expect(screenOf(page)).toBeVisible();
     const faults = [];
     await walk(page, stops, ids, async (name) => {

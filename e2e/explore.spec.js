@@ -1,5 +1,5 @@
 import { anOffering, aWinery } from '../server/test/support/factories.js';
-import { DESK } from './support/browser.js';
+import { DESKTOP } from './support/browser.js';
 import {
   cardOf,
   drag,
@@ -21,7 +21,7 @@ const tick = (page, name) => page.getByRole('checkbox', { name, exact: true }).c
 
 function recordRequests(page) {
   const paths = [];
-  // The catalog is polled whatever the traveller does.
+  // The catalog is polled whatever the traveler does.
   page.on('request', (request) => request.url().endsWith('/api/catalog') || paths.push(request.url()));
   return paths;
 }
@@ -64,7 +64,7 @@ test('acceptance check 3: price $ and seated leave only matching wineries, in th
   await tick(page, 'Cave');
   await page.keyboard.press('Escape');
   await expect(screenOf(page).getByText('Without $, there is 1 winery.')).toBeVisible();
-  await button(page, 'Drop $').click();
+  await button(page, 'Remove $').click();
   await expect.poll(() => rowNames(page)).toEqual(['Larkspur Bench Cellars']);
   await button(page, 'Remove filter: Cave').click();
   const search = page.getByRole('textbox', { name: 'Search by winery or town' });
@@ -75,7 +75,7 @@ test('acceptance check 3: price $ and seated leave only matching wineries, in th
   await expect.poll(() => rowNames(page)).toEqual(['Fog Hollow Vineyards']);
 });
 
-test('the card opens each time, keeps its pin in view, steps to neighbours, and is two taps from the slots', async ({
+test('the card opens each time, keeps its pin in view, steps to neighbors, and is two taps from the slots', async ({
   page,
   server,
 }) => {
@@ -87,7 +87,7 @@ test('the card opens each time, keeps its pin in view, steps to neighbours, and 
   await mapOf(page).click({ position: { x: 30, y: 300 } });
   await markerOf(page, 'Larkspur Bench Cellars, Top match').click();
   const larkspur = cardOf(page, 'Larkspur Bench Cellars');
-  await expect(larkspur.getByText('Next free: Today, 10:00 AM')).toBeInViewport();
+  await expect(larkspur.getByText('Next available: Today, 10:00 AM')).toBeInViewport();
   await expect(larkspur.getByText('Top match')).toBeVisible();
   await expectAccessible(page);
 
@@ -147,7 +147,7 @@ test('a day and a party keep only wineries with room, and say so when that canno
 test.describe('in a crowd', () => {
   const number = (at) => String(at).padStart(2, '0');
   const rooms = (count, label, lat, lng) =>
-    Array.from({ length: count }, (_, at) => aWinery({ name: `${label} ${number(at)}`, lat, lng }));
+    Array.from({ length: count }, (_, index) => aWinery({ name: `${label} ${number(index)}`, lat, lng }));
   const providers = [
     ...rooms(3, 'Oxbow Room', 38.299, -122.286),
     ...rooms(43, 'Hall Room', 38.58, -122.58),
@@ -210,10 +210,10 @@ test.describe('in a crowd', () => {
   });
 });
 
-test('at a desk the list and the map stand side by side, share a choice, and keep a shortlist', async ({
+test('on a wide screen the list and the map stand side by side, share a choice, and keep a shortlist', async ({
   page,
 }) => {
-  await page.setViewportSize(DESK);
+  await page.setViewportSize(DESKTOP);
   await page.goto('/explore');
   const ground = (row) => row.evaluate((element) => getComputedStyle(element).backgroundColor);
   const plain = await ground(rowOf(page, /Quail Gate/));

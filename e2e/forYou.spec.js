@@ -1,4 +1,4 @@
-import { DESK } from './support/browser.js';
+import { DESKTOP } from './support/browser.js';
 import { expect, openAs, screenOf, test } from './support/fixtures.js';
 
 test('acceptance check 8: one star drops a wine from "For you"', async ({ page, server }) => {
@@ -14,18 +14,28 @@ test('acceptance check 8: one star drops a wine from "For you"', async ({ page, 
   await openAs(page, taster);
   const card = (name) =>
     screenOf(page).getByRole('group', { name: 'For you' }).first().getByRole('button', { name });
+  const scoreOfMerlot = async () => (await taster.get('/wines/larkspur-merlot')).body.wine.score;
+  const before = await scoreOfMerlot();
   await card(/Creekside Merlot/).click();
   await screenOf(page)
     .getByRole('radio', { name: /^1 star/ })
     .click();
-  await expect.poll(async () => (await taster.get('/ratings')).body.ratings.length).toBe(1);
-  await page.goto('/');
+  await expect.poll(scoreOfMerlot).toBeCloseTo(before - 1, 9);
+  await screenOf(page)
+    .getByRole('button', { name: /score adds up/ })
+    .click();
+  await expect(
+    screenOf(page)
+      .getByText((before - 1).toFixed(2), { exact: true })
+      .first(),
+  ).toBeVisible();
+  await screenOf(page).getByRole('button', { name: 'Back' }).click();
   await expect(card(/Old Vine Zinfandel/)).toBeVisible();
   await expect(card(/Creekside Merlot/)).toBeHidden();
 });
 
-test('at a desk, arrows page through a shelf', async ({ page }) => {
-  await page.setViewportSize({ ...DESK, height: 1200 });
+test('on a wide screen, arrows page through a shelf', async ({ page }) => {
+  await page.setViewportSize({ ...DESKTOP, height: 1200 });
   await page.goto('/');
   const shelf = screenOf(page).getByRole('group', { name: 'Wines', exact: true });
   const cards = shelf.getByRole('button', { name: /20\d\d/ });

@@ -1,10 +1,10 @@
-// The demo valley from end to end: a traveller in New York plans three days, and a concierge works the morning of the flight.
+// The demo valley from end to end: a traveler in New York plans three days, and a concierge works the morning of the flight.
 import { scheduledSlots } from '#core/booking/schedule.js';
 import { sum } from '#core/collections.js';
 import { valleyTime } from '#core/valley/time.js';
 import { seedDemo } from '../server/demo/seed.js';
 import { payments } from '../server/test/support/bookings.js';
-import { DESK } from './support/browser.js';
+import { DESKTOP } from './support/browser.js';
 import { button } from './support/button.js';
 import { rowOf } from './support/explore.js';
 import { expect, expectAccessible, openAs, screenOf, test } from './support/fixtures.js';
@@ -69,7 +69,7 @@ async function planThreeDays(page, tastings) {
   await button(page, 'Increase: Nights').click();
   await day(page, FRIDAY).click();
   await expect(text(page, 'Sun, Jun 20, 11:00 AM PT')).toBeVisible();
-  await expect(text(page, 'Full refund if cancelled by Tue, Jun 15, 3:00 PM PT.')).toBeInViewport();
+  await expect(text(page, 'Full refund if canceled by Tue, Jun 15, 3:00 PM PT.')).toBeInViewport();
   await page.getByLabel('Notes for your host').fill(DOG);
   await button(page, 'Add a demo card').click();
   await finish(page, 'Pay $918');
@@ -156,7 +156,7 @@ test('four people and a dog plan three days from New York, and fog grounds their
   await page.getByRole('textbox', { name: 'Message' }).fill(`${DOG}. Lunch on Sunday?`);
   await page.keyboard.press('Enter');
 
-  const desk = await newDevice({ viewport: DESK, timezoneId: 'America/Los_Angeles' });
+  const desk = await newDevice({ viewport: DESKTOP, timezoneId: 'America/Los_Angeles' });
   await openAs(desk, await server.signIn({ role: 'concierge' }), '/desk');
   const request = ({ winery }) =>
     group(desk, 'Pending requests').getByRole('group').filter({ hasText: winery });
@@ -203,7 +203,7 @@ test('four people and a dog plan three days from New York, and fog grounds their
 
   await page.goto('/trip');
   await screenOf(page)
-    .getByRole('button', { name: /Cancelled.*Golden Hour Flight/ })
+    .getByRole('button', { name: /Canceled.*Golden Hour Flight/ })
     .click();
   await expect(text(page, FOG)).toContainText('Your refund of $1,300 has not gone through yet.');
   processor.refundPayment = refundPayment;

@@ -10,14 +10,14 @@ async function placeDevice(context, latitude, longitude) {
   await context.setGeolocation({ latitude, longitude });
 }
 
-test('without a location, distances are from the valley centre, or from a chosen town', async ({
+test('without a location, distances are from the valley center, or from a chosen town', async ({
   page,
   context,
 }) => {
   await context.grantPermissions([]);
   await page.goto('/');
   await expect(
-    sectionOf(page).getByText('Location is off, so distances are from the valley centre.'),
+    sectionOf(page).getByText('Location is off, so distances are from the valley center.'),
   ).toBeVisible();
   await expect(cardsOf(page)).toHaveText([/Larkspur.*10:00 AM/, /Quail Gate/, /Fog Hollow.*11:00 AM/]);
 
@@ -47,7 +47,7 @@ test('the position is explained before it is asked for, and never leaves the dev
   expect(sent.filter((url) => url.includes('38.25'))).toEqual([]);
 });
 
-test('a device far away is told so, and one remembered tap browses from the centre', async ({
+test('a device far away is told so, and one remembered tap browses from the center', async ({
   page,
   context,
   server,
@@ -55,12 +55,12 @@ test('a device far away is told so, and one remembered tap browses from the cent
   await placeDevice(context, 40.7, -74);
   await page.goto('/');
   await expect(sectionOf(page).getByText('No winery is within 16 mi of you.')).toBeVisible();
-  await press(page, 'Browse from the valley centre');
+  await press(page, 'Browse from the valley center');
   await expect(cardsOf(page)).toHaveCount(3);
 
   server.clock.set('2027-06-12T03:00:00Z');
   await page.reload();
-  await expect(sectionOf(page).getByText('Nothing nearby has a free slot left today.')).toBeVisible();
+  await expect(sectionOf(page).getByText('Nothing nearby has a time left today.')).toBeVisible();
   await expect(sectionOf(page).getByText('No winery is within')).toBeHidden();
   await press(page, 'See tomorrow');
   await expect(page.getByRole('button', { name: 'Remove filter: Tomorrow' })).toBeVisible();

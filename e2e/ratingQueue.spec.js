@@ -79,7 +79,7 @@ test('a lost reply makes one rating, and a refused or failing entry blocks nothi
   await context.setOffline(false);
   await page.evaluate(() => [1, 2].forEach(() => window.dispatchEvent(new Event('online'))));
 
-  await expect(screenOf(page).getByText('That wine was not found. Your edit was 1 star.')).toBeVisible();
+  await expect(screenOf(page).getByText('That wine was not found. You entered 1 star.')).toBeVisible();
   await expect(screenOf(page).getByText('Waiting to be sent')).toHaveCount(1);
   expect(pinotsSent).toBe(2);
   expect((await me.get('/ratings')).body.ratings).toMatchObject([{ wineId: 'fogline-pinot', stars: 3 }]);

@@ -38,6 +38,28 @@ test('mistakes are named beside their fields, and a wrong code can be corrected'
   await expect(page.getByRole('tab', { name: 'Home' })).toHaveAttribute('aria-selected', 'true');
 });
 
+test('a pasted first code works after asking again, and a refused resend says why', async ({
+  page,
+  server,
+}) => {
+  const email = 'slow-mail@example.com';
+  const code = page.getByLabel('Code', { exact: true });
+  const resend = page.getByRole('button', { name: 'Send a new code' });
+  await page.goto('/sign-in');
+  await requestCode(page, { email });
+  await expect(resend).toBeVisible();
+  const first = server.codeFor(email);
+  for (let more = 0; more < 4; more += 1)
+    await server.guest.post('/auth/code/request', { email, birthDate: '1990-03-15' });
+
+  await code.fill('000000');
+  await expect(page.getByText('That code is wrong')).toBeVisible();
+  await resend.click();
+  await expect(page.getByText('Too many codes were sent')).toBeVisible();
+  await code.fill(` ${first.slice(0, 3)} ${first.slice(3)} `);
+  await expect(page.getByLabel('Your name')).toBeVisible();
+});
+
 test('sign-in returns to where it began, and sign-out leaves nothing personal behind', async ({
   page,
   server,

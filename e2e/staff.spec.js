@@ -1,7 +1,7 @@
 import { aPayer, payments, slotAt } from '../server/test/support/bookings.js';
 import { checkout, CHECKOUT_SLOT } from '../server/test/support/checkout.js';
 import { aWinery } from '../server/test/support/factories.js';
-import { DESK } from './support/browser.js';
+import { DESKTOP } from './support/browser.js';
 import { button } from './support/button.js';
 import { expect, expectAccessible, openAs, screenOf, test } from './support/fixtures.js';
 
@@ -16,7 +16,7 @@ test('acceptance check 9: an accepted proposal is booked and appears in the itin
   await page.getByRole('textbox', { name: 'Message' }).fill('Somewhere with <b>whites</b>?');
   await button(page, 'Send').click();
 
-  const desk = await newDevice({ viewport: DESK });
+  const desk = await newDevice({ viewport: DESKTOP });
   await openAs(desk, await server.signIn({ role: 'concierge' }), '/desk');
   await button(desk, 'Confirm and charge $300').click();
   await expect(desk.getByText('No request is waiting.')).toBeVisible();
@@ -75,7 +75,7 @@ test('Cancel slot shows every stay over a night, and asks again when another is 
   const { reference } = (await guest.book(night(11), { nights: 3 })).body.booking;
   server.clock.set('2027-06-12T20:00:00Z');
   await openAs(page, await server.signIn({ role: 'concierge' }), '/desk');
-  await page.getByLabel('Provider, traveller or reference').fill(reference);
+  await page.getByLabel('Provider, traveler or reference').fill(reference);
   await page.getByRole('button', { name: /Millrace Inn/ }).click();
   await button(page, 'Cancel slot').click();
   const dialog = page.getByRole('dialog');
@@ -106,7 +106,7 @@ test('the desk is warned of an archived winery, writes first, withdraws a propos
   await expect(page.getByText('No request is waiting.')).toBeVisible();
 
   await page.getByRole('button', { name: /Larkspur/ }).click();
-  await button(page, 'Write to traveller').click();
+  await button(page, 'Write to traveler').click();
   await button(page, 'Propose a booking').click();
   await page.getByLabel('Offering or provider').fill('fog garden');
   await page.getByRole('button', { name: /Garden Tasting/ }).click();
@@ -118,7 +118,7 @@ test('the desk is warned of an archived winery, writes first, withdraws a propos
   await page.goBack();
   await button(page, 'Cancel booking').click();
   await button(page, 'Cancel and refund $300').click();
-  await expect(page.getByText(/^Booking .* is cancelled$/)).toBeVisible();
+  await expect(page.getByText(/^Booking .* is canceled$/)).toBeVisible();
   expect(await payments(server, 'refunded')).toEqual([30000]);
 });
 

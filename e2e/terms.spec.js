@@ -3,7 +3,7 @@ import { SMALL_VALLEY } from '../server/test/support/smallValley.js';
 import { button } from './support/button.js';
 import { expect, openAs, test } from './support/fixtures.js';
 
-/** Opens a request, and gives what confirms it behind the traveller's back. */
+/** Opens a request, and gives what confirms it behind the traveler's back. */
 async function openRequest(page, server, date) {
   const [payer, concierge] = [await aPayer(server), await server.signIn({ role: 'concierge' })];
   const { id } = (await payer.book(slotAt('larkspur-cave', date, '10:00'))).body.booking;
@@ -22,7 +22,7 @@ test('a request confirmed while its question is open asks again before it forfei
   await confirm();
   await button(page, 'Yes, cancel it').click();
   await expect(page.getByRole('dialog')).toContainText('the $300 that you paid is not returned');
-  await expect(page.getByRole('dialog')).toContainText('nothing is cancelled yet');
+  await expect(page.getByRole('dialog')).toContainText('nothing is canceled yet');
   await button(page, 'Cancel with no refund').click();
   await expect(page.getByRole('dialog')).toBeHidden();
   expect(await payments(server)).toEqual([30000]);
@@ -33,7 +33,7 @@ test('a request confirmed ten days out promises its refund', async ({ page, serv
   await confirm();
   await button(page, 'Cancel request').click();
   await button(page, 'Cancel and refund $300').click();
-  await expect(page.getByText('Cancelled. $300 goes back to your card.')).toBeVisible();
+  await expect(page.getByText('Canceled. $300 goes back to your card.')).toBeVisible();
 });
 
 test('a closed night is named before Pay, and a refusal goes with its card', async ({ page, server }) => {

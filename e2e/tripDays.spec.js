@@ -49,7 +49,7 @@ test('a stay is on each of its days, and what was paid holds as they pass', asyn
   await expect(screenOf(page).getByText('$710 paid for this trip')).toBeVisible();
 });
 
-test('a correction reads back pounds as typed, converts them, and can be cancelled', async ({
+test('a correction reads back pounds as typed, converts them, and can be canceled', async ({
   page,
   server,
 }) => {

@@ -7,8 +7,8 @@ import { saveValley } from '../server/demo/seed.js';
 import { cardOf, markerOf, markersOf, rowOf } from './support/explore.js';
 import { expect, screenOf, test } from './support/fixtures.js';
 
-const MOST_FIRST_SCREEN_BYTES = 900_000;
-const MOST_CATALOG_BYTES = 1_000_000;
+const MAX_FIRST_SCREEN_BYTES = 900_000;
+const MAX_CATALOG_BYTES = 1_000_000;
 const CODE_OR_FONT = /\.(js|css|woff2|ttf)$/;
 const SCRIPTS = '/_expo/static/js/web';
 
@@ -64,7 +64,7 @@ test.describe('at demo size', () => {
       requests.map(async (request) => Number(await (await request.response()).headerValue('content-length'))),
     );
     expect(Math.min(...sizes)).toBeGreaterThan(0);
-    expect(sum(sizes)).toBeLessThan(MOST_FIRST_SCREEN_BYTES);
+    expect(sum(sizes)).toBeLessThan(MAX_FIRST_SCREEN_BYTES);
 
     const built = readdirSync(join(server.context.config.webDir, SCRIPTS)).map((file) => join(SCRIPTS, file));
     const fetched = requests.map((request) => new URL(request.url()).pathname);
@@ -75,7 +75,7 @@ test.describe('at demo size', () => {
 
     await expect.poll(() => keptCatalogBytes(page)).toBeGreaterThan(0);
     const kept = await keptCatalogBytes(page);
-    expect(kept).toBeLessThan(MOST_CATALOG_BYTES);
+    expect(kept).toBeLessThan(MAX_CATALOG_BYTES);
     console.log(`On the wire: ${sum(sizes)} bytes. Kept catalog: ${kept} bytes.`);
   });
 });
@@ -92,7 +92,7 @@ test.describe('at ten times that', () => {
     const winery = wineries.at(-1);
     await page.goto('/');
     await expect(firstCard(page)).toBeVisible();
-    await expect.poll(() => keptCatalogBytes(page)).toBeGreaterThan(4 * MOST_CATALOG_BYTES);
+    await expect.poll(() => keptCatalogBytes(page)).toBeGreaterThan(4 * MAX_CATALOG_BYTES);
 
     await context.route('**/api/**', (route) => route.abort());
     await page.goto('/explore');

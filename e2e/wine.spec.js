@@ -77,10 +77,10 @@ test('a winery puts my wines and my flight first, and cannot be booked offline',
     /Chardonnay/,
   ]);
   await expect(winery.getByRole('group', { name: 'Tastings' }).getByRole('button').first()).toHaveText(
-    /Best flight for you.*Pinot Hour/,
+    /Best tasting for you.*Pinot Hour/,
   );
-  await winery.getByRole('button', { name: 'Save to shortlist' }).click();
-  await expect(winery.getByRole('button', { name: 'Remove from shortlist' })).toBeVisible();
+  await winery.getByRole('button', { name: 'Save this winery' }).click();
+  await expect(winery.getByRole('button', { name: 'Remove from saved' })).toBeVisible();
   await expectAccessible(page);
 
   const book = winery.getByRole('button', { name: 'Book Garden Tasting' });

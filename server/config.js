@@ -6,7 +6,7 @@ import { OperatorError } from './lib/errors.js';
 
 const WEB_DIR = fileURLToPath(new URL('../web', import.meta.url));
 
-const whole = (least, most) => z.coerce.number('must be a number').int().min(least).max(most);
+const whole = (min, max) => z.coerce.number('must be a number').int().min(min).max(max);
 const origin = z
   .url({ protocol: /^https?$/, error: 'must be an http or https address' })
   .transform((address) => new URL(address).origin);

@@ -22,18 +22,18 @@ async function listen(server, { port, host }) {
 }
 
 async function drain(server) {
-  const impatience = setTimeout(() => server.closeAllConnections(), SHUTDOWN_GRACE_MS);
+  const forceClose = setTimeout(() => server.closeAllConnections(), SHUTDOWN_GRACE_MS);
   const sweep = setInterval(() => server.closeIdleConnections(), 50);
   await once(server.close(), 'close');
-  clearTimeout(impatience);
+  clearTimeout(forceClose);
   clearInterval(sweep);
 }
 
 // A migration may run for long, or wait for another server's. SQLite's limit is only on waiting for a lock.
 async function withoutTimeLimit(db, { databaseUrl }, work) {
   if (!databaseUrl) return work(db);
-  const patient = connect({ databaseUrl });
-  return work(patient).finally(() => patient.destroy());
+  const unlimited = connect({ databaseUrl });
+  return work(unlimited).finally(() => unlimited.destroy());
 }
 
 /** `seed` may fill the database before it is served; `announce` prints what a demo's user needs to see. */
@@ -46,9 +46,9 @@ export async function startServer(config, { seed, announce, now = Date.now, time
   };
 
   try {
-    await withoutTimeLimit(db, config, async (patient) => {
-      await claimDatabase(patient, config);
-      await seed?.({ db: patient, now, announce });
+    await withoutTimeLimit(db, config, async (unlimited) => {
+      await claimDatabase(unlimited, config);
+      await seed?.({ db: unlimited, now, announce });
     });
     context = await buildContext({ config, db, now, announce });
     const server = createServer(buildApp(context));

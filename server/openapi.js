@@ -1,4 +1,4 @@
-// The OpenAPI document, made from the same schemas that check each request, and from each route's `answer`.
+// The OpenAPI document, made from the same schemas that check each request, and from each route's `response`.
 import { OpenApiGeneratorV31 } from '@asteasolutions/zod-to-openapi';
 import { z } from 'zod';
 import { ROUTES } from './api.js';
@@ -23,11 +23,11 @@ function requestBodyOf({ body, upload }) {
   return body && { content: json(body) };
 }
 
-export const successStatusOf = ({ status, answer, sends }) => status ?? (answer || sends ? 200 : 204);
+export const successStatusOf = ({ status, response, sends }) => status ?? (response || sends ? 200 : 204);
 
-const successOf = ({ answer, sends }) => ({
+const successOf = ({ response, sends }) => ({
   description: 'Done',
-  content: sends ? { [sends]: { schema: file } } : answer && json(z.object(answer)),
+  content: sends ? { [sends]: { schema: file } } : response && json(z.object(response)),
 });
 
 const operationOf = ({ method, path, access, params, query, headers, ...route }) => ({

@@ -1,6 +1,6 @@
 // An offering's slots follow from its templates, so they always reach as far ahead as the horizon.
 // A slot is stored only once someone books or closes it.
-import { remembering } from '../collections.js';
+import { memoize } from '../collections.js';
 import { addDays, MINUTE, toIso, valleyDate, valleyInstant, weekdayOf } from '../valley/time.js';
 import { compareText } from '../text.js';
 
@@ -10,8 +10,8 @@ export const SAME_DAY_NOTICE = 60 * MINUTE;
 const SLOT_ID = /^(.+)~(\d{4})(\d\d)(\d\d)T(\d\d)(\d\d)$/s;
 
 // The whole valley shares a few dozen starts a day.
-const startOf = remembering(toIso);
-const stampOf = remembering((start) => `~${start.slice(0, 16).replace(/[-:]/g, '')}`);
+const startOf = memoize(toIso);
+const stampOf = memoize((start) => `~${start.slice(0, 16).replace(/[-:]/g, '')}`);
 
 export const slotIdOf = (offeringId, start) => offeringId + stampOf(start);
 

@@ -36,7 +36,7 @@ export const publicStatusOf = ({ status }) => (status === CONFIRMING ? REQUESTED
 export const REQUEST_STATUSES = [REQUESTED, CONFIRMING];
 export const UNPAID_STATUSES = [ATTEMPT, ...REQUEST_STATUSES];
 export const BOOKED_STATUSES = [CONFIRMED, COMPLETED];
-export const STANDING_STATUSES = [...REQUEST_STATUSES, CONFIRMED];
+export const ACTIVE_STATUSES = [...REQUEST_STATUSES, CONFIRMED];
 
 const isAmong = (statuses) => (booking) => statuses.includes(booking.status);
 
@@ -52,21 +52,21 @@ export const isUnpaid = isAmong(UNPAID_STATUSES);
 /** Confirmed, whether or not it is over. */
 export const isBooked = isAmong(BOOKED_STATUSES);
 /** Requested or confirmed, and not yet completed. */
-export const isStanding = isAmong(STANDING_STATUSES);
+export const isActive = isAmong(ACTIVE_STATUSES);
 export const isCalledOff = isAmong([DECLINED, CANCELLED]);
 
 /** One still confirmed past its end is a copy that a device kept from before its signal went. */
 export const tookPlace = (booking, now) =>
   isCompleted(booking) || (isConfirmed(booking) && Date.parse(booking.end) <= now);
 
-/** Whether the traveller may cancel. A request for tonight's room can still be waiting after its start. */
+/** Whether the traveler may cancel. A request for tonight's room can still be waiting after its start. */
 export const canCancel = (booking, now) =>
   isRequest(booking) || (isConfirmed(booking) && now <= Date.parse(booking.start));
 
-/** What the traveller gets back by cancelling now. A request has not been charged. */
+/** What the traveler gets back by canceling now. A request has not been charged. */
 export const refundOnCancel = (booking, now) =>
   isConfirmed(booking) && now <= Date.parse(booking.cancelDeadline) ? booking.amount : 0;
 
-/** What the traveller has paid and would not get back by cancelling now. */
+/** What the traveler has paid and would not get back by canceling now. */
 export const forfeitOnCancel = (booking, now) =>
   isConfirmed(booking) ? booking.amount - refundOnCancel(booking, now) : 0;

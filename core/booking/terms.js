@@ -1,7 +1,7 @@
 // What a booking costs, takes and promises. The app shows these terms and the server holds to them.
 import { addDays, HOUR, MINUTE, toIso, valleyDate, valleyInstant, valleyTime } from '../valley/time.js';
 
-export const MOST_NIGHTS = 14;
+export const MAX_NIGHTS = 14;
 export const REQUEST_HOURS = 48;
 export const USUAL_CHECK_IN = '15:00';
 export const USUAL_CHECK_OUT = '11:00';

@@ -1,4 +1,4 @@
-// What is left of a booking when staff cancel it, and so what goes back to the traveller.
+// What is left of a booking when staff cancel it, and so what goes back to the traveler.
 import { datesFrom, valleyDate } from '../valley/time.js';
 import { isConfirmed, tookPlace } from './states.js';
 

@@ -1,5 +1,5 @@
 // The public catalog, indexed. The server and the app build the same object and never change it,
-// so anything derived from it can be kept with `oncePer`.
+// so anything derived from it can be kept with `memoize`.
 import { byId, groupBy } from '../collections.js';
 
 const NONE = Object.freeze([]);

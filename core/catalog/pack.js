@@ -7,12 +7,12 @@ export const PACK_FORMAT = 1;
 const SERVER_ONLY = new Set(['slotTemplates', 'revision']);
 
 function packColumn(cells) {
-  const places = new Map();
+  const positions = new Map();
   const values = [];
   const at = cells.map((cell) => {
     const key = cell && typeof cell === 'object' ? JSON.stringify(cell) : cell;
-    if (!places.has(key)) places.set(key, values.push(cell) - 1);
-    return places.get(key);
+    if (!positions.has(key)) positions.set(key, values.push(cell) - 1);
+    return positions.get(key);
   });
   return values.length > cells.length * 0.9 ? { values: cells } : { values, at };
 }

@@ -1,17 +1,17 @@
 // Web Mercator arithmetic for both maps. A camera is { lat, lng, zoom }, a size is { width, height } in points,
 // and `cover` is how many points of each edge lie under something else: { top, right, bottom, left }.
-export const LEAST_ZOOM = 4;
-export const MOST_ZOOM = 17;
+export const MIN_ZOOM = 4;
+export const MAX_ZOOM = 17;
 export const LEVEL_STEP = 0.5;
 export const WORLD_SIZE = 256;
 
 const RADIANS = Math.PI / 180;
-const MOST_LATITUDE = 85;
+const MAX_LATITUDE = 85;
 // A phone reports its zoom back through a region, a little off from what it was asked for.
 const ZOOM_SLACK = 0.05;
 
-export const clamp = (value, least, most) => Math.min(most, Math.max(least, value));
-export const clampZoom = (zoom) => clamp(zoom, LEAST_ZOOM, MOST_ZOOM);
+export const clamp = (value, min, max) => Math.min(max, Math.max(min, value));
+export const clampZoom = (zoom) => clamp(zoom, MIN_ZOOM, MAX_ZOOM);
 export const scaleAt = (zoom) => WORLD_SIZE * 2 ** zoom;
 
 /** The zoom, in steps of LEVEL_STEP, whose clusters a camera shows. */
@@ -20,7 +20,7 @@ export const levelOf = (zoom) => clampZoom(Math.floor((zoom + ZOOM_SLACK) / LEVE
 /** A position on the unit square. */
 export const project = ({ lat, lng }) => ({
   x: lng / 360 + 0.5,
-  y: 0.5 - Math.atanh(Math.sin(clamp(lat, -MOST_LATITUDE, MOST_LATITUDE) * RADIANS)) / (2 * Math.PI),
+  y: 0.5 - Math.atanh(Math.sin(clamp(lat, -MAX_LATITUDE, MAX_LATITUDE) * RADIANS)) / (2 * Math.PI),
 });
 
 export const unproject = ({ x, y }) => ({
@@ -29,10 +29,10 @@ export const unproject = ({ x, y }) => ({
 });
 
 /** A function from a projected position to its place on the screen. */
-export function screenPlacer(camera, { width, height }) {
-  const centre = project(camera);
+export function screenProjector(camera, { width, height }) {
+  const center = project(camera);
   const scale = scaleAt(camera.zoom);
-  return ({ x, y }) => ({ x: (x - centre.x) * scale + width / 2, y: (y - centre.y) * scale + height / 2 });
+  return ({ x, y }) => ({ x: (x - center.x) * scale + width / 2, y: (y - center.y) * scale + height / 2 });
 }
 
 export const isWithin = ({ x, y }, { width, height }, { top = 0, right = 0, bottom = 0, left = 0 } = {}) =>
@@ -40,8 +40,8 @@ export const isWithin = ({ x, y }, { width, height }, { top = 0, right = 0, bott
 
 /** A test of whether a position is in the uncovered part of the view. */
 export function viewTest(camera, size, cover) {
-  const place = screenPlacer(camera, size);
-  return (position) => isWithin(place(project(position)), size, cover);
+  const toScreen = screenProjector(camera, size);
+  return (position) => isWithin(toScreen(project(position)), size, cover);
 }
 
 /** The camera that shows a position in the middle of the uncovered part. */
@@ -52,13 +52,13 @@ export function cameraOn(position, zoom, { top = 0, right = 0, bottom = 0, left 
 }
 
 function spanOf(values) {
-  const least = values.reduce((a, b) => Math.min(a, b));
-  const most = values.reduce((a, b) => Math.max(a, b));
-  return { middle: (least + most) / 2, length: most - least };
+  const min = values.reduce((a, b) => Math.min(a, b));
+  const max = values.reduce((a, b) => Math.max(a, b));
+  return { middle: (min + max) / 2, length: max - min };
 }
 
 /** The closest camera, within `zooms`, that shows every position uncovered. With none it gives null. */
-export function cameraAround(positions, size, cover, { least = LEAST_ZOOM, most = MOST_ZOOM } = {}) {
+export function cameraAround(positions, size, cover, { min = MIN_ZOOM, max = MAX_ZOOM } = {}) {
   if (!positions.length) return null;
   const points = positions.map(project);
   const across = spanOf(points.map(({ x }) => x));
@@ -66,7 +66,7 @@ export function cameraAround(positions, size, cover, { least = LEAST_ZOOM, most 
   const width = Math.max(1, size.width - cover.left - cover.right);
   const height = Math.max(1, size.height - cover.top - cover.bottom);
   const fitting = Math.log2(Math.min(width / across.length, height / down.length) / WORLD_SIZE);
-  const zoom = clamp(Math.floor(fitting * 4) / 4, least, most);
+  const zoom = clamp(Math.floor(fitting * 4) / 4, min, max);
   return cameraOn(unproject({ x: across.middle, y: down.middle }), zoom, cover);
 }
 

@@ -1,17 +1,17 @@
 // Clustering. Supercluster divides the whole catalog into cells once for each zoom, and a filter only decides
-// who is at home in each cell. So no index is rebuilt, and a cluster keeps its key as its members come and go.
+// which wineries of each cell are shown. So no index is rebuilt, and a cluster keeps its key as its members come and go.
 import Supercluster from 'supercluster';
-import { oncePer } from '../collections.js';
-import { LEVEL_STEP, MOST_ZOOM, project, scaleAt, WORLD_SIZE } from './camera.js';
+import { memoize } from '../collections.js';
+import { LEVEL_STEP, MAX_ZOOM, project, scaleAt, WORLD_SIZE } from './camera.js';
 
 const CELL_RADIUS = 46;
 /** No two groups are nearer than this many points, so every marker can be tapped. */
-export const LEAST_GAP = 46;
+export const MIN_GAP = 46;
 
 const WHOLE_WORLD = [-180, -90, 180, 90];
 const ROWS = 2 ** 20;
 
-const pointsOf = oncePer((wineries) =>
+const pointsOf = memoize((wineries) =>
   wineries.map(({ lat, lng }, at) => ({
     type: 'Feature',
     properties: { at },
@@ -22,26 +22,26 @@ const pointsOf = oncePer((wineries) =>
 // An index of one zoom, with the radius scaled to the level: the map then opens without waiting for the others.
 function cellsAt(wineries, level) {
   const index = new Supercluster({ radius: CELL_RADIUS / 2 ** level, extent: WORLD_SIZE, maxZoom: 0 });
-  const homes = new Map();
+  const cellByWinery = new Map();
   index.load(pointsOf(wineries));
   index.getClusters(WHOLE_WORLD, 0).forEach((feature, cell) => {
     const leaves = feature.properties.cluster ? index.getLeaves(feature.id, Infinity) : [feature];
     const members = leaves.map((leaf) => wineries[leaf.properties.at]);
-    for (const winery of members) homes.set(winery, { cell, key: members[0].id, ...project(winery) });
+    for (const winery of members) cellByWinery.set(winery, { cell, key: members[0].id, ...project(winery) });
   });
-  return homes;
+  return cellByWinery;
 }
 
 /** For a catalog's wineries, a function from a zoom level to each winery's cell and projected position. */
-const homesOf = oncePer((wineries) => {
+const cellsOf = memoize((wineries) => {
   const levels = {};
   return (level) => (levels[level] ??= cellsAt(wineries, level));
 });
 
-function occupiedCells(homes, results) {
+function occupiedCells(cellByWinery, results) {
   const cells = [];
   for (const winery of results) {
-    const { cell, key, x, y } = homes.get(winery);
+    const { cell, key, x, y } = cellByWinery.get(winery);
     const group = (cells[cell] ??= { key, members: [], x: 0, y: 0 });
     const count = group.members.push(winery);
     group.x += (x - group.x) / count;
@@ -50,12 +50,12 @@ function occupiedCells(homes, results) {
   return cells.filter(Boolean);
 }
 
-// What a filter leaves of two cells can lie side by side; the later one then joins the earlier.
+// After filtering, two cells' groups can overlap on the screen. They are then merged.
 function joinCrowded(groups, gap) {
   // Squares are two gaps wide, so whatever is within a gap lies in the four squares around the nearest corner.
   const squares = new Map();
   const side = 2 * gap;
-  const neighbourOf = ({ x, y }) => {
+  const neighborOf = ({ x, y }) => {
     const corner = Math.round(x / side) * ROWS + Math.round(y / side);
     for (let step = 0; step < 4; step += 1) {
       const square = squares.get(corner - (step >> 1) * ROWS - (step & 1));
@@ -66,9 +66,9 @@ function joinCrowded(groups, gap) {
   };
 
   return groups.filter((group) => {
-    const neighbour = neighbourOf(group);
-    if (neighbour) {
-      neighbour.members = neighbour.members.concat(group.members);
+    const neighbor = neighborOf(group);
+    if (neighbor) {
+      neighbor.members = neighbor.members.concat(group.members);
       return false;
     }
     const square = Math.floor(group.x / side) * ROWS + Math.floor(group.y / side);
@@ -79,20 +79,20 @@ function joinCrowded(groups, gap) {
 
 /** Divides `results`, which are some of `wineries`, into groups { key, members, x, y } at a zoom level. */
 export const groupWineries = (wineries, results, level) =>
-  joinCrowded(occupiedCells(homesOf(wineries)(level), results), LEAST_GAP / scaleAt(level));
+  joinCrowded(occupiedCells(cellsOf(wineries)(level), results), MIN_GAP / scaleAt(level));
 
 /** The first level past `level` at which a group comes apart, or null if it never does. */
 export function partingLevel(wineries, members, level) {
-  for (let closer = level + LEVEL_STEP; closer <= MOST_ZOOM; closer += LEVEL_STEP)
+  for (let closer = level + LEVEL_STEP; closer <= MAX_ZOOM; closer += LEVEL_STEP)
     if (groupWineries(wineries, members, closer).length > 1) return closer;
   return null;
 }
 
 /** The first level from `level` on, but not past `most`, at which a result has a pin to itself. */
-export function loneLevel(wineries, results, winery, level, most) {
+export function loneLevel(wineries, results, winery, level, max) {
   const isAlone = (at) =>
     groupWineries(wineries, results, at).some(({ members }) => members.length === 1 && members[0] === winery);
   let lone = level;
-  while (lone < most && !isAlone(lone)) lone += LEVEL_STEP;
+  while (lone < max && !isAlone(lone)) lone += LEVEL_STEP;
   return lone;
 }

@@ -1,25 +1,27 @@
 // Which wineries pass the explorer's filters. A filter that is not set is undefined or an empty list.
-import { oncePer } from '../collections.js';
+import { memoize } from '../collections.js';
 import { BANDS } from '../taste/bands.js';
 import { fold } from '../text.js';
 import { isWithin } from '../valley/distance.js';
 import { firstOpening, fittingOfferings } from './openings.js';
-import { withTraits } from './traits.js';
 
 // Each word follows a space, so that a prefix is found with one `includes`.
-const wordsOf = oncePer(({ name, town, appellation }) => ` ${fold([name, town, appellation].join(' '))}`);
+const wordsOf = memoize(({ name, town, appellation }) => ` ${fold([name, town, appellation].join(' '))}`);
 
 const isSet = (value) => (Array.isArray(value) ? value.length > 0 : Boolean(value));
 
-// Each makes a test of one winery from its own value, the facts and the other filters. Cheapest first.
+// Each takes the filter's value, the facts and the other filters, and gives a test of one winery.
 const TESTS = {
+  priceTier: (tiers) => (winery) => tiers.includes(winery.priceTier),
+  tastingType: (types) => (winery) => types.some((type) => winery.tastingTypes.includes(type)),
+  amenity: (amenities) => (winery) => amenities.every((amenity) => winery.amenities.includes(amenity)),
   appellation: (names) => (winery) => names.includes(winery.appellation),
   saved(_, { savedIds }) {
     const saved = new Set(savedIds);
     return (winery) => saved.has(winery.id);
   },
-  band(least, { bandFor }) {
-    const bands = BANDS.slice(0, BANDS.indexOf(least) + 1);
+  band(min, { bandFor }) {
+    const bands = BANDS.slice(0, BANDS.indexOf(min) + 1);
     return (winery) => bands.includes(bandFor(winery));
   },
   q(text) {
@@ -33,9 +35,9 @@ const TESTS = {
     (winery) =>
       fittingOfferings(catalog.offeringsOf(winery.id), filters).length > 0,
   maxKm:
-    (most, { origin }) =>
+    (max, { origin }) =>
     (winery) =>
-      isWithin(most, origin, winery),
+      isWithin(max, origin, winery),
 };
 
 export const needsAvailability = ({ sameDay, date }) => Boolean(sameDay || date);
@@ -46,13 +48,13 @@ export const needsAvailability = ({ sameDay, date }) => Boolean(sameDay || date)
  */
 export function filterWineries(wineries, filters, facts) {
   const onADay = needsAvailability(filters);
-  // On a chosen day these two are asked of each opening, so that one and the same offering meets both.
+  // On a chosen day, type and party size are tested on each opening, so that one offering must meet both.
   const ofWinery = onADay ? { ...filters, tastingType: undefined, partySize: undefined } : filters;
   const tests = Object.keys(TESTS)
     .filter((name) => isSet(ofWinery[name]))
     .map((name) => TESTS[name](filters[name], facts, filters));
   if (onADay) tests.push((winery) => firstOpening(facts.openings.get(winery.id), filters));
-  return tests.reduce((passing, test) => passing.filter(test), withTraits(wineries, ofWinery));
+  return tests.reduce((passing, test) => passing.filter(test), wineries);
 }
 
 /** Each thing that can be dropped by itself, as { name, value }: a list gives one for each of its values. */

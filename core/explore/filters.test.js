@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { buildCatalog } from '../catalog/catalog.js';
 import { AMENITIES, PRICE_TIERS, TASTING_TYPES } from '../catalog/vocabulary.js';
-import { VALLEY_CENTRE } from '../valley/distance.js';
+import { VALLEY_CENTER } from '../valley/distance.js';
 import { activeFilters, bestFilterToDrop, filterWineries } from './filters.js';
 import { NO_FILTERS, readFilters, readView, writeParams } from './link.js';
 import { openingsOf } from './openings.js';
@@ -13,7 +13,7 @@ const winery = (id, name, fields) => ({
   id,
   name,
   type: 'winery',
-  ...VALLEY_CENTRE,
+  ...VALLEY_CENTER,
   priceTier: null,
   amenities: [],
   tastingTypes: [],
@@ -39,7 +39,7 @@ const WINERIES = [
   winery('c', 'Bare Acre', { lat: 38.45 }),
 ];
 const FACTS = {
-  origin: VALLEY_CENTRE,
+  origin: VALLEY_CENTER,
   savedIds: ['c'],
   bandFor: ({ id }) => ({ a: 'good', b: 'top' })[id] ?? null,
   scoreFor: ({ id }) => ({ a: 0, b: 5 })[id] ?? null,
@@ -53,9 +53,9 @@ test('each price tier, tasting type and amenity finds only the winery that has i
     ...TASTING_TYPES.map((type) => [{ tastingType: [type] }, { tastingTypes: [type] }]),
     ...AMENITIES.map((amenity) => [{ amenity: [amenity] }, { amenities: [amenity] }]),
   ];
-  const wineries = cases.map(([, fields], at) => winery(String(at), 'Any', fields));
-  cases.forEach(([filters], at) =>
-    assert.deepEqual(filterWineries(wineries, filters, FACTS), [wineries[at]]),
+  const wineries = cases.map(([, fields], index) => winery(String(index), 'Any', fields));
+  cases.forEach(([filters], index) =>
+    assert.deepEqual(filterWineries(wineries, filters, FACTS), [wineries[index]]),
   );
 });
 

@@ -1,4 +1,4 @@
-// Finds room for names on the map. A box is { x, y, width, height }, measured from its centre.
+// Finds room for names on the map. A box is { x, y, width, height }, measured from its center.
 const overlap = (a, b) =>
   Math.abs(a.x - b.x) * 2 < a.width + b.width && Math.abs(a.y - b.y) * 2 < a.height + b.height;
 

@@ -3,26 +3,17 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { seededRandom } from '../random.js';
 import { BANDS } from '../taste/bands.js';
-import { VALLEY_CENTRE } from '../valley/distance.js';
-import {
-  cameraOf,
-  LEAST_ZOOM,
-  LEVEL_STEP,
-  levelOf,
-  MOST_ZOOM,
-  regionOf,
-  scaleAt,
-  viewTest,
-} from './camera.js';
-import { groupWineries, LEAST_GAP } from './clusters.js';
-import { markersInView, MOST_MARKERS_ON_A_PHONE } from './markers.js';
-import { cameraForAll, cameraForCluster, cameraForWinery, openingCamera } from './moves.js';
+import { VALLEY_CENTER } from '../valley/distance.js';
+import { cameraOf, MIN_ZOOM, LEVEL_STEP, levelOf, MAX_ZOOM, regionOf, scaleAt, viewTest } from './camera.js';
+import { groupWineries, MIN_GAP } from './clusters.js';
+import { markersInView, MAX_MARKERS_ON_A_PHONE } from './markers.js';
+import { cameraForAll, cameraForCluster, cameraForWinery, initialCamera } from './moves.js';
 
 const PHONE = { width: 430, height: 780 };
 const COVER = { top: 24, right: 24, bottom: 150, left: 24 };
 const LEVELS = Array.from(
-  { length: (MOST_ZOOM - LEAST_ZOOM) / LEVEL_STEP + 1 },
-  (_, at) => LEAST_ZOOM + at * LEVEL_STEP,
+  { length: (MAX_ZOOM - MIN_ZOOM) / LEVEL_STEP + 1 },
+  (_, index) => MIN_ZOOM + index * LEVEL_STEP,
 );
 
 const wineriesAt = (positions) =>
@@ -70,14 +61,14 @@ test('at every zoom each result is in exactly one group, and no two groups touch
     assert.equal(new Set(groups.map(({ key }) => key)).size, groups.length);
     for (const [at, a] of groups.entries())
       for (const b of groups.slice(0, at))
-        assert.ok(Math.hypot(a.x - b.x, a.y - b.y) * scaleAt(level) >= LEAST_GAP - 1e-6);
+        assert.ok(Math.hypot(a.x - b.x, a.y - b.y) * scaleAt(level) >= MIN_GAP - 1e-6);
   });
 });
 
 test('counts and pins add up to the results, and a cluster shows its best band', () => {
   check(someResults, fc.boolean(), (results, choosing) => {
     const chosen = choosing ? results[0] : undefined;
-    const markers = markersOf(sceneOf(VALLEY, openingCamera(sceneOf(VALLEY)), results), chosen);
+    const markers = markersOf(sceneOf(VALLEY, initialCamera(sceneOf(VALLEY)), results), chosen);
     assert.equal(markers.flatMap(({ members }) => members).length, results.length);
     for (const { members, band } of markers)
       assert.equal(band, BANDS.find((best) => members.some((winery) => bandFor(winery) === best)) ?? null);
@@ -97,7 +88,7 @@ test('markers that stay keep their keys across a pan and a change of filter', ()
         assert.equal(key, before.get(members) ?? key);
   });
 
-  const camera = { ...VALLEY_CENTRE, zoom: 10 };
+  const camera = { ...VALLEY_CENTER, zoom: 10 };
   const largest = markersOf(sceneOf(VALLEY, camera)).sort((a, b) => b.members.length - a.members.length)[0];
   const [thinned] = markersOf(sceneOf(VALLEY, camera, largest.members.slice(1)));
   assert.equal(thinned.key, largest.key);
@@ -107,7 +98,7 @@ test('a phone mounts at most 100 markers, and they hold every result that is wel
   const crowded = scattered(4500);
   check(anyCamera, (camera) => {
     const markers = markersOf(sceneOf(crowded, camera));
-    assert.ok(markers.length <= MOST_MARKERS_ON_A_PHONE, `${markers.length} markers`);
+    assert.ok(markers.length <= MAX_MARKERS_ON_A_PHONE, `${markers.length} markers`);
     const shown = new Set(markers.flatMap(({ members }) => members));
     const inside = viewTest(camera, PHONE, { top: 150, right: 150, bottom: 150, left: 150 });
     assert.ok(crowded.filter(inside).every((winery) => shown.has(winery)));
@@ -135,7 +126,7 @@ test('a tap on a cluster comes closer and parts its members', () => {
     for (const { members } of markersOf(scene).filter(({ winery }) => !winery)) {
       const closer = cameraForCluster(scene, members);
       assert.equal(
-        groupWineries(VALLEY, members, closer ? levelOf(closer.zoom) : MOST_ZOOM).length > 1,
+        groupWineries(VALLEY, members, closer ? levelOf(closer.zoom) : MAX_ZOOM).length > 1,
         Boolean(closer),
       );
       if (closer) assert.ok(closer.zoom > camera.zoom && members.every(viewTest(closer, PHONE)));
@@ -158,7 +149,7 @@ test('two wineries in a line, one, or none give a finite region with some size',
     [38.4, -122.4],
     [38.4, -122.4007],
   ]);
-  const scene = sceneOf(pair, { ...VALLEY_CENTRE, zoom: 10 });
+  const scene = sceneOf(pair, { ...VALLEY_CENTER, zoom: 10 });
   const cameras = [
     cameraForCluster(scene, pair),
     ...[pair, pair.slice(1), []].map((some) => cameraForAll(scene, some)),
@@ -184,5 +175,5 @@ test('a chosen winery is brought clear of the card, and the map stays put if it 
 
 test('one winery on another continent does not spoil the opening view', () => {
   const wineries = [...VALLEY, ...wineriesAt([[44.8, -0.6]])];
-  assert.deepEqual(openingCamera(sceneOf(wineries)), openingCamera(sceneOf(VALLEY)));
+  assert.deepEqual(initialCamera(sceneOf(wineries)), initialCamera(sceneOf(VALLEY)));
 });

@@ -1,9 +1,9 @@
 // What the map draws: the groups in and around the view, as pins and clusters.
 import { BANDS } from '../taste/bands.js';
-import { isWithin, project, screenPlacer, unproject } from './camera.js';
+import { isWithin, project, screenProjector, unproject } from './camera.js';
 import { roomFinder } from './labels.js';
 
-export const MOST_MARKERS_ON_A_PHONE = 100;
+export const MAX_MARKERS_ON_A_PHONE = 100;
 export const NAME = { width: 112, lineHeight: 13, gap: 16 };
 
 const PHONE_AREA = 440 * 960;
@@ -28,7 +28,7 @@ function markerOf({ key, members, x, y }, bandFor) {
   return { key: `cluster:${key}`, members, ...unproject({ x, y }), band, counts };
 }
 
-// The chosen winery always has a pin of its own, even where it shares a door with others.
+// The chosen winery always has a pin of its own, even where others share its position.
 const setApart = (groups, chosen) =>
   groups.flatMap((group) => {
     if (group.members.length === 1 || !group.members.includes(chosen)) return group;
@@ -62,19 +62,19 @@ function nameWhereThereIsRoom(markers, chosen, controls) {
  * gap, until the limit is reached.
  */
 export function markersInView(groups, { camera, size, bandFor, chosen, controls = [] }) {
-  const place = screenPlacer(camera, size);
-  // One place is kept for the traveller's own dot.
-  const most = MOST_MARKERS_ON_A_PHONE * Math.max(1, (size.width * size.height) / PHONE_AREA) - 1;
-  const near = groups.filter((group) => isWithin(place(group), size, BEYOND_THE_EDGE));
+  const toScreen = screenProjector(camera, size);
+  // One marker is kept for the traveler's own dot.
+  const max = MAX_MARKERS_ON_A_PHONE * Math.max(1, (size.width * size.height) / PHONE_AREA) - 1;
+  const near = groups.filter((group) => isWithin(toScreen(group), size, BEYOND_THE_EDGE));
   const inView = [];
   const outside = [];
   for (const group of chosen ? setApart(near, chosen) : near)
-    (isWithin(place(group), size) ? inView : outside).push(group);
+    (isWithin(toScreen(group), size) ? inView : outside).push(group);
 
-  const markers = [...inView, ...outside.slice(0, Math.max(0, most - inView.length))].map((group) => {
+  const markers = [...inView, ...outside.slice(0, Math.max(0, max - inView.length))].map((group) => {
     const marker = markerOf(group, bandFor);
     const side = marker.winery ? PIN_SIZE : CLUSTER_SIZE;
-    const { x, y } = place(group);
+    const { x, y } = toScreen(group);
     marker.box = { x, y, width: side, height: side };
     return marker;
   });

@@ -1,5 +1,5 @@
 // Where the camera goes. A scene is { wineries, results, camera, size, cover }.
-import { distanceKm, VALLEY_CENTRE } from '../valley/distance.js';
+import { distanceKm, VALLEY_CENTER } from '../valley/distance.js';
 import { cameraAround, cameraOn, levelOf, viewTest } from './camera.js';
 import { loneLevel, partingLevel } from './clusters.js';
 
@@ -11,20 +11,20 @@ const VALLEY_REACH_KM = 60;
 
 /** Shows all of some wineries, or the whole valley when there are none. */
 export const cameraForAll = ({ size, cover }, wineries) =>
-  cameraAround(wineries, size, cover, { most: CLOSEST_UNASKED }) ??
-  cameraOn(VALLEY_CENTRE, VALLEY_ZOOM, cover);
+  cameraAround(wineries, size, cover, { max: CLOSEST_UNASKED }) ??
+  cameraOn(VALLEY_CENTER, VALLEY_ZOOM, cover);
 
-/** The opening view, which one winery on another continent must not spoil. */
-export const openingCamera = (scene) =>
+/** The first view. It leaves out any winery that is far from the valley. */
+export const initialCamera = (scene) =>
   cameraForAll(
     scene,
-    scene.wineries.filter((winery) => distanceKm(VALLEY_CENTRE, winery) <= VALLEY_REACH_KM),
+    scene.wineries.filter((winery) => distanceKm(VALLEY_CENTER, winery) <= VALLEY_REACH_KM),
   );
 
 /** Shows a cluster's members, close enough that they part. Null if no zoom would part them. */
 export function cameraForCluster({ wineries, camera, size, cover }, members) {
-  const least = partingLevel(wineries, members, levelOf(camera.zoom));
-  return least && cameraAround(members, size, cover, { least });
+  const min = partingLevel(wineries, members, levelOf(camera.zoom));
+  return min && cameraAround(members, size, cover, { min });
 }
 
 /** Brings a winery out of its cluster and into the uncovered part of the view. Null if it is there already. */

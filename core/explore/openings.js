@@ -1,4 +1,4 @@
-// Availability in brief. An opening is { offeringId, start, room }: a time, and the largest party that it takes.
+// An opening is { offeringId, start, room }: a time, and the largest party that it takes.
 import { seatsLeft } from '../booking/schedule.js';
 import { groupBy } from '../collections.js';
 
@@ -7,13 +7,13 @@ import { groupBy } from '../collections.js';
  * before it. That is enough to find the first time for a party of any size without asking again.
  */
 export function openingsOf(slots, catalog) {
-  const mostRoom = new Map();
+  const maxRoom = new Map();
   const openings = [];
   for (const slot of slots) {
     const { offeringId, start } = slot;
     const room = Math.min(seatsLeft(slot), catalog.offeringById.get(offeringId).maxParty);
-    if (room <= (mostRoom.get(offeringId) ?? 0)) continue;
-    mostRoom.set(offeringId, room);
+    if (room <= (maxRoom.get(offeringId) ?? 0)) continue;
+    maxRoom.set(offeringId, room);
     openings.push({ offeringId, start, room });
   }
   return openings;

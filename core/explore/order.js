@@ -1,5 +1,5 @@
 // The orders that results come in. Wineries are sorted before they are filtered, so a filter costs no sort.
-import { oncePer } from '../collections.js';
+import { memoize } from '../collections.js';
 import { compareText, fold } from '../text.js';
 import { distanceKm } from '../valley/distance.js';
 
@@ -13,7 +13,7 @@ const RANKS = {
   price: (winery) => winery.priceTier ?? LAST,
 };
 
-const nameOf = oncePer((winery) => fold(winery.name));
+const nameOf = memoize((winery) => fold(winery.name));
 
 /** Ties go to the nearer winery, and an unknown score or price comes last. */
 export function sortWineries(wineries, sort, facts) {

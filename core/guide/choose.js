@@ -1,14 +1,14 @@
 // Turns the guide's answers into three wines. It needs only the catalog, so it works for a guest and with no signal.
-import { groupBy, oncePer, sum } from '../collections.js';
+import { groupBy, memoize, sum } from '../collections.js';
 import { seededRandom } from '../random.js';
 import { tasteOf } from '../taste/matcher.js';
 import { DISLIKED_STARS, fitOfLevels, LIKED_STARS, POINTS_PER_SCORE } from '../taste/score.js';
-import { tastingsPouring } from '../wine/flights.js';
+import { tastingsPouring } from '../wine/tastings.js';
 import { bottlingOf } from '../wine/vintages.js';
 import { HOUSEHOLD_NAMES, PAIRINGS, WEIGHTS } from './rules.js';
 
 const PICKS = 3;
-const LEAST_SOUND_PAIRING = 4.2;
+const MIN_SOUND_PAIRING = 4.2;
 // What a wine counts for where its attributes, or the palate, are unknown.
 const UNKNOWN_FIT = 3.5;
 // Smaller than any real difference. Without it every tie would go to the same few wineries.
@@ -21,7 +21,7 @@ const REPEATABLE = {
   style: (wine) => wine.style,
 };
 
-const winesByStyle = oncePer((catalog) => groupBy(catalog.wines, (wine) => wine.style));
+const winesByStyle = memoize((catalog) => groupBy(catalog.wines, (wine) => wine.style));
 
 /** The styles that go with a food or an occasion and that the catalog has, the best first. */
 export const stylesFor = (catalog, purpose) =>
@@ -81,10 +81,10 @@ export function chooseWines(
     return !passed.includes(wine.id) && (!stars || (mood === 'familiar' && stars > DISLIKED_STARS));
   };
 
-  function weigh(wine, kind, place) {
+  function weigh(wine, kind, rank) {
     const points = fitOfLevels(kind.levels, tasteOf(wine).levels);
     const fit = points === null ? UNKNOWN_FIT : points / POINTS_PER_SCORE;
-    const sound = fit >= LEAST_SOUND_PAIRING;
+    const sound = fit >= MIN_SOUND_PAIRING;
     const classic = sound && kind.classics.includes(wine.varietal);
     const reason = moodReason(wine, mood, history);
     const [tasting = null] = tastingsPouring(catalog, wine);
@@ -96,15 +96,15 @@ export function chooseWines(
       WEIGHTS.mood * Number(reason !== null),
       WEIGHTS.poured * Number(tasting !== null),
       WEIGHTS.classic * Number(classic),
-      WEIGHTS.placeInList * place,
+      WEIGHTS.rankInList * rank,
       TIE_BREAK * random.next(),
     ]);
     const pairing = (classic && 'classic') || (sound ? 'sound' : 'nearest');
     return { wine, pairing, mood: reason, tasting, worth };
   }
 
-  const candidates = PAIRINGS[purpose].flatMap((kind, place) =>
-    (winesByStyle(catalog).get(kind.style) ?? []).filter(isOffered).map((wine) => weigh(wine, kind, place)),
+  const candidates = PAIRINGS[purpose].flatMap((kind, rank) =>
+    (winesByStyle(catalog).get(kind.style) ?? []).filter(isOffered).map((wine) => weigh(wine, kind, rank)),
   );
   return { picks: takeVaried(candidates), more: candidates.length > PICKS };
 }

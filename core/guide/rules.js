@@ -37,7 +37,7 @@ export const OCCASIONS = {
 export const PAIRINGS = { ...FOODS, ...OCCASIONS };
 export const MOODS = ['familiar', 'adventurous'];
 
-/** Familiar to someone whose ratings tell us nothing more. */
+/** Grapes that count as familiar when a person's ratings do not say. */
 export const HOUSEHOLD_NAMES = [
   'Cabernet Sauvignon',
   'Merlot',
@@ -60,6 +60,6 @@ export const WEIGHTS = {
   mood: 2,
   poured: 1,
   classic: 0.5,
-  placeInList: -0.4,
+  rankInList: -0.4,
   repeated: { bottling: -1000, producer: -4, varietal: -1, style: -0.3 },
 };

@@ -1,94 +1,50 @@
 // A person's affinity: how strongly the wines they enjoyed lead, by the learned links, to those they have not rated.
-// It is { places, strengths }, the strengths being whole numbers relative to the strongest.
-import { oncePer } from '../collections.js';
+// It maps a wine's id to its strength, strongest first.
 import { LIKED_STARS } from '../taste/score.js';
-import { bestFirst, firstOf } from './bestFirst.js';
-import { layoutOf } from './layout.js';
+import { compareText } from '../text.js';
 import { enjoyed } from './learn.js';
 import { varied } from './variety.js';
 
-// Below the steps in one point of a wine's key, so that affinity only ever breaks a tie.
-const STRONGEST = 999_999;
-const NOT_LISTED = -1;
+// Strengths are whole numbers up to this, which keeps the copy on a device small.
+const MAX_STRENGTH = 999_999;
 
-export const NO_AFFINITY = { places: [], strengths: [] };
+export const NO_AFFINITY = new Map();
 
-// Links outlive catalog edits, so they number wines in their own way.
-const bridgeOf = oncePer((catalog) =>
-  oncePer(({ wineIds }) => {
-    const { placeOf } = layoutOf(catalog);
-    return {
-      placeAt: new Int32Array(wineIds.map((id) => placeOf.get(id) ?? NOT_LISTED)),
-      sums: new Float64Array(wineIds.length),
-      bestLeads: new Float64Array(wineIds.length),
-      leaders: new Int32Array(wineIds.length),
-    };
-  }),
-);
-
-/** Also gives, as `leads`, the place of the person's own wine that did most for each. */
-export function affinityOf(catalog, links, ratings) {
-  const { placeAt, sums, bestLeads, leaders } = bridgeOf(catalog)(links);
-  const { starts, targets, weights, numberOf } = links;
-  const reached = [];
-  const rated = [];
+/** The unrated wines that the ratings lead to, strongest first, as { wine, strength, becauseOf }. */
+export function leadsOf(catalog, { starts, targets, weights, wineIds, indexOf }, ratings) {
+  const leads = new Map();
   for (const { wineId, stars } of ratings) {
-    const source = numberOf.get(wineId);
-    if (source === undefined || placeAt[source] === NOT_LISTED) continue;
-    rated.push(source);
-    if (!enjoyed(stars)) continue;
-    // Weights are below one, so a wine that was liked is always named before one that was only passable.
-    const precedence = Number(stars >= LIKED_STARS);
-    for (let at = starts[source]; at < starts[source + 1]; at += 1) {
-      const target = targets[at];
-      if (sums[target] === 0) reached.push(target);
-      sums[target] += weights[at];
-      if (precedence + weights[at] <= bestLeads[target]) continue;
-      bestLeads[target] = precedence + weights[at];
-      leaders[target] = source;
+    const [source, rated] = [indexOf.get(wineId), catalog.wineById.get(wineId)];
+    if (source === undefined || !rated || !enjoyed(stars)) continue;
+    for (let link = starts[source]; link < starts[source + 1]; link += 1) {
+      const target = targets[link];
+      if (!leads.has(target)) leads.set(target, { id: wineIds[target], total: 0, best: 0 });
+      const lead = leads.get(target);
+      lead.total += weights[link];
+      // Weights are below one, so a wine that was liked is always named before one that was only passable.
+      const pull = weights[link] + Number(stars >= LIKED_STARS);
+      if (pull > lead.best) Object.assign(lead, { best: pull, becauseOf: rated });
     }
   }
+  for (const { wineId } of ratings) leads.delete(indexOf.get(wineId));
 
-  for (const source of rated) sums[source] = 0;
-  const open = reached.filter((target) => sums[target] > 0 && placeAt[target] !== NOT_LISTED);
-  const most = open.reduce((largest, target) => Math.max(largest, sums[target]), 0);
-  const affinity = {
-    places: open.map((target) => placeAt[target]),
-    strengths: open.map((target) => Math.ceil((sums[target] / most) * STRONGEST)),
-    leads: open.map((target) => placeAt[leaders[target]]),
-  };
-  for (const target of reached) sums[target] = bestLeads[target] = 0;
-  return affinity;
-}
-
-/** Positions within an affinity, strongest first, and by id among equals. */
-function strongestFirst({ places, strengths }) {
-  const keys = new Float64Array(places.length);
-  for (let at = 0; at < keys.length; at += 1) keys[at] = strengths[at] * 2 ** 32 - places[at];
-  return bestFirst(keys);
-}
-
-/** "Loved by palates like yours": [{ wine, becauseOf }], where `becauseOf` is one of the person's own wines. */
-export function alsoLoved(catalog, affinity, count) {
-  const { wines } = layoutOf(catalog);
-  const wineAt = (at) => wines[affinity.places[at]];
-  return varied(strongestFirst(affinity), wineAt, { count }).map((at) => ({
-    wine: wineAt(at),
-    becauseOf: wines[affinity.leads[at]],
+  const listed = [...leads.values()]
+    .filter(({ id }) => catalog.wineById.has(id))
+    .sort((a, b) => b.total - a.total || compareText(a.id, b.id));
+  return listed.map(({ id, total, becauseOf }) => ({
+    wine: catalog.wineById.get(id),
+    strength: Math.ceil((total / listed[0].total) * MAX_STRENGTH),
+    becauseOf,
   }));
 }
 
-/** The strongest `count` of an affinity as [wine id, strength] pairs, for a device to keep. */
-export function packAffinity(catalog, affinity, count) {
-  const { wines } = layoutOf(catalog);
-  return firstOf(strongestFirst(affinity), count).map((at) => [
-    wines[affinity.places[at]].id,
-    affinity.strengths[at],
-  ]);
-}
+export const affinityOf = (leads) => new Map(leads.map(({ wine, strength }) => [wine.id, strength]));
 
-export function unpackAffinity(catalog, pairs) {
-  const { placeOf } = layoutOf(catalog);
-  const listed = pairs.filter(([id]) => placeOf.has(id));
-  return { places: listed.map(([id]) => placeOf.get(id)), strengths: listed.map(([, strength]) => strength) };
+/** "Loved by palates like yours": the strongest leads, with one vintage of each wine. */
+export function alsoLoved(leads, count) {
+  const wines = varied(
+    leads.map(({ wine }) => wine),
+    { count },
+  );
+  return wines.map((wine) => leads.find((lead) => lead.wine === wine));
 }

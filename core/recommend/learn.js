@@ -1,27 +1,27 @@
 // Learns links between wines: "people who enjoyed this one loved that one". Wines and raters are numbers here,
 // and each table is flat: row r of a table lies between starts[r] and starts[r + 1].
 import { DISLIKED_STARS, LIKED_STARS } from '../taste/score.js';
-import { bestFirst, firstOf } from './bestFirst.js';
-import { LEAST_PEOPLE } from './figures.js';
+import { MIN_PEOPLE } from './figures.js';
 
 const LINKS_PER_WINE = 100;
-// Someone's cost grows with the square of their ratings while their say shrinks, so the extreme are left out.
-const MOST_RATINGS = 2000;
-// A link is weighed against how common both its wines are, or the famous would follow from everything.
-const IMAGINED_FANS = 50;
+// A rater's cost grows with the square of their ratings while their weight shrinks, so the heaviest are left out.
+const MAX_RATINGS = 2000;
+// A link is discounted by how popular its two wines are, or every wine would lead to the famous ones.
+const PRIOR_FANS = 50;
 const SOURCE_DISCOUNT = 1.1;
 const TARGET_DISCOUNT = 0.65;
 
 export const enjoyed = (stars) => stars > DISLIKED_STARS;
 
-const discount = (fans, power) => (fans + IMAGINED_FANS) ** -power;
+const discount = (fans, power) => (fans + PRIOR_FANS) ** -power;
 
 function eachVote({ starts, raters, stars }, visit) {
   for (let wine = 0; wine + 1 < starts.length; wine += 1)
-    for (let at = starts[wine]; at < starts[wine + 1]; at += 1) visit(wine, raters[at], stars[at]);
+    for (let index = starts[wine]; index < starts[wine + 1]; index += 1)
+      visit(wine, raters[index], stars[index]);
 }
 
-/** Turns the votes round: for each rater, how many wines they enjoyed, and which they loved. */
+/** For each rater, how many wines they enjoyed, and which they loved. */
 function byRater(votes) {
   const enjoyedCounts = new Int32Array(votes.raterCount);
   const starts = new Int32Array(votes.raterCount + 1);
@@ -48,7 +48,7 @@ export function learnLinks(votes) {
   const { enjoyedCounts, starts: lovedStarts, loved, fans } = byRater(votes);
   const targetDiscounts = Float64Array.from(fans, (count) => discount(count, TARGET_DISCOUNT));
   const people = new Int32Array(wineCount);
-  const say = new Float64Array(wineCount);
+  const support = new Float64Array(wineCount);
   const links = {
     starts: new Int32Array(wineCount + 1),
     targets: new Int32Array(wineCount * LINKS_PER_WINE),
@@ -61,26 +61,27 @@ export function learnLinks(votes) {
     let enjoyers = 0;
     for (let vote = votes.starts[source]; vote < votes.starts[source + 1]; vote += 1) {
       const rater = votes.raters[vote];
-      if (!enjoyed(votes.stars[vote]) || enjoyedCounts[rater] > MOST_RATINGS) continue;
+      if (!enjoyed(votes.stars[vote]) || enjoyedCounts[rater] > MAX_RATINGS) continue;
       enjoyers += 1;
-      // Each person has one voice, spread over all that they enjoyed.
+      // Each rater has a weight of one, spread over the wines that they enjoyed.
       const share = 1 / enjoyedCounts[rater];
-      for (let at = lovedStarts[rater]; at < lovedStarts[rater + 1]; at += 1) {
-        const target = loved[at];
+      for (let index = lovedStarts[rater]; index < lovedStarts[rater + 1]; index += 1) {
+        const target = loved[index];
         if (people[target]++ === 0) reached.push(target);
-        say[target] += share;
+        support[target] += share;
       }
     }
 
-    const backed = reached.filter((target) => target !== source && people[target] >= LEAST_PEOPLE);
-    const weightOf = (target) => say[target] * targetDiscounts[target];
+    const backed = reached.filter((target) => target !== source && people[target] >= MIN_PEOPLE);
+    const weightOf = (target) => support[target] * targetDiscounts[target];
     const sourceDiscount = discount(enjoyers, SOURCE_DISCOUNT);
-    for (const at of firstOf(bestFirst(new Float64Array(backed.map(weightOf))), LINKS_PER_WINE)) {
-      links.targets[linkCount] = backed[at];
-      links.weights[linkCount++] = weightOf(backed[at]) * sourceDiscount;
+    backed.sort((a, b) => weightOf(b) - weightOf(a));
+    for (const target of backed.slice(0, LINKS_PER_WINE)) {
+      links.targets[linkCount] = target;
+      links.weights[linkCount++] = weightOf(target) * sourceDiscount;
     }
     links.starts[source + 1] = linkCount;
-    for (const target of reached) people[target] = say[target] = 0;
+    for (const target of reached) people[target] = support[target] = 0;
   }
   return { ...links, targets: links.targets.slice(0, linkCount), weights: links.weights.slice(0, linkCount) };
 }

@@ -3,8 +3,8 @@ import { LIKED_STARS } from '../taste/score.js';
 import { ROW_LENGTH } from './forYou.js';
 import { enjoyed } from './learn.js';
 
-/** The server's second row, less whatever a rating made since then has overtaken. */
-export function standingAlsoLoved(catalog, entries, starsByWine) {
+/** The server's second row, without entries that a later rating has made untrue. */
+export function currentAlsoLoved(catalog, entries, starsByWine) {
   return entries
     .filter(({ id, becauseOf }) => !starsByWine.has(id) && enjoyed(starsByWine.get(becauseOf)))
     .map(({ id, becauseOf }) => ({
@@ -17,7 +17,7 @@ export function standingAlsoLoved(catalog, entries, starsByWine) {
 }
 
 /** Liked wines as { wine, stars }: most stars first, and otherwise in the order of `ratings`. */
-export const favourites = (catalog, ratings) =>
+export const favorites = (catalog, ratings) =>
   ratings
     .filter(({ wineId, stars }) => stars >= LIKED_STARS && catalog.wineById.has(wineId))
     .sort((a, b) => b.stars - a.stars)

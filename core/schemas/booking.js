@@ -1,15 +1,15 @@
 import { z } from 'zod';
 import { PUBLIC_STATUSES } from '../booking/states.js';
-import { MOST_NIGHTS } from '../booking/terms.js';
+import { MAX_NIGHTS } from '../booking/terms.js';
 import { id, text } from './common.js';
 
-export const MOST_NOTES = 500;
+export const MAX_NOTES = 500;
 export const DEMO_CARDS = ['approved', 'declined'];
 
 const cents = z.int().min(0);
 
 export const partySize = z.int().min(1);
-export const nights = z.int().min(1).max(MOST_NIGHTS);
+export const nights = z.int().min(1).max(MAX_NIGHTS);
 
 /** The web app's page at which the card page ends. A phone leaves it out. */
 export const returnPath = z
@@ -22,7 +22,7 @@ export const bookingOrder = z.object({
   slotId: z.string().min(1).max(220),
   partySize,
   nights: nights.optional(),
-  notes: text(MOST_NOTES).default(''),
+  notes: text(MAX_NOTES).default(''),
   paymentMethodId: id.nullish(),
   expectedAmount: cents.optional(),
   returnPath,
@@ -36,8 +36,8 @@ export const cancellation = z.object({
 /** `anyway` confirms a request for something that has been archived or closed since. */
 export const confirmation = z.object({ anyway: z.boolean().default(false) });
 
-/** What staff tell the traveller when they decline or cancel. */
-export const staffExplanation = z.object({ note: text(MOST_NOTES).default('') });
+/** What staff tell the traveler when they decline or cancel. */
+export const staffExplanation = z.object({ note: text(MAX_NOTES).default('') });
 
 export const cardSetup = z.object({ returnPath });
 

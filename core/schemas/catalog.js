@@ -10,33 +10,33 @@ import {
 } from '../catalog/vocabulary.js';
 import { clockTime, id, isoDate, queryNumber } from './common.js';
 
-export const MOST_PHOTOS = 8;
-export const MOST_PHOTO_MB = 15;
+export const MAX_PHOTOS = 8;
+export const MAX_PHOTO_MB = 15;
 
-// Napa County with a wide margin: a position outside it is a mistake, not a neighbour.
+// Napa County with a wide margin: a position outside it is a mistake, not a neighbor.
 export const REGION = { south: 38, north: 39, west: -123, east: -121.9 };
 
 // The card processor cannot charge less.
-const LEAST_PRICE = 50;
-const MOST_PRICE = 5_000_000;
+const MIN_PRICE = 50;
+const MAX_PRICE = 5_000_000;
 
-const text = (most) => z.string().trim().max(most, `must be at most ${most} characters`);
-const requiredText = (most) => text(most).min(1, 'is required');
+const text = (max) => z.string().trim().max(max, `must be at most ${max} characters`);
+const requiredText = (max) => text(max).min(1, 'is required');
 const oneOf = (values) => z.enum(values, `must be one of: ${values.join(', ')}`);
-const setOf = (item, most) =>
+const setOf = (item, max) =>
   z
     .array(item)
-    .max(most, `must have at most ${most} entries`)
+    .max(max, `must have at most ${max} entries`)
     .overwrite((items) => [...new Set(items)]);
 
-function whole(least, most) {
-  const rule = `must be a whole number from ${least} to ${most}`;
-  return z.int(rule).min(least, rule).max(most, rule);
+function whole(min, max) {
+  const rule = `must be a whole number from ${min} to ${max}`;
+  return z.int(rule).min(min, rule).max(max, rule);
 }
 
-function degrees(least, most) {
-  const rule = `is far from Napa Valley: it must be from ${least} to ${most}`;
-  return z.number('must be a number').min(least, rule).max(most, rule);
+function degrees(min, max) {
+  const rule = `is far from Napa Valley: it must be from ${min} to ${max}`;
+  return z.number('must be a number').min(min, rule).max(max, rule);
 }
 
 export const valleyLatitude = degrees(REGION.south, REGION.north);
@@ -61,7 +61,7 @@ export const providerFields = z.object({
     .nullable()
     .default(null),
   closedDates,
-  photos: setOf(z.string().regex(/^\/api\/photos\/\w+$/, 'must be an uploaded photo'), MOST_PHOTOS).default(
+  photos: setOf(z.string().regex(/^\/api\/photos\/\w+$/, 'must be an uploaded photo'), MAX_PHOTOS).default(
     [],
   ),
   amenities: setOf(oneOf(AMENITIES), 50).default([]),
@@ -123,8 +123,8 @@ export const offeringEdit = z.object({
   description: text(4000).default(''),
   price: z
     .int('must be an amount in dollars and cents')
-    .max(MOST_PRICE, 'must be at most $50,000')
-    .refine((cents) => cents === 0 || cents >= LEAST_PRICE, 'must be 0, or at least 50 cents'),
+    .max(MAX_PRICE, 'must be at most $50,000')
+    .refine((cents) => cents === 0 || cents >= MIN_PRICE, 'must be 0, or at least 50 cents'),
   priceUnit: oneOf(PRICE_UNITS).default('person'),
   tastingType: oneOf(TASTING_TYPES).nullable().default(null),
   maxParty: whole(1, 100).default(6),

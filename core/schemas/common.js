@@ -8,8 +8,8 @@ export const instant = z.iso.datetime({ offset: true });
 export const latitude = z.number().min(-90).max(90);
 export const longitude = z.number().min(-180).max(180);
 
-export const text = (most) => z.string().trim().max(most);
-export const requiredText = (most) => text(most).min(1, 'is required');
+export const text = (max) => z.string().trim().max(max);
+export const requiredText = (max) => text(max).min(1, 'is required');
 
 export const idParams = z.object({ id });
 

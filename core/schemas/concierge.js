@@ -2,14 +2,14 @@ import { z } from 'zod';
 import { bookingOrder, nights, partySize, staffExplanation } from './booking.js';
 import { text } from './common.js';
 
-export const MOST_MESSAGE = 2000;
+export const MAX_MESSAGE = 2000;
 
-/** With the fingerprint of a preview, nothing is cancelled unless the outcome is still the one that it showed. */
+/** With the fingerprint of a preview, nothing is canceled unless the outcome is still the one that it showed. */
 export const staffCancellation = staffExplanation.extend({ expectedFingerprint: text(100).optional() });
 
 export const newMessage = z
   .object({
-    body: text(MOST_MESSAGE).default(''),
+    body: text(MAX_MESSAGE).default(''),
     proposalSlotId: bookingOrder.shape.slotId.optional(),
     proposalPartySize: partySize.optional(),
     proposalNights: nights.optional(),

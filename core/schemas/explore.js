@@ -3,14 +3,14 @@ import { z } from 'zod';
 import { AMENITIES, PRICE_TIERS, TASTING_TYPES } from '../catalog/vocabulary.js';
 import { isoDate, latitude, longitude, queryFlag, queryList, queryNumber } from './common.js';
 
-export const MOST_GUESTS = 100;
-export const LONGEST_SEARCH = 100;
+export const MAX_GUESTS = 100;
+export const MAX_SEARCH_LENGTH = 100;
 
 export const FILTER_FIELDS = {
-  q: z.string().max(LONGEST_SEARCH),
+  q: z.string().max(MAX_SEARCH_LENGTH),
   sameDay: queryFlag,
   date: isoDate,
-  partySize: queryNumber(z.int().min(1).max(MOST_GUESTS)),
+  partySize: queryNumber(z.int().min(1).max(MAX_GUESTS)),
   priceTier: queryList(queryNumber(z.int().min(1).max(PRICE_TIERS.length))),
   tastingType: queryList(z.enum(TASTING_TYPES)),
   amenity: queryList(z.enum(AMENITIES)),

@@ -1,24 +1,24 @@
 import { z } from 'zod';
 import { parseTime } from '../catalog/typed.js';
-import { LEAST_KG, MOST_KG } from '../trip/balloon.js';
+import { MIN_KG, MAX_KG } from '../trip/balloon.js';
 import { passengerOfRow, poundsToKg } from '../trip/weights.js';
 import { clockTime, isoDate, requiredText, text } from './common.js';
 
-export const MOST_TITLE = 120;
-export const MOST_PLACE = 200;
-export const MOST_NOTES = 1000;
-export const MOST_NAME = 100;
+export const MAX_TITLE = 120;
+export const MAX_PLACE = 200;
+export const MAX_NOTES = 1000;
+export const MAX_NAME = 100;
 
-const WEIGHT_RULE = `must be a whole number from ${LEAST_KG} to ${MOST_KG}`;
+const WEIGHT_RULE = `must be a whole number from ${MIN_KG} to ${MAX_KG}`;
 
 const plan = z.object({
   date: isoDate,
   start: clockTime,
-  title: requiredText(MOST_TITLE),
-  place: text(MOST_PLACE)
+  title: requiredText(MAX_TITLE),
+  place: text(MAX_PLACE)
     .transform((place) => place || null)
     .nullable(),
-  notes: text(MOST_NOTES),
+  notes: text(MAX_NOTES),
 });
 
 export const newPlan = plan.extend({
@@ -39,8 +39,8 @@ export const planForm = plan.extend({
 
 const passenger = z
   .object({
-    name: requiredText(MOST_NAME),
-    weightKg: z.int(WEIGHT_RULE).min(LEAST_KG, WEIGHT_RULE).max(MOST_KG, WEIGHT_RULE),
+    name: requiredText(MAX_NAME),
+    weightKg: z.int(WEIGHT_RULE).min(MIN_KG, WEIGHT_RULE).max(MAX_KG, WEIGHT_RULE),
     weightLb: z.number().optional().describe('The pounds that were typed, kept only to be shown again'),
   })
   .refine(({ weightKg, weightLb }) => weightLb === undefined || poundsToKg(weightLb) === weightKg, {

@@ -1,50 +1,50 @@
 // Ranks wines by the words read from a label, then lets its year choose among those that fit best.
-import { oncePer, sum } from '../collections.js';
-import { buildLexicon, readLabel, shapeOf, SHORTEST_WORD } from './labelWords.js';
-import { bestPlaces, invert, rarity, shelve, wordsOf } from './wordIndex.js';
+import { memoize, sum } from '../collections.js';
+import { buildLexicon, readLabel, shapeOf, MIN_WORD_LENGTH } from './labelWords.js';
+import { bestIndexes, invert, rarity, searchEntries, wordsOf } from './wordIndex.js';
 
 export const LABEL_RESULTS = 8;
 
-// Scraps of words support a match, but cannot make one alone.
-const LEAST_TRUST = 0.7;
+// Partly read words add to a match, but cannot make one alone.
+const MIN_TRUST = 0.7;
 const RUNNER_UP_SHARE = 0.5;
 const PRODUCER_SHARE = 0.6;
 
 const NO_MATCH = { wines: [], sure: false, missingYear: null };
 
-export const labelIndex = oncePer((catalog) => {
-  const shelf = shelve(catalog);
-  const printed = shelf.map(({ wine, words }) =>
-    words.filter((word) => word.length >= SHORTEST_WORD && Number(word) !== wine.vintage),
+export const labelIndex = memoize((catalog) => {
+  const entries = searchEntries(catalog);
+  const printed = entries.map(({ wine, words }) =>
+    words.filter((word) => word.length >= MIN_WORD_LENGTH && Number(word) !== wine.vintage),
   );
   const terms = new Map();
-  for (const [word, places] of invert(printed)) {
+  for (const [word, indexes] of invert(printed)) {
     const shape = shapeOf(word);
-    const merged = terms.has(shape) ? [...new Set([...terms.get(shape).places, ...places])] : places;
+    const merged = terms.has(shape) ? [...new Set([...terms.get(shape).indexes, ...indexes])] : indexes;
     terms.set(shape, {
       shape,
-      places: merged,
-      weight: rarity(merged.length, shelf.length),
+      indexes: merged,
+      weight: rarity(merged.length, entries.length),
       isNumber: /^\d+$/.test(word),
     });
   }
-  const fullWeights = new Float64Array(shelf.length);
-  for (const { places, weight } of terms.values()) for (const place of places) fullWeights[place] += weight;
-  return { shelf, fullWeights, lexicon: buildLexicon([...terms.values()]) };
+  const fullWeights = new Float64Array(entries.length);
+  for (const { indexes, weight } of terms.values()) for (const index of indexes) fullWeights[index] += weight;
+  return { entries, fullWeights, lexicon: buildLexicon([...terms.values()]) };
 });
 
-/** Gives the places that have a well-read word, and for every place the weight of its words that were read. */
-function weighWines({ shelf }, trust) {
-  const read = new Float64Array(shelf.length);
-  const isFound = new Uint8Array(shelf.length);
+/** Gives the entries that have a well-read word, and for every entry the weight of its words that were read. */
+function weighWines({ entries }, trust) {
+  const read = new Float64Array(entries.length);
+  const isFound = new Uint8Array(entries.length);
   const found = [];
-  for (const [{ places, weight, isNumber }, certainty] of trust) {
-    const standsAlone = certainty >= LEAST_TRUST && !isNumber;
-    for (const place of places) {
-      read[place] += weight * certainty;
-      if (!standsAlone || isFound[place]) continue;
-      isFound[place] = 1;
-      found.push(place);
+  for (const [{ indexes, weight, isNumber }, certainty] of trust) {
+    const standsAlone = certainty >= MIN_TRUST && !isNumber;
+    for (const index of indexes) {
+      read[index] += weight * certainty;
+      if (!standsAlone || isFound[index]) continue;
+      isFound[index] = 1;
+      found.push(index);
     }
   }
   return { found, read };
@@ -57,11 +57,11 @@ function wasProducerRead({ lexicon }, trust, { producer }) {
 }
 
 /** One vintage of each wine: the label's, or else the newest. */
-function oneOfEach(places, shelf, isOfYear) {
+function oneOfEach(indexes, entries, isOfYear) {
   const chosen = new Map();
-  for (const place of places) {
-    const { family } = shelf[place];
-    if (!chosen.has(family) || isOfYear(place)) chosen.set(family, place);
+  for (const index of indexes) {
+    const { bottling } = entries[index];
+    if (!chosen.has(bottling) || isOfYear(index)) chosen.set(bottling, index);
   }
   return [...chosen.values()];
 }
@@ -71,28 +71,29 @@ function oneOfEach(places, shelf, isOfYear) {
  * wine fits as well. `missingYear` is the label's year when none of the best-fitting wines has it.
  */
 export function searchLabel(catalog, text, limit = LABEL_RESULTS) {
-  const index = labelIndex(catalog);
-  const { shelf, fullWeights, lexicon } = index;
+  const built = labelIndex(catalog);
+  const { entries, fullWeights, lexicon } = built;
   const { trust, years } = readLabel(lexicon, text);
-  const { found, read } = weighWines(index, trust);
+  const { found, read } = weighWines(built, trust);
   if (!found.length) return NO_MATCH;
 
   // A wine whose every word was read beats one that also has words which the label lacks.
-  const scoreOf = (place) => read[place] * (1 + read[place] / fullWeights[place]);
-  const isOfYear = (place) => years.includes(shelf[place].wine.vintage);
-  const [first] = bestPlaces(found, scoreOf, 1);
-  const leastScore = scoreOf(first) * RUNNER_UP_SHARE;
-  const close = found.filter((place) => scoreOf(place) >= leastScore);
-  const fitBest = close.filter((place) => read[place] === read[first]);
+  const scoreOf = (index) => read[index] * (1 + read[index] / fullWeights[index]);
+  const isOfYear = (index) => years.includes(entries[index].wine.vintage);
+  const [first] = bestIndexes(found, scoreOf, 1);
+  const minScore = scoreOf(first) * RUNNER_UP_SHARE;
+  const close = found.filter((index) => scoreOf(index) >= minScore);
+  const fitBest = close.filter((index) => read[index] === read[first]);
   const ofYear = fitBest.filter(isOfYear);
-  const leaders = bestPlaces(ofYear.length ? ofYear : fitBest, scoreOf, limit);
-  const others = close.filter((place) => read[place] !== read[first]);
-  const runnersUp = bestPlaces(oneOfEach(others, shelf, isOfYear), scoreOf, limit);
+  const leaders = bestIndexes(ofYear.length ? ofYear : fitBest, scoreOf, limit);
+  const others = close.filter((index) => read[index] !== read[first]);
+  const runnersUp = bestIndexes(oneOfEach(others, entries, isOfYear), scoreOf, limit);
 
-  const { wine, family } = shelf[leaders[0]];
+  const { wine, bottling } = entries[leaders[0]];
   return {
-    wines: [...leaders, ...runnersUp].slice(0, limit).map((place) => shelf[place].wine),
-    sure: leaders.every((place) => shelf[place].family === family) && wasProducerRead(index, trust, wine),
+    wines: [...leaders, ...runnersUp].slice(0, limit).map((index) => entries[index].wine),
+    sure:
+      leaders.every((index) => entries[index].bottling === bottling) && wasProducerRead(built, trust, wine),
     missingYear: years.length && !ofYear.length ? Math.max(...years) : null,
   };
 }

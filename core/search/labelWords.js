@@ -1,15 +1,15 @@
-// Finds the catalog's words in recognised text, which splits words, spaces out letters, runs words
+// Finds the catalog's words in recognized text, which splits words, spaces out letters, runs words
 // together, loses their ends around the curve of the bottle, and confuses characters that look alike.
 import { distance } from 'fastest-levenshtein';
 import { groupBy } from '../collections.js';
 import { isYear, joinSpacedLetters, wordsOf } from './wordIndex.js';
 
-export const SHORTEST_WORD = 3;
+export const MIN_WORD_LENGTH = 3;
 
-const LONGEST_WORD = 20;
-const SHORTEST_PART = 4;
-const SHORTEST_MISREAD = 5;
-const LEAST_SHARE = 0.5;
+const MAX_WORD_LENGTH = 20;
+const MIN_PART_LENGTH = 4;
+const MIN_MISREAD_LENGTH = 5;
+const MIN_SHARE = 0.5;
 // Pieces can join into a word by chance, so a joined word is trusted a little less.
 const JOINED_TRUST = 0.9;
 const AS_LETTER = { 0: 'o', 1: 'i', l: 'i', 5: 's', 8: 'b' };
@@ -29,7 +29,7 @@ export const buildLexicon = (terms) => ({
   byTail: groupBy(terms, (term) => tailOf(term.shape)),
 });
 
-/** Every stretch of neighbouring pieces that is long enough, and short enough, to be one word. */
+/** Every stretch of neighboring pieces that is long enough, and short enough, to be one word. */
 function runsOf(pieces) {
   const shapes = pieces.map(shapeOf);
   const runs = [];
@@ -37,8 +37,8 @@ function runsOf(pieces) {
     let shape = '';
     for (let last = first; last < shapes.length; last += 1) {
       shape += shapes[last];
-      if (last > first && shape.length > LONGEST_WORD) break;
-      if (shape.length >= SHORTEST_WORD) runs.push({ shape, first, last });
+      if (last > first && shape.length > MAX_WORD_LENGTH) break;
+      if (shape.length >= MIN_WORD_LENGTH) runs.push({ shape, first, last });
     }
   }
   return runs;
@@ -47,13 +47,13 @@ function runsOf(pieces) {
 /** How nearly a run is a word, from 0 to 1. */
 function likeness({ shape, first, last }, word) {
   const [short, long] = shape.length < word.length ? [shape, word] : [word, shape];
-  if (short.length < SHORTEST_PART) return 0;
+  if (short.length < MIN_PART_LENGTH) return 0;
   const isMisread =
-    word.length >= SHORTEST_MISREAD && long.length - short.length <= 1 && distance(short, long) === 1;
+    word.length >= MIN_MISREAD_LENGTH && long.length - short.length <= 1 && distance(short, long) === 1;
   if (isMisread) return 1 - 1 / long.length;
   const share = short.length / long.length;
   const isPart = (short === shape || first === last) && (long.startsWith(short) || long.endsWith(short));
-  return isPart && share >= LEAST_SHARE ? share : 0;
+  return isPart && share >= MIN_SHARE ? share : 0;
 }
 
 function yearOf({ shape, first }, pieces) {
@@ -94,9 +94,9 @@ export function readLabel({ byShape, byHead, byTail }, text) {
   return { trust, years: runs.flatMap((run) => yearOf(run, pieces)) };
 }
 
-/** Recognised text without its specks and line breaks, to show or to correct by hand. */
+/** Recognized text without its specks and line breaks, to show or to correct by hand. */
 export const legibleText = (text) =>
   joinSpacedLetters(text)
     .split(/[^\p{L}\p{M}\p{N}'’]+/u)
-    .filter((word) => word.length >= SHORTEST_WORD)
+    .filter((word) => word.length >= MIN_WORD_LENGTH)
     .join(' ');

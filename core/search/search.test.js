@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { searchLabel } from './label.js';
 import { legibleText } from './labelWords.js';
 import { searchTyped } from './typed.js';
-import { bestPlaces } from './wordIndex.js';
+import { bestIndexes } from './wordIndex.js';
 
 const ROWS = [
   ['ridge-18', 'Ridge', 'Cabernet', 2018],
@@ -118,7 +118,7 @@ describe('label search', () => {
 
   test('breaking a label anywhere does not change its wine', () => {
     const breaks = fc.array(fc.constantFrom('', '', ' ', '\n'), { minLength: 21, maxLength: 21 });
-    const broken = (gaps) => [...'RIDGE CABERNET 2018'].map((letter, at) => letter + gaps[at]).join('');
+    const broken = (gaps) => [...'RIDGE CABERNET 2018'].map((letter, index) => letter + gaps[index]).join('');
     fc.assert(
       fc.property(breaks, (gaps) => scanned(broken(gaps))[0] === 'ridge-18'),
       SEEDED,
@@ -150,7 +150,7 @@ test('the best few are the head of a full sort', () => {
       const places = [...scores.keys()];
       const sorted = places.toSorted((a, b) => scores[b] - scores[a]);
       assert.deepEqual(
-        bestPlaces(places.toReversed(), (place) => scores[place], limit),
+        bestIndexes(places.toReversed(), (place) => scores[place], limit),
         sorted.slice(0, limit),
       );
     }),

@@ -1,52 +1,48 @@
-// Search as one types. Every word may be unfinished, and a word that begins nothing is taken for a typo.
+// Search as one types. Every word may be unfinished, and one that starts no known word is treated as a typo.
+// It uses only MiniSearch's word tree: its own search scores every match, which more than halves the rate of GET /wines.
 import { distance } from 'fastest-levenshtein';
 import SearchableMap from 'minisearch/SearchableMap';
-import { oncePer } from '../collections.js';
+import { memoize } from '../collections.js';
 import { findVarietal } from '../taste/varietals.js';
-import { bestPlaces, invert, isYear, joinSpacedLetters, rarity, shelve, wordsOf } from './wordIndex.js';
+import { fold } from '../text.js';
+import {
+  bestIndexes,
+  invert,
+  isYear,
+  joinSpacedLetters,
+  rarity,
+  searchEntries,
+  wordsOf,
+} from './wordIndex.js';
 
 export const TYPED_RESULTS = 20;
 
-const MOST_WORDS = 12;
-const SHORTEST_TYPO = 4;
-const SHORTEST_DOUBLE_TYPO = 8;
+const MAX_WORDS = 12;
+const MIN_TYPO_LENGTH = 4;
+const MIN_DOUBLE_TYPO_LENGTH = 8;
 const TYPO_FIT = 0.5;
 // Among equal matches, the wine with fewer other words is the one that was meant.
 const OTHER_WORD_COST = 0.001;
 
-export const typedIndex = oncePer((catalog) => {
-  const shelf = shelve(catalog);
-  const kinds = new Map();
-  const kindWords = ({ varietal, style }) => {
-    const key = `${style} ${varietal}`;
-    if (!kinds.has(key))
-      kinds.set(key, wordsOf([style, ...(findVarietal(varietal)?.aliases ?? [])].join(' ')));
-    return kinds.get(key);
-  };
-  const wordLists = shelf.map(({ wine, words }) =>
-    words.concat(kindWords(wine), wine.vintage ? String(wine.vintage) : []),
+export const typedIndex = memoize((catalog) => {
+  const entries = searchEntries(catalog);
+  const aliasWords = memoize((varietal) => wordsOf(findVarietal(varietal)?.aliases.join(' ') ?? ''));
+  const wordLists = entries.map(({ wine, words }) =>
+    words.concat(fold(wine.style), aliasWords(wine.varietal), wine.vintage ? String(wine.vintage) : []),
   );
-  return {
-    shelf,
-    tree: SearchableMap.from(invert(wordLists)),
-    costs: Float32Array.from(shelf, ({ words }) => words.length * OTHER_WORD_COST),
-    // Working space, cleared by each search: allocating it would cost more than the search.
-    votes: new Uint8Array(shelf.length),
-    scores: new Float32Array(shelf.length),
-    lastVoter: new Uint8Array(shelf.length),
-  };
+  return { entries, tree: SearchableMap.from(invert(wordLists)) };
 });
 
 const swapsOf = (word) =>
   Array.from(
     { length: word.length - 1 },
-    (_, at) => word.slice(0, at) + word[at + 1] + word[at] + word.slice(at + 2),
+    (_, index) => word.slice(0, index) + word[index + 1] + word[index] + word.slice(index + 2),
   );
 
 function typosOf(tree, typed) {
-  const edits = typed.length >= SHORTEST_DOUBLE_TYPO ? 2 : 1;
-  const whole = [...tree.fuzzyGet(typed, edits).values()].map(([places, apart]) => ({
-    places,
+  const edits = typed.length >= MIN_DOUBLE_TYPO_LENGTH ? 2 : 1;
+  const whole = [...tree.fuzzyGet(typed, edits).values()].map(([indexes, apart]) => ({
+    indexes,
     fit: TYPO_FIT / apart,
   }));
   const unfinished = [
@@ -56,17 +52,17 @@ function typosOf(tree, typed) {
     ),
   ];
   return whole.concat(
-    unfinished.map(([word, places]) => ({ places, fit: (TYPO_FIT * typed.length) / word.length })),
+    unfinished.map(([word, indexes]) => ({ indexes, fit: (TYPO_FIT * typed.length) / word.length })),
   );
 }
 
-/** The catalog's words that a typed word may stand for, as { places, fit }, best fit first. */
+/** The catalog's words that a typed word may stand for, as { indexes, fit }, best fit first. */
 function readingsOf(tree, typed) {
-  const begun = [...tree.atPrefix(typed)].map(([word, places]) => ({
-    places,
+  const begun = [...tree.atPrefix(typed)].map(([word, indexes]) => ({
+    indexes,
     fit: typed.length / word.length,
   }));
-  const mayBeTypo = !begun.length && typed.length >= SHORTEST_TYPO && !isYear(typed);
+  const mayBeTypo = !begun.length && typed.length >= MIN_TYPO_LENGTH && !isYear(typed);
   return (mayBeTypo ? typosOf(tree, typed) : begun).sort((a, b) => b.fit - a.fit);
 }
 
@@ -75,33 +71,34 @@ function readingsOf(tree, typed) {
  * says that none has them all, and `missingYear` that none is of the typed year.
  */
 export function searchTyped(catalog, text, limit = TYPED_RESULTS) {
-  const { shelf, tree, costs, votes, scores, lastVoter } = typedIndex(catalog);
-  const words = [...new Set(wordsOf(joinSpacedLetters(text)))].slice(0, MOST_WORDS);
+  const { entries, tree } = typedIndex(catalog);
+  const words = [...new Set(wordsOf(joinSpacedLetters(text)))].slice(0, MAX_WORDS);
   // All the numbers together count for less than one word, so "ridge 2018" is Ridge before it is 2018.
-  const voteOf = (word) => (/^\d+$/.test(word) ? 1 : MOST_WORDS);
-  for (const space of [votes, scores, lastVoter]) space.fill(0);
+  const voteOf = (word) => (/^\d+$/.test(word) ? 1 : MAX_WORDS);
+  const votes = new Uint8Array(entries.length);
+  const scores = new Float32Array(entries.length);
+  const lastVoter = new Uint8Array(entries.length);
 
   let leaders = [];
-  let mostVotes = 0;
+  let maxVotes = 0;
   words.forEach((word, voter) => {
     const readings = readingsOf(tree, word);
-    const holders = readings.reduce((count, { places }) => count + places.length, 0);
-    const [vote, weight] = [voteOf(word), rarity(holders, shelf.length)];
-    for (const { places, fit } of readings) {
-      for (const place of places) {
-        if (lastVoter[place] > voter) continue;
-        lastVoter[place] = voter + 1;
-        votes[place] += vote;
-        scores[place] += weight * fit;
-        if (votes[place] > mostVotes) [leaders, mostVotes] = [[], votes[place]];
-        if (votes[place] === mostVotes) leaders.push(place);
+    const holders = readings.reduce((count, { indexes }) => count + indexes.length, 0);
+    const [vote, weight] = [voteOf(word), rarity(holders, entries.length)];
+    for (const { indexes, fit } of readings) {
+      for (const index of indexes) {
+        if (lastVoter[index] > voter) continue;
+        lastVoter[index] = voter + 1;
+        votes[index] += vote;
+        scores[index] += weight * fit;
+        if (votes[index] > maxVotes) [leaders, maxVotes] = [[], votes[index]];
+        if (votes[index] === maxVotes) leaders.push(index);
       }
     }
   });
 
-  const best = bestPlaces(leaders, (place) => scores[place] - costs[place], limit).map(
-    (place) => shelf[place],
-  );
+  const scoreOf = (index) => scores[index] - entries[index].words.length * OTHER_WORD_COST;
+  const best = bestIndexes(leaders, scoreOf, limit).map((index) => entries[index]);
   const hasYear = (year) =>
     best.some((entry) => entry.wine.vintage === Number(year) || entry.words.includes(year));
   const missingYear = best.length > 0 && words.find((word) => isYear(word) && !hasYear(word));
@@ -109,7 +106,7 @@ export function searchTyped(catalog, text, limit = TYPED_RESULTS) {
     wines: best.map(({ wine }) => wine),
     total: leaders.length,
     partial:
-      mostVotes > 0 && Math.floor(mostVotes / MOST_WORDS) < words.filter((word) => voteOf(word) > 1).length,
+      maxVotes > 0 && Math.floor(maxVotes / MAX_WORDS) < words.filter((word) => voteOf(word) > 1).length,
     missingYear: missingYear ? Number(missingYear) : null,
   };
 }

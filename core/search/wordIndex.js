@@ -1,6 +1,7 @@
 // What typed search and label search share: the wines in one order, and where each word occurs among them.
-import { oncePer } from '../collections.js';
+import { memoize } from '../collections.js';
 import { compareText, fold } from '../text.js';
+import { bottlingOf } from '../wine/vintages.js';
 
 export const wordsOf = (text) => fold(text).split(' ').filter(Boolean);
 
@@ -13,46 +14,45 @@ export const isYear = (word) => /^(18|19|20)\d\d$/.test(word);
 export const rarity = (holders, wineCount) => Math.log((wineCount + 1) / Math.min(holders, wineCount));
 
 /**
- * Each wine with the words of its producer, name and varietal. A wine's place in this list stands for it,
+ * Each wine with the words of its producer, name and varietal. A wine's index in this list stands for it,
  * and breaks ties: by producer, then by name, then newest first.
  */
-export const shelve = oncePer(({ wines }) => {
-  const folded = new Map();
-  const foldOnce = (text) => folded.get(text) ?? folded.set(text, wordsOf(text)).get(text);
+export const searchEntries = memoize(({ wines }) => {
+  const wordsIn = memoize(wordsOf);
   return wines
     .map((wine) => ({
       wine,
-      words: [wine.producer, wine.name, wine.varietal].flatMap(foldOnce),
-      family: `${wine.producer}\n${wine.name}`,
+      words: [wine.producer, wine.name, wine.varietal].flatMap((text) => wordsIn(text)),
+      bottling: bottlingOf(wine),
     }))
-    .sort((a, b) => compareText(a.family, b.family) || b.wine.vintage - a.wine.vintage);
+    .sort((a, b) => compareText(a.bottling, b.bottling) || b.wine.vintage - a.wine.vintage);
 });
 
-/** From the words of each place to the places of each word. */
+/** From each entry's words to each word's entries, by their indexes. */
 export function invert(wordLists) {
-  const placesOf = new Map();
-  wordLists.forEach((words, place) => {
+  const indexesOf = new Map();
+  wordLists.forEach((words, index) => {
     for (const word of words) {
-      const places = placesOf.get(word);
-      if (!places) placesOf.set(word, [place]);
-      else if (places.at(-1) !== place) places.push(place);
+      const indexes = indexesOf.get(word);
+      if (!indexes) indexesOf.set(word, [index]);
+      else if (indexes.at(-1) !== index) indexes.push(index);
     }
   });
-  return placesOf;
+  return indexesOf;
 }
 
-/** The best `limit` places, without sorting the rest: "cab" matches a third of the valley. */
-export function bestPlaces(places, scoreOf, limit) {
+/** The best `limit` indexes, without sorting the rest: "cab" matches a third of the valley. */
+export function bestIndexes(indexes, scoreOf, limit) {
   const best = [];
-  const beats = (score, place, other) =>
-    score > other.score || (score === other.score && place < other.place);
-  for (const place of places) {
-    const score = scoreOf(place);
+  const beats = (score, index, other) =>
+    score > other.score || (score === other.score && index < other.index);
+  for (const index of indexes) {
+    const score = scoreOf(index);
     let at = best.length;
-    while (at > 0 && beats(score, place, best[at - 1])) at -= 1;
+    while (at > 0 && beats(score, index, best[at - 1])) at -= 1;
     if (at === limit) continue;
-    best.splice(at, 0, { place, score });
+    best.splice(at, 0, { index, score });
     if (best.length > limit) best.pop();
   }
-  return best.map(({ place }) => place);
+  return best.map(({ index }) => index);
 }

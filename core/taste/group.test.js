@@ -17,10 +17,11 @@ function matchesOf(cellars, people) {
   const catalog = buildCatalog({
     providers: Object.keys(cellars).map((id) => ({ id, type: 'winery' })),
     wines: Object.entries(cellars).flatMap(([wineryId, names]) =>
-      names.map((name, at) =>
+      names.map((name, index) =>
         completeWine({
-          id: `${wineryId}-${at}`,
+          id: `${wineryId}-${index}`,
           wineryId,
+          producer: wineryId,
           name,
           varietal: name,
           style: findVarietal(name).style,
@@ -53,7 +54,7 @@ test('a red lover and a white lover get the winery that pours both', () => {
   assert.equal(both.score, 5.25);
   assert.deepEqual(drinksOf(both), ['Cabernet Sauvignon', 'Sauvignon Blanc']);
   for (const other of [reds, whites, compromise]) assert.ok(other.score < both.score - 1);
-  assert.equal(reds.leastHappy.name, 'Sauvignon Blanc');
+  assert.equal(reds.worstPour.name, 'Sauvignon Blanc');
   assert.equal(empty, null);
 });
 

@@ -37,7 +37,7 @@ function likelihood(cells) {
   let total = 0;
   for (const table of CHANCES) {
     let chance = 1;
-    for (let at = 0; at < cells.length; at += 1) chance *= table[cells[at]];
+    for (let index = 0; index < cells.length; index += 1) chance *= table[cells[index]];
     total += chance;
   }
   return total;
@@ -53,15 +53,15 @@ function gapOf(profile, wine, attribute, level) {
  * For each attribute, the chance that each level (1 to 5, in order) is the person's true one, given
  * what they said and up to a hundred { wine, stars }; the product of more chances could round to zero.
  */
-export function inferLevels(profile, tastings) {
+export function inferLevels(profile, rated) {
   const choices = ATTRIBUTES.map((attribute) =>
     LEVELS.map((level) => ({
-      gaps: Uint8Array.from(tastings, ({ wine }) => gapOf(profile, wine, attribute, level)),
+      gaps: Uint8Array.from(rated, ({ wine }) => gapOf(profile, wine, attribute, level)),
       distance: Math.abs(level - (profile[attribute] ?? level)),
       weight: 0,
     })),
   );
-  const cellsByDepth = ATTRIBUTES.map(() => new Uint8Array(tastings.length));
+  const cellsByDepth = ATTRIBUTES.map(() => new Uint8Array(rated.length));
 
   // Fixes one attribute at a time, and gives the weight of all the palates that begin this way.
   function weigh(depth, cells, prior) {
@@ -69,7 +69,7 @@ export function inferLevels(profile, tastings) {
     const wider = cellsByDepth[depth];
     let total = 0;
     for (const choice of choices[depth]) {
-      for (let at = 0; at < cells.length; at += 1) wider[at] = cells[at] + choice.gaps[at];
+      for (let index = 0; index < cells.length; index += 1) wider[index] = cells[index] + choice.gaps[index];
       const weight = weigh(depth + 1, wider, prior * TRUST[choice.distance]);
       choice.weight += weight;
       total += weight;
@@ -77,6 +77,6 @@ export function inferLevels(profile, tastings) {
     return total;
   }
 
-  const total = weigh(0, Uint8Array.from(tastings, rowOf), 1);
-  return byAttribute((attribute, at) => choices[at].map(({ weight }) => weight / total));
+  const total = weigh(0, Uint8Array.from(rated, rowOf), 1);
+  return byAttribute((attribute, index) => choices[index].map(({ weight }) => weight / total));
 }

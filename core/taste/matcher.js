@@ -1,6 +1,6 @@
 // Scores one person's palate and ratings against a catalog.
 import { WINE_STYLES } from '../catalog/vocabulary.js';
-import { oncePer, sum } from '../collections.js';
+import { memoize, sum } from '../collections.js';
 import { fold } from '../text.js';
 import { bandOf, suits } from './bands.js';
 import { wineReason, wineryReason } from './reasons.js';
@@ -17,7 +17,7 @@ import {
 } from './score.js';
 
 /** What the formula reads of a wine. Folding a name costs more than scoring it, so it is done once. */
-export const tasteOf = oncePer((wine) => ({
+export const tasteOf = memoize((wine) => ({
   style: wine.style,
   levels: levelsOf(wine),
   varietal: fold(wine.varietal),
@@ -56,9 +56,13 @@ export function createMatcher(catalog, { profile, ratings = [] }) {
     return terms && terms.fit + terms.style + terms.varietal + terms.dislike;
   }
 
+  function wineScore(wine) {
+    const points = pointsOf(wine);
+    return points === null ? null : points / POINTS_PER_SCORE;
+  }
+
   const meanScore = (points) => (points.length ? sum(points) / (points.length * POINTS_PER_SCORE) : null);
   const scoredPoints = (wines) => wines.map(pointsOf).filter((points) => points !== null);
-  const wineScore = (wine) => meanScore(scoredPoints([wine]));
 
   function wineMatch(wine) {
     const score = wineScore(wine);
@@ -89,7 +93,6 @@ export function createMatcher(catalog, { profile, ratings = [] }) {
     personalized,
     profile,
     starsByWine,
-    wantedByStyle,
     likedByVarietal,
     termsOf,
     wineScore,

@@ -14,10 +14,10 @@ import {
 export const LEVELS = [1, 2, 3, 4, 5];
 export const MIDDLE_LEVEL = 3;
 
-const MOST_FAVOURITES = 4;
+const MAX_FAVORITES = 4;
 
 export const byAttribute = (valueOf) =>
-  Object.fromEntries(ATTRIBUTES.map((attribute, at) => [attribute, valueOf(attribute, at)]));
+  Object.fromEntries(ATTRIBUTES.map((attribute, index) => [attribute, valueOf(attribute, index)]));
 
 export const BLANK_PROFILE = { ...byAttribute(() => null), styles: [], byStyle: {} };
 
@@ -49,13 +49,13 @@ export const scoredBy = (profile, style, wines) =>
   wines.filter((wine) => (style ? wine.style === style : !hasOwnSliders(profile, wine.style)));
 
 /** Ratings as { wine, stars }, without those of wines that have left the catalog. */
-export const tastingsOf = (catalog, ratings) =>
+export const ratedWinesOf = (catalog, ratings) =>
   ratings
     .map(({ wineId, stars }) => ({ wine: catalog.wineById.get(wineId), stars }))
     .filter(({ wine }) => wine);
 
-export const likedWines = (tastings) =>
-  tastings.filter(({ stars }) => stars >= LIKED_STARS).map(({ wine }) => wine);
+export const likedWines = (rated) =>
+  rated.filter(({ stars }) => stars >= LIKED_STARS).map(({ wine }) => wine);
 
 /** The mean level of each attribute among these wines; null where none of them has it. */
 export const meanLevels = (wines) =>
@@ -70,10 +70,10 @@ export function typicalLevels(wines) {
 }
 
 /** The commonest varietals among these wines, each as { varietal, levels }. */
-export const favouritesOf = (wines) =>
+export const favoritesOf = (wines) =>
   [...groupBy(wines, (wine) => wine.varietal)]
     .sort(([, a], [, b]) => b.length - a.length)
-    .slice(0, MOST_FAVOURITES)
+    .slice(0, MAX_FAVORITES)
     .map(([varietal, its]) => ({ varietal, levels: typicalLevels(its) }));
 
 // By the profile alone: a preview should move with the answers, and not with past ratings.

@@ -9,7 +9,7 @@ export const DISLIKED_STARS = 2;
 const PERFECT_FIT = 300;
 const STYLE_BONUS = 30;
 const VARIETAL_BONUS = 18;
-const MOST_VARIETAL_BONUS = 60;
+const MAX_VARIETAL_BONUS = 60;
 const DISLIKE_PENALTY = -60;
 
 export const isEmptyProfile = (profile) => ATTRIBUTES.every((attribute) => profile?.[attribute] == null);
@@ -27,9 +27,9 @@ export const levelsOf = (wine) => ATTRIBUTES.map((attribute) => wine[attribute] 
 export function fitOfLevels(wanted, levels) {
   let gap = 0;
   let shared = 0;
-  for (let at = 0; at < wanted.length; at += 1) {
-    if (!wanted[at] || !levels[at]) continue;
-    gap += Math.abs(wanted[at] - levels[at]);
+  for (let index = 0; index < wanted.length; index += 1) {
+    if (!wanted[index] || !levels[index]) continue;
+    gap += Math.abs(wanted[index] - levels[index]);
     shared += 1;
   }
   return shared ? PERFECT_FIT - gap * (POINTS_PER_SCORE / shared) : null;
@@ -37,5 +37,5 @@ export function fitOfLevels(wanted, levels) {
 
 export const fitPoints = (profile, wine) => fitOfLevels(wantedLevels(profile, wine.style), levelsOf(wine));
 export const stylePoints = (profile, { style }) => (profile.styles.includes(style) ? STYLE_BONUS : 0);
-export const varietalPoints = (likedCount) => Math.min(likedCount * VARIETAL_BONUS, MOST_VARIETAL_BONUS);
+export const varietalPoints = (likedCount) => Math.min(likedCount * VARIETAL_BONUS, MAX_VARIETAL_BONUS);
 export const dislikePoints = (stars) => (stars <= DISLIKED_STARS ? DISLIKE_PENALTY : 0);

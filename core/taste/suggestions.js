@@ -1,4 +1,4 @@
-// Changes to a profile that its owner's ratings call for. Nothing here changes anything.
+// Suggests changes to a profile from its owner's ratings.
 import { ATTRIBUTES, WINE_STYLES } from '../catalog/vocabulary.js';
 import { sum } from '../collections.js';
 import { inferLevels } from './inference.js';
@@ -6,14 +6,14 @@ import { LEVELS, likedWines, meanLevels, typicalLevels } from './palate.js';
 import { isEmptyProfile } from './score.js';
 
 const LATEST_RATINGS = 100;
-const LEAST_RATINGS = 3;
-const LEAST_EVIDENCE = 2;
-const LEAST_STYLE_SHARE = 1 / 4;
+const MIN_RATINGS = 3;
+const MIN_EVIDENCE = 2;
+const MIN_STYLE_SHARE = 1 / 4;
 
-const LEAST_PLAIN_EVIDENCE = 3;
+const MIN_PLAIN_EVIDENCE = 3;
 const NEARLY_ALL = 0.8;
-// How sure the inference must be: by itself, and where it only has to allow a plain case.
-const LEAST_CERTAINTY = { inferred: 0.55, plain: 0.05 };
+// How sure the inference must be: for a level that it chose, and for one that the liked wines plainly share.
+const MIN_CERTAINTY = { inferred: 0.55, plain: 0.05 };
 
 const NOTHING = { suggestions: [] };
 
@@ -21,13 +21,13 @@ const idsOf = (wines) => wines.map(({ id }) => id);
 const stepsBetween = (level, other) => Math.abs(level - (other ?? Infinity));
 
 /** The level that the liked wines share, when it is far from `from` and such wines are nearly always liked. */
-function plainLevel({ attribute, from, tastings, liked }) {
+function plainLevel({ attribute, from, rated, liked }) {
   const shared = liked.map((wine) => wine[attribute]).sort((a, b) => a - b)[liked.length >> 1];
-  const alike = tastings.filter(
+  const alike = rated.filter(
     ({ wine }) => stepsBetween(wine[attribute], shared) <= 1 && stepsBetween(wine[attribute], from) >= 2,
   );
-  const least = Math.max(LEAST_PLAIN_EVIDENCE, NEARLY_ALL * liked.length, NEARLY_ALL * alike.length);
-  return likedWines(alike).length >= least ? shared : null;
+  const min = Math.max(MIN_PLAIN_EVIDENCE, NEARLY_ALL * liked.length, NEARLY_ALL * alike.length);
+  return likedWines(alike).length >= min ? shared : null;
 }
 
 /** The level with the least expected error, when the liked wines lie on its side of `from`. */
@@ -36,32 +36,32 @@ function inferredLevel({ attribute, from, liked, chances }) {
   return from === null || (meanLevels(liked)[attribute] - from) * (level - from) > 0 ? level : null;
 }
 
-function changeTo(to, leastCertainty, { attribute, from, liked, chances }) {
+function changeTo(to, minCertainty, { attribute, from, liked, chances }) {
   if (to === null) return null;
   const supports = (level) => stepsBetween(level, to) <= (from === null ? 1 : stepsBetween(level, from));
   const wineIds = idsOf(liked.filter((wine) => supports(wine[attribute])));
   const certainty = sum(LEVELS.filter(supports).map((level) => chances[level - 1]));
-  return wineIds.length >= LEAST_EVIDENCE && certainty >= leastCertainty
+  return wineIds.length >= MIN_EVIDENCE && certainty >= minCertainty
     ? { attribute, from, to, wineIds, certainty }
     : null;
 }
 
-function changeOf(profile, allTastings, attribute, chances) {
+function changeOf(profile, allRated, attribute, chances) {
   // A wine that is scored by its style's own slider says nothing about the general one.
-  const tastings = allTastings.filter(
+  const rated = allRated.filter(
     ({ wine }) => wine[attribute] !== null && profile.byStyle?.[wine.style]?.[attribute] == null,
   );
-  const facts = { attribute, from: profile[attribute], tastings, liked: likedWines(tastings), chances };
+  const facts = { attribute, from: profile[attribute], rated, liked: likedWines(rated), chances };
   return (
-    changeTo(plainLevel(facts), LEAST_CERTAINTY.plain, facts) ??
-    changeTo(inferredLevel(facts), LEAST_CERTAINTY.inferred, facts)
+    changeTo(plainLevel(facts), MIN_CERTAINTY.plain, facts) ??
+    changeTo(inferredLevel(facts), MIN_CERTAINTY.inferred, facts)
   );
 }
 
 function wholeProfile(profile, liked) {
   const levels = typicalLevels(liked);
-  const isFavourite = (style) =>
-    liked.filter((wine) => wine.style === style).length >= liked.length * LEAST_STYLE_SHARE;
+  const isFavorite = (style) =>
+    liked.filter((wine) => wine.style === style).length >= liked.length * MIN_STYLE_SHARE;
   return {
     suggestions: ATTRIBUTES.filter((attribute) => levels[attribute] !== null).map((attribute) => ({
       attribute,
@@ -69,21 +69,21 @@ function wholeProfile(profile, liked) {
       to: levels[attribute],
       wineIds: idsOf(liked),
     })),
-    styles: profile?.styles.length ? profile.styles : WINE_STYLES.filter(isFavourite),
+    styles: profile?.styles.length ? profile.styles : WINE_STYLES.filter(isFavorite),
   };
 }
 
 /**
- * `tastings` are { wine, stars }, latest first; `dismissed` holds, by attribute, the ids of the wines that were
+ * `rated` are { wine, stars }, latest first; `dismissed` holds, by attribute, the ids of the wines that were
  * liked when it was dismissed. Gives { suggestions }, surest first, and `styles` too when they are a whole profile.
  */
-export function suggestChanges({ profile, tastings, dismissed = {} }) {
-  const latest = tastings.slice(0, LATEST_RATINGS);
+export function suggestChanges({ profile, rated, dismissed = {} }) {
+  const latest = rated.slice(0, LATEST_RATINGS);
   const liked = likedWines(latest);
-  if (latest.length < LEAST_RATINGS || liked.length < LEAST_EVIDENCE) return NOTHING;
+  if (latest.length < MIN_RATINGS || liked.length < MIN_EVIDENCE) return NOTHING;
 
   const hasNewEvidence = ({ attribute, wineIds }) =>
-    wineIds.filter((id) => !dismissed[attribute]?.includes(id)).length >= LEAST_EVIDENCE;
+    wineIds.filter((id) => !dismissed[attribute]?.includes(id)).length >= MIN_EVIDENCE;
   if (isEmptyProfile(profile)) {
     const whole = wholeProfile(profile, liked);
     return whole.suggestions.some(hasNewEvidence) ? whole : NOTHING;

@@ -10,12 +10,12 @@ const CRISP = { sweetness: 1, body: 2, acidity: 5, tannin: 1, oak: 1 };
 const BOLD = { sweetness: 1, body: 5, acidity: 3, tannin: 5, oak: 4 };
 
 const rated = (count, stars, levels, style = 'white') =>
-  Array.from({ length: count }, (_, at) => ({
-    wine: { id: `${style}-${stars}-${at}`, style, ...levels },
+  Array.from({ length: count }, (_, index) => ({
+    wine: { id: `${style}-${stars}-${index}`, style, ...levels },
     stars,
   }));
-const changesFor = (levels, tastings) =>
-  suggestChanges({ profile: { styles: [], ...levels }, tastings }).suggestions.map(({ attribute, to }) => [
+const changesFor = (levels, rated) =>
+  suggestChanges({ profile: { styles: [], ...levels }, rated }).suggestions.map(({ attribute, to }) => [
     attribute,
     to,
   ]);
@@ -46,8 +46,8 @@ test('a "not sure" is filled in from the liked wines', () => {
 });
 
 test('the latest ratings decide, however many came before', () => {
-  const tastings = [...rated(100, 5, CRISP), ...rated(2000, 5, { ...CRISP, oak: 5 }, 'rosé')];
-  assert.deepEqual(changesFor({ ...CRISP, oak: 5 }, tastings), [['oak', 1]]);
+  const history = [...rated(100, 5, CRISP), ...rated(2000, 5, { ...CRISP, oak: 5 }, 'rosé')];
+  assert.deepEqual(changesFor({ ...CRISP, oak: 5 }, history), [['oak', 1]]);
 });
 
 test('every suggestion is a real change, toward liked wines that it names', () => {
@@ -62,16 +62,16 @@ test('every suggestion is a real change, toward liked wines that it names', () =
     stars: fc.integer({ min: 1, max: 5 }),
   });
   const property = fc.property(levels, fc.array(tasting, { maxLength: 30, size: 'max' }), (said, drawn) => {
-    const tastings = drawn.map(({ levels: its, style, stars }, id) => ({
+    const rated = drawn.map(({ levels: its, style, stars }, id) => ({
       wine: { id, style, ...its },
       stars,
     }));
-    const { suggestions } = suggestChanges({ profile: { ...said, styles: [] }, tastings });
+    const { suggestions } = suggestChanges({ profile: { ...said, styles: [] }, rated });
     for (const { attribute, from, to, wineIds } of suggestions) {
       assert.equal(from, said[attribute]);
       assert.ok(Number.isInteger(to) && to >= 1 && to <= 5 && to !== from);
       assert.ok(wineIds.length >= 2);
-      for (const { wine, stars } of wineIds.map((id) => tastings[id])) {
+      for (const { wine, stars } of wineIds.map((id) => rated[id])) {
         assert.ok(stars >= 4);
         if (from !== null) assert.equal(Math.sign(wine[attribute] - from), Math.sign(to - from));
       }

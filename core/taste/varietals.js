@@ -38,7 +38,7 @@ const TABLE = [
   ['Sparkling Blend', 'sparkling', [2, 2, 5, 1, 1], 'Champagne Blend'],
 ];
 
-// How a grape is made outweighs the grape: a rosé of Cabernet has none of its tannin.
+// The style overrides the grape: a rosé of Cabernet has none of its tannin.
 const SET_BY_STYLE = {
   white: { tannin: 1 },
   rosé: { body: 2, acidity: 4, tannin: 1, oak: 1 },
@@ -50,7 +50,7 @@ export const VARIETALS = TABLE.map(([name, style, levels, ...aliases]) => ({
   name,
   style,
   aliases,
-  typical: Object.fromEntries(ATTRIBUTES.map((attribute, at) => [attribute, levels[at]])),
+  typical: Object.fromEntries(ATTRIBUTES.map((attribute, index) => [attribute, levels[index]])),
 }));
 
 const BY_NAME = new Map(

@@ -2,8 +2,8 @@
 import { isConfirmed } from '../booking/states.js';
 import { HOUR, MINUTE } from '../valley/time.js';
 
-export const LEAST_KG = 20;
-export const MOST_KG = 180;
+export const MIN_KG = 20;
+export const MAX_KG = 180;
 
 const OPENS_BEFORE_FLIGHT = 24 * HOUR;
 

@@ -4,7 +4,7 @@ import { compareText } from '../text.js';
 import { toIso, valleyDate, valleyInstant, valleyTime } from '../valley/time.js';
 import { isFlight, meetingTime } from './balloon.js';
 
-// A room or a driver runs beside the day's plans, and can clash only with another of its kind.
+// A room or a driver does not keep the traveler busy, so it clashes only with another of its kind.
 const RUNS_ALONGSIDE = ['lodging', 'transport'];
 
 export function itemOfBooking(booking) {
@@ -59,7 +59,7 @@ const busyFrom = (item) => item.meetsAt ?? item.startsAt;
 const beginsDuring = (a, b) =>
   busyFrom(a) === busyFrom(b) || (busyFrom(a) > busyFrom(b) && busyFrom(a) < b.endsAt);
 
-/** The items that need the traveller while `item` does. One that begins as another ends does not. */
+/** The items that overlap `item`. One that begins as another ends does not. */
 export const overlapsOf = (item, items) =>
   items.filter(
     (other) =>

@@ -1,4 +1,4 @@
-// What the trip so far says about the next thing to be added to it.
+// Defaults for the next booking or plan, taken from the trip so far.
 import { isCalledOff } from '../booking/states.js';
 import { endOf, isStay } from '../booking/terms.js';
 import { addDays, toIso, valleyDate, valleyInstant, valleyTime } from '../valley/time.js';

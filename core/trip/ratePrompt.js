@@ -1,9 +1,9 @@
 import { tookPlace } from '../booking/states.js';
 import { compareText } from '../text.js';
 import { DAY } from '../valley/time.js';
-import { winesWithIds } from '../wine/flights.js';
+import { winesWithIds } from '../wine/tastings.js';
 
-// Any later, and the wines are no longer remembered well enough to rate.
+// After this long, the wines are not remembered well enough to rate.
 const ASKS_FOR = 14 * DAY;
 
 /** The latest finished tasting that has an unrated wine still listed, and has not been asked about, if any. */

@@ -1,4 +1,4 @@
-// Napa Valley and the sixteen appellations inside it, sketched to within about a kilometre.
+// Napa Valley and the sixteen appellations inside it, sketched to within about a kilometer.
 // These are not the legal boundaries; an operator can load those with `import appellations`.
 import { shapes } from './points.js';
 

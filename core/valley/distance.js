@@ -1,5 +1,5 @@
 // Straight-line distances between { lat, lng } positions.
-export const VALLEY_CENTRE = { lat: 38.44, lng: -122.4 };
+export const VALLEY_CENTER = { lat: 38.44, lng: -122.4 };
 export const NEARBY_KM = 25;
 export const KM_PER_MILE = 1.609344;
 

@@ -1,4 +1,4 @@
-// The lie of the land, roughly: what a sketch map of the valley shows under its roads.
+// Rough terrain: what a sketch map of the valley shows under its roads.
 import { shapes } from './points.js';
 
 export const RIVERS = shapes('path', {

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { catalogOf, wineOf } from './test/catalogs.js';
-import { flightsAt, inOrderOfScore, tastingsPouring } from './flights.js';
+import { tastingsAt, inOrderOfScore, tastingsPouring } from './tastings.js';
 import { journalOf, searchJournal } from './journal.js';
 import { similarWines } from './similar.js';
 import { vintagesOf } from './vintages.js';
@@ -9,8 +9,8 @@ import { vintagesOf } from './vintages.js';
 const idsOf = (records) => records.map(({ id }) => id);
 
 test('similar wines share the style, come one to a cellar, and tie by distance', () => {
-  const providers = [38.4, 38.41, 38.6].map((lat, at) => ({
-    id: `p${at}`,
+  const providers = [38.4, 38.41, 38.6].map((lat, index) => ({
+    id: `p${index}`,
     type: 'winery',
     lat,
     lng: -122.4,
@@ -40,7 +40,7 @@ test('a wine with no attributes is similar only to its own grape', () => {
   assert.deepEqual(idsOf(similarWines(catalogOf(wines), wines[0])), ['b']);
 });
 
-test('the flight that scores best leads, the cheaper on a tie, and none does if nothing suits', () => {
+test('the tasting that scores best leads, the cheaper on a tie, and none does if nothing suits', () => {
   const wines = ['love', 'like', 'meh'].map((id) => wineOf(id, 'Merlot'));
   const offering = (id, price, ...wineIds) => ({ id, providerId: 'p', price, wineIds });
   const offerings = [
@@ -51,7 +51,11 @@ test('the flight that scores best leads, the cheaper on a tie, and none does if 
   ];
   const catalog = catalogOf(wines, { offerings });
   const listed = (scoreOf) =>
-    flightsAt(catalog, { id: 'p' }, scoreOf).map(({ offering, suited, best }) => [offering.id, suited, best]);
+    tastingsAt(catalog, { id: 'p' }, scoreOf).map(({ offering, suited, best }) => [
+      offering.id,
+      suited,
+      best,
+    ]);
 
   assert.deepEqual(
     listed(({ id }) => ({ love: 5.5, like: 4.4, meh: 3 })[id]),

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { toIso } from '../valley/time.js';
-import { editTime, isRefusedForGood, lastPerWine, standingRatings } from './edits.js';
+import { editTime, isRefusedForGood, mergePerWine, currentRatings } from './edits.js';
 
 const edit = (wineId, stars, at, fields) => ({ wineId, stars, note: '', editedAt: toIso(at), ...fields });
 const starsOf = (ratings) => Object.fromEntries(ratings.map(({ wineId, stars }) => [wineId, stars]));
@@ -22,7 +22,7 @@ test('a queued edit shows at once, unless another phone edited later or the serv
     edit('new', 3, 40),
   ];
   assert.deepEqual(
-    standingRatings(saved, queued).map(({ wineId, stars, unsent }) => [wineId, stars, unsent]),
+    currentRatings(saved, queued).map(({ wineId, stars, unsent }) => [wineId, stars, unsent]),
     [
       ['new', 3, true],
       ['later', 5, undefined],
@@ -45,13 +45,28 @@ test('what I did last stands, however the clock jumps between edits', () => {
       let queue = [];
       for (const { wineId, stars, clock } of steps) {
         const replaced = [...saved, ...queue].findLast((rating) => rating.wineId === wineId);
-        queue = lastPerWine([...queue, { wineId, stars, editedAt: editTime(clock, replaced) }]);
+        queue = mergePerWine([...queue, { wineId, stars, editedAt: editTime(clock, replaced) }]);
         if (stars) expected[wineId] = stars;
         else delete expected[wineId];
       }
-      assert.deepEqual(starsOf(standingRatings(saved, queue)), expected);
+      assert.deepEqual(starsOf(currentRatings(saved, queue)), expected);
     }),
     { seed: 4 },
+  );
+});
+
+test('a queued star keeps the saved note, a queued note the saved stars, and two queued edits both count', () => {
+  const saved = [edit('a', 2, 10, { note: 'Saved' })];
+  const [star, note] = [{ stars: 5 }, { note: 'Queued' }].map((field, index) => ({
+    wineId: 'a',
+    editedAt: toIso(20 + index),
+    ...field,
+  }));
+  const shown = (...queue) =>
+    currentRatings(saved, mergePerWine(queue)).map((rating) => [rating.stars, rating.note]);
+  assert.deepEqual(
+    [shown(star), shown(note), shown(star, note)],
+    [[[5, 'Saved']], [[2, 'Queued']], [[5, 'Queued']]],
   );
 });
 

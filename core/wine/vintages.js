@@ -1,14 +1,17 @@
-import { groupBy, oncePer } from '../collections.js';
+import { groupBy, memoize } from '../collections.js';
 import { fold } from '../text.js';
 
-/** What the vintages of one wine have in common. */
-export const bottlingOf = oncePer(({ producer, name }) => `${fold(producer)}|${fold(name)}`);
+const folded = memoize(fold);
 
-const byProducer = oncePer((catalog) => groupBy(catalog.wines, (wine) => wine.producer));
+/** What the vintages of one wine share, and no other wine has. An Estate Merlot is not an Estate Chardonnay. */
+export const bottlingOf = memoize(({ producer, name, varietal, style }) =>
+  [folded(producer), folded(name), folded(varietal), style].join('\n'),
+);
+
+export const isSameBottling = (wine, other) => bottlingOf(wine) === bottlingOf(other);
+
+const winesByBottling = memoize((catalog) => groupBy(catalog.wines, bottlingOf));
 
 /** Every vintage of a wine, its own included, newest first. */
 export const vintagesOf = (catalog, wine) =>
-  byProducer(catalog)
-    .get(wine.producer)
-    .filter((other) => bottlingOf(other) === bottlingOf(wine))
-    .sort((a, b) => b.vintage - a.vintage);
+  [...winesByBottling(catalog).get(bottlingOf(wine))].sort((a, b) => b.vintage - a.vintage);

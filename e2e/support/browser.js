@@ -11,7 +11,7 @@ if (!executablePath)
 export const LAUNCH_OPTIONS = { executablePath, args: ['--disable-gpu', '--disable-quic'] };
 export const PHONE = { width: 390, height: 844 };
 export const SMALL_PHONE = { width: 360, height: 720 };
-export const DESK = { width: 1280, height: 800 };
+export const DESKTOP = { width: 1280, height: 800 };
 
 /** Waits until a change has been measured, rendered, and laid out again by whatever measures itself. */
 export const painted = (page) =>

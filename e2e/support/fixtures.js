@@ -69,6 +69,15 @@ export const moveTo = (page, path) =>
     dispatchEvent(new PopStateEvent('popstate'));
   }, path);
 
+/** Lets the next write to an API path reach the server, and drops its reply. */
+export const loseNextReply = (page, path) =>
+  page.route(`**/api${path}`, async function drop(route) {
+    if (route.request().method() === 'GET') return route.fallback();
+    await route.fetch();
+    await route.abort();
+    return page.unroute(`**/api${path}`, drop);
+  });
+
 /** The screen in view. Those beneath it stay in the page, so text is looked for here. */
 export const screenOf = (page) => page.getByRole('main');
 

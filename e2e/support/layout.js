@@ -40,7 +40,16 @@ export function textFaults(root) {
       .filter((line) => !shortened || (line.top < shortened.bottom && line.left < shortened.right))
       .map((line) => ({ ...line, right: Math.min(line.right, shortened?.right ?? Infinity) }));
     const layer = ancestors.find(({ style }) => AXES.some((axis) => scrolls(style[axis.overflow])))?.element;
-    return { node, words: `“${node.data.slice(0, 40)}”`, lines, ancestors, layer };
+    // One of Paper's labels has a single line, on a phone too.
+    const label = node.parentElement.closest('[data-testid=chip] [dir], [role=radio] [data-testid$=-label]');
+    return {
+      node,
+      isCutShort: label?.scrollWidth > label?.clientWidth,
+      words: `“${node.data.slice(0, 40)}”`,
+      lines,
+      ancestors,
+      layer,
+    };
   }
 
   function escapes({ lines, ancestors }, { overflow, from, to }) {
@@ -73,11 +82,12 @@ export function textFaults(root) {
       texts.push(read(walker.currentNode));
   }
 
-  return texts.flatMap((text, at) => {
+  return texts.flatMap((text, index) => {
     const split = splitWord(text);
-    const covered = texts.slice(at + 1).find((other) => overlap(text, other));
+    const covered = texts.slice(index + 1).find((other) => overlap(text, other));
     return [
       AXES.some((axis) => escapes(text, axis)) && `${text.words} leaves its box`,
+      text.isCutShort && `${text.words} is cut short`,
       split && `${text.words} splits “${split}”`,
       covered && `${text.words} overlaps ${covered.words}`,
     ].filter(Boolean);
@@ -87,7 +97,7 @@ export function textFaults(root) {
 /** Controls under 44 points, controls that no scrolling brings under a finger, and pages with no room to read. */
 export function controlFaults(root) {
   const TARGET = 44;
-  const LEAST_READING_SHARE = 1 / 3;
+  const MIN_READING_SHARE = 1 / 3;
   const ROLES = ['button', 'link', 'radio', 'checkbox', 'switch', 'tab', 'slider'];
   const CONTROLS = ['button', 'input', 'textarea', ...ROLES.map((role) => `[role=${role}]`)].join();
 
@@ -123,11 +133,11 @@ export function controlFaults(root) {
         `${nameOf(control)} is out of reach`,
     ];
   });
-  scrollers.forEach((scroller, at) => scroller.scrollTo(...places[at]));
+  scrollers.forEach((scroller, index) => scroller.scrollTo(...places[index]));
 
   const squeezed = scrollers.find(
     ({ clientHeight, scrollHeight }) =>
-      scrollHeight > clientHeight + TARGET && clientHeight < innerHeight * LEAST_READING_SHARE,
+      scrollHeight > clientHeight + TARGET && clientHeight < innerHeight * MIN_READING_SHARE,
   );
   return [
     ...faults,

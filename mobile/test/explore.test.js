@@ -1,32 +1,15 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
+import { animateToRegion } from 'react-native-maps';
 import { wineTitle } from '#core/catalog/catalog.js';
 import { regionOf } from '#core/explore/camera.js';
 import { largeStorage } from '../src/lib/largeStorage';
-import { refreshCatalog, useCatalogStore } from '../src/stores/catalog';
+import { queryClient } from '../src/data/queryClient';
 // Loaded here, so that compiling them on a cold cache does not count against a test's wait.
 import '../src/components/explore/SlidingSheet';
 import '../src/lib/map/surface';
 import '../src/screens/explore/ExplorerTab';
 import { loseSignal, openApp, withStandIn } from './support/app';
-
-const mockAnimateToRegion = jest.fn();
-
-jest.mock('react-native-maps', () => {
-  const { useImperativeHandle } = require('react');
-  const { View } = require('react-native');
-  function MapView({ ref, ...props }) {
-    useImperativeHandle(ref, () => ({ animateToRegion: mockAnimateToRegion }));
-    return <View testID="map" {...props} />;
-  }
-  const Marker = (props) => <View testID="marker" {...props} />;
-  return { __esModule: true, default: MapView, Marker, Polyline: View, PROVIDER_GOOGLE: 'google' };
-});
-jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
-jest.mock('expo-location', () => ({
-  Accuracy: {},
-  getForegroundPermissionsAsync: async () => ({ status: 'denied' }),
-}));
 
 const server = withStandIn();
 const ANDROID_VALUE_LIMIT = 2_000_000;
@@ -37,7 +20,7 @@ const markerNames = () =>
     .queryAllByTestId('marker')
     .map(({ props }) => props.accessibilityLabel)
     .sort();
-const lastRegion = () => mockAnimateToRegion.mock.lastCall[0];
+const lastRegion = () => animateToRegion.mock.lastCall[0];
 
 async function openMap(path, account) {
   Dimensions.set({ window: { width: 390, height: 844, scale: 2, fontScale: 1 } });
@@ -55,9 +38,9 @@ test("Google's map draws the markers, and follows presses with its camera", asyn
     initialRegion: regionOf({ lat: 38.44, lng: -122.4, zoom: 8.5 }, SIZE),
   });
   expect(
-    await screen.findByText('Location is off, so distances are from the valley centre.'),
+    await screen.findByText('Location is off, so distances are from the valley center.'),
   ).toBeOnTheScreen();
-  expect(mockAnimateToRegion).not.toHaveBeenCalled();
+  expect(animateToRegion).not.toHaveBeenCalled();
 
   fireEvent.press(screen.getByLabelText(/^\d wineries near/));
   expect(lastRegion().longitudeDelta).toBeLessThan(map.props.initialRegion.longitudeDelta / 2);
@@ -68,9 +51,9 @@ test("Google's map draws the markers, and follows presses with its camera", asyn
   const coordinate = { latitude: 38.459, longitude: -122.42 };
   fireEvent.press(screen.getByLabelText('Larkspur Bench Cellars'));
   fireEvent(map, 'press', { nativeEvent: { action: 'marker-press', coordinate } });
-  expect(await screen.findByText(/^Next free: Today, 10:00 AM/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Next available: Today, 10:00 AM/)).toBeOnTheScreen();
   fireEvent(map, 'press', { nativeEvent: { coordinate } });
-  expect(screen.queryByText(/^Next free/)).toBeNull();
+  expect(screen.queryByText(/^Next available/)).toBeNull();
 
   fireEvent(map, 'regionChangeComplete', regionOf({ lat: 38.256, lng: -122.35, zoom: 15 }, SIZE));
   expect(markerNames()).toEqual(['Fog Hollow Vineyards']);
@@ -104,10 +87,14 @@ test('a pin carries its band, and is redrawn only just after its look changes', 
 
 test('ten times the demo catalog is kept in a file, and the map and search open from it with no signal', async () => {
   const { count, wine } = await server.addValley(10);
-  await refreshCatalog();
+  const online = await openApp('/search');
+  await waitFor(async () =>
+    expect((await largeStorage.read('catalog')).packed.wines.count).toBeGreaterThan(20_000),
+  );
+  online.unmount();
   expect(JSON.stringify(await largeStorage.read('catalog')).length).toBeGreaterThan(ANDROID_VALUE_LIMIT);
 
-  useCatalogStore.setState({ data: undefined, etag: null });
+  queryClient.clear();
   const regainSignal = loseSignal();
   await openMap('/explore');
   expect(screen.getByText(`${count.toLocaleString('en')} wineries`)).toBeOnTheScreen();

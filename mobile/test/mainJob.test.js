@@ -1,5 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { apiHooks } from '../src/api';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { useConnection } from '../src/stores/connection';
 import { openApp, withStandIn } from './support/app';
 
 const server = withStandIn();
@@ -11,6 +11,10 @@ test('the quiz leads to Home, with matches', async () => {
   for (let question = 1; question <= 5; question += 1) {
     await screen.findByText(`Question ${question} of 6`);
     await press('Next');
+    // The buttons ignore what could be the second half of a double tap.
+    await waitFor(() =>
+      expect(screen.UNSAFE_queryAllByProps({ pointerEvents: 'none', grow: true })).toHaveLength(0),
+    );
   }
   await press('See my matches');
   expect(await screen.findByText('For you')).toBeOnTheScreen();
@@ -28,6 +32,6 @@ test('a tasting is booked with a demo card and appears in the trip', async () =>
   expect(await screen.findByText('Add a plan')).toBeOnTheScreen();
   expect(await screen.findByText(/^Bench Tasting · \d guest/)).toBeOnTheScreen();
 
-  act(() => apiHooks.onReachable(false));
+  act(() => useConnection.setState({ offline: true }));
   expect(screen.getByText('Offline')).toBeOnTheScreen();
 });

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import STORED_BY_V1 from '../../fixtures/v1/device.json';
-import { http } from '../src/api';
+import { http } from '../src/data/http';
 import { accountKey } from '../src/stores/device';
 import { loseSignal, openApp, withStandIn } from './support/app';
 

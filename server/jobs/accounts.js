@@ -1,5 +1,6 @@
 import { HOUR } from '#core/valley/time.js';
 import { forgetOldCodes } from '../lib/accounts/codes.js';
+import { eraseDeletedFromLog } from '../lib/accounts/deletion.js';
 import { forgetIdleSessions } from '../lib/accounts/sessions.js';
 import { forgetOldTickets } from '../lib/accounts/tickets.js';
 
@@ -7,4 +8,5 @@ export default [
   { name: 'forget old passkey tickets', every: HOUR, run: forgetOldTickets },
   { name: 'forget old sign-in codes', every: HOUR, run: forgetOldCodes },
   { name: 'forget idle sessions', every: HOUR, run: forgetIdleSessions },
+  { name: 'erase deleted accounts from the log', every: 5000, run: eraseDeletedFromLog },
 ];

@@ -10,8 +10,8 @@ export class ApiError extends Error {
 export class OperatorError extends Error {}
 
 export const invalidInput = (field, problem) =>
-  new ApiError(400, 'invalid_input', `${field}: ${problem}`, { field });
-export const signedOut = () => new ApiError(401, 'signed_out', 'Sign in to continue.');
+  new ApiError(400, 'invalid_input', `${field}: ${problem}`, { field, problem });
+export const signedOut = (details) => new ApiError(401, 'signed_out', 'Sign in to continue.', details);
 export const notFound = (what) => new ApiError(404, 'not_found', `That ${what} was not found.`);
 
 /** Passes a record through, or answers 404 in its absence. */

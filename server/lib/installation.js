@@ -7,7 +7,7 @@ export async function readFact(db, name) {
   return row?.value;
 }
 
-/** Records a fact unless it is already known, and gives the value that stands. */
+/** Records a fact unless it is already known, and gives the stored value. */
 export async function settleFact(db, name, value) {
   await db
     .insertInto('installation')

@@ -1,6 +1,5 @@
 // Who among the staff changed what, and when. An entry outlives its author's account, without the name,
-// and never names a traveller.
-import { isDeepStrictEqual } from 'node:util';
+// and never names a traveler.
 import { parseSlotId } from '#core/booking/schedule.js';
 import { isDeclined } from '#core/booking/states.js';
 import { wineTitle } from '#core/catalog/catalog.js';
@@ -12,12 +11,6 @@ import { newId } from './ids.js';
 const PAGE_SIZE = 50;
 // As in /console/wines/ID, /desk/slots/ID/close and /bookings/ID/confirm.
 const WRITE_PATH = /^(?:\/console|\/desk)?\/(\w+)\/([^/]+)(?:\/([\w-]+))?$/;
-
-/** The names of the fields in which two revisions of a record differ. */
-export const changedFields = (before, after) =>
-  Object.keys(after).filter(
-    (field) => field !== 'revision' && !isDeepStrictEqual(before[field], after[field]),
-  );
 
 const nameRecord = (kind) => async (db, id) => {
   const record = await readRecord(db, kind, id);

@@ -1,5 +1,5 @@
 // Who may call a route: 'anyone', 'optional' (a token is read if sent), 'user', or one staff role.
-import { resumeSession } from '../lib/accounts/sessions.js';
+import { resumeSession, wasAccountDeleted } from '../lib/accounts/sessions.js';
 import { ApiError, signedOut } from '../lib/errors.js';
 
 export const STAFF_ROLES = ['concierge', 'editor'];
@@ -10,8 +10,9 @@ const GUEST = { user: null, sessionId: null };
 export async function admit(context, access, { headers: { authorization } }) {
   if (access === 'anyone' || (access === 'optional' && !authorization)) return GUEST;
 
-  const session = await resumeSession(context, authorization?.replace(/^Bearer /i, ''));
-  if (!session) throw signedOut();
+  const token = authorization?.replace(/^Bearer /i, '');
+  const session = await resumeSession(context, token);
+  if (!session) throw signedOut({ accountDeleted: await wasAccountDeleted(context, token) });
   if (STAFF_ROLES.includes(access) && session.user.role !== access) {
     throw new ApiError(403, 'forbidden', `This needs the ${access} role.`);
   }

@@ -1,11 +1,11 @@
 import express from 'express';
 import { invalidInput } from '../lib/errors.js';
 
-const MOST_BODY = '100kb';
+const MAX_BODY = '100kb';
 const NO_NUL = 'must not hold a NUL character';
 
 const parseJson = express.json({
-  limit: MOST_BODY,
+  limit: MAX_BODY,
   // PostgreSQL cannot store NUL, so neither database is offered one.
   reviver(field, value) {
     if (typeof value === 'string' && value.includes('\0')) throw new SyntaxError(`${field} ${NO_NUL}`);

@@ -21,6 +21,6 @@ const limiter = (windowMs, limit, more) =>
   });
 
 export const limitRequests = (config) => limiter(MINUTE, config.requestsPerMinute);
-// A busy lobby must not keep anyone's session alive.
+// Signing out is exempt, so that others on a shared address cannot prevent it.
 export const limitSignIns = () =>
   limiter(SIGN_IN_WINDOW, SIGN_IN_CALLS, { skip: ({ path }) => path === '/sign-out' });

@@ -1,12 +1,12 @@
 import { z } from 'zod';
-import { text } from '../answers/common.js';
+import { text } from '../responses/common.js';
 import { readOutlines } from '../lib/explore/outlines.js';
 import { cachedJson } from '../lib/json.js';
 
 const positions = z.array(z.tuple([z.number(), z.number()]).describe('[lng, lat]'));
 
 // Importing appellations rebuilds the catalog, so an answer lasts as long as the catalog does.
-const answers = new WeakMap();
+const responses = new WeakMap();
 
 export default [
   {
@@ -14,12 +14,13 @@ export default [
     path: '/appellations',
     summary: 'Simplified appellation outlines for the map, revalidated by ETag',
     access: 'anyone',
-    answer: {
+    response: {
       appellations: z.array(z.object({ name: text, rings: z.array(positions), nameSpots: positions })),
     },
     async handle({ db, catalog: { current } }, { req, res }) {
-      if (!answers.has(current)) answers.set(current, cachedJson({ appellations: await readOutlines(db) }));
-      await answers.get(current)(req, res);
+      if (!responses.has(current))
+        responses.set(current, cachedJson({ appellations: await readOutlines(db) }));
+      await responses.get(current)(req, res);
     },
   },
 ];

@@ -1,6 +1,6 @@
 import { codeEntry, codeRequest } from '#core/schemas/account.js';
-import { session } from '../answers/account.js';
-import { flag } from '../answers/common.js';
+import { session } from '../responses/account.js';
+import { flag } from '../responses/common.js';
 import { requestCode, verifyCode } from '../lib/accounts/codes.js';
 import { endSession } from '../lib/accounts/sessions.js';
 
@@ -11,7 +11,7 @@ export default [
     summary: 'Email a sign-in code to an adult',
     access: 'anyone',
     body: codeRequest,
-    answer: { sent: flag },
+    response: { sent: flag },
     async handle(context, { body }) {
       await requestCode(context, body);
       return { sent: true };
@@ -23,7 +23,7 @@ export default [
     summary: 'Trade a code for a session, creating the account if it is new',
     access: 'anyone',
     body: codeEntry,
-    answer: session,
+    response: session,
     handle: (context, { body }) => verifyCode(context, body),
   },
   {

@@ -1,16 +1,16 @@
 import { z } from 'zod';
-import { oncePer } from '#core/collections.js';
+import { memoize } from '#core/collections.js';
 import { openingsOf } from '#core/explore/openings.js';
 import { idParams } from '#core/schemas/common.js';
 import { FILTER_FIELDS } from '#core/schemas/explore.js';
-import { opening } from '../answers/catalog.js';
+import { opening } from '../responses/catalog.js';
 import { found } from '../lib/errors.js';
 import { comingOpenings } from '../lib/explore/availability.js';
 import { freeSlots } from '../lib/slots/day.js';
 import { cachedJson } from '../lib/json.js';
 
-const answerFor = oncePer((catalog) =>
-  oncePer((slots) => cachedJson({ openings: openingsOf(slots, catalog) })),
+const responseFor = memoize((catalog) =>
+  memoize((slots) => cachedJson({ openings: openingsOf(slots, catalog) })),
 );
 
 export default [
@@ -20,10 +20,10 @@ export default [
     summary: "Each winery offering's first free times on a date (by default today), and the room at each",
     access: 'anyone',
     query: z.object({ sameDay: FILTER_FIELDS.sameDay, date: FILTER_FIELDS.date }).partial(),
-    answer: { openings: opening.array() },
+    response: { openings: opening.array() },
     async handle(context, { query, req, res }) {
       const catalog = context.catalog.current;
-      await answerFor(catalog)(await freeSlots(context, catalog, query))(req, res);
+      await responseFor(catalog)(await freeSlots(context, catalog, query))(req, res);
     },
   },
   {
@@ -32,7 +32,7 @@ export default [
     summary: "One winery's first free times over the next 14 days, and the room at each",
     access: 'anyone',
     params: idParams,
-    answer: { openings: opening.array() },
+    response: { openings: opening.array() },
     async handle(context, { params }) {
       const catalog = context.catalog.current;
       const winery = found(catalog.providerById.get(params.id), 'winery');

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { id } from '#core/schemas/common.js';
 import { checkIn as checkInRequest } from '#core/schemas/trip.js';
-import { checkIn } from '../answers/trip.js';
+import { checkIn } from '../responses/trip.js';
 import { checkInFlight } from '../lib/balloon/checkIn.js';
 
 export default [
@@ -12,7 +12,7 @@ export default [
     access: 'user',
     params: z.object({ bookingId: id }),
     body: checkInRequest,
-    answer: { checkIn },
+    response: { checkIn },
     handle: async (context, { user, params, body }) => ({
       checkIn: await checkInFlight(context, user.id, params.bookingId, body),
     }),

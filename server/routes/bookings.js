@@ -1,7 +1,6 @@
-import { z } from 'zod';
 import { bookingOrder, cancellation, confirmation, staffExplanation } from '#core/schemas/booking.js';
 import { idParams } from '#core/schemas/common.js';
-import { booking } from '../answers/trip.js';
+import { booking } from '../responses/trip.js';
 import { cancelBooking } from '../lib/bookings/endings.js';
 import { placeBooking } from '../lib/bookings/place.js';
 import { listBookings, readOwnBooking } from '../lib/bookings/read.js';
@@ -14,10 +13,9 @@ export default [
     path: '/bookings',
     summary: 'Book and pay, or send a request. The same Idempotency-Key gives the same booking',
     access: 'user',
-    status: 201,
-    headers: z.object({ 'idempotency-key': z.string().min(1).max(255).optional() }),
+    creates: true,
     body: bookingOrder,
-    answer: { booking },
+    response: { booking },
     async handle(context, { user, body, headers: { 'idempotency-key': key } }) {
       // The prefix keeps a caller's keys apart from those that the server makes.
       const order = { ...body, userId: user.id, idempotencyKey: key && `caller:${key}` };
@@ -29,7 +27,7 @@ export default [
     path: '/bookings',
     summary: 'My bookings, earliest first',
     access: 'user',
-    answer: { bookings: booking.array() },
+    response: { bookings: booking.array() },
     handle: async (context, { user }) => ({ bookings: await listBookings(context, user.id) }),
   },
   {
@@ -38,7 +36,7 @@ export default [
     summary: 'One of my bookings',
     access: 'user',
     params: idParams,
-    answer: { booking },
+    response: { booking },
     handle: async (context, { user, params }) => ({
       booking: found(await readOwnBooking(context, user.id, params.id), 'booking'),
     }),
@@ -50,7 +48,7 @@ export default [
     access: 'user',
     params: idParams,
     body: cancellation,
-    answer: { booking },
+    response: { booking },
     handle: async (context, { user, params, body }) => ({
       booking: await cancelBooking(context, user.id, params.id, body),
     }),
@@ -62,7 +60,7 @@ export default [
     access: 'concierge',
     params: idParams,
     body: confirmation,
-    answer: { booking },
+    response: { booking },
     handle: async (context, { params, body }) => ({
       booking: await confirmRequest(context, params.id, body),
     }),
@@ -74,7 +72,7 @@ export default [
     access: 'concierge',
     params: idParams,
     body: staffExplanation,
-    answer: { booking },
+    response: { booking },
     handle: async (context, { params, body }) => ({
       booking: await declineRequest(context, params.id, body),
     }),

@@ -1,10 +1,10 @@
 import { packCatalog } from '#core/catalog/pack.js';
-import { oncePer } from '#core/collections.js';
-import { packedTable } from '../answers/catalog.js';
-import { count, flag } from '../answers/common.js';
+import { memoize } from '#core/collections.js';
+import { packedTable } from '../responses/catalog.js';
+import { count, flag } from '../responses/common.js';
 import { cachedJson } from '../lib/json.js';
 
-const packedAnswer = oncePer((catalog) => cachedJson(packCatalog(catalog)));
+const packedResponse = memoize((catalog) => cachedJson(packCatalog(catalog)));
 
 export default [
   {
@@ -12,13 +12,13 @@ export default [
     path: '/catalog',
     summary: "The app's compact copy of the public catalog, revalidated by ETag",
     access: 'anyone',
-    answer: {
+    response: {
       format: count,
       fictional: flag,
       providers: packedTable,
       wines: packedTable,
       offerings: packedTable,
     },
-    handle: ({ catalog }, { req, res }) => packedAnswer(catalog.current)(req, res),
+    handle: ({ catalog }, { req, res }) => packedResponse(catalog.current)(req, res),
   },
 ];

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { changedFields } from '#core/collections.js';
 import {
   offeringEdit,
   pageQuery,
@@ -8,14 +9,14 @@ import {
   wineEdit,
 } from '#core/schemas/catalog.js';
 import { idParams } from '#core/schemas/common.js';
-import { consoleRow, offeringRecord, providerRecord, slot, wine } from '../answers/catalog.js';
-import { count, flag, text } from '../answers/common.js';
-import { staffLogEntry } from '../answers/concierge.js';
+import { consoleRow, offeringRecord, providerRecord, slot, wine } from '../responses/catalog.js';
+import { count, flag, text } from '../responses/common.js';
+import { staffLogEntry } from '../responses/concierge.js';
 import { updateAffected } from '../lib/catalog/bookingsAffected.js';
 import { createRecord, setActive, updateRecord } from '../lib/catalog/editing.js';
 import { findRecords, openRecord } from '../lib/catalog/listing.js';
 import { OFFERINGS, PROVIDERS, WINES } from '../lib/catalog/records.js';
-import { changedFields, readStaffLog } from '../lib/staffLog.js';
+import { readStaffLog } from '../lib/staffLog.js';
 
 const rows = consoleRow.array();
 const page = { rows, total: count, hasMore: flag, counts: z.record(text, count) };
@@ -42,10 +43,10 @@ const bookingsRouteFor = (kind) => ({
   method: 'post',
   path: `/console/${kind.table}/:id/update-bookings`,
   summary:
-    'Give upcoming bookings the place, wines and flight details as they now are, and mail their travellers',
+    'Give upcoming bookings the place, wines and flight details as they now are, and mail their travelers',
   params: idParams,
   body: z.object({ revision }),
-  answer: { updatedBookings: count },
+  response: { updatedBookings: count },
   handle: (context, { params, body }) => updateAffected(context, kind, params.id, body.revision),
 });
 
@@ -58,7 +59,7 @@ function routesFor(kind, { schema, noun, record, opened, saved }) {
     summary,
     params: idParams,
     body: z.object({ revision }),
-    answer: { record },
+    response: { record },
     handle: (context, { params, body }) => setActive(context, kind, params.id, { ...body, active }),
   });
   return [
@@ -67,7 +68,7 @@ function routesFor(kind, { schema, noun, record, opened, saved }) {
       path,
       summary: `Find ${kind.table}, hidden and archived ones included`,
       query: recordSearch,
-      answer: page,
+      response: page,
       handle: (context, { query }) => findRecords(context, kind, query),
     },
     {
@@ -75,7 +76,7 @@ function routesFor(kind, { schema, noun, record, opened, saved }) {
       path: `${path}/:id`,
       summary: `Open ${noun} for editing`,
       params: idParams,
-      answer: { record, ...opened },
+      response: { record, ...opened },
       handle: (context, { params }) => openRecord(context, kind, params.id),
     },
     {
@@ -83,13 +84,9 @@ function routesFor(kind, { schema, noun, record, opened, saved }) {
       path,
       summary: `Create ${noun}`,
       body: schema,
-      status: 201,
-      answer: { record, ...saved },
-      async handle(context, { body, res }) {
-        const created = await createRecord(context, kind, body);
-        res.locals.createdId = created.record.id;
-        return created;
-      },
+      creates: true,
+      response: { record, ...saved },
+      handle: (context, { body, recordId }) => createRecord(context, kind, recordId, body),
     },
     {
       method: 'put',
@@ -97,14 +94,16 @@ function routesFor(kind, { schema, noun, record, opened, saved }) {
       summary: `Replace ${noun}; 409 edited_elsewhere if its revision has moved`,
       params: idParams,
       body: withoutDefaults(schema, KEPT_IF_LEFT_OUT).safeExtend({ revision }),
-      answer: { record, ...saved },
+      response: { record, ...saved },
       async handle(context, { params, body, res }) {
-        const { before, ...answer } = await updateRecord(context, kind, params.id, body);
-        res.locals.change = { fields: changedFields(before, answer.record) };
-        return answer;
+        const { before, ...response } = await updateRecord(context, kind, params.id, body);
+        res.locals.change = {
+          fields: Object.keys(changedFields(before, response.record)).filter((field) => field !== 'revision'),
+        };
+        return response;
       },
     },
-    activation('archive', `Hide ${noun} from travellers`, false),
+    activation('archive', `Hide ${noun} from travelers`, false),
     activation('restore', `Show ${noun} again`, true),
   ];
 }
@@ -132,7 +131,7 @@ export default [
     path: '/console/log',
     summary: 'What staff changed, newest first',
     query: pageQuery,
-    answer: { entries: staffLogEntry.array(), hasMore: flag },
+    response: { entries: staffLogEntry.array(), hasMore: flag },
     handle: ({ db }, { query }) => readStaffLog(db, query.page),
   },
 ].map((route) => ({ ...route, access: 'editor' }));

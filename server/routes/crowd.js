@@ -1,11 +1,11 @@
 import { z } from 'zod';
-import { oncePer } from '#core/collections.js';
-import { count, text } from '../answers/common.js';
+import { memoize } from '#core/collections.js';
+import { count, text } from '../responses/common.js';
 import { listStars } from '../lib/ratings/ratings.js';
 import { learnedFor } from '../lib/recommendations/recommend.js';
 import { cachedJson } from '../lib/json.js';
 
-const talliesAnswer = oncePer((tallies) => cachedJson({ tallies: [...tallies] }));
+const talliesResponse = memoize((tallies) => cachedJson({ tallies: [...tallies] }));
 
 export default [
   {
@@ -13,15 +13,15 @@ export default [
     path: '/crowd',
     summary: '[wine id, [raters, total stars]] for each wine with three raters or more, revalidated by ETag',
     access: 'anyone',
-    answer: { tallies: z.array(z.tuple([text, z.tuple([count, count])])) },
-    handle: ({ crowd }, { req, res }) => talliesAnswer(crowd.current.tallies)(req, res),
+    response: { tallies: z.array(z.tuple([text, z.tuple([count, count])])) },
+    handle: ({ crowd }, { req, res }) => talliesResponse(crowd.current.tallies)(req, res),
   },
   {
     method: 'get',
     path: '/crowd/mine',
     summary: 'My tie-break values and second row, for the app to rank with when it has no signal',
     access: 'user',
-    answer: {
+    response: {
       affinity: z.array(z.tuple([text, count])),
       alsoLoved: z.array(z.object({ id: text, becauseOf: text })),
     },

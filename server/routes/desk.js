@@ -10,9 +10,9 @@ import {
   namedBooking,
   thread,
   troubledRefund,
-} from '../answers/concierge.js';
-import { profile } from '../answers/taste.js';
-import { booking, item } from '../answers/trip.js';
+} from '../responses/concierge.js';
+import { profile } from '../responses/taste.js';
+import { booking, item } from '../responses/trip.js';
 import {
   cancelForTraveller,
   cancelSlot,
@@ -40,10 +40,10 @@ const closing = (action, summary, closed) => ({
 const previewing = (resource, params, plan) => ({
   method: 'get',
   path: `/desk/${resource}/:id/cancellation`,
-  summary: 'Whom cancelling would affect, and what it would refund',
+  summary: 'Whom canceling would affect, and what it would refund',
   access: 'concierge',
   params,
-  answer: cancellationPreview,
+  response: cancellationPreview,
   handle: async (context, { params: { id } }) => namePlan(context, await plan(context, id)),
 });
 
@@ -53,7 +53,11 @@ export default [
     path: '/desk',
     summary: 'The inbox, every pending request, and refunds that need attention',
     access: 'concierge',
-    answer: { threads: inboxThread.array(), requests: namedBooking.array(), refunds: troubledRefund.array() },
+    response: {
+      threads: inboxThread.array(),
+      requests: namedBooking.array(),
+      refunds: troubledRefund.array(),
+    },
     handle: async (context) => ({
       threads: await listInbox(context),
       requests: await requestQueue(context),
@@ -63,20 +67,20 @@ export default [
   {
     method: 'post',
     path: '/desk/threads',
-    summary: "A traveller's thread, begun if they have not written",
+    summary: "A traveler's thread, begun if they have not written",
     access: 'concierge',
     unlogged: true,
     body: z.object({ travellerId: id }),
-    answer: { thread },
+    response: { thread },
     handle: async (context, { body }) => ({ thread: await threadWith(context, body.travellerId) }),
   },
   {
     method: 'get',
     path: '/desk/threads/:id',
-    summary: "A thread with its traveller's itinerary, pending requests and palate",
+    summary: "A thread with its traveler's itinerary, pending requests and palate",
     access: 'concierge',
     params: idParams,
-    answer: { thread, items: item.array(), requests: namedBooking.array(), profile: profile.or(z.null()) },
+    response: { thread, items: item.array(), requests: namedBooking.array(), profile: profile.or(z.null()) },
     async handle(context, { user, params }) {
       const thread = await threadFor(context, user, params.id);
       return {
@@ -93,7 +97,7 @@ export default [
     summary: "A day's confirmed bookings, and the stays over its night",
     access: 'concierge',
     query: z.object({ date }),
-    answer: { bookings: namedBooking.array() },
+    response: { bookings: namedBooking.array() },
     handle: async (context, { query }) => ({ bookings: await bookingsOn(context, query.date) }),
   },
   previewing('bookings', idParams, planBookingCancellation),
@@ -104,7 +108,7 @@ export default [
     access: 'concierge',
     params: idParams,
     body: staffCancellation,
-    answer: { booking },
+    response: { booking },
     async handle(context, { params, body, res }) {
       const booking = await cancelForTraveller(context, params.id, body);
       res.locals.change = { refund: booking.refundAmount };
@@ -117,7 +121,7 @@ export default [
     summary: "A provider's slots on a day, closed ones included, each with its parties",
     access: 'concierge',
     query: z.object({ providerId: id, date }),
-    answer: { slots: deskSlot.array() },
+    response: { slots: deskSlot.array() },
     handle: async (context, { query }) => ({ slots: await providerDay(context, query) }),
   },
   closing('close', 'Stop selling a slot; its bookings stand', true),
@@ -130,7 +134,7 @@ export default [
     access: 'concierge',
     params: slotParams,
     body: staffCancellation,
-    answer: { bookings: booking.array() },
+    response: { bookings: booking.array() },
     async handle(context, { params, body, res }) {
       const bookings = await cancelSlot(context, params.id, body);
       res.locals.change = {

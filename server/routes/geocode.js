@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { requiredText } from '#core/schemas/common.js';
-import { text } from '../answers/common.js';
+import { text } from '../responses/common.js';
 import { geocode } from '../lib/geocode/geocode.js';
 
 export default [
@@ -10,7 +10,7 @@ export default [
     summary: 'Where a Napa County street address may be, best first; no candidates if it is unknown',
     access: 'editor',
     query: z.object({ address: requiredText(300) }),
-    answer: {
+    response: {
       candidates: z.array(
         z.object({
           label: text,

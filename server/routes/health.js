@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
-import { flag } from '../answers/common.js';
+import { flag } from '../responses/common.js';
 
 export default [
   {
@@ -8,7 +8,7 @@ export default [
     path: '/health',
     summary: 'Answers 200 once every route is ready and the database answers',
     access: 'anyone',
-    answer: { status: z.literal('ok'), demo: flag },
+    response: { status: z.literal('ok'), demo: flag },
     async handle({ db, config }) {
       await sql`select 1`.execute(db);
       return { status: 'ok', demo: config.demo };

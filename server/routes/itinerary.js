@@ -1,6 +1,6 @@
 import { idParams } from '#core/schemas/common.js';
 import { itemChange, newPlan } from '#core/schemas/trip.js';
-import { item } from '../answers/trip.js';
+import { item } from '../responses/trip.js';
 import {
   addPlan,
   changeItem,
@@ -15,7 +15,7 @@ export default [
     path: '/itinerary',
     summary: "My bookings and personal plans, earliest first, in the valley's dates and times",
     access: 'user',
-    answer: { items: item.array() },
+    response: { items: item.array() },
     handle: async (context, { user }) => ({ items: await listItinerary(context, user.id) }),
   },
   {
@@ -23,10 +23,12 @@ export default [
     path: '/itinerary',
     summary: 'Add a personal plan',
     access: 'user',
-    status: 201,
+    creates: true,
     body: newPlan,
-    answer: { item },
-    handle: async (context, { user, body }) => ({ item: await addPlan(context, user.id, body) }),
+    response: { item },
+    handle: async (context, { user, body, recordId }) => ({
+      item: await addPlan(context, user.id, { id: recordId, ...body }),
+    }),
   },
   {
     method: 'patch',
@@ -35,7 +37,7 @@ export default [
     access: 'user',
     params: idParams,
     body: itemChange,
-    answer: { item },
+    response: { item },
     handle: async (context, { user, params, body }) => ({
       item: await changeItem(context, user.id, params.id, body),
     }),

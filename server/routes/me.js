@@ -1,8 +1,10 @@
+import { z } from 'zod';
 import { accountEdit } from '#core/schemas/account.js';
-import { user } from '../answers/account.js';
-import { cents } from '../answers/common.js';
-import { booking } from '../answers/trip.js';
+import { deviceToken, user } from '../responses/account.js';
+import { cents } from '../responses/common.js';
+import { booking } from '../responses/trip.js';
 import { deleteAccount } from '../lib/accounts/deletion.js';
+import { deviceTokenOf } from '../lib/accounts/devices.js';
 import { updateUser } from '../lib/accounts/users.js';
 import { deletionPreview } from '../lib/bookings/account.js';
 
@@ -12,8 +14,11 @@ export default [
     path: '/me',
     summary: 'My account',
     access: 'user',
-    answer: { user },
-    handle: (context, { user }) => ({ user }),
+    response: { user, deviceToken },
+    handle: ({ secret }, { user, sessionId }) => ({
+      user,
+      deviceToken: deviceTokenOf(secret, user.email, sessionId),
+    }),
   },
   {
     method: 'patch',
@@ -21,7 +26,7 @@ export default [
     summary: 'Set my display name',
     access: 'user',
     body: accountEdit,
-    answer: { user },
+    response: { user },
     handle: async ({ db }, { user, body }) => ({ user: await updateUser(db, user.id, body) }),
   },
   {
@@ -29,7 +34,7 @@ export default [
     path: '/me/deletion',
     summary: 'What deleting my account would cancel and refund',
     access: 'user',
-    answer: {
+    response: {
       bookings: booking.extend({ refund: cents, forfeited: cents }).array(),
       refund: cents,
       forfeited: cents,
@@ -39,8 +44,9 @@ export default [
   {
     method: 'delete',
     path: '/me',
-    summary: 'Delete my account',
+    summary: 'Delete my account; 409, and nothing done, if more than expectedForfeit would go unrefunded',
     access: 'user',
-    handle: (context, { user }) => deleteAccount(context, user),
+    body: z.object({ expectedForfeit: cents.optional() }),
+    handle: (context, { user, body }) => deleteAccount(context, user, body),
   },
 ];

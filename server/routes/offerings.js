@@ -1,24 +1,24 @@
 import { z } from 'zod';
 import { PROVIDER_TYPES } from '#core/catalog/vocabulary.js';
-import { oncePer } from '#core/collections.js';
+import { memoize } from '#core/collections.js';
 import { queryFlag } from '#core/schemas/common.js';
-import { offering } from '../answers/catalog.js';
-import { text } from '../answers/common.js';
+import { offering } from '../responses/catalog.js';
+import { text } from '../responses/common.js';
 import { cachedJson } from '../lib/json.js';
 
-const answersOf = oncePer(() => new Map());
+const responsesOf = memoize(() => new Map());
 
-function answerFor(catalog, { providerType, exclusive }) {
-  const answers = answersOf(catalog);
+function responseFor(catalog, { providerType, exclusive }) {
+  const responses = responsesOf(catalog);
   const key = `${providerType} ${exclusive}`;
-  if (!answers.has(key)) {
+  if (!responses.has(key)) {
     const offerings = catalog.offerings
       .filter((offering) => offering.providerType === (providerType ?? offering.providerType))
       .filter((offering) => offering.exclusive === (exclusive ?? offering.exclusive))
       .map((offering) => ({ ...offering, providerName: catalog.providerById.get(offering.providerId).name }));
-    answers.set(key, cachedJson({ offerings }));
+    responses.set(key, cachedJson({ offerings }));
   }
-  return answers.get(key);
+  return responses.get(key);
 }
 
 export default [
@@ -28,7 +28,7 @@ export default [
     summary: 'What can be booked: everything, one type of provider, or only the exclusives',
     access: 'anyone',
     query: z.object({ providerType: z.enum(PROVIDER_TYPES).optional(), exclusive: queryFlag.optional() }),
-    answer: { offerings: offering.extend({ providerName: text }).array() },
-    handle: ({ catalog }, { query, req, res }) => answerFor(catalog.current, query)(req, res),
+    response: { offerings: offering.extend({ providerName: text }).array() },
+    handle: ({ catalog }, { query, req, res }) => responseFor(catalog.current, query)(req, res),
   },
 ];

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { id } from '#core/schemas/common.js';
-import { ceremony, passkey, session, user } from '../answers/account.js';
-import { text } from '../answers/common.js';
+import { ceremony, passkey, session } from '../responses/account.js';
+import { text } from '../responses/common.js';
 import {
   addPasskey,
-  enrolmentOptions,
+  enrollmentOptions,
   exchangeCode,
   listPasskeys,
   removePasskey,
@@ -23,7 +23,7 @@ export default [
     path: '/auth/passkey/options',
     summary: 'Begin a passkey sign-in',
     access: 'anyone',
-    answer: ceremony,
+    response: ceremony,
     handle: async (context) => ({ options: await signInOptions(context) }),
   },
   {
@@ -32,7 +32,7 @@ export default [
     summary: 'Finish a passkey sign-in: gives a session or, with a PKCE challenge, a single-use code',
     access: 'anyone',
     body: z.object({ response, codeChallenge: pkceValue.optional() }),
-    answer: { token: text.optional(), user: user.optional(), code: text.optional() },
+    response: z.object({ ...session, code: text }).partial().shape,
     handle: (context, { body }) => signInWithPasskey(context, body),
   },
   {
@@ -41,7 +41,7 @@ export default [
     summary: 'Trade a single-use code and its PKCE verifier for a session',
     access: 'anyone',
     body: z.object({ code: id, codeVerifier: pkceValue }),
-    answer: session,
+    response: session,
     handle: (context, { body }) => exchangeCode(context, body),
   },
   {
@@ -49,7 +49,7 @@ export default [
     path: '/passkeys',
     summary: 'My passkeys',
     access: 'user',
-    answer: { passkeys: passkey.array() },
+    response: { passkeys: passkey.array() },
     handle: async ({ db }, { user }) => ({ passkeys: await listPasskeys(db, user.id) }),
   },
   {
@@ -57,8 +57,8 @@ export default [
     path: '/passkeys/options',
     summary: 'Begin adding a passkey',
     access: 'user',
-    answer: ceremony,
-    handle: async (context, { user }) => ({ options: await enrolmentOptions(context, user) }),
+    response: ceremony,
+    handle: async (context, { user }) => ({ options: await enrollmentOptions(context, user) }),
   },
   {
     method: 'post',
@@ -66,7 +66,7 @@ export default [
     summary: 'Finish adding a passkey',
     access: 'user',
     body: z.object({ response }),
-    answer: { passkey },
+    response: { passkey },
     handle: async (context, { user, body }) => ({ passkey: await addPasskey(context, user, body.response) }),
   },
   {

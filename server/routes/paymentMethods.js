@@ -1,7 +1,7 @@
 import { CARD_RETURN_LINK, cardSetup, newCard } from '#core/schemas/booking.js';
 import { idParams } from '#core/schemas/common.js';
-import { paymentMethod } from '../answers/account.js';
-import { text } from '../answers/common.js';
+import { paymentMethod } from '../responses/account.js';
+import { text } from '../responses/common.js';
 import { listCards, removeCard, RETURN_TO_APP, saveCard, startCardSetup } from '../lib/payments/cards.js';
 
 export default [
@@ -10,7 +10,7 @@ export default [
     path: '/payment-methods',
     summary: 'My saved cards, newest first',
     access: 'user',
-    answer: { paymentMethods: paymentMethod.array() },
+    response: { paymentMethods: paymentMethod.array() },
     handle: async (context, { user }) => ({ paymentMethods: await listCards(context, user.id) }),
   },
   {
@@ -19,7 +19,7 @@ export default [
     summary: "Open the processor's card page, which ends at returnPath or else in the phone app",
     access: 'user',
     body: cardSetup,
-    answer: { setupId: text, url: text },
+    response: { setupId: text, url: text },
     handle: (context, { user, body }) => startCardSetup(context, user, body.returnPath),
   },
   {
@@ -35,10 +35,12 @@ export default [
     path: '/payment-methods',
     summary: 'Save the card of a finished setup or, in the demo, a demo card',
     access: 'user',
-    status: 201,
+    creates: true,
     body: newCard,
-    answer: { paymentMethod },
-    handle: async (context, { user, body }) => ({ paymentMethod: await saveCard(context, user, body) }),
+    response: { paymentMethod },
+    handle: async (context, { user, body, recordId }) => ({
+      paymentMethod: await saveCard(context, user, recordId, body),
+    }),
   },
   {
     method: 'delete',

@@ -1,5 +1,5 @@
 import { idParams } from '#core/schemas/common.js';
-import { payment } from '../answers/payment.js';
+import { payment } from '../responses/payment.js';
 import { abandonCharge } from '../lib/bookings/charges.js';
 import { listPayments } from '../lib/bookings/payments.js';
 
@@ -9,7 +9,7 @@ export default [
     path: '/payments',
     summary: 'My unsettled payments, and the others of the last 24 hours, oldest first',
     access: 'user',
-    answer: { payments: payment.array() },
+    response: { payments: payment.array() },
     handle: async (context, { user }) => ({ payments: await listPayments(context, user.id) }),
   },
   {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { id } from '#core/schemas/common.js';
-import { ratingEdit, ratingRemoval } from '#core/schemas/rating.js';
-import { rating } from '../answers/taste.js';
+import { noteEdit, ratingEdit, ratingRemoval } from '#core/schemas/rating.js';
+import { rating } from '../responses/taste.js';
 import { editRating, listRatings } from '../lib/ratings/ratings.js';
 
 export default [
@@ -10,17 +10,30 @@ export default [
     path: '/ratings',
     summary: 'My ratings, latest first',
     access: 'user',
-    answer: { ratings: rating.array() },
+    response: { ratings: rating.array() },
     handle: async ({ db }, { user }) => ({ ratings: await listRatings(db, user.id) }),
   },
   {
     method: 'post',
     path: '/ratings',
-    summary: 'Rate a wine; gives the rating that stands, which a later edit may have set or deleted',
+    summary:
+      'Rate a wine, keeping its note unless one is given. Gives the rating, which a later edit may have set or deleted',
     access: 'user',
     body: ratingEdit,
-    answer: { rating: rating.or(z.null()) },
+    response: { rating: rating.or(z.null()) },
     handle: async (context, { user, body }) => ({ rating: await editRating(context, user.id, body) }),
+  },
+  {
+    method: 'patch',
+    path: '/ratings/:wineId',
+    summary: "Change my rating's note, and not its stars",
+    access: 'user',
+    params: z.object({ wineId: id }),
+    body: noteEdit,
+    response: { rating: rating.or(z.null()) },
+    handle: async (context, { user, params, body }) => ({
+      rating: await editRating(context, user.id, { ...params, ...body }),
+    }),
   },
   {
     method: 'delete',
@@ -30,7 +43,7 @@ export default [
     params: z.object({ wineId: id }),
     query: ratingRemoval,
     body: ratingRemoval,
-    answer: { rating: rating.or(z.null()) },
+    response: { rating: rating.or(z.null()) },
     handle: async (context, { user, params, query, body }) => ({
       rating: await editRating(context, user.id, { ...params, ...query, ...body, stars: null, note: '' }),
     }),

@@ -1,5 +1,5 @@
-import { flag } from '../answers/common.js';
-import { recommendedWine, recommendedWinery } from '../answers/taste.js';
+import { flag } from '../responses/common.js';
+import { recommendedWine, recommendedWinery } from '../responses/taste.js';
 import { recommend } from '../lib/recommendations/recommend.js';
 import { readTaster } from '../lib/recommendations/taster.js';
 
@@ -10,7 +10,7 @@ export default [
     summary:
       'Wines and wineries for me, and what palates like mine love; the highest-rated without a profile',
     access: 'optional',
-    answer: {
+    response: {
       personalized: flag,
       wines: recommendedWine.array(),
       wineries: recommendedWinery.array(),

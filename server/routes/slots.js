@@ -2,10 +2,9 @@ import { z } from 'zod';
 import { id, isoDate, queryFlag, queryNumber } from '#core/schemas/common.js';
 import { queryNear } from '#core/schemas/explore.js';
 import { valleyDate } from '#core/valley/time.js';
-import { slot } from '../answers/catalog.js';
+import { slot } from '../responses/catalog.js';
 import { found, invalidInput } from '../lib/errors.js';
-import { sameDayPieces } from '../lib/explore/availability.js';
-import { listOf, sendJson } from '../lib/json.js';
+import { sameDaySlots } from '../lib/explore/availability.js';
 import { DAYS_AHEAD, listSlots } from '../lib/slots/slots.js';
 
 const MAX_DAYS = 31;
@@ -23,11 +22,11 @@ export default [
       days: queryNumber(z.int().min(1).max(MAX_DAYS)),
       sameDay: queryFlag,
     }),
-    answer: { slots: slot.array() },
-    async handle(context, { query: { offeringId, date, days, sameDay, ...position }, res }) {
+    response: { slots: slot.array() },
+    async handle(context, { query: { offeringId, date, days, sameDay, ...position } }) {
       if (Boolean(offeringId) === Boolean(sameDay))
         throw invalidInput('offeringId', 'give either this or sameDay');
-      if (sameDay) return sendJson(res, listOf('slots', await sameDayPieces(context, position)));
+      if (sameDay) return { slots: await sameDaySlots(context, position) };
 
       const offering = found(context.catalog.current.offeringById.get(offeringId), 'offering');
       const span = { date: date ?? valleyDate(context.now()), days: days ?? (date ? 1 : DAYS_AHEAD) };

@@ -1,10 +1,8 @@
 import { z } from 'zod';
 import { dismissal, tasteProfile, tasteProfileEdit } from '#core/schemas/taste.js';
-import { profile, suggestion } from '../answers/taste.js';
-import { readProfile, saveProfile } from '../lib/taste/profiles.js';
+import { profile, suggestion } from '../responses/taste.js';
+import { editProfile, readProfile, saveProfile } from '../lib/taste/profiles.js';
 import { dismissSuggestions, readSuggestions } from '../lib/taste/suggestions.js';
-
-const save = async (context, { user, body }) => ({ profile: await saveProfile(context, user.id, body) });
 
 export default [
   {
@@ -12,7 +10,7 @@ export default [
     path: '/taste-profile',
     summary: 'My taste profile, or null',
     access: 'user',
-    answer: { profile: profile.or(z.null()) },
+    response: { profile: profile.or(z.null()) },
     handle: async ({ db }, { user }) => ({ profile: await readProfile(db, user.id) }),
   },
   {
@@ -21,17 +19,18 @@ export default [
     summary: 'Replace my taste profile; without byStyle, no style keeps sliders of its own',
     access: 'user',
     body: tasteProfile,
-    answer: { profile },
-    handle: save,
+    response: { profile },
+    handle: async (context, { user, body }) => ({ profile: await saveProfile(context, user.id, body) }),
   },
   {
     method: 'patch',
     path: '/taste-profile',
-    summary: 'Change some fields of my taste profile',
+    summary:
+      'Change some fields of my taste profile; byStyle changes only the styles that it names, and null clears one',
     access: 'user',
     body: tasteProfileEdit,
-    answer: { profile },
-    handle: save,
+    response: { profile },
+    handle: async (context, { user, body }) => ({ profile: await editProfile(context, user.id, body) }),
   },
   {
     method: 'get',
@@ -39,7 +38,7 @@ export default [
     summary:
       'Changes that my ratings suggest, surest first; with styles, a whole profile for one that is empty',
     access: 'user',
-    answer: { suggestions: suggestion.array(), styles: profile.shape.styles.optional() },
+    response: { suggestions: suggestion.array(), styles: profile.shape.styles.optional() },
     handle: (context, { user }) => readSuggestions(context, user.id),
   },
   {

@@ -2,8 +2,8 @@ import { z } from 'zod';
 import { returnPath } from '#core/schemas/booking.js';
 import { id, idParams, queryNumber } from '#core/schemas/common.js';
 import { newMessage } from '#core/schemas/concierge.js';
-import { message, thread } from '../answers/concierge.js';
-import { booking } from '../answers/trip.js';
+import { message, thread } from '../responses/concierge.js';
+import { booking } from '../responses/trip.js';
 import {
   acceptProposal,
   declineProposal,
@@ -18,7 +18,7 @@ export default [
     path: '/threads',
     summary: 'My thread with the concierges, with its unread count',
     access: 'user',
-    answer: { thread },
+    response: { thread },
     handle: async (context, { user }) => ({ thread: await ownThread(context, user) }),
   },
   {
@@ -28,7 +28,7 @@ export default [
     access: 'user',
     params: idParams,
     query: z.object({ before: queryNumber(z.int().min(1)).optional() }),
-    answer: { messages: message.array() },
+    response: { messages: message.array() },
     handle: async (context, { user, params, query }) => ({
       messages: await readMessages(context, user, await threadFor(context, user, params.id), query.before),
     }),
@@ -39,11 +39,15 @@ export default [
     summary: 'Send a message; a concierge may add a proposal',
     access: 'user',
     params: idParams,
+    creates: true,
+    status: 200,
     body: newMessage,
-    answer: { message },
-    async handle(context, { user, params, body, res }) {
-      const message = await sendMessage(context, user, await threadFor(context, user, params.id), body);
-      if (message.proposalState) res.locals.change = proposalChange('propose', message);
+    response: { message },
+    async handle(context, { user, params, body, recordId, res }) {
+      const thread = await threadFor(context, user, params.id);
+      const message = await sendMessage(context, user, thread, { id: recordId, ...body });
+      const isNew = message.position > thread.messageCount;
+      if (isNew && message.proposalState) res.locals.change = proposalChange('propose', message);
       return { message };
     },
   },
@@ -54,7 +58,7 @@ export default [
     access: 'user',
     params: idParams,
     body: z.object({ paymentMethodId: id.nullish(), returnPath }),
-    answer: { booking },
+    response: { booking },
     handle: async (context, { user, params, body }) => ({
       booking: await acceptProposal(context, user, params.id, body),
     }),
@@ -65,7 +69,7 @@ export default [
     summary: 'Decline a proposal',
     access: 'user',
     params: idParams,
-    answer: { message },
+    response: { message },
     handle: async (context, { user, params }) => ({
       message: await declineProposal(context, user, params.id),
     }),
@@ -76,7 +80,7 @@ export default [
     summary: 'Withdraw a proposal that has not been answered',
     access: 'concierge',
     params: idParams,
-    answer: { message },
+    response: { message },
     async handle(context, { params, res }) {
       const message = await withdrawProposal(context, params.id);
       res.locals.change = proposalChange('withdraw', message);

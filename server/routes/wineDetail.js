@@ -1,7 +1,7 @@
 import { averageStars } from '#core/recommend/figures.js';
 import { idParams } from '#core/schemas/common.js';
 import { createMatcher } from '#core/taste/matcher.js';
-import { scoredWine } from '../answers/taste.js';
+import { scoredWine } from '../responses/taste.js';
 import { found } from '../lib/errors.js';
 import { tallyOf } from '../lib/ratings/votes.js';
 import { readTaster } from '../lib/recommendations/taster.js';
@@ -13,7 +13,7 @@ export default [
     summary: "A wine with the crowd's average, and its score for a caller who has a taste profile",
     access: 'optional',
     params: idParams,
-    answer: { wine: scoredWine },
+    response: { wine: scoredWine },
     async handle({ db, catalog: { current } }, { user, params }) {
       const wine = found(current.wineById.get(params.id), 'wine');
       const [taster, tally] = await Promise.all([readTaster(db, user), tallyOf(db, wine.id)]);

@@ -1,5 +1,5 @@
 import { idParams } from '#core/schemas/common.js';
-import { offering, provider, wine } from '../answers/catalog.js';
+import { offering, provider, wine } from '../responses/catalog.js';
 import { found } from '../lib/errors.js';
 
 export default [
@@ -9,7 +9,7 @@ export default [
     summary: 'A winery, with the wines that it pours and what it offers',
     access: 'anyone',
     params: idParams,
-    answer: { winery: provider, wines: wine.array(), offerings: offering.array() },
+    response: { winery: provider, wines: wine.array(), offerings: offering.array() },
     handle({ catalog: { current: catalog } }, { params: { id } }) {
       const provider = catalog.providerById.get(id);
       return {

@@ -1,8 +1,8 @@
 import { wineQuery } from '#core/schemas/search.js';
 import { searchLabel } from '#core/search/label.js';
 import { searchTyped } from '#core/search/typed.js';
-import { wine } from '../answers/catalog.js';
-import { count, flag } from '../answers/common.js';
+import { wine } from '../responses/catalog.js';
+import { count, flag } from '../responses/common.js';
 
 export default [
   {
@@ -11,7 +11,7 @@ export default [
     summary: 'Find wines, best first, by typed text (q) or by the text read from a label (label)',
     access: 'anyone',
     query: wineQuery,
-    answer: {
+    response: {
       wines: wine.array(),
       missingYear: count.nullable(),
       total: count.optional(),

@@ -19,7 +19,7 @@ async function atTheBank(t) {
   return { ...scene, error, paymentAfter };
 }
 
-test('the seats are held while the traveller approves, and the booking then appears by itself', async (t) => {
+test('the seats are held while the traveler approves, and the booking then appears by itself', async (t) => {
   const { payer, book, state, error, paymentAfter } = await atTheBank(t);
   assert.equal(error.code, 'authentication_required');
   const waiting = await paymentAfter(9 * MINUTE);
@@ -40,7 +40,7 @@ test('the seats are held while the traveller approves, and the booking then appe
 
 for (const [ending, end] of Object.entries({
   'the bank refuses': ({ stripe, error }) => ((stripe.next.bank = 'refuse'), visit(error.authenticationUrl)),
-  'the traveller gives up': ({ payer, error }) => payer.post(`/payments/${error.paymentId}/cancel`),
+  'the traveler gives up': ({ payer, error }) => payer.post(`/payments/${error.paymentId}/cancel`),
   'ten minutes pass': ({ server }) => server.clock.advance(10 * MINUTE),
 })) {
   test(`when ${ending}, the seats are freed and a late approval pays nothing`, async (t) => {

@@ -16,7 +16,7 @@ async function chat(t) {
   return { server, traveller, concierge, path };
 }
 
-test('a proposal is charged once, and only when its own traveller accepts it', async (t) => {
+test('a proposal is charged once, and only when its own traveler accepts it', async (t) => {
   const { server, traveller, concierge, path } = await chat(t);
   assert.equal((await traveller.post(path, PROPOSAL)).status, 403);
   const { id } = (await concierge.post(path, PROPOSAL)).body.message;
@@ -47,11 +47,11 @@ test('messages are paged and marked read, and the first to reply keeps the threa
   assert.deepEqual([earlier.map(({ body }) => body), (await thread()).unread], [['Note 1', 'Note 2'], 0]);
 });
 
-test("cancelling a slot refunds past its deadline, closes it, and clears it from the day's list", async (t) => {
+test("canceling a slot refunds past its deadline, closes it, and clears it from the day's list", async (t) => {
   const { server, traveller, concierge } = await chat(t);
   const coming = async () => (await concierge.get('/desk/bookings?date=2027-06-11')).body.bookings;
   await traveller.book(SLOT);
-  assert.equal((await coming())[0].travellerName, 'Traveller');
+  assert.equal((await coming())[0].travellerName, 'Traveler');
   await concierge.post(`/desk/slots/${SLOT}/cancel`);
   assert.deepEqual(
     [await payments(server, 'refunded'), await seatsBooked(server, SLOT), await coming()],
@@ -91,7 +91,7 @@ test('a proposal whose payment settles later is being checked, and then accepted
   assert.equal((await card()).proposalObstacle, 'payment_pending');
 
   t.mock.restoreAll();
-  server.clock.advance(processor.patience + 1);
+  server.clock.advance(processor.leaseMs + 1);
   await server.runJobs();
   const [booking] = (await traveller.get('/bookings')).body.bookings;
   const { proposalState, proposalBookingId } = await card();

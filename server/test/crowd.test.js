@@ -22,8 +22,8 @@ async function peopleWho(server, count, starsByWine) {
 }
 
 async function importAlike(server, label, count, starsByWine) {
-  const rows = Array.from({ length: count }, (_, at) =>
-    Object.entries(starsByWine).map(([wineId, stars]) => ({ rater: `${label}${at}`, wineId, stars })),
+  const rows = Array.from({ length: count }, (_, index) =>
+    Object.entries(starsByWine).map(([wineId, stars]) => ({ rater: `${label}${index}`, wineId, stars })),
   );
   await server.db.transaction().execute((tx) => saveImportedRatings(tx, rows.flat()));
   await server.runJobs();

@@ -80,7 +80,7 @@ test('very different palates each find wines and wineries of all four bands', ()
   };
   for (const [style, levels] of [...Object.entries(palates), ['red', [1, 2, 4, 2, 2]]]) {
     const profile = {
-      ...Object.fromEntries(ATTRIBUTES.map((name, at) => [name, levels[at]])),
+      ...Object.fromEntries(ATTRIBUTES.map((name, index) => [name, levels[index]])),
       styles: [style],
     };
     const { wineScore, wineryScore } = createMatcher(catalog, { profile });

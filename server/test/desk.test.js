@@ -10,7 +10,7 @@ const night = (day, time = '15:00') => slotAt('inn-room', `2027-06-${day}`, time
 const book = async (payer, ...order) => (await payer.book(...order)).body.booking;
 const codeOf = async (reply) => (await reply).body.error?.code;
 
-/** A server with a concierge, and `named(displayName)`, which gives a new traveller with a card. */
+/** A server with a concierge, and `named(displayName)`, which gives a new traveler with a card. */
 async function deskFor(t) {
   const server = await serverFor(t);
   async function named(displayName) {
@@ -21,7 +21,7 @@ async function deskFor(t) {
   return { server, named, concierge: await server.signIn({ role: 'concierge' }) };
 }
 
-test('cancelling a night shows every stay over it, and refunds only the nights not slept', async (t) => {
+test('canceling a night shows every stay over it, and refunds only the nights not slept', async (t) => {
   const { server, concierge, named } = await deskFor(t);
   const [ana, ben] = [await named('Ana'), await named('Ben')];
   const long = await book(ben, night(11), { nights: 4 });
@@ -86,7 +86,7 @@ test('a booking that has taken place is named and left alone, even before it is 
   assert.deepEqual(await payments(server), [17000]);
 });
 
-test('one booking is cancelled and refunded once, past its deadline, and its slot stays on sale', async (t) => {
+test('one booking is canceled and refunded once, past its deadline, and its slot stays on sale', async (t) => {
   const { server, concierge, named } = await deskFor(t);
   const ana = await named('Ana');
   const [{ id }] = [await book(ana, TASTING), await book(ana, TASTING, { partySize: 1 })];
@@ -142,7 +142,7 @@ test("a provider's day is by time and then name, and a hotel night is one slot w
   assert.equal((await concierge.post(`/desk/slots/${night(13)}/cancel`)).body.bookings.length, 2);
 });
 
-test('the log names each booking, slot and proposal, and no traveller', async (t) => {
+test('the log names each booking, slot and proposal, and no traveler', async (t) => {
   const { server, concierge, named } = await deskFor(t);
   const ana = await named('Ana');
   const act = async (path, body) => {

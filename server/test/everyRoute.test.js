@@ -1,4 +1,4 @@
-// Walks the router, so that a new route is covered without anyone remembering to.
+// Walks the router, so that a new route is covered without anyone memoize to.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';

@@ -119,7 +119,7 @@ test("same-day runs from exactly an hour ahead to the end of the valley's day", 
   ]);
 });
 
-test('same-day slots are the free ones within 25 km, nearest first, or all from the centre', async (t) => {
+test('same-day slots are the free ones within 25 km, nearest first, or all from the center', async (t) => {
   const server = await serverFor(t);
   const offeringsNear = async (query) =>
     [
@@ -176,10 +176,9 @@ test('outlines are simplified, revalidated by ETag, and renewed by an import', a
   const server = await serverFor(t);
   assert.deepEqual((await server.guest.get('/appellations')).body, { appellations: [] });
 
-  const ring = Array.from({ length: 3001 }, (_, at) => ((at % 3000) / 3000) * 2 * Math.PI).map((turn) => [
-    -122.42 + 0.03 * Math.cos(turn),
-    38.459 + 0.03 * Math.sin(turn),
-  ]);
+  const ring = Array.from({ length: 3001 }, (_, index) => ((index % 3000) / 3000) * 2 * Math.PI).map(
+    (turn) => [-122.42 + 0.03 * Math.cos(turn), 38.459 + 0.03 * Math.sin(turn)],
+  );
   await editCatalog(server.db, (tx) =>
     saveAppellations(tx, [{ name: 'The Bench', geometry: { type: 'MultiPolygon', coordinates: [[ring]] } }]),
   );

@@ -65,7 +65,7 @@ test('an unknown address is never placed at a guess', async () => {
     assert.deepEqual(await find(address), [], address);
 });
 
-test('a confirmed pin answers for its own address and moves its neighbours', async () => {
+test('a confirmed pin answers for its own address and moves its neighbors', async () => {
   const [before] = await find('2600 Soda Canyon Rd');
   const confirmed = { lat: 38.412, lng: -122.292 };
   await pin('soda', '2598 Soda Canyon Road', confirmed.lat, confirmed.lng);
@@ -115,7 +115,7 @@ test('only an editor may geocode, and an address is required', async () => {
 test('the gazetteer holds at most 150 anchors, in order along their roads', () => {
   assert.ok(STRETCHES.flatMap(({ marks }) => marks).length <= 150);
   for (const { name, marks } of STRETCHES) {
-    const directions = marks.slice(1).map((mark, at) => Math.sign(mark.km - marks[at].km));
+    const directions = marks.slice(1).map((mark, index) => Math.sign(mark.km - marks[index].km));
     assert.ok(
       directions.every((direction) => direction && direction === directions[0]),
       name,

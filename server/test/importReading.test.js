@@ -66,7 +66,7 @@ test('any cells survive being written and read, under their true line numbers', 
       (rows, delimiter) => {
         const write = (table) => Papa.unparse([['name', 'town'], ...table], { delimiter, newline: '\n' });
         const countKnown = (cells) => cells.filter((text) => ['name', 'town'].includes(text)).length;
-        const read = readCsv(write(rows), { countKnown, mostRows: 10 }).rows;
+        const read = readCsv(write(rows), { countKnown, maxRows: 10 }).rows;
         assert.deepEqual(
           read.map(({ cells }) => cells),
           rows,

@@ -48,7 +48,7 @@ async function assertMoneyHeldIsOwed(server) {
   assert.equal(sum(await payments(server)), sum(owed.map(({ amount }) => amount)));
 }
 
-test('a crash while a slot is cancelled leaves it either untouched, or closed with everyone refunded', async (t) => {
+test('a crash while a slot is canceled leaves it either untouched, or closed with everyone refunded', async (t) => {
   const server = await serverFor(t);
   const payer = await aPayer(server);
   for (let round = 0, died = true; died; round += 1) {
@@ -107,14 +107,14 @@ test('a booking that races the deletion of its account keeps no seats, notes or 
   }
 });
 
-test('stays that are cancelled while one of their nights is closed all end, and are refunded once', async (t) => {
+test('stays that are canceled while one of their nights is closed all end, and are refunded once', async (t) => {
   const server = await serverFor(t);
   const lodge = { id: 'lodge', providerId: 'inn', priceUnit: 'night', times: ['15:00'], capacity: 20 };
   await server.addToCatalog({ offerings: [anOffering(lodge)] });
   const [payer, concierge] = [await aPayer(server), await server.signIn({ role: 'concierge' })];
   const night = (number) => slotOf(number, 'lodge', '15:00');
   const stays = await Promise.all(
-    Array.from({ length: 16 }, (_, at) => payer.book(night(at % 4), { nights: 2 + (at % 3) })),
+    Array.from({ length: 16 }, (_, index) => payer.book(night(index % 4), { nights: 2 + (index % 3) })),
   );
   const replies = await Promise.all([
     ...[2, 3].map((number) => concierge.post(`/desk/slots/${night(number)}/cancel`, {})),
@@ -127,7 +127,7 @@ test('stays that are cancelled while one of their nights is closed all end, and 
   );
 });
 
-test('a slot whose template was removed does not reopen when a booking is cancelled', async (t) => {
+test('a slot whose template was removed does not reopen when a booking is canceled', async (t) => {
   const server = await serverFor(t);
   const offer = (times) =>
     server.addToCatalog({ offerings: [anOffering({ id: 'flight', providerId: 'quail', times })] });

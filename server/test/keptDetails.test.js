@@ -40,7 +40,7 @@ test('a flight keeps its meeting until an editor updates it, and the mail then r
   );
 });
 
-test('a new address reaches bookings and requests that are ahead, and no past or cancelled one', async (t) => {
+test('a new address reaches bookings and requests that are ahead, and no past or canceled one', async (t) => {
   const { server, payer, book, read, edit, mailsAfterJobs } = await aValleyWithEditor(t);
   const ids = [
     await book('larkspur-tasting', '2027-06-11', '10:00'),

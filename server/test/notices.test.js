@@ -10,7 +10,7 @@ const BY_REQUEST = slotAt('larkspur-cave', '2027-06-20', '10:00');
 
 const request = async (payer, slotId = BY_REQUEST) => (await payer.book(slotId)).body.booking.id;
 
-test('each way that a request can end is mailed to its traveller, once', async (t) => {
+test('each way that a request can end is mailed to its traveler, once', async (t) => {
   const { server, concierge, mailsAfterJobs } = await aValleyWithMail(t);
   await server.addToCatalog({
     offerings: [anOffering({ id: 'free', providerId: 'quail', price: 0, instantBook: false })],
@@ -71,7 +71,7 @@ test('a booking is confirmed once, with its reference, amount, terms, address an
   );
 });
 
-test('cancelling a stay withdraws its check-in and check-out, and its refund is mailed once', async (t) => {
+test('canceling a stay withdraws its check-in and check-out, and its refund is mailed once', async (t) => {
   const { server, mailsAfterJobs } = await aValleyWithMail(t);
   const payer = await aPayer(server);
   const { id } = (await payer.book(slotAt('inn-room', '2027-06-15', '15:00'), { nights: 3 })).body.booking;
@@ -83,8 +83,8 @@ test('cancelling a stay withdraws its check-in and check-out, and its refund is 
 
   await Promise.all([1, 2, 3].map(() => payer.post(`/bookings/${id}/cancel`)));
   const mails = await mailsAfterJobs();
-  assert.deepEqual(newsOf(mails), ['Cancelled', 'Refunded']);
-  assert.match(mails[0].text, /^You cancelled your booking\. All of the \$960\.00 that you paid goes back/);
+  assert.deepEqual(newsOf(mails), ['Canceled', 'Refunded']);
+  assert.match(mails[0].text, /^You canceled your booking\. All of the \$960\.00 that you paid goes back/);
   assert.match(mails[1].text, /^We have refunded \$960\.00/);
   assert.equal(confirmed.events.length, 2);
   assert.deepEqual(
@@ -101,8 +101,8 @@ test('a cancellation that refunds nothing says why', async (t) => {
   const today = (offeringId) => slotAt(offeringId, '2027-06-11', '14:00');
   for (const [slotId, terms, says, eventCount] of [
     [today('larkspur-tasting'), /is non-refundable: its/, /the \$170\.00 that you paid is not refunded/, 1],
-    [today('quail-bar'), /It is free/, /cancelled your booking\. Nothing was charged/, 1],
-    [BY_REQUEST, /^$/, /cancelled your request\. Nothing was charged/, 0],
+    [today('quail-bar'), /It is free/, /canceled your booking\. Nothing was charged/, 1],
+    [BY_REQUEST, /^$/, /canceled your request\. Nothing was charged/, 0],
   ]) {
     const id = await request(payer, slotId);
     assert.match((await mailsAfterJobs())[0]?.text ?? '', terms);
@@ -113,7 +113,7 @@ test('a cancellation that refunds nothing says why', async (t) => {
   }
 });
 
-test('a cancelled flight is mailed to each party by its meeting time, with the reason as plain text', async (t) => {
+test('a canceled flight is mailed to each party by its meeting time, with the reason as plain text', async (t) => {
   const { server, concierge, mailsAfterJobs } = await aValleyWithMail(t);
   const flight = slotAt('aloft-sunrise', '2027-06-20', '06:30');
   const payers = [await aPayer(server), await aPayer(server)];
@@ -130,7 +130,7 @@ test('a cancelled flight is mailed to each party by its meeting time, with the r
   const mails = (await mailsAfterJobs()).filter(({ subject }) => !subject.startsWith('Refunded'));
   assert.deepEqual(mails.flatMap(({ to }) => to).sort(), payers.map(({ user }) => user.email).sort());
   for (const { subject, text, html } of mails) {
-    assert.match(subject, /^Cancelled: Sunrise Flight, meeting Sun, Jun 20, 2027 at 5:45 AM PT/);
+    assert.match(subject, /^Canceled: Sunrise Flight, meeting Sun, Jun 20, 2027 at 5:45 AM PT/);
     assert.match(text, /^We had to cancel.*All of the \$590\.00.*<b>Fog<\/b>/s);
     assert.equal(html, undefined);
   }
@@ -162,7 +162,7 @@ test('a mail outage delays the news, and what is no longer news is dropped', asy
   const newsFor = ({ user }) => newsOf(mails.filter(({ to }) => to.includes(user.email)));
   assert.deepEqual(
     [newsFor(waiting), newsFor(cancelling), mails.length],
-    [['Confirmed'], ['Cancelled', 'Refunded'], 3],
+    [['Confirmed'], ['Canceled', 'Refunded'], 3],
   );
   assert.deepEqual(await server.db.selectFrom('notices').selectAll().execute(), []);
 });

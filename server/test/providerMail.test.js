@@ -33,11 +33,11 @@ test('a provider is told the reference, name, party, time and note, and nothing 
   await payer.post(`/bookings/${id}/cancel`);
   told.push(...(await othersMail()));
 
-  assert.deepEqual(newsOf(told), ['New booking', 'Booking cancelled']);
+  assert.deepEqual(newsOf(told), ['New booking', 'Booking canceled']);
   for (const [at, { to, text, headers, events }] of told.entries()) {
     assert.deepEqual([to, events], [[HOST], []]);
     assert.deepEqual(text.trim().split(/\n+/), [
-      `This booking for Bench Tasting at Larkspur Bench Cellars is ${['confirmed', 'cancelled'][at]}.`,
+      `This booking for Bench Tasting at Larkspur Bench Cellars is ${['confirmed', 'canceled'][at]}.`,
       `Reference: ${reference}`,
       'Name: Zoë Okafor',
       'Party: 2',
@@ -63,9 +63,9 @@ test('a provider hears of a request only once it is confirmed', async (t) => {
 
   await concierge.post(`/bookings/${confirmed.id}/confirm`);
   assert.deepEqual(newsOf(await othersMail()), ['New booking']);
-  await concierge.post(`/desk/slots/${BY_REQUEST}/cancel`, { note: 'For the traveller only' });
+  await concierge.post(`/desk/slots/${BY_REQUEST}/cancel`, { note: 'For the traveler only' });
   const mails = await othersMail();
-  assert.deepEqual(newsOf(mails), ['Booking cancelled']);
+  assert.deepEqual(newsOf(mails), ['Booking canceled']);
   assert.doesNotMatch(mails[0].text, /traveller only/);
 });
 
@@ -87,6 +87,6 @@ test('a deleted account cancels by reference, and nothing personal waits for the
   assert.deepEqual([to, others], [[HOST], []]);
   assert.match(
     text,
-    new RegExp(`is cancelled\\.\n\nReference: ${reference}\nName: No longer on record\nParty: 2`),
+    new RegExp(`is canceled\\.\n\nReference: ${reference}\nName: No longer on record\nParty: 2`),
   );
 });

@@ -2,7 +2,6 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { unpackCatalog } from '#core/catalog/pack.js';
 import { seededRandom } from '#core/random.js';
-import { unpackAffinity } from '#core/recommend/affinity.js';
 import { forYou } from '#core/recommend/forYou.js';
 import { createMatcher } from '#core/taste/matcher.js';
 import { VARIETALS } from '#core/taste/varietals.js';
@@ -16,10 +15,10 @@ const idsOf = (records) => records.map(({ id }) => id);
 
 function catalogOf(wineCount) {
   const providers = Array.from({ length: Math.ceil(wineCount / 12) }, () => aWinery());
-  const wines = Array.from({ length: wineCount }, (_, at) => {
-    const { id: wineryId, name: producer } = providers[at % providers.length];
-    const { name: varietal, style } = VARIETALS[at % VARIETALS.length];
-    return aWine({ wineryId, producer, name: `Lot ${at}`, varietal, style });
+  const wines = Array.from({ length: wineCount }, (_, index) => {
+    const { id: wineryId, name: producer } = providers[index % providers.length];
+    const { name: varietal, style } = VARIETALS[index % VARIETALS.length];
+    return aWine({ wineryId, producer, name: `Lot ${index}`, varietal, style });
   });
   return { providers, wines };
 }
@@ -81,8 +80,8 @@ describe('GET /recommendations', () => {
         .shuffled(listed.wines)
         .slice(0, count)
         .map(({ id }) => ({ wineId: id, stars: random.integer(1, 5) }));
-    const crowd = Array.from({ length: 150 }, (_, at) =>
-      someRatings(40).map((rating) => ({ ...rating, rater: `r${at}` })),
+    const crowd = Array.from({ length: 150 }, (_, index) =>
+      someRatings(40).map((rating) => ({ ...rating, rater: `r${index}` })),
     );
     await server.db.transaction().execute((tx) => saveImportedRatings(tx, crowd.flat()));
     const person = await server.signIn();
@@ -100,7 +99,7 @@ describe('GET /recommendations', () => {
     const onDevice = forYou(catalog, {
       matcher: createMatcher(catalog, { profile: BOLD, ratings }),
       tallies: new Map(tallies),
-      affinity: unpackAffinity(catalog, mine.affinity),
+      affinity: new Map(mine.affinity),
     });
     assert.deepEqual(idsOf(onDevice.wines), idsOf(served.wines));
     assert.deepEqual(idsOf(onDevice.wineries), idsOf(served.wineries));

@@ -33,7 +33,7 @@ test('a refund is announced only once it is paid, and again if the bank sends it
   await mailsAfter(0);
   stripe.next.refund = 'fail';
   await payer.post(`/bookings/${id}/cancel`);
-  assert.deepEqual(newsOf(await mailsAfter(0)), ['Cancelled']);
+  assert.deepEqual(newsOf(await mailsAfter(0)), ['Canceled']);
   assert.deepEqual(newsOf(await mailsAfter(HOUR)), ['Refunded']);
 
   stripe.refunds[0].status = 'failed';

@@ -15,7 +15,7 @@ const isObject = (value) => typeof value === 'object' && value !== null;
 /** An answer without the fields that have been added to it since `recorded`. */
 function withoutAdditions(answer, recorded) {
   if (!isObject(answer) || !isObject(recorded)) return answer;
-  if (Array.isArray(answer)) return answer.map((item, at) => withoutAdditions(item, recorded[at]));
+  if (Array.isArray(answer)) return answer.map((item, index) => withoutAdditions(item, recorded[index]));
   return Object.fromEntries(
     Object.keys(recorded).map((key) => [key, withoutAdditions(answer[key], recorded[key])]),
   );

@@ -51,7 +51,7 @@ test('one room with two check-in times is sold once, also to two guests at once'
   await schedule(ROOM, ['15:00', '18:00'], 1);
   const guests = [await aPayer(server), await aPayer(server)];
   const answers = await Promise.all(
-    ['15:00', '18:00'].map((time, at) => guests[at].book(slotAt(ROOM, DATE, time))),
+    ['15:00', '18:00'].map((time, index) => guests[index].book(slotAt(ROOM, DATE, time))),
   );
   assert.deepEqual(answers.map(outcomeOf).sort(), ['confirmed', 'slot_full']);
   assert.deepEqual(await left(ROOM), [0, 0]);
@@ -82,7 +82,7 @@ test('a flight that was closed for weather stays closed when it is moved', async
   assert.equal(outcomeOf(await book(FLIGHT, '06:45')), 'slot_full');
 });
 
-test('cancelling a moved flight by its former time closes the new time too', async (t) => {
+test('canceling a moved flight by its former time closes the new time too', async (t) => {
   const { server, schedule, book, left } = await valleyFor(t);
   const concierge = await server.signIn({ role: 'concierge' });
   await book(FLIGHT, '06:30');

@@ -12,13 +12,13 @@ test('a card saved through Checkout pays, and nobody else can claim that Checkou
   assert.equal((await (await server.signIn()).post('/payment-methods', { setupId })).status, 404);
 });
 
-for (const [behaviour, code] of [
+for (const [behavior, code] of [
   ['decline', 'payment_refused'],
   ['error', 'payment_unavailable'],
 ]) {
   test(`${code} cancels the payment and releases the seats`, async (t) => {
     const { stripe, book, state } = await checkout(t);
-    stripe.next.confirm = behaviour;
+    stripe.next.confirm = behavior;
     assert.equal((await book()).body.error.code, code);
     assert.deepEqual(await state(), [['canceled'], 0]);
   });

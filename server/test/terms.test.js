@@ -30,7 +30,7 @@ test('a request confirmed inside its cancellation hours is forfeited only once t
   assert.deepEqual([booking.status, booking.refundedAmount], ['cancelled', 0]);
 });
 
-test('a request confirmed in good time is cancelled at no cost, as was seen', async (t) => {
+test('a request confirmed in good time is canceled at no cost, as was seen', async (t) => {
   const { confirm, cancel } = await aRequest(t, '2027-06-21');
   await confirm();
   assert.equal((await cancel(AS_REQUEST)).booking.refundedAmount, 30000);

@@ -25,7 +25,7 @@ before(async () => {
 
 after(() => fleet?.stop());
 
-const times = (count, call) => Promise.all(Array.from({ length: count }, (_, at) => call(at)));
+const times = (count, call) => Promise.all(Array.from({ length: count }, (_, index) => call(index)));
 const countOf = (records, status) => records.filter((record) => record.status === status).length;
 const slotOn = (day, offeringId) => slotAt(offeringId, addDays(valleyDate(Date.now()), day), '10:00');
 const onBoth = (clients, check) => Promise.all(clients.map((client) => eventually(() => check(client))));

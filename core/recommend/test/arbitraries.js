@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { buildCatalog } from '../../catalog/catalog.js';
 import { ATTRIBUTES, WINE_STYLES } from '../../catalog/vocabulary.js';
 
-const WINERY_IDS = Array.from({ length: 14 }, (_, at) => `winery-${at}`);
+const WINERY_IDS = Array.from({ length: 14 }, (_, index) => `winery-${index}`);
 
 const level = fc.option(fc.integer({ min: 1, max: 5 }), { freq: 3 });
 const levels = Object.fromEntries(ATTRIBUTES.map((attribute) => [attribute, level]));
@@ -38,7 +38,7 @@ const entries = fc
 
 /** { catalog, taster, tallies, strengths }, the last two by wine id. */
 export const situation = fc.record({ profile, entries }).map((drawn) => {
-  const listed = drawn.entries.map((entry, at) => ({ ...entry, id: `wine-${at}` }));
+  const listed = drawn.entries.map((entry, index) => ({ ...entry, id: `wine-${index}` }));
   const pairs = (field) => listed.filter((entry) => entry[field]).map((entry) => [entry.id, entry[field]]);
   return {
     catalog: buildCatalog({

@@ -1,6 +1,7 @@
 // The rules written out as directly as they can be, with no thought of speed.
 // Tests hold the real ranking to them, and the benchmark races it against them.
 import { ATTRIBUTES } from '../../catalog/vocabulary.js';
+import { bottlingOf } from '../../wine/vintages.js';
 
 const mean = (numbers) => numbers.reduce((total, number) => total + number, 0) / numbers.length;
 const byScore = (a, b) => Math.round(((b.score ?? -1) - (a.score ?? -1)) * 1e9);
@@ -36,8 +37,8 @@ function plainWines(scored, ratings, { affinityOf, smoothedOf }) {
   const chosen = [];
   const surplus = [];
   for (const entry of ranked) {
-    const { producer, name, varietal, style } = entry.wine;
-    const label = [producer, name, varietal, style].join('/');
+    const { producer } = entry.wine;
+    const label = bottlingOf(entry.wine);
     if (labels.has(label)) continue;
     labels.add(label);
     (chosen.filter(({ wine }) => wine.producer === producer).length < 2 ? chosen : surplus).push(entry);

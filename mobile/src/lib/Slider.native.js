@@ -1,19 +1,19 @@
 import CommunitySlider from '@react-native-community/slider';
 
 /** A slider over whole numbers. `valueText` is what a screen reader says for the value. */
-export function Slider({ label, value, valueText, least, most, colour, trackColour, onChange }) {
+export function Slider({ label, value, valueText, min, max, color, trackColor, onChange }) {
   return (
     <CommunitySlider
       accessibilityLabel={label}
       accessibilityValue={{ text: valueText }}
       value={value}
-      minimumValue={least}
-      maximumValue={most}
+      minimumValue={min}
+      maximumValue={max}
       step={1}
       tapToSeek
-      thumbTintColor={colour}
-      minimumTrackTintColor={colour}
-      maximumTrackTintColor={trackColour}
+      thumbTintColor={color}
+      minimumTrackTintColor={color}
+      maximumTrackTintColor={trackColor}
       onValueChange={onChange}
       onSlidingComplete={onChange}
       style={styles.slider}

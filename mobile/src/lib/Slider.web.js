@@ -8,8 +8,8 @@ const SHEET = `
   .slider::-moz-range-thumb { ${THUMB} }`;
 
 /** A slider over whole numbers. `valueText` is what a screen reader says for the value. */
-export function Slider({ label, value, valueText, least, most, colour, trackColour, onChange }) {
-  const filled = `${((value - least) / (most - least)) * 100}%`;
+export function Slider({ label, value, valueText, min, max, color, trackColor, onChange }) {
+  const filled = `${((value - min) / (max - min)) * 100}%`;
   const report = (event) => onChange(event.target.valueAsNumber);
   return (
     <>
@@ -21,16 +21,16 @@ export function Slider({ label, value, valueText, least, most, colour, trackColo
         className="slider"
         aria-label={label}
         aria-valuetext={valueText}
-        min={least}
-        max={most}
+        min={min}
+        max={max}
         value={value}
         onChange={report}
         // A tap on the thumb chooses the value where it rests, though nothing moves.
         onPointerUp={report}
         style={{
-          color: colour,
+          color,
           backgroundColor: 'transparent',
-          backgroundImage: `linear-gradient(to right, ${colour} ${filled}, ${trackColour} ${filled})`,
+          backgroundImage: `linear-gradient(to right, ${color} ${filled}, ${trackColor} ${filled})`,
           backgroundPosition: 'center',
           backgroundRepeat: 'no-repeat',
           backgroundSize: 'calc(100% - 30px) 6px',

@@ -3,14 +3,14 @@ import { useEffect, useState } from 'react';
 
 const TICK_MS = 15_000;
 // Smaller differences are the network's delay, and following them would make time run backwards.
-const LEAST_DRIFT_MS = 5000;
+const MIN_DRIFT_MS = 5000;
 
 let offset = 0;
 
 export const serverNow = () => Date.now() + offset;
 
 export function followServerClock(serverTime) {
-  if (Math.abs(serverTime - serverNow()) > LEAST_DRIFT_MS) offset = serverTime - Date.now();
+  if (Math.abs(serverTime - serverNow()) > MIN_DRIFT_MS) offset = serverTime - Date.now();
 }
 
 /** The server's time, drawing the caller again a few times a minute. */

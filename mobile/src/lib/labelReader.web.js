@@ -2,7 +2,7 @@
 // running, so that later scans need no connection.
 const FOLDER = '/label-reader';
 // A phone's full photo takes many times longer to read, and is read no better.
-const LONGEST_SIDE = 1600;
+const MAX_SIDE = 1600;
 
 let starting = null;
 let report = () => {};
@@ -30,7 +30,7 @@ async function startReader() {
 async function drawnSmall(uri) {
   const photo = Object.assign(new Image(), { src: uri });
   await photo.decode();
-  const scale = Math.min(1, LONGEST_SIDE / Math.max(photo.width, photo.height));
+  const scale = Math.min(1, MAX_SIDE / Math.max(photo.width, photo.height));
   const canvas = document.createElement('canvas');
   Object.assign(canvas, { width: Math.ceil(photo.width * scale), height: Math.ceil(photo.height * scale) });
   canvas.getContext('2d').drawImage(photo, 0, 0, canvas.width, canvas.height);

@@ -1,14 +1,14 @@
 import * as Location from 'expo-location';
 import { coarsen } from '#core/valley/distance.js';
 
-const LONGEST_WAIT_MS = 12_000;
+const MAX_WAIT_MS = 12_000;
 // Browsers otherwise answer with the last fix, however old.
 const FIX = { accuracy: Location.Accuracy.Balanced, maximumAge: 60_000 };
 
 // In a cellar a fix may never come.
 function currentPosition() {
   let timer;
-  const givingUp = new Promise((resolve, reject) => (timer = setTimeout(reject, LONGEST_WAIT_MS)));
+  const givingUp = new Promise((resolve, reject) => (timer = setTimeout(reject, MAX_WAIT_MS)));
   return Promise.race([Location.getCurrentPositionAsync(FIX), givingUp]).finally(() => clearTimeout(timer));
 }
 

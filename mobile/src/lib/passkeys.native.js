@@ -2,7 +2,6 @@
 import { AuthRequest } from 'expo-auth-session';
 import * as Linking from 'expo-linking';
 import i18next from 'i18next';
-import { api } from '../api';
 import { SERVER_URL } from './serverAddress';
 
 const PAGE = { authorizationEndpoint: `${SERVER_URL}/passkey` };
@@ -27,9 +26,7 @@ export async function createPasskey(options) {
   return answer && JSON.parse(answer.response);
 }
 
-export async function signInWithPasskey() {
+export async function signInWithPasskey(server) {
   const answer = await visitPage();
-  return (
-    answer && api.post('/auth/passkey/exchange', { code: answer.code, codeVerifier: answer.codeVerifier })
-  );
+  return answer && server.exchange({ code: answer.code, codeVerifier: answer.codeVerifier });
 }

@@ -11,7 +11,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Toasts } from '../components/ui';
 import { FONT_FILES } from '../lib/fonts';
-import { useStartup } from '../stores/startup';
+import { useStartup } from '../data/startup';
 import { useTheme } from '../theme';
 import { Dock } from './Dock';
 import { framed } from './framed';
@@ -28,7 +28,7 @@ const SCREENS = Object.fromEntries(ROUTES.map((route) => [route.name, framed(rou
 
 SplashScreen.preventAutoHideAsync();
 
-// A traveller's screens are fetched soon after the first one, so that they open when the signal has gone.
+// A traveler's screens are fetched soon after the first one, so that they open when the signal has gone.
 function preloadScreens() {
   const forTravellers = ROUTES.filter(({ load, access = 'user' }) => load && access === 'user');
   const timer = setTimeout(

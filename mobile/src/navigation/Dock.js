@@ -1,4 +1,4 @@
-// The floating tab bar, with wine search raised in its centre.
+// The floating tab bar, with wine search raised in its center.
 import { BlurView } from 'expo-blur';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -29,9 +29,9 @@ export function Dock({ state, navigation, insets }) {
           <View style={styles.glass} />
         </BlurView>
         <View role="tablist" style={styles.tabs}>
-          {state.routes.map((route, at) => {
-            const { tab: icon, title } = TAB_ROUTES[at];
-            const selected = state.index === at;
+          {state.routes.map((route, index) => {
+            const { tab: icon, title } = TAB_ROUTES[index];
+            const selected = state.index === index;
             const ink = selected ? 'amberInk' : 'softInk';
             const tab = {
               role: 'tab',

@@ -34,7 +34,7 @@ export function framed({ screen, load, title, access, modal, tab }) {
     );
   }
 
-  // Memoised, so that covering or uncovering a screen does not draw it again.
+  // Memoized, so that covering or uncovering a screen does not draw it again.
   const Guarded = memo(function Guarded(props) {
     const { t } = useTranslation();
     const user = useUser();

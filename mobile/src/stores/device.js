@@ -1,19 +1,45 @@
-// What the app keeps on the device for the person using it, and how it is all forgotten.
+// What the app stores on the device for the person using it, and how it is all erased.
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { z } from 'zod';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 const PERSONAL = 'personal:';
 const resets = [];
 
-/** A zustand store that survives a restart and is emptied at sign-out. `hydrated` says that it has been read. */
-export function personalStore(name, initial) {
+/** What `schema` makes of stored JSON, or undefined if it is missing or damaged. */
+export function parseStored(schema, text) {
+  try {
+    return schema.parse(JSON.parse(text));
+  } catch {
+    return undefined;
+  }
+}
+
+export const readStored = async (key, schema) => parseStored(schema, await AsyncStorage.getItem(key));
+export const writeStored = (key, value) => AsyncStorage.setItem(key, JSON.stringify(value));
+
+/** A stored list that loses only its damaged items. */
+export const storedList = (item) =>
+  z
+    .array(item.nullable().catch(null))
+    .transform((items) => items.filter(Boolean))
+    .catch([]);
+
+/**
+ * A zustand store that survives a restart and is emptied at sign-out. Each of its `fields` is a schema whose
+ * `catch` gives the value to start from, also when the stored one is damaged. `hydrated` says that it has been read.
+ */
+export function personalStore(name, fields) {
+  const schema = z.object(fields);
+  const initial = schema.parse({});
   const store = create(
     persist(() => ({ ...initial, hydrated: false }), {
       name: PERSONAL + name,
       version: 1,
       storage: createJSONStorage(() => AsyncStorage),
-      partialize: ({ hydrated, ...kept }) => kept,
+      partialize: ({ hydrated, ...stored }) => stored,
+      merge: (stored, current) => ({ ...current, ...schema.safeParse(stored).data }),
       onRehydrateStorage: () => () => store.setState({ hydrated: true }),
     }),
   );
@@ -29,9 +55,9 @@ async function eraseKeys(prefix) {
   await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(prefix)));
 }
 
-export function forgetPersonalData() {
+export function erasePersonalData() {
   for (const reset of resets) reset();
   return eraseKeys(PERSONAL);
 }
 
-export const forgetAccountData = (userId) => eraseKeys(accountKey(userId, ''));
+export const eraseAccountData = (userId) => eraseKeys(accountKey(userId, ''));

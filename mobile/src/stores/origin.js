@@ -1,17 +1,18 @@
-// Where distances are measured from: the device, a chosen town or stop, or the valley centre. The position never leaves the device.
+// Where distances are measured from: the device, a chosen town or stop, or the valley center. The position never leaves the device.
 import { useEffect, useMemo } from 'react';
 import { AppState } from 'react-native';
+import { z } from 'zod';
 import { create } from 'zustand';
-import { distanceKm, NEARBY_KM, VALLEY_CENTRE } from '#core/valley/distance.js';
+import { distanceKm, NEARBY_KM, VALLEY_CENTER } from '#core/valley/distance.js';
 import { TOWNS } from '#core/valley/towns.js';
 import { findDevice } from '../lib/location';
-import { useCatalog } from './catalog';
+import { useCatalog } from '../data/catalog';
 import { personalStore } from './device';
 
 export const DEVICE = 'device';
-export const CENTRE = 'centre';
+export const CENTER = 'center';
 
-const useChoice = personalStore('origin', { choice: DEVICE });
+const useChoice = personalStore('origin', { choice: z.string().catch(DEVICE) });
 const useDevice = create(() => ({ status: 'locating', position: null }));
 
 let users = 0;
@@ -36,7 +37,7 @@ function watchDevice() {
   return () => void ((users -= 1) || foreground.remove());
 }
 
-/** `choice` is CENTRE, a town's name or a provider's id. */
+/** `choice` is CENTER, a town's name or a provider's id. */
 export const chooseOrigin = (choice) => useChoice.setState({ choice });
 
 /** The town or provider that a choice names, if it names one. */
@@ -54,8 +55,8 @@ export const isFarFrom = (wineries, position) =>
   wineries.length > 0 && !wineries.some((winery) => distanceKm(position, winery) <= NEARBY_KM);
 
 /**
- * `position` is always usable, and `source` (DEVICE, CENTRE or a place's name) says what it is. `nearbyKm` is the
- * cut-off for "nearby", which the centre does not have. `problem` says why the device is of no use, when it is
+ * `position` is always usable, and `source` (DEVICE, CENTER or a place's name) says what it is. `nearbyKm` is the
+ * cut-off for "nearby", which the center does not have. `problem` says why the device is of no use, when it is
  * wanted: 'unasked', 'denied', 'failed' or 'far'.
  */
 export function useOrigin() {
@@ -73,6 +74,6 @@ export function useOrigin() {
       return { ...known, source: DEVICE, position: device, nearbyKm: NEARBY_KM, problem };
     }
     const problem = choice === DEVICE && status !== 'locating' ? status : undefined;
-    return { ...known, source: CENTRE, position: VALLEY_CENTRE, problem };
+    return { ...known, source: CENTER, position: VALLEY_CENTER, problem };
   }, [choice, status, device, catalog]);
 }

@@ -1,13 +1,16 @@
 // Rating edits that the server has not taken yet. Each lies under a storage key of its own and of its account,
 // so no write can overwrite another: not at launch, before the queue is read, and not from a second browser tab.
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { z } from 'zod';
 import { create } from 'zustand';
 import { compareText } from '#core/text.js';
-import { lastPerWine } from '#core/wine/edits.js';
-import { accountKey } from './device';
-import { keptQueries } from './queries';
+import { mergePerWine } from '#core/wine/edits.js';
+import { persister } from '../data/queryClient';
+import { accountKey, parseStored, writeStored } from './device';
 
-/** `stalled` says that the last try at sending left something behind. */
+const storedEdit = z.looseObject({ userId: z.string(), wineId: z.string(), editedAt: z.iso.datetime() });
+
+/** `stalled` says that the last try could not send everything. */
 export const useRatingQueue = create(() => ({ userId: null, edits: [], reading: null, stalled: false }));
 
 const folderOf = (userId) => accountKey(userId, 'rating:');
@@ -17,10 +20,10 @@ const keyOf = ({ userId, editedAt, wineId }) => `${folderOf(userId)}${editedAt}:
 const erase = (edits) => AsyncStorage.multiRemove(edits.map(keyOf)).catch(() => {});
 
 async function write(edit) {
-  const save = () => AsyncStorage.setItem(keyOf(edit), JSON.stringify(edit));
+  const save = () => writeStored(keyOf(edit), edit);
   // When the device is full, the cache gives way: it can be fetched again, and a rating cannot.
   await save().catch(async () => {
-    await keptQueries.persister.removeClient();
+    await persister.removeClient();
     await save();
   });
 }
@@ -28,11 +31,13 @@ async function write(edit) {
 async function read(userId) {
   const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(folderOf(userId)));
   const entries = await AsyncStorage.multiGet(keys.sort(compareText));
-  const stored = entries.map(([, text]) => JSON.parse(text)).filter(Boolean);
+  const stored = entries.map(([, text]) => parseStored(storedEdit, text)).filter(Boolean);
   const queue = useRatingQueue.getState();
   if (queue.userId !== userId) return;
-  const edits = lastPerWine([...stored, ...queue.edits]);
+  const edits = mergePerWine([...stored, ...queue.edits]);
   useRatingQueue.setState({ edits });
+  // A merged edit is stored before the ones that it was made from are erased.
+  await Promise.all(edits.filter((edit) => !stored.includes(edit)).map(write));
   const kept = new Set(edits.map(keyOf));
   await erase(stored.filter((edit) => !kept.has(keyOf(edit))));
 }
@@ -43,11 +48,12 @@ export const openQueue = (userId) =>
 
 export const isQueued = (edit) => useRatingQueue.getState().edits.includes(edit);
 
-/** Puts an edit in place of its wine's earlier one. It counts at once; the promise says whether the device kept it. */
+/** Merges an edit with its wine's earlier one. It counts at once; the promise says whether the device kept it. */
 export async function enqueue(fields) {
   const { userId, edits } = useRatingQueue.getState();
-  const edit = { ...fields, userId };
-  useRatingQueue.setState({ edits: lastPerWine([...edits, edit]) });
+  const merged = mergePerWine([...edits, { ...fields, userId }]);
+  const edit = merged.find(({ wineId }) => wineId === fields.wineId);
+  useRatingQueue.setState({ edits: merged });
   try {
     await write(edit);
   } catch {

@@ -2,19 +2,20 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useColorScheme, useWindowDimensions } from 'react-native';
 import { configureFonts, PaperProvider, useTheme } from 'react-native-paper';
-import { oncePer } from '#core/collections.js';
+import { memoize } from '#core/collections.js';
 import { useFontScale } from '../lib/fontScale';
 import { DARK, LIGHT } from './palettes';
-import { CRAMPED_WIDTH, DESK_WIDTH, MOST_GROWTH, TYPE } from './scale';
+import { CRAMPED_WIDTH, WIDE_SCREEN_WIDTH, MAX_FONT_SCALE, TYPE } from './scale';
 
-export { WINE_COLOURS } from './palettes';
+export { WINE_COLORS } from './palettes';
 export * from './scale';
 
 // Not spread from Paper's own themes: importing those brings all of Paper into the bundle.
 const themeOf = (palette) => ({
   version: 3,
   dark: palette === DARK,
-  fonts: configureFonts({ config: { fontFamily: TYPE.body.fontFamily } }),
+  // The weight is in each font file; asking for another would have it faked.
+  fonts: configureFonts({ config: { fontFamily: TYPE.body.fontFamily, fontWeight: 'normal' } }),
   colors: {
     ...palette,
     primary: palette.amberInk,
@@ -22,13 +23,17 @@ const themeOf = (palette) => ({
     background: palette.page,
     surface: palette.card,
     surfaceVariant: palette.inset,
-    onSurface: palette.ink,
+    surfaceDisabled: palette.inset,
+    secondaryContainer: palette.card,
+    onSecondaryContainer: palette.ink,
+    onSurface: palette.softInk,
+    onSurfaceDisabled: palette.faintInk,
     onSurfaceVariant: palette.softInk,
     outline: palette.fieldLine,
     outlineVariant: palette.line,
     error: palette.dangerInk,
     backdrop: palette.scrim,
-    elevation: { level0: palette.page, level1: palette.card },
+    elevation: Object.fromEntries([0, 1, 2, 3, 4, 5].map((level) => [`level${level}`, palette.card])),
   },
   lift: {
     low: { boxShadow: `0 2px 6px ${palette.shadow}` },
@@ -39,7 +44,9 @@ const themeOf = (palette) => ({
 
 const THEMES = { light: themeOf(LIGHT), dark: themeOf(DARK) };
 const PAPER_SETTINGS = {
-  icon: ({ name, size, color }) => <Ionicons name={name} size={size} color={color} />,
+  icon: ({ name, size, color }) => <Ionicons name={name} size={size} color={color} aria-hidden />,
+  // Controls spring instead.
+  rippleEffectEnabled: false,
 };
 
 export function Themed({ children }) {
@@ -52,14 +59,14 @@ export function Themed({ children }) {
 
 export { useTheme };
 export const useColors = () => useTheme().colors;
-export const useIsDesk = () => useWindowDimensions().width >= DESK_WIDTH;
-export const useTextScale = (most = MOST_GROWTH) => Math.min(useFontScale(), most);
+export const useIsWideScreen = () => useWindowDimensions().width >= WIDE_SCREEN_WIDTH;
+export const useTextScale = (max = MAX_FONT_SCALE) => Math.min(useFontScale(), max);
 /** Whether the text is so large for this window that what stood side by side should be stacked. */
 export const useIsCramped = () => useWindowDimensions().width / useTextScale() < CRAMPED_WIDTH;
 
 /** Makes a hook that gives `build(theme)`, built once for light and once for dark. */
 export function themedStyles(build) {
-  const stylesOf = oncePer(build);
+  const stylesOf = memoize(build);
   return function useStyles() {
     return stylesOf(useTheme());
   };

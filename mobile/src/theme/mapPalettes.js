@@ -51,4 +51,4 @@ const DARK = {
   here: '#6FA8F0',
 };
 
-export const landColours = ({ dark }) => (dark ? DARK : LIGHT);
+export const landColors = ({ dark }) => (dark ? DARK : LIGHT);

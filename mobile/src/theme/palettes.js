@@ -1,4 +1,4 @@
-// Every colour, by role. "ink" colours are for text and icons, "wash" colours are tinted grounds for them.
+// Every color, by role. "ink" colors are for text and icons, "wash" colors are tinted grounds for them.
 export const LIGHT = {
   page: '#FBF8F2',
   card: '#FFFFFF',
@@ -67,7 +67,7 @@ export const DARK = {
   onBand: '#1B0A10',
 };
 
-export const WINE_COLOURS = {
+export const WINE_COLORS = {
   red: '#7B1E3A',
   white: '#D9C06A',
   rosé: '#EB9C9A',

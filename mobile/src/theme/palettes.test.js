@@ -17,7 +17,7 @@ function contrast(...pair) {
 }
 
 test.each(Object.entries({ LIGHT, DARK }))(
-  'every %s text colour has 4.5:1 on every ground',
+  'every %s text color has 4.5:1 on every ground',
   (name, palette) => {
     const bands = Object.values(palette.band);
     const inks = [...INKS.map((ink) => palette[ink]), ...bands];

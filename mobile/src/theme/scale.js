@@ -5,16 +5,17 @@ export const RADIUS = { tag: 6, thumb: 10, control: 14, card: 20, sheet: 26, pil
 export const GUTTER = 16;
 export const TARGET = 44;
 export const READING_WIDTH = 720;
-export const WIDE_WIDTH = 1120;
+export const MAX_CONTENT_WIDTH = 1120;
 /** From this window width up, panes stand side by side. */
-export const DESK_WIDTH = 900;
+export const WIDE_SCREEN_WIDTH = 900;
 /** What a tab's content leaves free below itself for the floating bar, above the safe area. */
 export const DOCK_CLEARANCE = 104;
 
-/** How far text follows the system's font size. Pinned bars and headings, which are large already, stop sooner. */
-export const MOST_GROWTH = 2;
-export const BAR_GROWTH = 1.4;
-export const HEADING_GROWTH = { display: 1.25, title: 1.4, heading: 1.65 };
+/** How far text follows the system's font size. Controls, pinned bars and headings stop sooner. */
+export const MAX_FONT_SCALE = 2;
+export const CONTROL_FONT_SCALE = 1.5;
+export const BAR_FONT_SCALE = 1.4;
+export const HEADING_FONT_SCALE = { display: 1.25, title: 1.4, heading: 1.65 };
 /** Below this window width, divided by the font scale, words no longer fit side by side. */
 export const CRAMPED_WIDTH = 290;
 

@@ -6,9 +6,11 @@ import { cleanup, render } from '@testing-library/react-native';
 import axios from 'axios';
 import { Linking } from 'react-native';
 import App from '../../App';
-import { http } from '../../src/api';
+import { http } from '../../src/data/http';
 import { tokenVault } from '../../src/lib/tokenVault';
-import { forgetSession, useSession } from '../../src/stores/session';
+import { queryClient } from '../../src/data/queryClient';
+import { eraseSession } from '../../src/data/session';
+import { useSession } from '../../src/stores/session';
 
 /** With 'stripe' as `mode`, the server is in production mode, and `setStripe` says what its fake does next. */
 export function withStandIn(mode = 'demo') {
@@ -34,7 +36,8 @@ export function withStandIn(mode = 'demo') {
 
   afterEach(async () => {
     cleanup();
-    await forgetSession();
+    await eraseSession();
+    queryClient.clear();
     useSession.setState({ restored: false });
   });
 
@@ -47,6 +50,7 @@ export function withStandIn(mode = 'demo') {
     codeFor: call('codeFor'),
     addToCatalog: call('addToCatalog'),
     addValley: call('addValley'),
+    furnish: call('furnish'),
     runJobs: call('runJobs'),
     setStripe: call('setStripe'),
     setClock: call('setClock'),

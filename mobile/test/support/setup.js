@@ -1,10 +1,13 @@
 // Stand-ins for the native modules that every screen touches. A test mocks any other that it needs.
 import 'react-native-gesture-handler/jestSetup';
+import { format } from 'node:util';
 import { configure } from '@testing-library/react-native';
 
-// Answers from the real server arrive when they arrive, so no test can wrap them in act().
-const logError = console.error;
-console.error = (message, ...rest) => /not wrapped in act/.test(message) || logError(message, ...rest);
+// Any logged error fails its test: a missing translation is one. But responses from the real server arrive when
+// they arrive, so no test can wrap them in act().
+const errors = [];
+console.error = (...parts) => /not wrapped in act/.test(parts[0]) || errors.push(format(...parts));
+afterEach(() => expect(errors.splice(0)).toEqual([]));
 
 configure({ asyncUtilTimeout: 60_000 });
 
@@ -50,5 +53,29 @@ jest.mock('expo-file-system', () => {
   }
   return { File, Paths: {} };
 });
+
+jest.mock('react-native-maps', () => {
+  const { useImperativeHandle } = require('react');
+  const { View } = require('react-native');
+  const animateToRegion = jest.fn();
+  function MapView({ ref, ...props }) {
+    useImperativeHandle(ref, () => ({ animateToRegion }));
+    return <View testID="map" {...props} />;
+  }
+  const Marker = (props) => <View testID="marker" {...props} />;
+  return {
+    __esModule: true,
+    default: MapView,
+    Marker,
+    Polyline: View,
+    PROVIDER_GOOGLE: 'google',
+    animateToRegion,
+  };
+});
+jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
+jest.mock('expo-location', () => ({
+  Accuracy: {},
+  getForegroundPermissionsAsync: async () => ({ status: 'denied' }),
+}));
 
 jest.mock('../../src/lib/serverAddress', () => ({ SERVER_URL: 'http://localhost' }));

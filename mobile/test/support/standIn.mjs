@@ -1,4 +1,5 @@
 // The real server on an in-memory database, in a process of its own because Jest cannot load it.
+import { furnish } from '../../../e2e/support/tour.js';
 import { generateValley } from '../../../server/demo/generate.js';
 import { startFakeStripe } from '../../../server/test/support/fakeStripe.js';
 import { PRODUCTION_SETTINGS } from '../../../server/test/support/production.js';
@@ -20,6 +21,7 @@ const CALLS = {
     await server.addToCatalog(valley);
     return { count: server.context.catalog.current.wineries.length, wine: valley.wines.at(-1) };
   },
+  furnish: () => furnish(server),
   runJobs: server.runJobs,
   setStripe: (next) => Object.assign(stripe.next, next),
   setClock: server.clock.set,

@@ -2,7 +2,7 @@ import { addIndex, outlives, startingAt } from '../columns.js';
 
 async function extendCharges(db) {
   const add = (name, build) => db.schema.alterTable('charges').addColumn(name, 'text', build).execute();
-  // An attempt that fails leaves no booking through which to find its traveller.
+  // An attempt that fails leaves no booking through which to find its traveler.
   await add('userId', outlives('users.id'));
   await addIndex(db, 'charges', 'userId');
   await db
@@ -11,7 +11,7 @@ async function extendCharges(db) {
       userId: eb.selectFrom('bookings').select('userId').whereRef('bookings.id', '=', 'charges.bookingId'),
     }))
     .execute();
-  // Where the bank's page ends. Null when the traveller is away, and cannot be sent there.
+  // Where the bank's page ends. Null when the traveler is away, and cannot be sent there.
   await add('returnUrl');
   await add('authenticationUrl');
 }

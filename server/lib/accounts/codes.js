@@ -1,8 +1,10 @@
-// Sign-in by emailed code. Limits are counted per address in the database, so they hold across servers.
-import { createHmac, randomInt, timingSafeEqual } from 'node:crypto';
+// Sign-in by emailed code. Limits are counted in the database for each address and device, so they hold across servers.
+import { randomInt } from 'node:crypto';
 import { DRINKING_AGE, hasReachedDrinkingAge } from '#core/age.js';
 import { DAY, HOUR, MINUTE, toIso } from '#core/valley/time.js';
 import { ApiError } from '../errors.js';
+import { newId } from '../ids.js';
+import { deviceOf, digest, isSameDigest } from './devices.js';
 import { openSession } from './sessions.js';
 import { ensureUser } from './users.js';
 
@@ -10,55 +12,48 @@ const CODE_MINUTES = 10;
 const TRIES_PER_CODE = 5;
 const CODES_PER_HOUR = 5;
 const MISSES_PER_DAY = 20;
-const SPENT = { codeHash: null, birthDate: null };
 
-const digest = (secret, ...parts) => createHmac('sha256', secret).update(parts.join('\n')).digest('hex');
-const since = (times, earliest) => JSON.parse(times).filter((time) => time > earliest);
+const askerOf = (secret, request) => ({
+  emailHash: digest(secret, request.email),
+  device: deviceOf(secret, request),
+});
 
-const update = (tx, emailHash, changes) =>
+const rowsOf = (tx, table, asker) =>
   tx
-    .updateTable('signInCodes')
-    .set(changes)
-    .where('emailHash', '=', emailHash)
-    .returningAll()
-    .executeTakeFirst();
+    .selectFrom(table)
+    .selectAll()
+    .where((eb) => eb.and(asker));
 
-// An UPDATE that changes nothing reads the row and makes others who want it wait, on both databases.
-const lock = (tx, emailHash) => update(tx, emailHash, { emailHash });
-
-export async function requestCode({ db, now, secret, mailer }, { email, birthDate }) {
+export async function requestCode({ db, now, secret, mailer }, request) {
+  const { email, birthDate } = request;
   if (!hasReachedDrinkingAge(birthDate, now())) {
     throw new ApiError(403, 'under_age', `You must be ${DRINKING_AGE} or older to sign in.`);
   }
-  const emailHash = digest(secret, email);
+  const asker = askerOf(secret, request);
   const code = String(randomInt(1_000_000)).padStart(6, '0');
-  const requestedAt = now();
-  const sentAt = toIso(requestedAt);
+  const [id, sentAt] = [newId(), toIso(now())];
 
-  const before = await db.transaction().execute(async (tx) => {
+  await db.transaction().execute(async (tx) => {
+    // Writing the address's row makes other requests for it wait.
     await tx
-      .insertInto('signInCodes')
-      .values({ emailHash, sentAt })
-      .onConflict((conflict) => conflict.doNothing())
+      .insertInto('signInAddresses')
+      .values({ emailHash: asker.emailHash, lastAskedAt: sentAt })
+      .onConflict((conflict) => conflict.column('emailHash').doUpdateSet({ lastAskedAt: sentAt }))
       .execute();
-    const row = await lock(tx, emailHash);
-    const sends = since(row.recentSends, requestedAt - HOUR);
-    if (sends.length >= CODES_PER_HOUR) {
+    const sent = await rowsOf(tx, 'signInCodes', asker)
+      .where('sentAt', '>', toIso(now() - HOUR))
+      .execute();
+    if (sent.length >= CODES_PER_HOUR) {
       throw new ApiError(
         429,
         'too_many_codes',
         'Too many codes were sent to this address. Try again in an hour.',
       );
     }
-    const recentSends = JSON.stringify([...sends, requestedAt]);
-    await update(tx, emailHash, {
-      codeHash: digest(secret, email, code),
-      birthDate,
-      sentAt,
-      recentSends,
-      tries: 0,
-    });
-    return row;
+    await tx
+      .insertInto('signInCodes')
+      .values({ id, ...asker, codeHash: digest(secret, email, code), birthDate, sentAt })
+      .execute();
   });
 
   try {
@@ -68,36 +63,49 @@ export async function requestCode({ db, now, secret, mailer }, { email, birthDat
       text: `Your sign-in code is ${code}. It works once, for ${CODE_MINUTES} minutes.\n\nIf you did not ask for it, ignore this email.\n`,
     });
   } catch (error) {
-    // An outage must not use up the traveller's codes for the hour.
-    await update(db, emailHash, { ...SPENT, recentSends: before.recentSends });
+    // An outage must not use up the traveler's codes for the hour.
+    await db.deleteFrom('signInCodes').where('id', '=', id).execute();
     throw error;
   }
 }
 
-/** Spends one try, and gives the birth date that came with the code if the code is right. */
-const tryCode = ({ db, now, secret }, { email, code }) =>
+/** Gives the birth date that came with the code, if it is right. A wrong one costs each live code a try. */
+const tryCode = ({ db, now, secret }, entry) =>
   db.transaction().execute(async (tx) => {
-    const emailHash = digest(secret, email);
-    const row = await lock(tx, emailHash);
-    if (!row) return null;
-    const misses = since(row.recentMisses, now() - DAY);
+    const asker = askerOf(secret, entry);
+    const { emailHash } = asker;
+    // An update that changes nothing locks the row, on both databases.
+    await tx.updateTable('signInAddresses').set({ emailHash }).where('emailHash', '=', emailHash).execute();
+    const misses = await rowsOf(tx, 'signInMisses', asker)
+      .where('missedAt', '>', toIso(now() - DAY))
+      .execute();
     if (misses.length >= MISSES_PER_DAY) {
       throw new ApiError(429, 'too_many_tries', 'Too many wrong codes for this address. Try again tomorrow.');
     }
-    if (
-      !row.codeHash ||
-      row.tries >= TRIES_PER_CODE ||
-      now() - Date.parse(row.sentAt) > CODE_MINUTES * MINUTE
-    )
-      return null;
+    const live = await rowsOf(tx, 'signInCodes', asker)
+      .where('codeHash', 'is not', null)
+      .where('tries', '<', TRIES_PER_CODE)
+      .where('sentAt', '>=', toIso(now() - CODE_MINUTES * MINUTE))
+      .execute();
+    if (!live.length) return null;
 
-    const right = timingSafeEqual(Buffer.from(row.codeHash), Buffer.from(digest(secret, email, code)));
-    await update(
-      tx,
-      emailHash,
-      right ? SPENT : { tries: row.tries + 1, recentMisses: JSON.stringify([...misses, now()]) },
-    );
-    return right ? row.birthDate : null;
+    const typed = digest(secret, entry.email, entry.code);
+    const right = live.find(({ codeHash }) => isSameDigest(codeHash, typed));
+    const codes = tx.updateTable('signInCodes').where('emailHash', '=', emailHash);
+    if (right) {
+      await codes.set({ codeHash: null, birthDate: null }).execute();
+      return right.birthDate;
+    }
+    const ids = live.map(({ id }) => id);
+    await codes
+      .set((eb) => ({ tries: eb('tries', '+', 1) }))
+      .where('id', 'in', ids)
+      .execute();
+    await tx
+      .insertInto('signInMisses')
+      .values({ ...asker, missedAt: toIso(now()) })
+      .execute();
+    return null;
   });
 
 export async function verifyCode(context, entry) {
@@ -106,11 +114,15 @@ export async function verifyCode(context, entry) {
   return openSession(context, await ensureUser(context, { email: entry.email, birthDate }));
 }
 
-export const forgetCodesFor = (tx, secret, email) =>
-  tx.deleteFrom('signInCodes').where('emailHash', '=', digest(secret, email)).execute();
+/** Erases an address's codes and wrong tries, which lifts its limits. Says whether it had any. */
+export async function forgetCodesFor(db, secret, email) {
+  const erasing = db.deleteFrom('signInAddresses').where('emailHash', '=', digest(secret, email));
+  return (await erasing.executeTakeFirst()).numDeletedRows > 0;
+}
 
-export const forgetOldCodes = ({ db, now }) =>
-  db
-    .deleteFrom('signInCodes')
-    .where('sentAt', '<', toIso(now() - DAY - CODE_MINUTES * MINUTE))
-    .execute();
+export async function forgetOldCodes({ db, now }) {
+  const longAgo = toIso(now() - DAY - CODE_MINUTES * MINUTE);
+  await db.deleteFrom('signInAddresses').where('lastAskedAt', '<', longAgo).execute();
+  await db.deleteFrom('signInCodes').where('sentAt', '<', longAgo).execute();
+  await db.deleteFrom('signInMisses').where('missedAt', '<', longAgo).execute();
+}

@@ -28,7 +28,7 @@ async function checked(verify, context, options) {
 export const listPasskeys = (db, userId) =>
   db.selectFrom('passkeys').select(SHOWN).where('userId', '=', userId).orderBy('createdAt').execute();
 
-export async function enrolmentOptions(context, user) {
+export async function enrollmentOptions(context, user) {
   const options = await generateRegistrationOptions({
     rpName: 'Wine Tasting Booking',
     rpID: siteName(context),

@@ -1,23 +1,12 @@
 // A token only names a session row, so ending the row ends the token at once, on every server.
 import jwt from 'jsonwebtoken';
-import { LRUCache } from 'lru-cache';
-import { oncePer } from '#core/collections.js';
 import { DAY, HOUR, toIso } from '#core/valley/time.js';
-import { prepared } from '../../db/queries.js';
 import { newId } from '../ids.js';
+import { deviceTokenOf } from './devices.js';
 
 const IDLE_LIFE = 30 * DAY;
 const TOUCH_EVERY = HOUR;
 const ALGORITHM = 'HS256';
-
-const sessionRows = prepared((db, sessionId) =>
-  db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .selectAll('users')
-    .select('sessions.lastSeenAt')
-    .where('sessions.id', '=', sessionId),
-);
 
 export async function openSession({ db, now, secret }, user) {
   const id = newId();
@@ -25,30 +14,28 @@ export async function openSession({ db, now, secret }, user) {
     .insertInto('sessions')
     .values({ id, userId: user.id, lastSeenAt: toIso(now()) })
     .execute();
-  return { token: jwt.sign({ sid: id }, secret, { algorithm: ALGORITHM, noTimestamp: true }), user };
+  const token = jwt.sign({ sid: id }, secret, { algorithm: ALGORITHM, noTimestamp: true });
+  return { token, user, deviceToken: deviceTokenOf(secret, user.email, id) };
 }
-
-// A signature never changes, so it is checked once. Whether the session still lives is asked every time.
-const verifiedTokens = oncePer(
-  (secret) =>
-    new LRUCache({
-      max: 10_000,
-      memoMethod: (token) => jwt.verify(token, secret, { algorithms: [ALGORITHM] }).sid,
-    }),
-);
 
 function sessionIdOf(token, secret) {
   try {
-    return verifiedTokens(secret).memo(token);
+    return jwt.verify(token, secret, { algorithms: [ALGORITHM] }).sid;
   } catch {
-    return null;
+    return '';
   }
 }
 
 /** The live session that a token names, with its user as the database has them now, or null. */
 export async function resumeSession({ db, now, secret }, token) {
   const sessionId = sessionIdOf(token, secret);
-  const [row] = sessionId ? await sessionRows(db, sessionId) : [];
+  const row = await db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .selectAll('users')
+    .select('sessions.lastSeenAt')
+    .where('sessions.id', '=', sessionId)
+    .executeTakeFirst();
   if (!row) return null;
 
   const { lastSeenAt, ...user } = row;
@@ -62,6 +49,19 @@ export async function resumeSession({ db, now, secret }, token) {
       .execute();
   }
   return { sessionId, user };
+}
+
+/** Records the sessions of an account that is about to be deleted. */
+export const markSessionsDeleted = (tx, userId) =>
+  tx
+    .insertInto('deletedSessions')
+    .columns(['id'])
+    .expression(tx.selectFrom('sessions').select('id').where('userId', '=', userId))
+    .execute();
+
+export async function wasAccountDeleted({ db, secret }, token) {
+  const deleted = db.selectFrom('deletedSessions').select('id').where('id', '=', sessionIdOf(token, secret));
+  return Boolean(await deleted.executeTakeFirst());
 }
 
 export const endSession = (db, sessionId) => db.deleteFrom('sessions').where('id', '=', sessionId).execute();

@@ -1,5 +1,5 @@
 // A charge is 'open' until the processor's word makes it 'paid' or 'void'. Its payment's reference is stored
-// before any money can move, and the payment is cancelled before the charge is called void, so any number
+// before any money can move, and the payment is canceled before the charge is called void, so any number
 // of servers may carry the same charge forward, from wherever another stopped.
 import { isAttempt, isCancelled, STATUS } from '#core/booking/states.js';
 import { toIso } from '#core/valley/time.js';
@@ -15,7 +15,7 @@ import { changeStatus } from './status.js';
 const NOT_THE_CARD = 'payment_unavailable';
 const ASK_ABOUT_BANK_MS = 2000;
 
-/** With a `returnUrl` the traveller is present, and their bank may ask them to approve the payment. */
+/** With a `returnUrl` the traveler is present, and their bank may ask them to approve the payment. */
 export const openCharge = (context, tx, { id: bookingId, userId, amount }, returnUrl = null) =>
   tx
     .insertInto('charges')
@@ -59,7 +59,7 @@ async function recordPaid(context, charge) {
 const recordVoid = (context, charge) =>
   withBooking(context.db, charge.bookingId, async (tx, booking) => {
     const voided = await updateOpen(tx, charge, { status: 'void', dueAt: null })
-      // A payment that another server has opened since was not the one cancelled.
+      // A payment that another server has opened since was not the one canceled.
       .where('paymentRef', charge.paymentRef ? '=' : 'is', charge.paymentRef)
       .returning('refusal')
       .executeTakeFirst();
@@ -92,7 +92,7 @@ async function giveUp(context, charge, refusal) {
   await conclude(context, charge);
 }
 
-/** Gives the charge as it then stands, which has no payment if none could be opened. */
+/** Gives the charge as it then is, which has no payment if none could be opened. */
 async function openPayment(context, charge) {
   const { db, processor } = context;
   const payer = await db
@@ -112,7 +112,7 @@ async function openPayment(context, charge) {
   return readCharge(db, charge.id);
 }
 
-/** Keeps the seats while the traveller is at their bank's page. False if they may hold no more that way. */
+/** Keeps the seats while the traveler is at their bank's page. False if they may hold no more that way. */
 const awaitBank = ({ db, now }, charge, authenticationUrl) =>
   db.transaction().execute(async (tx) => {
     await lockUser(tx, charge.userId);
@@ -164,7 +164,7 @@ export async function collectCharge(context, charge) {
   return errorOfCharge(await readCharge(context.db, charge.id));
 }
 
-/** Stops waiting for the traveller's bank and frees the seats, unless the payment has gone through. */
+/** Stops waiting for the traveler's bank and frees the seats, unless the payment has gone through. */
 export async function abandonCharge(context, userId, id) {
   const charge = await readCharge(context.db, id);
   found(charge?.userId === userId, 'payment');

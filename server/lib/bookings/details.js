@@ -1,11 +1,11 @@
 // A booking keeps the place, wines and flight details that it was made under, until an editor updates it.
 import { isDeepStrictEqual } from 'node:util';
-import { STANDING_STATUSES, STATUS } from '#core/booking/states.js';
+import { ACTIVE_STATUSES, STATUS } from '#core/booking/states.js';
 import { toIso } from '#core/valley/time.js';
 import { oweChangeNotice } from './notices.js';
 import { lockBookings } from './rows.js';
 
-const UPCOMING = [STATUS.ATTEMPT, ...STANDING_STATUSES];
+const UPCOMING = [STATUS.ATTEMPT, ...ACTIVE_STATUSES];
 
 const presentDetails = (offering, provider) => ({
   providerId: provider.id,
@@ -53,7 +53,7 @@ async function findOutdated({ now }, db, offerings, provider) {
 export const countOutdatedBookings = async (context, db, offerings, provider) =>
   (await findOutdated(context, db, offerings, provider)).outdated.length;
 
-/** Gives those bookings these details, and owes their travellers the news. Gives how many there were. */
+/** Gives those bookings these details, and owes their travelers the news. Gives how many there were. */
 export async function updateOutdatedBookings(context, tx, offerings, provider) {
   const { present, outdated } = await findOutdated(context, tx, offerings, provider);
   let updated = 0;
@@ -63,7 +63,7 @@ export async function updateOutdatedBookings(context, tx, offerings, provider) {
   )) {
     const details = present.get(booking.offeringId);
     const changed = differences(booking, details);
-    // It may have been cancelled or updated before its lock was had.
+    // It may have been canceled or updated before its lock was had.
     if (!UPCOMING.includes(booking.status) || changed.length === 0) continue;
     await tx
       .updateTable('bookings')

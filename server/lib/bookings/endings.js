@@ -1,4 +1,4 @@
-// How a booking ends: cancelled, or completed by the clock.
+// How a booking ends: canceled, or completed by the clock.
 import {
   canCancel,
   forfeitOnCancel,
@@ -37,7 +37,7 @@ export async function cancelOnTerms(context, tx, ids, decide) {
   return refunds.filter(Boolean);
 }
 
-/** Refuses a cancellation that would cost the traveller more than they were told. */
+/** Refuses a cancellation that would cost the traveler more than they were told. */
 function insistOnTermsSeen(booking, now, { expectedStatus, expectedRefund = 0 }) {
   const terms = { status: publicStatusOf(booking), refund: refundOnCancel(booking, now) };
   if (forfeitOnCancel(booking, now) > 0 && expectedStatus && expectedStatus !== terms.status) {
@@ -59,7 +59,7 @@ function travellersTerms(booking, now, seen) {
     throw new ApiError(409, 'already_handled', 'This request was declined, and nothing was charged.');
   }
   if (!canCancel(booking, now)) {
-    throw new ApiError(409, 'already_started', 'A booking cannot be cancelled once it has started.');
+    throw new ApiError(409, 'already_started', 'A booking cannot be canceled once it has started.');
   }
   insistOnTermsSeen(booking, now, seen);
   return { cancelledBy: 'user', refund: refundOnCancel(booking, now) };

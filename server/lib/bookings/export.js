@@ -1,4 +1,4 @@
-// What an operator needs to pay providers. It names no traveller.
+// What an operator needs to pay providers. It names no traveler.
 import { toCsv } from '#core/csv.js';
 import { toIso, valleyDate, valleyInstant, valleyTime } from '#core/valley/time.js';
 import { findBookings } from './read.js';

@@ -1,5 +1,5 @@
 // What one account may hold without paying, and how often its cards may be refused.
-import { isRequest, REQUEST_STATUSES, STANDING_STATUSES } from '#core/booking/states.js';
+import { isRequest, REQUEST_STATUSES, ACTIVE_STATUSES } from '#core/booking/states.js';
 import { HOUR, toIso } from '#core/valley/time.js';
 import { ApiError } from '../errors.js';
 
@@ -20,12 +20,12 @@ async function countOwn(db, table, userId, isCounted) {
 
 const tooManyHolds = (message) => new ApiError(409, 'too_many_holds', message);
 
-/** Throws unless a new `booking` is within the limits. The caller holds its traveller's lock. */
+/** Throws unless a new `booking` is within the limits. The caller holds its traveler's lock. */
 export async function insistOnLimits(tx, booking, now) {
   const count = (table, isCounted) => countOwn(tx, table, booking.userId, isCounted);
   const isPending = (eb) => eb('status', 'in', REQUEST_STATUSES);
   const isUpcomingAndFree = (eb) =>
-    eb('amount', '=', 0).and('status', 'in', STANDING_STATUSES).and('end', '>', toIso(now));
+    eb('amount', '=', 0).and('status', 'in', ACTIVE_STATUSES).and('end', '>', toIso(now));
   const isRecentRefusal = (eb) => eb('refusal', 'is not', null).and('createdAt', '>', toIso(now - HOUR));
 
   if (isRequest(booking) && (await count('bookings', isPending)) >= MAX_REQUESTS) {
@@ -39,7 +39,7 @@ export async function insistOnLimits(tx, booking, now) {
   }
 }
 
-/** Whether one more of a traveller's payments may hold seats while it waits for their bank. */
+/** Whether one more of a traveler's payments may hold seats while it waits for their bank. */
 export async function mayAwaitBank(tx, { id, userId }) {
   const isWaiting = (eb) =>
     eb('status', '=', 'open').and('authenticationUrl', 'is not', null).and('id', '!=', id);

@@ -8,7 +8,7 @@ import {
   isConfirmed,
   isDeclined,
   isRequest,
-  isStanding,
+  isActive,
 } from '#core/booking/states.js';
 import { groupBy } from '#core/collections.js';
 import { DAY, MINUTE, toIso } from '#core/valley/time.js';
@@ -61,7 +61,7 @@ export async function oweChangeNotice(context, tx, booking, changed) {
 // Whether each kind of news still holds for a booking, in the order in which they can happen.
 const STILL_TRUE = {
   confirmed: isBooked,
-  changed: isStanding,
+  changed: isActive,
   declined: isDeclined,
   cancelled: isCancelled,
   refundReturned: (booking) => booking.refundedAmount === 0,

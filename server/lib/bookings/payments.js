@@ -1,4 +1,4 @@
-// A charge as its traveller sees it.
+// A charge as its traveler sees it.
 import { isAttempt } from '#core/booking/states.js';
 import { DAY, MINUTE, toIso } from '#core/valley/time.js';
 import { ApiError } from '../errors.js';

@@ -30,7 +30,7 @@ async function cardFor(tx, { userId, paymentMethodId }, amount) {
   return found(await findCard(tx, userId, paymentMethodId), 'card').id;
 }
 
-function openingState({ offering, terms, saleEnd }, createdBy, now) {
+function initialState({ offering, terms, saleEnd }, createdBy, now) {
   if (offering.instantBook || createdBy === 'concierge') {
     return { status: terms.amount > 0 ? STATUS.ATTEMPT : STATUS.CONFIRMED };
   }
@@ -55,7 +55,7 @@ async function hold(context, tx, order) {
   }
   const booking = {
     ...quote.terms,
-    ...openingState(quote, createdBy, context.now()),
+    ...initialState(quote, createdBy, context.now()),
     id: newId(),
     reference: await newReference(tx),
     userId,
@@ -80,7 +80,7 @@ async function hold(context, tx, order) {
  * Books { userId, slotId, partySize, nights?, notes?, paymentMethodId?, expectedAmount?, returnPath? }. The same
  * `idempotencyKey` gives the same booking; an attempt that failed leaves nothing, so its key may be used
  * again. With `createdBy: 'concierge'` it is charged and confirmed even if the offering takes requests.
- * `verify(tx)` runs under the traveller's lock before anything is held, and may throw.
+ * `verify(tx)` runs under the traveler's lock before anything is held, and may throw.
  */
 export async function placeBooking(context, { idempotencyKey = newId(), createdBy = 'user', ...order }) {
   const { id, charge } = await context.db

@@ -17,8 +17,8 @@ import { detailsOf } from './details.js';
 import { slotFull } from './seats.js';
 
 // What a card processor will charge, in cents.
-const LEAST_CHARGE = 50;
-const MOST_CHARGE = 99_999_999;
+const MIN_CHARGE = 50;
+const MAX_CHARGE = 99_999_999;
 
 const timeOf = ({ start }) => valleyTime(Date.parse(start));
 
@@ -63,7 +63,7 @@ export async function quoteBooking({ db, now }, { slotId, partySize, nights = 1 
   const slots = await slotsToHold(db, now(), offering, slot, { seats, nights });
 
   const amount = totalOf(offering, { partySize, nights });
-  if (amount > MOST_CHARGE || (amount > 0 && amount < LEAST_CHARGE)) {
+  if (amount > MAX_CHARGE || (amount > 0 && amount < MIN_CHARGE)) {
     throw new ApiError(409, 'amount_unchargeable', 'A card can be charged from $0.50 to $999,999.99.');
   }
   return {

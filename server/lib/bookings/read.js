@@ -1,6 +1,5 @@
 // Bookings in the shape that the API gives them. An attempt whose payment is unsettled is not one yet.
 import { isConfirming, publicStatusOf, STATUS } from '#core/booking/states.js';
-import { prepared } from '../../db/queries.js';
 
 const OWN_COLUMNS = [
   'id',
@@ -68,14 +67,13 @@ const asBooking = ({ details, passengers, safetyAcknowledgedAt, checkedInAt, ...
   },
 });
 
-const ofUser = prepared((db, userId) => selectBookings(db).where('bookings.userId', '=', userId));
-const withId = prepared((db, id) => selectBookings(db).where('bookings.id', '=', id));
-
 /** A person's bookings, earliest first. */
-export const listBookings = async ({ db }, userId) => (await ofUser(db, userId)).map(asBooking);
+export const listBookings = (context, userId) =>
+  findBookings(context, (all) => all.where('bookings.userId', '=', userId));
 
 /** Anyone's booking, or undefined. */
-export const readBooking = async ({ db }, id) => (await withId(db, id)).map(asBooking)[0];
+export const readBooking = async (context, id) =>
+  (await findBookings(context, (all) => all.where('bookings.id', '=', id)))[0];
 
 export async function readOwnBooking(context, userId, id) {
   const booking = await readBooking(context, id);

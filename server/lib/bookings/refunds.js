@@ -5,7 +5,7 @@ import { oweRefundNotice } from './notices.js';
 import { findBookings } from './read.js';
 import { claimDue, leaseEnd } from './rows.js';
 
-const LONGEST_WAIT = 6 * HOUR;
+const MAX_WAIT = 6 * HOUR;
 // A bank can send back a refund that it had accepted.
 const WATCHED_FOR = 30 * DAY;
 
@@ -54,7 +54,7 @@ function nextLook({ now, processor }, { status, tries, refundedAt }) {
   if (status !== 'refunded') {
     return {
       refundedAt: null,
-      dueAt: toIso(now() + Math.min(processor.patience * 2 ** tries, LONGEST_WAIT)),
+      dueAt: toIso(now() + Math.min(processor.leaseMs * 2 ** tries, MAX_WAIT)),
     };
   }
   const since = refundedAt ?? toIso(now());

@@ -4,7 +4,7 @@ import { toIso } from '#core/valley/time.js';
 
 const CLAIMED_PER_RUN = 20;
 
-// Writing a column to itself locks the row until the transaction ends, and reads it as it now stands.
+// Writing a column to itself locks the row until the transaction ends, and reads its current values.
 const lock = (tx, table, id, column) =>
   tx
     .updateTable(table)
@@ -29,7 +29,7 @@ export const withBooking = (db, id, change) =>
   db.transaction().execute(async (tx) => change(tx, await lockBooking(tx, id)));
 
 /** Until when a charge or refund that is begun now is left to whoever began it. */
-export const leaseEnd = ({ now, processor }) => toIso(now() + processor.patience);
+export const leaseEnd = ({ now, processor }) => toIso(now() + processor.leaseMs);
 
 /** Takes rows whose `dueAt` has come by moving it on, so that of several servers only one gets each. */
 export async function claimDue(context, table, key, until = leaseEnd(context)) {

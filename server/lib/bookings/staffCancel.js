@@ -15,7 +15,7 @@ import { setSlotClosed } from './seats.js';
 
 const isCancellable = (booking, now) => !isCalledOff(booking) && !isUsedUp(booking, now);
 
-/** What cancelling these rows of `bookings` would do. */
+/** What canceling these rows of `bookings` would do. */
 function planFor(rows, now) {
   const ending = rows.filter((row) => isCancellable(row, now));
   const outcomes = ending.map((row) => [row.id, row.status, refundByStaff(row, now)].join());
@@ -66,7 +66,7 @@ async function carryOut(context, tx, ids, { note = '', expectedFingerprint }) {
   return { endingIds, refunds };
 }
 
-/** Runs `cancel` in a transaction, sends its refunds, and gives the bookings that it cancelled. */
+/** Runs `cancel` in a transaction, sends its refunds, and gives the bookings that it canceled. */
 async function commit(context, cancel) {
   const { endingIds, refunds } = await context.db.transaction().execute(cancel);
   await sendRefunds(context, refunds);

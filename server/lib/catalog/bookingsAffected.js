@@ -37,7 +37,7 @@ export async function countAffected(context, kind, record) {
   };
 }
 
-/** Gives the record's details to bookings that were made under others, and mails their travellers. */
+/** Gives the record's details to bookings that were made under others, and mails their travelers. */
 export const updateAffected = (context, kind, id, revision) =>
   context.db.transaction().execute(async (tx) => {
     const { offerings, provider } = await scopeOf(tx, kind, await readAtRevision(tx, kind, id, revision));

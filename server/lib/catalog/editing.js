@@ -1,8 +1,9 @@
 // An editor's changes. Each names the revision that it was made on, so that nobody's work is overwritten.
+import { withoutEstimates } from '#core/catalog/catalog.js';
+import { changedFields } from '#core/collections.js';
 import { offeringFault, usualPriceUnit } from '#core/schemas/catalog.js';
 import { completeWine } from '#core/taste/varietals.js';
 import { ApiError, found, invalidInput } from '../errors.js';
-import { newId } from '../ids.js';
 import { hasPhotos } from './photos.js';
 import { PROVIDERS, readRecord, WINES } from './records.js';
 import { editCatalog, saveOfferings, saveProviders, saveWines, upsert } from './write.js';
@@ -54,22 +55,35 @@ export async function readAtRevision(tx, kind, id, revision) {
   });
 }
 
-export function createRecord(context, kind, fields) {
-  const id = newId();
-  return changeRecord(context, kind, id, (tx) =>
-    WRITERS[kind.table](tx, { ...fields, id }, { now: context.now() }),
-  );
-}
+/** Whether a write has already been made, as when it is repeated after a lost reply. */
+const isSavedAs = (record, fields) =>
+  record && !Object.keys(changedFields(record.estimated ? withoutEstimates(record) : record, fields)).length;
+
+const NOTHING_NEW = { offerings: { overbookedSlots: [] } };
+
+/** A repeat saves its fields over the first try's, unless the record has been edited since. */
+export const createRecord = (context, kind, id, fields) =>
+  changeRecord(context, kind, id, async (tx) => {
+    const current = await readRecord(tx, kind, id);
+    if (isSavedAs(current, fields)) return NOTHING_NEW[kind.table];
+    const before = current && (await readAtRevision(tx, kind, id, 1));
+    return WRITERS[kind.table](tx, { ...fields, id }, { before, now: context.now() });
+  });
 
 export const updateRecord = (context, kind, id, { revision, ...fields }) =>
   changeRecord(context, kind, id, async (tx) => {
+    const current = await readRecord(tx, kind, id);
+    if (current?.revision === revision + 1 && isSavedAs(current, fields))
+      return { before: current, ...NOTHING_NEW[kind.table] };
     const before = await readAtRevision(tx, kind, id, revision);
     const told = await WRITERS[kind.table](tx, { ...before, ...fields }, { before, now: context.now() });
     return { before, ...told };
   });
 
-/** Archives or restores. Bookings and ratings that point at the record stand either way. */
+/** Archives or restores. Bookings and ratings that point at the record are kept either way. */
 export const setActive = (context, kind, id, { active, revision }) =>
   changeRecord(context, kind, id, async (tx) => {
+    const current = await readRecord(tx, kind, id);
+    if (current?.revision === revision + 1 && isSavedAs(current, { active })) return;
     await upsert(tx, kind, [{ ...(await readAtRevision(tx, kind, id, revision)), active }]);
   });

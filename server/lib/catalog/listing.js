@@ -1,6 +1,6 @@
-// The catalog as editors see it, with what travellers cannot see included.
+// The catalog as editors see it, with what travelers cannot see included.
 import { wineTitle } from '#core/catalog/catalog.js';
-import { byId, oncePer } from '#core/collections.js';
+import { byId, memoize } from '#core/collections.js';
 import { compareText, fold } from '#core/text.js';
 import { found } from '../errors.js';
 import { countAffected } from './bookingsAffected.js';
@@ -18,13 +18,13 @@ const entryOf = (row, parentId, ...searched) => ({
   text: fold([row.name, ...searched].join(' ')),
 });
 
-const providerEntry = oncePer((provider) => {
+const providerEntry = memoize((provider) => {
   const { id, type, name, addressLine, town, isPartner } = provider;
   const row = { id, type, name, addressLine, town, isPartner, state: providerState(provider) };
   return entryOf(row, null, addressLine, town);
 });
 
-const wineEntry = oncePer((wine) => {
+const wineEntry = memoize((wine) => {
   const { id, producer, varietal, style } = wine;
   const state = wine.active ? 'live' : 'archived';
   return entryOf(
@@ -52,10 +52,10 @@ function offeringEntry({ id, title, price, priceUnit, exclusive, active }, provi
 // Records are in order of id, which therefore breaks ties.
 const inNameOrder = (entries) => entries.sort((a, b) => compareText(a.key, b.key));
 
-const providerEntries = oncePer((providers) => inNameOrder(providers.map(providerEntry)));
-const wineEntries = oncePer((wines) => inNameOrder(wines.map(wineEntry)));
-const offeringEntries = oncePer((providers) =>
-  oncePer((offerings) => {
+const providerEntries = memoize((providers) => inNameOrder(providers.map(providerEntry)));
+const wineEntries = memoize((wines) => inNameOrder(wines.map(wineEntry)));
+const offeringEntries = memoize((providers) =>
+  memoize((offerings) => {
     const providerById = byId(providers);
     return inNameOrder(offerings.map((own) => offeringEntry(own, providerById.get(own.providerId))));
   }),

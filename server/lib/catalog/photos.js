@@ -1,10 +1,9 @@
 // Photos live in the database, so that every server process can serve them.
 import { DAY, toIso } from '#core/valley/time.js';
 import { invalidInput } from '../errors.js';
-import { newId } from '../ids.js';
 
-const LONGEST_SIDE = 1600;
-const MOST_PIXELS = 64_000_000;
+const MAX_SIDE = 1600;
+const MAX_PIXELS = 64_000_000;
 const FORMATS = ['jpeg', 'png', 'webp'];
 const UNUSED_PHOTO_LIFE = 7 * DAY;
 
@@ -16,10 +15,10 @@ async function toWebp(bytes) {
   // Loaded here, since it is large and most runs of the program never need it.
   const { default: sharp } = await import('sharp');
   try {
-    const image = sharp(bytes, { limitInputPixels: MOST_PIXELS, autoOrient: true });
+    const image = sharp(bytes, { limitInputPixels: MAX_PIXELS, autoOrient: true });
     if (!FORMATS.includes((await image.metadata()).format)) return undefined;
     return await image
-      .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })
+      .resize(MAX_SIDE, MAX_SIDE, { fit: 'inside', withoutEnlargement: true })
       .webp()
       .toBuffer();
   } catch {
@@ -28,17 +27,17 @@ async function toWebp(bytes) {
 }
 
 /** Checks, shrinks and stores an upload, and gives its address. */
-export async function storePhoto({ db, now }, bytes) {
+export async function storePhoto({ db, now }, id, bytes) {
   const webp = await toWebp(bytes);
   if (!webp)
     throw invalidInput(
       'photo',
-      `must be a whole JPEG, PNG or WebP picture of up to ${MOST_PIXELS / 1e6} megapixels`,
+      `must be a whole JPEG, PNG or WebP picture of up to ${MAX_PIXELS / 1e6} megapixels`,
     );
-  const id = newId();
   await db
     .insertInto('photos')
     .values({ id, webp: webp.toString('base64'), createdAt: toIso(now()) })
+    .onConflict((conflict) => conflict.doNothing())
     .execute();
   return { id, url: urlOf(id) };
 }

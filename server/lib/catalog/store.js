@@ -1,7 +1,7 @@
 // Holds the catalog in memory, and takes in the records that changed when the version in the database moves.
 import { withProviderClosures } from '#core/booking/capacity.js';
 import { buildCatalog } from '#core/catalog/catalog.js';
-import { byId, oncePer } from '#core/collections.js';
+import { byId, memoize } from '#core/collections.js';
 import { compareText } from '#core/text.js';
 import { readFact } from '../installation.js';
 import { OFFERINGS, PROVIDERS, readCatalogVersion, readRecords, WINES } from './records.js';
@@ -9,15 +9,15 @@ import { OFFERINGS, PROVIDERS, readCatalogVersion, readRecords, WINES } from './
 const KINDS = [PROVIDERS, WINES, OFFERINGS];
 
 const isActive = (record) => record.active;
-const withoutWinery = oncePer((wine) => ({ ...wine, wineryId: null }));
+const withoutWinery = memoize((wine) => ({ ...wine, wineryId: null }));
 
-const withoutEmail = oncePer((provider) =>
+const withoutEmail = memoize((provider) =>
   Object.fromEntries(Object.entries(provider).filter(([field]) => field !== 'email')),
 );
 
 // New fields come before the spread, or V8 gives every copy a shape of its own and reads them all slowly.
-const asOfferedBy = oncePer((provider) =>
-  oncePer((offering) => ({
+const asOfferedBy = memoize((provider) =>
+  memoize((offering) => ({
     currency: 'USD',
     providerType: provider.type,
     ...withProviderClosures(offering, provider),
@@ -40,7 +40,7 @@ function merge(records, changed) {
     .sort((a, b) => compareText(a.id, b.id));
 }
 
-/** What travellers may see of the records. */
+/** What travelers may see of the records. */
 function publicCatalog(records, fictional) {
   const providers = records.providers
     .filter((provider) => provider.active && provider.lat !== null)

@@ -1,4 +1,4 @@
-// A proposal names a slot, a party and a price, and holds no seats. Accepting it is the traveller's consent to pay.
+// A proposal names a slot, a party and a price, and holds no seats. Accepting it is the traveler's consent to pay.
 import { parseSlotId } from '#core/booking/schedule.js';
 import { outcomeOfKey, placeBooking } from '../bookings/place.js';
 import { quoteBooking } from '../bookings/quote.js';
@@ -39,7 +39,7 @@ async function obstacleTo(context, proposal) {
 }
 
 /** Adds to a proposal the booking that it became or, while it is open, what stands in its way. */
-export async function withStanding(context, travellerId, message) {
+export async function withProposalStatus(context, travellerId, message) {
   if (!['open', 'accepted'].includes(message.proposalState)) return message;
   // The booking decides, since a payment can settle long after Accept was answered.
   const outcome = await outcomeOfKey(context, travellerId, keyOf(message.id));

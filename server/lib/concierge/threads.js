@@ -1,11 +1,11 @@
-// Each traveller has one thread, which every concierge can read. Messages are numbered within it.
+// Each traveler has one thread, which every concierge can read. Messages are numbered within it.
 import { byId } from '#core/collections.js';
 import { HOUR, toIso } from '#core/valley/time.js';
 import { findUser } from '../accounts/users.js';
 import { lockUser } from '../bookings/rows.js';
 import { ApiError, found, signedOut } from '../errors.js';
 import { newId } from '../ids.js';
-import { proposalFields, withStanding } from './proposals.js';
+import { proposalFields, withProposalStatus } from './proposals.js';
 
 const PAGE = 50;
 const MAX_ANSWERED_IN_INBOX = 200;
@@ -33,7 +33,7 @@ export async function ownThread({ db }, user) {
   );
 }
 
-/** A traveller's thread, begun if they have never opened the chat. */
+/** A traveler's thread, begun if they have never opened the chat. */
 export async function threadWith(context, travellerId) {
   const { id } = await ownThread(context, found(await findUser(context.db, travellerId), 'traveller'));
   return threads(context.db).where('threads.id', '=', id).executeTakeFirst();
@@ -87,12 +87,10 @@ export async function readMessages(context, user, thread, before = thread.messag
     .where('position', '>', last - PAGE)
     .orderBy('position')
     .execute();
-  return Promise.all(messages.map((message) => withStanding(context, thread.travellerId, message)));
+  return Promise.all(messages.map((message) => withProposalStatus(context, thread.travellerId, message)));
 }
 
 async function holdToLimit(tx, user, now) {
-  // The lock makes messages that are sent at once count each other.
-  if (!(await lockUser(tx, user.id))) throw signedOut();
   const { sent } = await tx
     .selectFrom('messages')
     .select((eb) => eb.fn.countAll().as('sent'))
@@ -105,10 +103,18 @@ async function holdToLimit(tx, user, now) {
   }
 }
 
-export async function sendMessage(context, user, thread, { body, ...proposal }) {
-  const fields = proposal.proposalSlotId ? await proposalFields(context, user, proposal) : {};
+export async function sendMessage(context, user, thread, { id, body, ...proposal }) {
+  const sentBefore = (db) => db.selectFrom('messages').selectAll().where('id', '=', id).executeTakeFirst();
+  const fields =
+    proposal.proposalSlotId && !(await sentBefore(context.db))
+      ? await proposalFields(context, user, proposal)
+      : {};
   const sentAt = toIso(context.now());
   return context.db.transaction().execute(async (tx) => {
+    // The lock makes messages that are sent at once see each other.
+    if (!(await lockUser(tx, user.id))) throw signedOut();
+    const repeated = await sentBefore(tx);
+    if (repeated) return repeated;
     await holdToLimit(tx, user, context.now());
     const { messageCount: position } = await tx
       .updateTable('threads')
@@ -124,7 +130,7 @@ export async function sendMessage(context, user, thread, { body, ...proposal }) 
       .returning('messageCount')
       .executeTakeFirstOrThrow();
     const message = {
-      id: newId(),
+      id,
       threadId: thread.id,
       position,
       senderId: user.id,

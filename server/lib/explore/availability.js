@@ -1,12 +1,11 @@
 import { SAME_DAY_NOTICE } from '#core/booking/schedule.js';
-import { groupBy, oncePer } from '#core/collections.js';
+import { groupBy } from '#core/collections.js';
 import { filterWineries } from '#core/explore/filters.js';
 import { openingsOf } from '#core/explore/openings.js';
 import { nearestFirst } from '#core/explore/order.js';
 import { compareText } from '#core/text.js';
-import { NEARBY_KM, VALLEY_CENTRE } from '#core/valley/distance.js';
+import { NEARBY_KM, VALLEY_CENTER } from '#core/valley/distance.js';
 import { toIso, valleyDate } from '#core/valley/time.js';
-import { pieceOf } from '../json.js';
 import { freeSlots } from '../slots/day.js';
 import { DAYS_AHEAD, listSlots } from '../slots/slots.js';
 
@@ -27,21 +26,12 @@ export async function comingOpenings(context, catalog, winery) {
     .sort((a, b) => compareText(a.start, b.start));
 }
 
-const piecesByWinery = oncePer((catalog) =>
-  oncePer((slots) => {
-    const groups = groupBy(slots, (slot) => catalog.offeringById.get(slot.offeringId).providerId);
-    return new Map(Array.from(groups, ([id, own]) => [id, pieceOf(own)]));
-  }),
-);
-
-/**
- * Today's free slots as pieces for `listOf`, nearest winery first: those near a position, or without one,
- * all of them from the valley centre.
- */
-export async function sameDayPieces(context, { lat, lng }) {
+/** Today's free slots, nearest winery first: those near a position, or without one, all from the valley center. */
+export async function sameDaySlots(context, { lat, lng }) {
   const catalog = context.catalog.current;
-  const pieces = piecesByWinery(catalog)(await freeSlots(context, catalog, { sameDay: true }));
-  const [origin, maxKm] = lat === undefined ? [VALLEY_CENTRE] : [{ lat, lng }, NEARBY_KM];
-  const open = catalog.wineries.filter(({ id }) => pieces.has(id));
-  return nearestFirst(filterWineries(open, { maxKm }, { origin }), origin).map(({ id }) => pieces.get(id));
+  const free = await freeSlots(context, catalog, { sameDay: true });
+  const slots = groupBy(free, (slot) => catalog.offeringById.get(slot.offeringId).providerId);
+  const [origin, maxKm] = lat === undefined ? [VALLEY_CENTER] : [{ lat, lng }, NEARBY_KM];
+  const open = catalog.wineries.filter(({ id }) => slots.has(id));
+  return nearestFirst(filterWineries(open, { maxKm }, { origin }), origin).flatMap(({ id }) => slots.get(id));
 }

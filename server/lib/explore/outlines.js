@@ -12,11 +12,11 @@ const rounded = (degrees) => Math.round(degrees * 1e4) / 1e4;
 const polygonsOf = ({ type, coordinates }) => (type === 'Polygon' ? [coordinates] : coordinates);
 
 function stepsAcross(values) {
-  const least = values.reduce((a, b) => Math.min(a, b));
-  const most = values.reduce((a, b) => Math.max(a, b));
+  const min = values.reduce((a, b) => Math.min(a, b));
+  const max = values.reduce((a, b) => Math.max(a, b));
   return Array.from(
     { length: TRIES_ACROSS },
-    (_, at) => least + ((at + 0.5) / TRIES_ACROSS) * (most - least),
+    (_, index) => min + ((index + 0.5) / TRIES_ACROSS) * (max - min),
   );
 }
 
@@ -31,7 +31,7 @@ function nameSpots(geometry, corners) {
     .map((spot) => ({ spot, remote: remoteness(spot) }))
     .sort((a, b) => a.remote - b.remote)
     .slice(0, Math.ceil(inside.length / 2))
-    .filter((_, at) => at % 3 === 0)
+    .filter((_, index) => index % 3 === 0)
     .map(({ spot }) => spot.map(rounded));
 }
 

@@ -1,19 +1,19 @@
-import { oncePer } from '#core/collections.js';
+import { memoize } from '#core/collections.js';
 import { filterWineries, needsAvailability } from '#core/explore/filters.js';
 import { openingsByWinery, openingsOf } from '#core/explore/openings.js';
 import { nearestFirst, sortWineries } from '#core/explore/order.js';
-import { VALLEY_CENTRE } from '#core/valley/distance.js';
+import { VALLEY_CENTER } from '#core/valley/distance.js';
 import { freeSlots } from '../slots/day.js';
 
-const byName = oncePer((catalog) => sortWineries(catalog.wineries, 'name'));
-const openingsIn = oncePer((catalog) =>
-  oncePer((slots) => openingsByWinery(openingsOf(slots, catalog), catalog)),
+const byName = memoize((catalog) => sortWineries(catalog.wineries, 'name'));
+const openingsIn = memoize((catalog) =>
+  memoize((slots) => openingsByWinery(openingsOf(slots, catalog), catalog)),
 );
 
 /** The wineries that pass the filters: nearest first when given a position, and otherwise by name. */
 export async function findWineries(context, { lat, lng, ...filters }) {
   const catalog = context.catalog.current;
-  const origin = lat === undefined ? VALLEY_CENTRE : { lat, lng };
+  const origin = lat === undefined ? VALLEY_CENTER : { lat, lng };
   const openings =
     needsAvailability(filters) && openingsIn(catalog)(await freeSlots(context, catalog, filters));
   const wineries = filterWineries(byName(catalog), filters, { catalog, origin, openings });

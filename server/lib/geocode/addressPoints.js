@@ -1,13 +1,13 @@
 // Address points that an operator has loaded, such as the county's.
-import { remembering } from '#core/collections.js';
+import { memoize } from '#core/collections.js';
 import { insertAll, takeOffered } from '../../db/queries.js';
 import { parseStreet, townKey } from './address.js';
 
 const KEY = ['street', 'side', 'town', 'number'];
 
 // A county's file repeats each street and town many times.
-const streetOf = remembering(parseStreet);
-const townOf = remembering(townKey);
+const streetOf = memoize(parseStreet);
+const townOf = memoize(townKey);
 
 function toRow({ number, street: name, town, lat, lng }) {
   const { street, side } = streetOf(name);

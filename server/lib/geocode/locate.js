@@ -11,8 +11,8 @@ const NEXT_DOOR_KM = 0.4;
 const SAME_STREET_KM = 2;
 // A known address belongs to a stretch if it lies this near to where the anchors would put it.
 const SAME_STRETCH_KM = 1.5;
-const MOST_PAST_LAST_MARK_KM = 1.5;
-const MOST_PAST_ROAD_END_KM = 0.3;
+const MAX_PAST_LAST_MARK_KM = 1.5;
+const MAX_PAST_ROAD_END_KM = 0.3;
 const SAME_ANSWER_KM = 1.5;
 
 const SIDE_NAMES = { n: 'North', s: 'South', e: 'East', w: 'West' };
@@ -35,13 +35,12 @@ const stretchesFor = ({ street, side, town }) =>
       isNamed(stretch, street) && agree(stretch.side, side) && (!town || stretch.towns.includes(town)),
   );
 
-/** On the line between the nearest known numbers either side, where those stand within `mostKm`. */
-function betweenNeighbours(number, known, mostKm) {
+/** On the line between the nearest known numbers either side, where those stand within `maxKm`. */
+function betweenNeighbors(number, known, maxKm) {
   const byGap = known.toSorted((a, b) => Math.abs(a.number - number) - Math.abs(b.number - number));
   const [nearest] = byGap;
   const other = byGap.find(
-    (point) =>
-      (point.number - number) * (nearest.number - number) < 0 && distanceKm(point, nearest) <= mostKm,
+    (point) => (point.number - number) * (nearest.number - number) < 0 && distanceKm(point, nearest) <= maxKm,
   );
   const read = (field) => interpolate([nearest, other], 'number', number, field);
   return other && { lat: read('lat'), lng: read('lng') };
@@ -50,10 +49,10 @@ function betweenNeighbours(number, known, mostKm) {
 function alongRoad(stretch, number, marks) {
   const km = interpolate(marks, 'number', number, 'km');
   const distances = marks.map((mark) => mark.km);
-  const from = Math.max(Math.min(...distances) - MOST_PAST_LAST_MARK_KM, -MOST_PAST_ROAD_END_KM);
+  const from = Math.max(Math.min(...distances) - MAX_PAST_LAST_MARK_KM, -MAX_PAST_ROAD_END_KM);
   const to = Math.min(
-    Math.max(...distances) + MOST_PAST_LAST_MARK_KM,
-    stretch.lengthKm + MOST_PAST_ROAD_END_KM,
+    Math.max(...distances) + MAX_PAST_LAST_MARK_KM,
+    stretch.lengthKm + MAX_PAST_ROAD_END_KM,
   );
   return km >= from && km <= to ? positionAt(stretch, km, setbackOf(marks, number)) : undefined;
 }
@@ -67,7 +66,7 @@ function onStretch(stretch, number, known) {
   const marks = [...learned, ...stretch.marks];
   const exact = marks.find((mark) => mark.number === number);
   const position =
-    exact ?? betweenNeighbours(number, marks, NEXT_DOOR_KM) ?? alongRoad(stretch, number, marks);
+    exact ?? betweenNeighbors(number, marks, NEXT_DOOR_KM) ?? alongRoad(stretch, number, marks);
   const numberGap = Math.min(...marks.map((mark) => Math.abs(mark.number - number)));
   return position && { ...position, stretch, numberGap, exact: learned.includes(exact) };
 }
@@ -83,10 +82,10 @@ function nameOf({ street, side }) {
  */
 export function locate(address, known) {
   const { number, street, side, town } = address;
-  const neighbours = known.filter(
+  const neighbors = known.filter(
     (point) => point.street === street && agree(point.side, side) && agree(point.town, town),
   );
-  const recorded = neighbours
+  const recorded = neighbors
     .filter((point) => point.number === number)
     .map((point) => ({ ...point, exact: true }));
   const misnamed = ({ stretch }) =>
@@ -97,7 +96,7 @@ export function locate(address, known) {
     // The name as given, side and all, comes first. After that, as numbering skips most of each thousand,
     // the stretch with the nearest known number is the likeliest.
     .sort((a, b) => misnamed(a) - misnamed(b) || a.numberGap - b.numberGap);
-  const offRoads = onRoads.length ? undefined : betweenNeighbours(number, neighbours, SAME_STREET_KM);
+  const offRoads = onRoads.length ? undefined : betweenNeighbors(number, neighbors, SAME_STREET_KM);
 
   const places = [...recorded, ...onRoads, offRoads]
     .filter(Boolean)

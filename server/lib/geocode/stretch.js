@@ -1,7 +1,7 @@
 // A stretch is a length of road whose house numbers run one way. Its marks tie numbers to distances along it.
 import CheapRuler from 'cheap-ruler';
 import { sum } from '#core/collections.js';
-import { distanceKm, VALLEY_CENTRE } from '#core/valley/distance.js';
+import { distanceKm, VALLEY_CENTER } from '#core/valley/distance.js';
 import { points } from '#core/valley/points.js';
 import { ROAD_BY_NAME } from '#core/valley/roads.js';
 import { TOWNS } from '#core/valley/towns.js';
@@ -10,7 +10,7 @@ import { parseStreet } from './address.js';
 // Out here a building stands behind its vines.
 const USUAL_SETBACK_KM = 0.2;
 
-const ruler = new CheapRuler(VALLEY_CENTRE.lat);
+const ruler = new CheapRuler(VALLEY_CENTER.lat);
 const toPair = ({ lat, lng }) => [lng, lat];
 
 /** How far along a stretch a position lies, and how far to the right of it (negative for the left). */

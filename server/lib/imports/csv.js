@@ -4,7 +4,7 @@ import Papa from 'papaparse';
 import { OperatorError } from '../errors.js';
 
 const SEPARATORS = [',', ';', '\t', '|'];
-const MOST_ROWS_ABOVE_HEADER = 30;
+const MAX_ROWS_ABOVE_HEADER = 30;
 const HEAD_LENGTH = 100_000;
 
 // The parser takes a quotation mark as an opening one only straight after the separator.
@@ -21,7 +21,7 @@ const addBreaks = (lines, cell) => (cell.includes('\n') ? lines + cell.split('\n
 
 function findHeader(text, countKnown) {
   const guesses = SEPARATORS.flatMap((separator) =>
-    parse(text.slice(0, HEAD_LENGTH), separator, MOST_ROWS_ABOVE_HEADER + 1).data.map((cells, index) => ({
+    parse(text.slice(0, HEAD_LENGTH), separator, MAX_ROWS_ABOVE_HEADER + 1).data.map((cells, index) => ({
       separator,
       index,
       known: countKnown(cells),
@@ -37,10 +37,10 @@ function shapeFault(cells, { length }) {
   return cells.length === 1 && length > 1 ? `has one cell, but the header has ${length}` : undefined;
 }
 
-/** A table whose rows are { at, cells }, with a `fault` if misshapen. It reads little more than `mostRows`. */
-export function readCsv(text, { countKnown, mostRows }) {
+/** A table whose rows are { at, cells }, with a `fault` if misshapen. It reads little more than `maxRows`. */
+export function readCsv(text, { countKnown, maxRows }) {
   const header = findHeader(text, countKnown);
-  const { data, errors, meta } = parse(text, header.separator, header.index + mostRows + 3);
+  const { data, errors, meta } = parse(text, header.separator, header.index + maxRows + 3);
   const headers = data[header.index].map((cell) => cell.trim());
 
   const rows = [];

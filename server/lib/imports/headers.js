@@ -8,30 +8,32 @@ export const headerKey = (header) => fold(header).replaceAll(' ', '');
 // "Price (USD)" is a price. A unit that would change the reading, as in "Price (cents)", is left to be named.
 const HARMLESS_REMARK = /\((\$|usd|dollars|y\/n|yes\/no|1\s*[-–]\s*[45]|required|optional|wgs ?84)\)/i;
 
-/** Each column's place among the headers. A column's own name wins over its other names, and `named` over both. */
-export function placeColumns(headers, columns, named) {
+/** Each column's position among the headers. A column's own name wins over its other names, and `named` over both. */
+export function locateColumns(headers, columns, named) {
   const keys = headers.map((header) => headerKey(header.replace(HARMLESS_REMARK, '')));
-  const places = new Map();
-  const place = (name, at) =>
-    at >= 0 && !places.has(name) && ![...places.values()].includes(at) && places.set(name, at);
+  const positions = new Map();
+  const position = (name, at) =>
+    at >= 0 && !positions.has(name) && ![...positions.values()].includes(at) && positions.set(name, at);
 
   for (const [name, header] of Object.entries(named))
-    place(name, headers.map(headerKey).indexOf(headerKey(header)));
+    position(name, headers.map(headerKey).indexOf(headerKey(header)));
   for (const [name, { aliases = [] }] of Object.entries(columns)) {
     if (name in named) continue;
-    for (const alias of [name, ...aliases]) place(name, keys.indexOf(headerKey(alias)));
+    for (const alias of [name, ...aliases]) position(name, keys.indexOf(headerKey(alias)));
   }
-  return places;
+  return positions;
 }
 
 /** Refuses headers that lack a required or named column, or that give one column twice. */
-export function checkHeaders(headers, places, columns, named) {
+export function checkHeaders(headers, positions, columns, named) {
   const shown = headers.filter(Boolean).slice(0, 40).map(quoted).join(', ');
   for (const [name, { required }] of Object.entries(columns)) {
-    if (places.has(name)) {
-      const key = headerKey(headers[places.get(name)]);
+    if (positions.has(name)) {
+      const key = headerKey(headers[positions.get(name)]);
       if (headers.filter((header) => headerKey(header) === key).length > 1)
-        throw new OperatorError(`Two columns are headed ${quoted(headers[places.get(name)])}. Rename one.`);
+        throw new OperatorError(
+          `Two columns are headed ${quoted(headers[positions.get(name)])}. Rename one.`,
+        );
     } else if (name in named) {
       throw new OperatorError(`No column is headed ${quoted(named[name])}. The headers are ${shown}.`);
     } else if (required) {

@@ -1,6 +1,6 @@
 // One import: read the rows, work out what each changes, then write all of it or none in one transaction.
 //
-// A kind (see kinds/) has `columns`, `mostRows`, `save(tx, records)`, and `prepare(tx, rows)`, which gives
+// A kind (see kinds/) has `columns`, `maxRows`, `save(tx, records)`, and `prepare(tx, rows)`, which gives
 // the `stored` records by key and `toRecord(values)`. It may add `keyOf(record)`, `isSame(stored, record)`,
 // `merge(first, later)` for two rows with one key, `notes(changed, stored)` and `outsideCatalog`.
 import { isDeepStrictEqual } from 'node:util';

@@ -9,8 +9,8 @@ export function refuse(cause, field) {
   throw new Refusal(cause, field);
 }
 
-const LONGEST_QUOTE = 60;
+const MAX_QUOTE_LENGTH = 60;
 
 /** A cell as a message shows it: quoted, short, and with no control character to upset a terminal. */
 export const quoted = (text) =>
-  JSON.stringify(text.length > LONGEST_QUOTE ? `${text.slice(0, LONGEST_QUOTE)}…` : text);
+  JSON.stringify(text.length > MAX_QUOTE_LENGTH ? `${text.slice(0, MAX_QUOTE_LENGTH)}…` : text);

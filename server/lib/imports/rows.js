@@ -2,7 +2,7 @@
 import { OperatorError } from '../errors.js';
 import { readCsv } from './csv.js';
 import { readGeoJson } from './geojson.js';
-import { checkHeaders, placeColumns } from './headers.js';
+import { checkHeaders, locateColumns } from './headers.js';
 import { quoted, Refusal } from './refusal.js';
 
 // What exports write for "no value". A required cell is always taken at its word.
@@ -14,8 +14,8 @@ function readTable(text, kind, named) {
   const isJson = /^\s*\{/.test(text);
   if (isJson && kind.cellsOfGeometry) return readGeoJson(text, kind.cellsOfGeometry);
   if (isJson || kind.onlyGeoJson) throw new OperatorError(`This import takes ${isJson ? 'CSV' : 'GeoJSON'}.`);
-  const countKnown = (cells) => placeColumns(cells, kind.columns, named).size;
-  return readCsv(text, { countKnown, mostRows: kind.mostRows });
+  const countKnown = (cells) => locateColumns(cells, kind.columns, named).size;
+  return readCsv(text, { countKnown, maxRows: kind.maxRows });
 }
 
 function readCell(raw, { read, rule, required }, table) {
@@ -49,16 +49,16 @@ function columnReader(column, table) {
 export function readRows(text, kind, named) {
   const table = readTable(text, kind, named);
   const { unit, headers, passedOver } = table;
-  if (table.cutShort || table.rows.length > kind.mostRows)
+  if (table.cutShort || table.rows.length > kind.maxRows)
     throw new OperatorError(
-      `The file is over the limit of ${kind.mostRows.toLocaleString('en-US')} rows. Split it.`,
+      `The file is over the limit of ${kind.maxRows.toLocaleString('en-US')} rows. Split it.`,
     );
 
-  const places = placeColumns(headers, kind.columns, named);
-  checkHeaders(headers, places, kind.columns, named);
-  const readers = [...places].map(([field, place]) => ({
+  const positions = locateColumns(headers, kind.columns, named);
+  checkHeaders(headers, positions, kind.columns, named);
+  const readers = [...positions].map(([field, position]) => ({
     field,
-    place,
+    position,
     read: columnReader(kind.columns[field], table),
   }));
 
@@ -69,21 +69,21 @@ export function readRows(text, kind, named) {
     const problemsBefore = problems.length;
     if (fault) problems.push({ at, cause: fault });
     else
-      for (const { field, place, read } of readers) {
-        const value = read(cells[place]);
+      for (const { field, position, read } of readers) {
+        const value = read(cells[position]);
         if (value instanceof Refusal) problems.push({ at, field, cause: value.cause });
         else values[field] = value;
       }
     if (problems.length === problemsBefore) rows.push({ at, values });
   }
 
-  const used = new Set(places.values());
+  const used = new Set(positions.values());
   return {
     unit,
     rows,
     problems,
     passedOver,
-    headerOf: Object.fromEntries([...places].map(([field, place]) => [field, headers[place]])),
-    unused: [...new Set(headers.filter((header, place) => header && !used.has(place)))],
+    headerOf: Object.fromEntries([...positions].map(([field, position]) => [field, headers[position]])),
+    unused: [...new Set(headers.filter((header, position) => header && !used.has(position)))],
   };
 }

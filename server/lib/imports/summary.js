@@ -2,14 +2,14 @@
 import { groupBy } from '#core/collections.js';
 import { quoted } from './refusal.js';
 
-const MOST_LISTED = 20;
+const MAX_LISTED = 20;
 
 export const counted = (number, noun) =>
   `${number.toLocaleString('en-US')} ${noun}${number === 1 ? '' : 's'}`;
 
 export const listed = (items) =>
-  items.slice(0, MOST_LISTED).join(', ') +
-  (items.length > MOST_LISTED ? ` and ${items.length - MOST_LISTED} more` : '');
+  items.slice(0, MAX_LISTED).join(', ') +
+  (items.length > MAX_LISTED ? ` and ${items.length - MAX_LISTED} more` : '');
 
 /** One line for each problem, in the file's order. */
 export function describeProblems({ problems, unit, headerOf }) {

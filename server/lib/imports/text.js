@@ -1,15 +1,15 @@
 import { readFile, stat } from 'node:fs/promises';
 import { OperatorError } from '../errors.js';
 
-export const MOST_MEGABYTES = 50;
+export const MAX_MEGABYTES = 50;
 
 async function readBytes(file) {
   try {
-    if ((await stat(file)).size <= MOST_MEGABYTES * 1e6) return await readFile(file);
+    if ((await stat(file)).size <= MAX_MEGABYTES * 1e6) return await readFile(file);
   } catch (error) {
     throw new OperatorError(`Cannot read ${file}: ${error.message}`);
   }
-  throw new OperatorError(`${file} is over the limit of ${MOST_MEGABYTES} MB. Split it into smaller files.`);
+  throw new OperatorError(`${file} is over the limit of ${MAX_MEGABYTES} MB. Split it into smaller files.`);
 }
 
 /** A UTF-8 file's text, with `\n` for every kind of line ending. */

@@ -1,16 +1,13 @@
 // A booking's item is derived from the booking each time, and has its id, so the two can never disagree.
 import { byStart, itemOfBooking, itemOfPlan } from '#core/trip/itinerary.js';
 import { toIso } from '#core/valley/time.js';
-import { prepared } from '../../db/queries.js';
 import { listBookings, readOwnBooking } from '../bookings/read.js';
 import { ApiError, found, invalidInput } from '../errors.js';
-import { newId } from '../ids.js';
 
-export const MOST_PLANS = 500;
+export const MAX_PLANS = 500;
 
-const plansOf = prepared((db, userId) =>
-  db.selectFrom('personalPlans').selectAll().where('userId', '=', userId),
-);
+const plansOf = (db, userId) =>
+  db.selectFrom('personalPlans').selectAll().where('userId', '=', userId).execute();
 
 /** A person's bookings and personal plans, earliest first. */
 export async function listItinerary(context, userId) {
@@ -19,15 +16,19 @@ export async function listItinerary(context, userId) {
 }
 
 export async function addPlan({ db }, userId, fields) {
-  if ((await plansOf(db, userId)).length >= MOST_PLANS) {
+  if ((await plansOf(db, userId)).filter(({ id }) => id !== fields.id).length >= MAX_PLANS) {
     throw new ApiError(
       409,
       'too_many_plans',
-      `An itinerary holds ${MOST_PLANS} personal plans. Remove an old one first.`,
+      `An itinerary holds ${MAX_PLANS} personal plans. Remove an old one first.`,
     );
   }
-  const plan = { id: newId(), userId, ...fields };
-  await db.insertInto('personalPlans').values(plan).execute();
+  const plan = { userId, ...fields };
+  await db
+    .insertInto('personalPlans')
+    .values(plan)
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(plan))
+    .execute();
   return itemOfPlan(plan);
 }
 

@@ -6,7 +6,7 @@ import addressparser from 'nodemailer/lib/addressparser';
 import { ApiError } from '../errors.js';
 import { newId } from '../ids.js';
 
-// Well inside the app's 15 s, so that the traveller hears why.
+// Well inside the app's 15 s, so that the traveler hears why.
 const SMTP_TIMEOUTS = { connectionTimeout: 5000, greetingTimeout: 5000, socketTimeout: 10_000 };
 
 function outbox({ dataDir }, announce) {

@@ -1,9 +1,9 @@
-// What a provider is told of a booking: enough to receive the party, and nothing else about the traveller.
+// What a provider is told of a booking: enough to receive the party, and nothing else about the traveler.
 import { factLines, paragraphs, subjectOf, timeFacts } from './wording.js';
 
 const NEWS = {
   confirmed: ['New booking', 'is confirmed'],
-  cancelled: ['Booking cancelled', 'is cancelled'],
+  cancelled: ['Booking canceled', 'is canceled'],
 };
 
 /** `traveller` is undefined once their account is deleted. */

@@ -1,4 +1,4 @@
-// What a traveller is told of a booking and its money.
+// What a traveler is told of a booking and its money.
 import { isCancelled, isConfirmed } from '#core/booking/states.js';
 import { calendarFile, calendarMethod, eventsOf } from '#core/trip/calendar.js';
 import { itemOfBooking } from '#core/trip/itinerary.js';
@@ -73,8 +73,8 @@ const NEWS = {
     staffNote: booking.staffNote,
   }),
   cancelled: ({ booking, facts, isPaying }) => ({
-    news: 'Cancelled',
-    opening: `${booking.cancelledBy === 'staff' ? 'We had to cancel' : 'You cancelled'} your ${facts.wasRequest ? 'request' : 'booking'}. ${moneyOnCancel(booking, isPaying)}`,
+    news: 'Canceled',
+    opening: `${booking.cancelledBy === 'staff' ? 'We had to cancel' : 'You canceled'} your ${facts.wasRequest ? 'request' : 'booking'}. ${moneyOnCancel(booking, isPaying)}`,
     staffNote: booking.staffNote,
     hasCalendar: facts.wasConfirmed,
   }),

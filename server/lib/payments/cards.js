@@ -2,9 +2,8 @@
 import { UNPAID_STATUSES } from '#core/booking/states.js';
 import { toIso } from '#core/valley/time.js';
 import { ApiError, found, signedOut } from '../errors.js';
-import { newId } from '../ids.js';
 
-const MOST_CARDS = 20;
+const MAX_CARDS = 20;
 const FORGOTTEN_PER_RUN = 20;
 const SHOWN = ['id', 'brand', 'last4', 'expMonth', 'expYear', 'createdAt'];
 
@@ -15,8 +14,8 @@ export const returnUrlOf = ({ publicUrl }, returnPath = `/api${RETURN_TO_APP}`) 
 
 const cardsOf = (db, userId) => db.selectFrom('paymentMethods').where('userId', '=', userId);
 
-/** Waits for the processor, and words its failure for the traveller. */
-async function answerOf({ log }, call) {
+/** Waits for the processor, and words its failure for the traveler. */
+async function fromProcessor({ log }, call) {
   try {
     return await call;
   } catch (error) {
@@ -30,7 +29,7 @@ async function customerFor(context, user) {
   const { db, processor } = context;
   const known = db.selectFrom('processorCustomers').select('ref').where('userId', '=', user.id);
   if (!(await known.executeTakeFirst())) {
-    const ref = await answerOf(context, processor.addCustomer(user.email));
+    const ref = await fromProcessor(context, processor.addCustomer(user.email));
     const remember = (userId) =>
       db
         .insertInto('processorCustomers')
@@ -61,14 +60,15 @@ export const findCard = (db, userId, id) =>
   cardsOf(db, userId).selectAll().where('id', '=', id).executeTakeFirst();
 
 async function insistOnRoom(context, user) {
-  if ((await listCards(context, user.id)).length < MOST_CARDS) return;
-  throw new ApiError(409, 'too_many_cards', `You can keep ${MOST_CARDS} cards. Remove one first.`);
+  if ((await listCards(context, user.id)).length < MAX_CARDS) return;
+  throw new ApiError(409, 'too_many_cards', `You can keep ${MAX_CARDS} cards. Remove one first.`);
 }
 
 export async function startCardSetup(context, user, returnPath) {
   await insistOnRoom(context, user);
   const returnUrl = returnUrlOf(context, returnPath);
-  const start = (customer) => answerOf(context, context.processor.startCardSetup({ customer, returnUrl }));
+  const start = (customer) =>
+    fromProcessor(context, context.processor.startCardSetup({ customer, returnUrl }));
   const customer = await customerFor(context, user);
   const setup = await start(customer);
   if (setup) return setup;
@@ -77,17 +77,20 @@ export async function startCardSetup(context, user, returnPath) {
 }
 
 /** Saves the card from a finished setup, or a demo card. Saving one setup twice gives the same card. */
-export async function saveCard(context, user, source) {
+export async function saveCard(context, user, id, source) {
   const { db, now, processor } = context;
   await insistOnRoom(context, user);
   const customer = await customerFor(context, user);
-  const card = await answerOf(context, processor.collectCard({ customer, ...source }));
+  const card = await fromProcessor(context, processor.collectCard({ customer, ...source }));
   await db
     .insertInto('paymentMethods')
-    .values({ ...card, id: newId(), userId: user.id, createdAt: toIso(now()) })
-    .onConflict((conflict) => conflict.column('ref').doNothing())
+    .values({ ...card, id, userId: user.id, createdAt: toIso(now()) })
+    .onConflict((conflict) => conflict.doNothing())
     .execute();
-  return cardsOf(db, user.id).select(SHOWN).where('ref', '=', card.ref).executeTakeFirstOrThrow();
+  return cardsOf(db, user.id)
+    .select(SHOWN)
+    .where((eb) => eb.or({ id, ref: card.ref }))
+    .executeTakeFirstOrThrow();
 }
 
 export async function removeCard(context, userId, id) {
@@ -102,7 +105,7 @@ export async function removeCard(context, userId, id) {
   if (waiting) {
     throw new ApiError(409, 'card_in_use', `This card is to pay for ${waiting.title}. Cancel that first.`);
   }
-  await answerOf(context, processor.removeCard(card.ref));
+  await fromProcessor(context, processor.removeCard(card.ref));
   await db.deleteFrom('paymentMethods').where('id', '=', id).execute();
 }
 

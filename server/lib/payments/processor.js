@@ -1,7 +1,7 @@
 // The card processor: Stripe, or the demo's stand-in. Each `ref` is the processor's own id for a thing.
 // A call that throws has an unknown outcome, so every one may be repeated.
 //
-//   patience                                      ms after which work that was begun is taken over
+//   leaseMs                                      ms after which work that was begun is taken over
 //   addCustomer(email) -> ref                     removeCustomer(ref)
 //   startCardSetup({ customer, returnUrl })       -> { setupId, url }, or nothing if the customer is gone
 //   collectCard({ customer, setupId, demoCard })  -> { ref, brand, last4, expMonth, expYear }
@@ -14,7 +14,7 @@
 //   refundPayment(ref, amount, key)               -> one of those
 //
 // An outcome is { paid: true }, { refusal } or, only with a returnUrl, { authenticationUrl }: the page on which
-// the traveller's bank asks them to approve the payment.
+// the traveler's bank asks them to approve the payment.
 // A refusal is 'payment_refused', 'authentication_required', or 'payment_unavailable' when the card is
 // not at fault.
 import { demoProcessor } from './demoProcessor.js';

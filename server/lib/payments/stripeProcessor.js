@@ -62,7 +62,7 @@ export function stripeProcessor({ stripeSecretKey, stripeApiUrl, stripeTimeoutMs
   }
 
   return {
-    patience: stripeTimeoutMs * PATIENCE_IN_TIMEOUTS,
+    leaseMs: stripeTimeoutMs * PATIENCE_IN_TIMEOUTS,
     addCustomer: async (email) => (await stripe.customers.create({ email })).id,
     removeCustomer: (ref) => stripe.customers.del(ref).catch(unlessMissing),
 

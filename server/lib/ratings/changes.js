@@ -1,5 +1,5 @@
 // Which wines' ratings have changed, so that each server rereads only those.
-import { insertAll, prepared, takeOffered } from '../../db/queries.js';
+import { insertAll, takeOffered } from '../../db/queries.js';
 
 /** Writers take turns on this one row, so versions become visible in order and a reader skips none. */
 export async function nextVersion(tx) {
@@ -20,6 +20,5 @@ export const markChanged = (tx, version, wineIds) =>
       insert.onConflict((conflict) => conflict.column('wineId').doUpdateSet(takeOffered(['version']))),
   );
 
-export const changesSince = prepared((db, version) =>
-  db.selectFrom('ratingChanges').selectAll().where('version', '>', version),
-);
+export const changesSince = (db, version) =>
+  db.selectFrom('ratingChanges').selectAll().where('version', '>', version).execute();

@@ -5,25 +5,25 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { Worker } from 'node:worker_threads';
 import { chunks, groupBy } from '#core/collections.js';
 import { learnLinks } from '#core/recommend/learn.js';
-import { emptyBallots } from './ballots.js';
+import { createVoteCache } from './voteCache.js';
 import { changesSince } from './changes.js';
 import { readVotes } from './votes.js';
 
 const LEARNER = new URL('learner.js', import.meta.url);
 const WINES_PER_READ = 25;
 // Learning from this few takes less time than starting a thread.
-const MOST_VOTES_IN_PLACE = 500;
+const MAX_VOTES_WITHOUT_WORKER = 500;
 
 async function learn({ wineIds, votes }) {
   const [links] =
-    votes.stars.length <= MOST_VOTES_IN_PLACE
+    votes.stars.length <= MAX_VOTES_WITHOUT_WORKER
       ? [learnLinks(votes)]
       : await once(new Worker(LEARNER, { workerData: votes, execArgv: [] }), 'message');
-  return { ...links, wineIds, numberOf: new Map(wineIds.map((id, number) => [id, number])) };
+  return { ...links, wineIds, indexOf: new Map(wineIds.map((id, index) => [id, index])) };
 }
 
 export async function openCrowd({ db }) {
-  const ballots = emptyBallots();
+  const voteCache = createVoteCache();
   let learnedVersion = 0;
   let queue = Promise.resolve();
 
@@ -35,11 +35,11 @@ export async function openCrowd({ db }) {
       WINES_PER_READ,
     )) {
       const votesByWine = groupBy(await readVotes(db, wineIds), (vote) => vote.wineId);
-      for (const wineId of wineIds) ballots.replace(wineId, votesByWine.get(wineId) ?? []);
-      // SQLite answers without yielding, so waiting requests are let in here.
+      for (const wineId of wineIds) voteCache.replace(wineId, votesByWine.get(wineId) ?? []);
+      // SQLite is synchronous, so this yields to waiting requests.
       await nextTurn();
     }
-    crowd.current = { links: await learn(ballots.table()), tallies: ballots.tallies() };
+    crowd.current = { links: await learn(voteCache.table()), tallies: voteCache.tallies() };
     learnedVersion = changes.reduce((latest, { version }) => Math.max(latest, version), learnedVersion);
   }
 

@@ -1,4 +1,4 @@
-import { affinityOf, alsoLoved, packAffinity } from '#core/recommend/affinity.js';
+import { affinityOf, alsoLoved, leadsOf } from '#core/recommend/affinity.js';
 import { forYou, ROW_LENGTH } from '#core/recommend/forYou.js';
 import { createMatcher } from '#core/taste/matcher.js';
 
@@ -11,8 +11,8 @@ const NO_MATCH = { score: null, band: null, reason: null };
 /** The contract's three rows for a taster, who is { profile, ratings }. */
 export function recommend(catalog, { links, tallies }, taster) {
   const matcher = createMatcher(catalog, taster);
-  const affinity = affinityOf(catalog, links, taster.ratings);
-  const { wines, wineries } = forYou(catalog, { matcher, tallies, affinity });
+  const leads = leadsOf(catalog, links, taster.ratings);
+  const { wines, wineries } = forYou(catalog, { matcher, tallies, affinity: affinityOf(leads) });
 
   const wineEntry = (wine, becauseOf) => {
     const { id, wineryId, producer, name, vintage, varietal, style } = wine;
@@ -27,18 +27,16 @@ export function recommend(catalog, { links, tallies }, taster) {
     personalized: matcher.personalized,
     wines: wines.map((wine) => wineEntry(wine)),
     wineries: wineries.map(wineryEntry),
-    alsoLoved: alsoLoved(catalog, affinity, ROW_LENGTH).map(({ wine, becauseOf }) =>
-      wineEntry(wine, becauseOf.id),
-    ),
+    alsoLoved: alsoLoved(leads, ROW_LENGTH).map(({ wine, becauseOf }) => wineEntry(wine, becauseOf.id)),
   };
 }
 
 /** One person's share of what was learned, with which their device ranks as the server would. */
 export function learnedFor(catalog, { links }, ratings) {
-  const affinity = affinityOf(catalog, links, ratings);
+  const leads = leadsOf(catalog, links, ratings);
   return {
-    affinity: packAffinity(catalog, affinity, KEPT_AFFINITIES),
-    alsoLoved: alsoLoved(catalog, affinity, KEPT_ALSO_LOVED).map(({ wine, becauseOf }) => ({
+    affinity: [...affinityOf(leads.slice(0, KEPT_AFFINITIES))],
+    alsoLoved: alsoLoved(leads, KEPT_ALSO_LOVED).map(({ wine, becauseOf }) => ({
       id: wine.id,
       becauseOf: becauseOf.id,
     })),

@@ -4,23 +4,22 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { LRUCache } from 'lru-cache';
 import { hasSeats, slotsOfDay } from '#core/booking/capacity.js';
 import { isWithinHorizon, parseSlotId, SAME_DAY_NOTICE } from '#core/booking/schedule.js';
-import { groupBy, oncePer } from '#core/collections.js';
+import { groupBy, memoize } from '#core/collections.js';
 import { compareText } from '#core/text.js';
 import { toIso, valleyDate } from '#core/valley/time.js';
-import { prepared } from '../../db/queries.js';
 import { boundsOf, publicSlot, storedSlotOf } from './slots.js';
 
-const MOST_SLOTS_KEPT = 500_000;
-const MOST_DAYS_KEPT = 31;
+const MAX_SLOTS_KEPT = 500_000;
+const MAX_DAYS_KEPT = 31;
 const NO_SLOTS = Object.freeze([]);
 
-const storedBetween = prepared((db, from, until) =>
+const storedBetween = (db, from, until) =>
   db
     .selectFrom('slots')
     .select(['id', 'booked', 'closed', 'dayStarts'])
     .where('start', '>=', from)
-    .where('start', '<', until),
-);
+    .where('start', '<', until)
+    .execute();
 
 const byStart = (a, b) => compareText(a.start, b.start);
 const isTasting = (offering) => offering?.providerType === 'winery';
@@ -30,11 +29,11 @@ const freeSlotsOf = (offering, date, rows) =>
     .filter((slot) => hasSeats(slot))
     .map(publicSlot);
 
-const daysOf = oncePer(
+const daysOf = memoize(
   (catalog) =>
     new LRUCache({
-      max: MOST_DAYS_KEPT,
-      maxSize: MOST_SLOTS_KEPT,
+      max: MAX_DAYS_KEPT,
+      maxSize: MAX_SLOTS_KEPT,
       sizeCalculation: ({ unbooked }) => unbooked.length + 1,
       memoMethod(date) {
         const offerings = catalog.offerings.filter(isTasting);
@@ -73,7 +72,7 @@ async function refreshSoon(db, catalog, day, date) {
 
 /**
  * The free slots still to come on `date`, or with `sameDay` those at least an hour away today, earliest first.
- * While nothing changes it is the same list, so what is derived from it can be kept with `oncePer`.
+ * While nothing changes it is the same list, so what is derived from it can be kept with `memoize`.
  */
 export async function freeSlots({ db, now }, catalog, { sameDay, date = valleyDate(now()) }) {
   if (!isWithinHorizon(date, now()) || (sameDay && date !== valleyDate(now()))) return NO_SLOTS;

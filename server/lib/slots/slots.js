@@ -5,20 +5,19 @@ import { isOnSale, isStay } from '#core/booking/terms.js';
 import { groupBy } from '#core/collections.js';
 import { compareText } from '#core/text.js';
 import { addDays, datesFrom, toIso, valleyInstant } from '#core/valley/time.js';
-import { prepared } from '../../db/queries.js';
 import { OFFERINGS, PROVIDERS, readOfferingsOf, readRecord } from '../catalog/records.js';
 import { found } from '../errors.js';
 
 export const DAYS_AHEAD = 14;
 
-const storedBetween = prepared((db, offeringId, from, until) =>
+const storedBetween = (db, offeringId, from, until) =>
   db
     .selectFrom('slots')
     .selectAll()
     .where('offeringId', '=', offeringId)
     .where('start', '>=', from)
-    .where('start', '<', until),
-);
+    .where('start', '<', until)
+    .execute();
 
 export const storedSlotOf = (row) => ({ ...row, dayStarts: JSON.parse(row.dayStarts) });
 
@@ -66,7 +65,7 @@ export const publicSlot = ({ id, offeringId, start, capacity, booked }) => ({
   booked,
 });
 
-/** The slots that travellers see over `days` valley dates from `date`, full ones included. */
+/** The slots that travelers see over `days` valley dates from `date`, full ones included. */
 export async function listSlots({ db, now }, offering, { date, days }) {
   const dates = datesFrom(date, days).filter((day) => isWithinHorizon(day, now()));
   // A hotel's former check-in time is no choice of its own, so it is not shown as a full one.

@@ -1,33 +1,49 @@
 import { BLANK_PROFILE } from '#core/taste/palate.js';
+import { isEmptyProfile } from '#core/taste/score.js';
 import { toIso } from '#core/valley/time.js';
-import { prepared } from '../../db/queries.js';
 
-const profileRows = prepared((db, userId) =>
-  db.selectFrom('tasteProfiles').selectAll().where('userId', '=', userId),
-);
+const fromRow = (row) => ({ ...row, styles: JSON.parse(row.styles), byStyle: JSON.parse(row.byStyle) });
 
-const profileOf = (row) => ({ ...row, styles: JSON.parse(row.styles), byStyle: JSON.parse(row.byStyle) });
-
-const columnsOf = ({ styles, byStyle, ...levels }) => ({
-  ...levels,
-  ...(styles && { styles: JSON.stringify([...new Set(styles)]) }),
-  ...(byStyle && { byStyle: JSON.stringify(byStyle) }),
+const toRow = ({ styles, byStyle, ...fields }) => ({
+  ...fields,
+  styles: JSON.stringify([...new Set(styles)]),
+  byStyle: JSON.stringify(
+    Object.fromEntries(Object.entries(byStyle).filter(([, own]) => !isEmptyProfile(own))),
+  ),
 });
 
 /** A person's taste profile, or null before they have saved one. */
 export async function readProfile(db, userId) {
-  const [row] = await profileRows(db, userId);
-  return row ? profileOf(row) : null;
+  const row = await db
+    .selectFrom('tasteProfiles')
+    .selectAll()
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+  return row ? fromRow(row) : null;
 }
 
-/** Writes the given fields and no others, so that edits from two devices both stand. */
-export async function saveProfile({ db, now }, userId, fields) {
-  const changes = { ...columnsOf(fields), updatedAt: toIso(now()) };
-  const row = await db
-    .insertInto('tasteProfiles')
-    .values({ ...columnsOf(BLANK_PROFILE), ...changes, userId })
-    .onConflict((conflict) => conflict.column('userId').doUpdateSet(changes))
-    .returningAll()
-    .executeTakeFirstOrThrow();
-  return profileOf(row);
-}
+const changeProfile = ({ db, now }, userId, change) =>
+  db.transaction().execute(async (tx) => {
+    const updatedAt = toIso(now());
+    // Writing the row locks it, so an edit from another device waits for this one.
+    const stored = await tx
+      .insertInto('tasteProfiles')
+      .values({ ...toRow(BLANK_PROFILE), userId, updatedAt })
+      .onConflict((conflict) => conflict.column('userId').doUpdateSet({ updatedAt }))
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    const row = { ...stored, ...toRow(change(fromRow(stored))) };
+    await tx.updateTable('tasteProfiles').set(row).where('userId', '=', userId).execute();
+    return fromRow(row);
+  });
+
+export const saveProfile = (context, userId, profile) =>
+  changeProfile(context, userId, () => ({ ...BLANK_PROFILE, ...profile }));
+
+/** Changes the given fields, and within `byStyle` the given styles. A style with no levels loses its own sliders. */
+export const editProfile = (context, userId, changes) =>
+  changeProfile(context, userId, (stored) => ({
+    ...stored,
+    ...changes,
+    byStyle: { ...stored.byStyle, ...changes.byStyle },
+  }));

@@ -1,31 +1,27 @@
-import { likedWines, tastingsOf } from '#core/taste/palate.js';
+import { likedWines, ratedWinesOf } from '#core/taste/palate.js';
 import { suggestChanges } from '#core/taste/suggestions.js';
-import { insertAll, prepared, takeOffered } from '../../db/queries.js';
+import { insertAll, takeOffered } from '../../db/queries.js';
 import { listRatings } from '../ratings/ratings.js';
 import { readProfile } from './profiles.js';
 
-const dismissalRows = prepared((db, userId) =>
-  db.selectFrom('tasteDismissals').select(['attribute', 'wineIds']).where('userId', '=', userId),
-);
-
-const readTastings = async ({ db, catalog }, userId) =>
-  tastingsOf(catalog.current, await listRatings(db, userId));
+const readRatedWines = async ({ db, catalog }, userId) =>
+  ratedWinesOf(catalog.current, await listRatings(db, userId));
 
 export async function readSuggestions(context, userId) {
-  const [profile, tastings, dismissals] = await Promise.all([
+  const [profile, rated, dismissals] = await Promise.all([
     readProfile(context.db, userId),
-    readTastings(context, userId),
-    dismissalRows(context.db, userId),
+    readRatedWines(context, userId),
+    context.db.selectFrom('tasteDismissals').selectAll().where('userId', '=', userId).execute(),
   ]);
   const dismissed = Object.fromEntries(
     dismissals.map(({ attribute, wineIds }) => [attribute, JSON.parse(wineIds)]),
   );
-  return suggestChanges({ profile, tastings, dismissed });
+  return suggestChanges({ profile, rated, dismissed });
 }
 
 /** Notes the wines that were liked at the time, so that only later ones count as new evidence. */
 export async function dismissSuggestions(context, userId, attributes) {
-  const wineIds = JSON.stringify(likedWines(await readTastings(context, userId)).map(({ id }) => id));
+  const wineIds = JSON.stringify(likedWines(await readRatedWines(context, userId)).map(({ id }) => id));
   const rows = [...new Set(attributes)].map((attribute) => ({ userId, attribute, wineIds }));
   await insertAll(context.db, 'tasteDismissals', rows, (insert) =>
     insert.onConflict((conflict) =>

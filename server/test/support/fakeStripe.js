@@ -88,15 +88,15 @@ export async function startFakeStripe() {
   app.get('/v1/payment_intents/:id', (req, res) => res.json(fake.intents.get(req.params.id)));
   app.post('/v1/payment_intents/:id/confirm', (req, res) => {
     const intent = fake.intents.get(req.params.id);
-    const behaviour = take('confirm');
+    const behavior = take('confirm');
     if (intent.status !== 'requires_confirmation') return unexpected(res);
     if (isDetached(intent)) return detached(res);
-    if (behaviour === 'error') return refuse(res, 500, 'api_error');
+    if (behavior === 'error') return refuse(res, 500, 'api_error');
     const { off_session: isAway, return_url: returnUrl } = req.body;
     const mustAsk = authenticating.has(intent.payment_method);
     intent.off_session = Boolean(isAway);
-    if (behaviour === 'decline' || (mustAsk && isAway)) {
-      const code = behaviour === 'decline' ? 'card_declined' : 'authentication_required';
+    if (behavior === 'decline' || (mustAsk && isAway)) {
+      const code = behavior === 'decline' ? 'card_declined' : 'authentication_required';
       fail(intent, 'card_error', code);
       return refuse(res, 402, 'card_error', code);
     }
@@ -108,7 +108,7 @@ export async function startFakeStripe() {
         ? { type: 'redirect_to_url', redirect_to_url: redirect }
         : { type: 'use_stripe_sdk' };
     }
-    return behaviour === 'hang' ? undefined : res.json(intent);
+    return behavior === 'hang' ? undefined : res.json(intent);
   });
   app.get('/bank/:id', (req, res) => {
     const intent = fake.intents.get(req.params.id);

@@ -38,6 +38,13 @@ async function browse({ me }, round) {
   const personal = ['/taste-profile', '/taste-profile/suggestions', '/recommendations', '/crowd/mine'];
   for (const path of [...personal, '/ratings', `/wines/${wines[0].id}`]) await me.get(path);
   await me.post('/taste-profile/dismissals', { attributes: ['oak'] });
+  await me.patch(`/ratings/${wines[0].id}`, { note: 'Lovelier' });
+  await me.put(`/saved-wineries/${winery.id}`);
+  const { companion } = await me.post('/companions', { name: 'Companion', profile: PALATE });
+  await me.patch(`/companions/${companion.id}`, { coming: false });
+  for (const path of ['/saved-wineries', '/companions']) await me.get(path);
+  await me.delete(`/companions/${companion.id}`);
+  await me.delete(`/saved-wineries/${winery.id}`);
   await me.delete(`/ratings/${wines[0].id}`);
 }
 

@@ -10,7 +10,7 @@ export async function importerFor(t, options) {
   const server = await serverFor(t, options);
   const file = join(server.dataDir, 'import');
 
-  /** Gives the counts, the problems and summary as printed, and the catalog that travellers then see. */
+  /** Gives the counts, the problems and summary as printed, and the catalog that travelers then see. */
   async function load(kind, content, settings) {
     writeFileSync(file, content);
     const report = await importFile(server.db, KINDS[kind], file, { now: server.clock.now(), ...settings });

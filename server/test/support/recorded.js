@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 
-async function answerTo(url, token) {
+async function responseTo(url, token) {
   const response = await fetch(url, { headers: { authorization: `Bearer ${token}` } });
   if (!response.ok) throw new Error(`${url} answered ${response.status}`);
   if (response.headers.get('content-type').includes('json')) return response.json();
@@ -12,7 +12,7 @@ export async function readBack(url, tokens, paths) {
   const answers = {};
   for (const [person, theirs] of Object.entries(paths)) {
     answers[person] = {};
-    for (const path of theirs) answers[person][path] = await answerTo(`${url}/api${path}`, tokens[person]);
+    for (const path of theirs) answers[person][path] = await responseTo(`${url}/api${path}`, tokens[person]);
   }
   return answers;
 }

@@ -89,7 +89,7 @@ export async function startTestServer({
         .findLast((line) => line.startsWith(`Mail to ${email}:`) && CODE_IN_SUBJECT.test(line))
         ?.match(CODE_IN_SUBJECT)[1],
     /** An API client for a new or existing account, with its `user` and `token`. */
-    async signIn({ email = `${newId()}@example.com`, displayName = 'Traveller', ...fields } = {}) {
+    async signIn({ email = `${newId()}@example.com`, displayName = 'Traveler', ...fields } = {}) {
       const user = await ensureUser(context, { email, displayName, birthDate: '1990-01-01', ...fields });
       const { token } = await openSession(context, user);
       return { ...apiClient(url, token), user, token };

@@ -132,8 +132,8 @@ const offerings = [
       clothingGuidance: 'Wear layers, a hat and flat closed shoes.',
       safetySheet: Array.from(
         { length: 12 },
-        (_, at) =>
-          `Rule ${at + 1}. Follow the pilot at all times, hold the handles inside the basket, and bend your knees for landing.`,
+        (_, index) =>
+          `Rule ${index + 1}. Follow the pilot at all times, hold the handles inside the basket, and bend your knees for landing.`,
       ).join('\n\n'),
     },
   }),

@@ -3,7 +3,7 @@
 import assert from 'node:assert/strict';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { dateOfSlot, parseSlotId } from '#core/booking/schedule.js';
-import { isCalledOff, isStanding, STATUS } from '#core/booking/states.js';
+import { isCalledOff, isActive, STATUS } from '#core/booking/states.js';
 import { groupBy, sum } from '#core/collections.js';
 import { seededRandom } from '#core/random.js';
 import { addDays, datesFrom, toIso, valleyDate } from '#core/valley/time.js';
@@ -84,7 +84,7 @@ async function checkBooks(db, stripe, acknowledged) {
   const counted = (await all(db, 'slots'))
     .filter(({ booked }) => booked)
     .map((slot) => ({ day: `${slot.offeringId} ${dateOfSlot(slot)}`, seats: slot.booked }));
-  assert.deepEqual(seatsByDay(counted), seatsByDay(bookings.filter(isStanding).flatMap(sharesOf)));
+  assert.deepEqual(seatsByDay(counted), seatsByDay(bookings.filter(isActive).flatMap(sharesOf)));
   const total = (records, status) =>
     sum(records.filter((record) => record.status === status).map(({ amount }) => amount));
   assert.equal(

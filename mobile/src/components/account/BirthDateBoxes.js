@@ -36,17 +36,17 @@ export function BirthDateBoxes({ value, onChange, wrong, onSubmit }) {
         {t('birthDate')}
       </Text>
       <Row>
-        {BOXES.map((box, at) => (
+        {BOXES.map((box, index) => (
           <Field
             key={box.part}
-            ref={(input) => void (inputs.current[at] = input)}
+            ref={(input) => void (inputs.current[index] = input)}
             label={t(box.part)}
             hideLabel
             placeholder={t(`${box.part}Mask`)}
             inputMode="numeric"
             maxLength={box.digits}
             value={parts[box.part]}
-            onChangeText={type(box, at)}
+            onChangeText={type(box, index)}
             onSubmitEditing={onSubmit}
             style={{ flex: box.flex }}
             inputStyle={styles.digits}

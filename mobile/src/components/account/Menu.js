@@ -10,12 +10,12 @@ export function Menu({ title, rows }) {
         {title}
       </Text>
       <Card flush>
-        {rows.map((row, at) => (
+        {rows.map((row, index) => (
           <Tap
             key={row.title}
-            sink={0.985}
+            pressedScale={0.985}
             onPress={row.onPress}
-            style={[styles.row, at > 0 && styles.divided]}
+            style={[styles.row, index > 0 && styles.divided]}
           >
             <IconTile icon={row.icon} />
             <Stack grow gap="none">

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { RADIUS } from '../../theme';
-import { PlaceArt } from '../catalog/PlaceArt';
+import { ProviderArt } from '../catalog/ProviderArt';
 import { Screen, Stack, Text } from '../ui';
 
 const VALLEY = { id: 'welcome', type: 'balloon' };
@@ -19,7 +19,7 @@ export function SignInPage({ title, message, illustrated, footer, children }) {
       <Stack gap="xl" style={styles.column}>
         {illustrated && (
           <View style={styles.picture}>
-            <PlaceArt provider={VALLEY} />
+            <ProviderArt provider={VALLEY} />
           </View>
         )}
         <Stack gap="sm">

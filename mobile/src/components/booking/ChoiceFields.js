@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { HORIZON_DAYS, seatsLeft } from '#core/booking/schedule.js';
-import { isStay, MOST_NIGHTS } from '#core/booking/terms.js';
+import { isStay, MAX_NIGHTS } from '#core/booking/terms.js';
 import { overlapsOf } from '#core/trip/itinerary.js';
 import { itemIfBooked, plannedOn } from '#core/trip/planning.js';
 import { addDays, valleyDate } from '#core/valley/time.js';
@@ -101,7 +101,7 @@ export function ChoiceFields({ choice }) {
         <Stepper
           label={t('party')}
           hint={t('upTo', { count: maxParty })}
-          most={maxParty}
+          max={maxParty}
           value={choice.partySize}
           onChange={(partySize) => change({ partySize })}
         />
@@ -111,7 +111,7 @@ export function ChoiceFields({ choice }) {
         {nights && (
           <Stepper
             label={t('nights')}
-            most={MOST_NIGHTS}
+            max={MAX_NIGHTS}
             value={nights}
             onChange={(count) => change({ nights: count })}
           />

@@ -21,7 +21,7 @@ export function RefundTerms({ offering, start, now }) {
   );
 }
 
-/** What the traveller agrees to: when it is, the total, and when that is charged. */
+/** What the traveler agrees to: when it is, the total, and when that is charged. */
 export function Terms({ choice }) {
   const { t } = useTranslation('booking');
   const { offering, slot, nights, total } = choice;

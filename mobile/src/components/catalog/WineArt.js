@@ -1,19 +1,19 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G, Path, Rect, Text as SvgText } from 'react-native-svg';
-import { TYPE, useTheme, WINE_COLOURS } from '../../theme';
+import { TYPE, useTheme, WINE_COLORS } from '../../theme';
 import { bottleOf } from './bottle';
 
 /** Fills its parent with a bottle on a table. `large` pours a glass beside it and prints the vintage. */
 export const WineArt = memo(function WineArt({ wine, large }) {
   const { dark } = useTheme();
   const { outline, glass, capsule, emblem, paper, ink, stemware } = bottleOf(wine);
-  const colour = WINE_COLOURS[wine.style];
+  const color = WINE_COLORS[wine.style];
   const edge = dark ? '#FFFFFF59' : '#1E191340';
   const printed = large && wine.vintage;
   return (
-    <View aria-hidden style={[styles.wall, { backgroundColor: colour + (dark ? '40' : '24') }]}>
-      <View style={[styles.table, { backgroundColor: colour + (dark ? '30' : '24') }]} />
+    <View aria-hidden style={[styles.wall, { backgroundColor: color + (dark ? '40' : '24') }]}>
+      <View style={[styles.table, { backgroundColor: color + (dark ? '30' : '24') }]} />
       <Svg width="100%" height="100%" viewBox={large ? '0 -10 100 110' : '0 0 100 100'} style={styles.art}>
         <Circle cx={50} cy={48} r={35} fill="#FFFFFF" opacity={dark ? 0.1 : 0.55} />
         <G transform={large ? 'translate(-10 0)' : undefined}>
@@ -56,7 +56,7 @@ export const WineArt = memo(function WineArt({ wine, large }) {
               strokeWidth={0.6}
               strokeLinejoin="round"
             />
-            <Path d={stemware.wine} fill={colour} />
+            <Path d={stemware.wine} fill={color} />
           </G>
         )}
       </Svg>

@@ -1,4 +1,4 @@
-// The shapes and colours of a drawn bottle, on a 100-point square. It stands at x = 50, from y = 7 to y = 92.
+// The shapes and colors of a drawn bottle, on a 100-point square. It stands at x = 50, from y = 7 to y = 92.
 import { seededRandom } from '#core/random.js';
 
 const BORDEAUX = 'M46.4 8h7.2v20c0 5 7.4 5.5 7.4 14v47q0 3-3 3H42q-3 0-3-3V42c0-8.5 7.4-9 7.4-14Z';
@@ -11,7 +11,7 @@ const BURGUNDIANS = ['Pinot Noir', 'Chardonnay', 'Syrah', 'Grenache', 'Viognier'
 const GERMANS = ['Riesling', 'Gewürztraminer', 'Pinot Gris', 'Muscat'];
 
 const GLASS = { red: '#3D1220', white: '#B9B257', rosé: '#EE9F96', sparkling: '#2F452E', dessert: '#C07A22' };
-// A house's foil, label paper and label ink.
+// A producer's foil, label paper and label ink.
 const LIVERIES = [
   ['#8C1D40', '#FBF4E4', '#8C1D40'],
   ['#C8A04A', '#FFFDF8', '#2A2118'],
@@ -46,7 +46,7 @@ function outlineOf({ style, varietal }) {
   return GERMANS.includes(varietal) ? FLUTE : BORDEAUX;
 }
 
-/** The shape follows the grape and the glass follows the style. A producer's bottles share one livery. */
+/** The shape follows the grape and the glass follows the style. A producer's bottles share their colors. */
 export function bottleOf(wine) {
   const random = seededRandom(wine.producer);
   const [foil, paper, ink] = random.pick(LIVERIES);

@@ -7,7 +7,7 @@ import { formatPrice, formatTier, joinFacts } from '../../lib/format';
 import { SPACE } from '../../theme';
 import { MatchLine } from '../match/MatchLine';
 import { Card, RowCard, Stack, Tag, Text, useShelfCardWidth } from '../ui';
-import { PlaceArt } from './PlaceArt';
+import { ProviderArt } from './ProviderArt';
 import { WineArt } from './WineArt';
 
 function ShelfCard({ picture, title, caption, children, ...props }) {
@@ -55,7 +55,7 @@ export function WineryCard({ winery, match, detail, as = 'row', children, ...pro
   const caption = joinFacts(winery.town, formatTier(winery.priceTier), detail);
   return (
     <Layout
-      picture={<PlaceArt provider={winery} />}
+      picture={<ProviderArt provider={winery} />}
       title={winery.name}
       caption={caption}
       onPress={useOpener('Winery', winery.id)}
@@ -72,7 +72,7 @@ export function OfferingCard({ offering, provider, as = 'row', children, ...prop
   const Layout = LAYOUTS[as];
   return (
     <Layout
-      picture={<PlaceArt provider={provider} />}
+      picture={<ProviderArt provider={provider} />}
       title={offering.title}
       caption={provider.name}
       onPress={useOpener('Offering', offering.id)}

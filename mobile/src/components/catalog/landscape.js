@@ -18,15 +18,18 @@ function ridge(random, level, swing) {
   const heights = Array.from({ length: 5 }, () => Math.round(level + random.between(-swing, swing)));
   const curves = heights
     .slice(1)
-    .map((y, at) => `C${at * 100 + 45} ${heights[at]} ${at * 100 + 55} ${y} ${at * 100 + 100} ${y}`);
+    .map(
+      (y, index) =>
+        `C${index * 100 + 45} ${heights[index]} ${index * 100 + 55} ${y} ${index * 100 + 100} ${y}`,
+    );
   return `M0 ${heights[0]}${curves.join('')}V240H0Z`;
 }
 
 function vineRows(random) {
   const vanishing = random.integer(110, 290);
-  return Array.from({ length: 41 }, (_, at) => {
-    const far = vanishing + (at - 20) * 15;
-    const near = vanishing + (at - 20) * 52;
+  return Array.from({ length: 41 }, (_, index) => {
+    const far = vanishing + (index - 20) * 15;
+    const near = vanishing + (index - 20) * 52;
     return `M${far - 2.5} ${FIELD_TOP}h5L${near + 12} 240h-24Z`;
   }).join('');
 }
@@ -40,8 +43,8 @@ export function landscapeOf(id) {
   const house = random.integer(130, 230);
   const width = random.integer(30, 48);
   const side = random.chance(0.5) ? -14 : width + 14;
-  const trees = Array.from({ length: random.integer(1, 4) }, (_, at) =>
-    cypress(house + side + Math.sign(side) * at * 11, random.integer(24, 40)),
+  const trees = Array.from({ length: random.integer(1, 4) }, (_, index) =>
+    cypress(house + side + Math.sign(side) * index * 11, random.integer(24, 40)),
   );
   return {
     sky: [skyTop, skyBottom],

@@ -1,7 +1,7 @@
 import { formatMoment, joinFacts } from '../../lib/format';
 import { Stack, Text } from '../ui';
 
-/** When and where a booking is, with the number that the desk would ring. */
+/** When and where a booking is, with the number that the desk would call. */
 export function SlotHeading({ booking: { start, title, providerName, phone } }) {
   return (
     <Stack gap="none">

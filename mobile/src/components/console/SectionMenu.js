@@ -1,10 +1,10 @@
-import { RADIUS, SPACE, themedStyles, useIsDesk } from '../../theme';
+import { RADIUS, SPACE, themedStyles, useIsWideScreen } from '../../theme';
 import { Icon, Segments, Stack, Tap, Text } from '../ui';
 
-/** Chooses among [{ value, title, icon }]: a sidebar at a desk, segments on a phone. */
+/** Chooses among [{ value, title, icon }]: a sidebar on a wide screen, segments on a phone. */
 export function SectionMenu({ label, options, value, onChange }) {
   const styles = useStyles();
-  if (!useIsDesk()) {
+  if (!useIsWideScreen()) {
     const plain = options.map((option) => ({ ...option, icon: undefined }));
     return <Segments label={label} options={plain} value={value} onChange={onChange} />;
   }
@@ -18,7 +18,7 @@ export function SectionMenu({ label, options, value, onChange }) {
             key={option.value}
             role="radio"
             aria-checked={chosen}
-            sink={0.985}
+            pressedScale={0.985}
             onPress={() => onChange(option.value)}
             style={[styles.item, chosen && styles.chosen]}
           >

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { SPACE, TARGET, themedStyles, useIsDesk } from '../../theme';
+import { SPACE, TARGET, themedStyles, useIsWideScreen } from '../../theme';
 import { joinFacts } from '../../lib/format';
 import { Card, Icon, Row, Stack, Tap, Text } from '../ui';
 
@@ -9,21 +9,26 @@ import { Card, Icon, Row, Stack, Tap, Text } from '../ui';
  */
 export function Table({ label, headings, rows, narrow }) {
   const styles = useStyles();
-  const inColumns = useIsDesk() && !narrow;
+  const inColumns = useIsWideScreen() && !narrow;
   return (
     <Card flush role="group" aria-label={label}>
       {inColumns && (
         <Row gap="lg" aria-hidden style={[styles.line, styles.head]}>
-          {headings.map((heading, at) => (
-            <Text key={heading} variant="eyebrow" color="softInk" style={at ? styles.cell : styles.firstCell}>
+          {headings.map((heading, index) => (
+            <Text
+              key={heading}
+              variant="eyebrow"
+              color="softInk"
+              style={index ? styles.cell : styles.firstCell}
+            >
               {heading}
             </Text>
           ))}
           <View style={styles.end} />
         </Row>
       )}
-      {rows.map((row, at) => (
-        <Line key={row.id} {...row} inColumns={inColumns} ruled={inColumns || at > 0} />
+      {rows.map((row, index) => (
+        <Line key={row.id} {...row} inColumns={inColumns} ruled={inColumns || index > 0} />
       ))}
     </Card>
   );
@@ -47,8 +52,8 @@ function Line({ cells: [first, ...others], tags, onPress, inColumns, ruled }) {
         )}
       </Stack>
       {inColumns &&
-        others.map((cell, at) => (
-          <Text key={at} color="softInk" style={styles.cell}>
+        others.map((cell, index) => (
+          <Text key={index} color="softInk" style={styles.cell}>
             {cell}
           </Text>
         ))}
@@ -56,7 +61,7 @@ function Line({ cells: [first, ...others], tags, onPress, inColumns, ruled }) {
     </Row>
   );
   return onPress ? (
-    <Tap sink={0.995} onPress={onPress}>
+    <Tap pressedScale={0.995} onPress={onPress}>
       {content}
     </Tap>
   ) : (

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { SPACE, useTextScale } from '../../theme';
 import { Card, ChipGroup, FormField, Icon, Row, Section, Stack, Tap, Text } from '../ui';
 
-const LEAST_FIELD_WIDTH = 200;
+const MIN_FIELD_WIDTH = 200;
 
 function useWords(name) {
   const { t, i18n } = useTranslation('console');
@@ -59,7 +59,7 @@ export function Check({ name, disabled, ...overrides }) {
         role="checkbox"
         aria-checked={field.value}
         haptic="select"
-        sink={1}
+        pressedScale={1}
         disabled={disabled}
         onPress={() => field.onChange(!field.value)}
         style={styles.check}
@@ -80,7 +80,7 @@ export function Check({ name, disabled, ...overrides }) {
 
 /** Fields that stand side by side where there is room. */
 export function Beside({ children }) {
-  const flexBasis = LEAST_FIELD_WIDTH * useTextScale();
+  const flexBasis = MIN_FIELD_WIDTH * useTextScale();
   return (
     <Row wrap gap="md" style={styles.beside}>
       {Children.map(children, (child) => (
@@ -93,7 +93,7 @@ export function Beside({ children }) {
 export function FormPart({ children, ...section }) {
   return (
     <Section {...section}>
-      <Card style={styles.part}>{children}</Card>
+      <Card contentStyle={styles.part}>{children}</Card>
     </Section>
   );
 }

@@ -1,11 +1,11 @@
 import { memo } from 'react';
 import { Surface } from '../../lib/map/load';
 import { useTheme } from '../../theme';
-import { landColours } from '../../theme/mapPalettes';
+import { landColors } from '../../theme/mapPalettes';
 
 const NO_OUTLINES = [];
 
-// Every pan makes new faces, and most of them look as they did.
+// Every pan makes new marker elements, and most have the same props as before.
 const SteadyFace = memo(
   function SteadyFace({ face }) {
     return face;
@@ -16,12 +16,12 @@ const SteadyFace = memo(
 const steadied = (marker) => ({ ...marker, face: <SteadyFace face={marker.face} look={marker.look} /> });
 
 /**
- * The platform's map, filling its parent, which is `size`. It starts at `camera` and travels to each new `flight`.
+ * The platform's map, filling its parent, which is `size`. It starts at `camera` and travels to each new `destination`.
  * A marker is { key, lat, lng, label, face, look, layer }, where `look` changes whenever `face` does; it may be
  * `chosen`, `inert`, one that `dissolves` when pressed, or draggable with `onDrop`. Names on the web map's base
  * keep out of the `occupied` boxes.
  */
 export function MapSurface({ outlines = NO_OUTLINES, markers, ...props }) {
-  const land = landColours(useTheme());
+  const land = landColors(useTheme());
   return <Surface land={land} outlines={outlines} markers={markers.map(steadied)} {...props} />;
 }

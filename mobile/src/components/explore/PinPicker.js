@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { clampZoom, project, scaleAt, unproject, viewTest } from '#core/explore/camera.js';
-import { VALLEY_CENTRE } from '#core/valley/distance.js';
+import { VALLEY_CENTER } from '#core/valley/distance.js';
 import { RADIUS, SPACE, themedStyles } from '../../theme';
 import { FoldingRow, IconButton, Row, Stack, Text } from '../ui';
 import { PinFace } from './faces';
@@ -27,14 +27,14 @@ export function PinPicker({ position, onChange, label }) {
   const { t } = useTranslation('explore');
   const styles = useStyles();
   const [size, onLayout] = useSize();
-  const { lat, lng } = position ?? VALLEY_CENTRE;
+  const { lat, lng } = position ?? VALLEY_CENTER;
   const [camera, setCamera] = useState({ lat, lng, zoom: position ? ZOOM.placed : ZOOM.unplaced });
-  const [flight, setFlight] = useState(null);
+  const [destination, setDestination] = useState(null);
   const move = (to) => onChange(toTheMetre(to));
 
   const follow = useEffectEvent(() => {
     const lost = size && (camera.zoom <= ZOOM.unplaced || !viewTest(camera, size, EDGE)(position));
-    if (lost) setFlight({ lat, lng, zoom: Math.max(camera.zoom, ZOOM.placed) });
+    if (lost) setDestination({ lat, lng, zoom: Math.max(camera.zoom, ZOOM.placed) });
   });
   const placed = Boolean(position);
   useEffect(() => void (placed && follow()), [placed, lat, lng]);
@@ -58,7 +58,7 @@ export function PinPicker({ position, onChange, label }) {
       <View style={styles.frame} onLayout={onLayout}>
         {size && (
           <MapSurface
-            {...{ label, camera, flight, size }}
+            {...{ label, camera, destination, size }}
             markers={placed ? [pin] : []}
             onCameraChange={setCamera}
             onPress={move}
@@ -66,7 +66,7 @@ export function PinPicker({ position, onChange, label }) {
         )}
         <ZoomButtons
           zoom={camera.zoom}
-          onZoom={(by) => setFlight({ ...camera, ...position, zoom: clampZoom(camera.zoom + by) })}
+          onZoom={(by) => setDestination({ ...camera, ...position, zoom: clampZoom(camera.zoom + by) })}
           style={styles.zoom}
         />
       </View>

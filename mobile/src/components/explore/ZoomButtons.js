@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { LEAST_ZOOM, MOST_ZOOM } from '#core/explore/camera.js';
+import { MIN_ZOOM, MAX_ZOOM } from '#core/explore/camera.js';
 import { RADIUS, themedStyles } from '../../theme';
 import { IconButton } from '../ui';
 
@@ -9,11 +9,11 @@ export function ZoomButtons({ zoom, onZoom, style }) {
   const styles = useStyles();
   return (
     <View style={[styles.pair, style]}>
-      <IconButton icon="add" label={t('map.zoomIn')} disabled={zoom >= MOST_ZOOM} onPress={() => onZoom(1)} />
+      <IconButton icon="add" label={t('map.zoomIn')} disabled={zoom >= MAX_ZOOM} onPress={() => onZoom(1)} />
       <IconButton
         icon="remove"
         label={t('map.zoomOut')}
-        disabled={zoom <= LEAST_ZOOM}
+        disabled={zoom <= MIN_ZOOM}
         onPress={() => onZoom(-1)}
       />
     </View>

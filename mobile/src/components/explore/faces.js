@@ -5,12 +5,12 @@ import { sum } from '#core/collections.js';
 import { NAME } from '#core/explore/markers.js';
 import { BANDS } from '#core/taste/bands.js';
 import { TARGET, TYPE, useTheme } from '../../theme';
-import { landColours } from '../../theme/mapPalettes';
+import { landColors } from '../../theme/mapPalettes';
 import { BAND_SHAPES } from '../match/bandShapes';
 import { Text } from '../ui';
 
 const MIDDLE = TARGET / 2;
-const CENTRE = { cx: MIDDLE, cy: MIDDLE };
+const CENTER = { cx: MIDDLE, cy: MIDDLE };
 const PIN_SIZE = { top: 29, good: 22, fair: 20, stretch: 19 };
 const RING_WIDTH = 3.5;
 const GLASS = 'M8 6h8c.6 4.3-.8 6.7-3.3 7.1V17H15v1.3H9V17h2.3v-3.9C8.8 12.7 7.4 10.3 8 6Z';
@@ -58,7 +58,7 @@ function Face({ drawing, children }) {
 }
 
 function Name({ name, side, chosen }) {
-  const land = landColours(useTheme());
+  const land = landColors(useTheme());
   const away = MIDDLE + NAME.gap + (chosen ? 6 : 0);
   return (
     <Text
@@ -73,13 +73,13 @@ function Name({ name, side, chosen }) {
   );
 }
 
-/** A winery: its band's shape and colour, larger for a better match, or a plain glass when it has no band. */
+/** A winery: its band's shape and color, larger for a better match, or a plain glass when it has no band. */
 export function PinFace({ band, chosen, lit, saved, booked, name, side }) {
   const { colors } = useTheme();
   const drawing = (
     <>
       {(chosen || lit) && (
-        <Circle {...CENTRE} r={20} fill={colors.card} stroke={colors.amber} strokeWidth={chosen ? 3.5 : 2} />
+        <Circle {...CENTER} r={20} fill={colors.card} stroke={colors.amber} strokeWidth={chosen ? 3.5 : 2} />
       )}
       {band ? (
         <Glyph shape={BAND_SHAPES[band]} size={PIN_SIZE[band]} fill={colors.band[band]} rim={4} />
@@ -99,21 +99,21 @@ export function PinFace({ band, chosen, lit, saved, booked, name, side }) {
 function BandRing({ counts, count, radius }) {
   const { colors } = useTheme();
   const round = 2 * Math.PI * radius;
-  return BANDS.map((band, at) => {
-    const length = (counts[at] / count) * round;
-    const gap = counts[at] < count ? Math.min(1.5, length / 2) : 0;
+  return BANDS.map((band, index) => {
+    const length = (counts[index] / count) * round;
+    const gap = counts[index] < count ? Math.min(1.5, length / 2) : 0;
     return (
       length > 0 && (
         <Circle
           key={band}
-          {...CENTRE}
+          {...CENTER}
           r={radius}
           fill="none"
           stroke={colors.band[band]}
-          strokeOpacity={1 - at * 0.2}
+          strokeOpacity={1 - index * 0.2}
           strokeWidth={RING_WIDTH}
           strokeDasharray={[length - gap, round]}
-          transform={`rotate(${(360 * sum(counts.slice(0, at))) / count - 45} ${MIDDLE} ${MIDDLE})`}
+          transform={`rotate(${(360 * sum(counts.slice(0, index))) / count - 45} ${MIDDLE} ${MIDDLE})`}
         />
       )
     );
@@ -127,9 +127,9 @@ export function ClusterFace({ count, counts, band, lit, booked }) {
   const corner = radius * 0.68;
   const drawing = (
     <>
-      <Circle {...CENTRE} cy={MIDDLE + 1} r={radius + 1} fill={colors.shadow} />
+      <Circle {...CENTER} cy={MIDDLE + 1} r={radius + 1} fill={colors.shadow} />
       <Circle
-        {...CENTRE}
+        {...CENTER}
         r={radius}
         fill={colors.card}
         stroke={lit ? colors.amber : 'none'}
@@ -148,7 +148,7 @@ export function ClusterFace({ count, counts, band, lit, booked }) {
           />
         </>
       ) : (
-        <Circle {...CENTRE} r={radius - 2} fill={colors.softInk} />
+        <Circle {...CENTER} r={radius - 2} fill={colors.softInk} />
       )}
       {booked && <BookedBadge />}
     </>
@@ -170,11 +170,11 @@ export function ClusterFace({ count, counts, band, lit, booked }) {
 
 export function HereFace() {
   const theme = useTheme();
-  const { here } = landColours(theme);
+  const { here } = landColors(theme);
   const drawing = (
     <>
-      <Circle {...CENTRE} r={20} fill={here} opacity={0.18} />
-      <Circle {...CENTRE} r={7.5} fill={here} stroke={theme.colors.card} strokeWidth={3} />
+      <Circle {...CENTER} r={20} fill={here} opacity={0.18} />
+      <Circle {...CENTER} r={7.5} fill={here} stroke={theme.colors.card} strokeWidth={3} />
     </>
   );
   return <Face drawing={drawing} />;
@@ -184,7 +184,7 @@ export function StayFace() {
   const { colors } = useTheme();
   const drawing = (
     <>
-      <Circle {...CENTRE} r={14} fill={colors.infoInk} stroke={colors.card} strokeWidth={2.5} />
+      <Circle {...CENTER} r={14} fill={colors.infoInk} stroke={colors.card} strokeWidth={2.5} />
       <Glyph shape={BED} size={19} fill={colors.card} />
     </>
   );

@@ -3,7 +3,11 @@ import { Card, IconTile, Stack, Text } from '../ui';
 
 export function Shortcut({ icon, title, caption, onPress }) {
   return (
-    <Card onPress={onPress} style={[styles.card, !useIsCramped() && styles.sharing, caption && styles.roomy]}>
+    <Card
+      onPress={onPress}
+      style={!useIsCramped() && styles.sharing}
+      contentStyle={[styles.card, caption && styles.roomy]}
+    >
       <IconTile icon={icon} size={caption ? 52 : 38} />
       <Stack grow gap="none">
         <Text variant={caption ? 'subheading' : 'label'}>{title}</Text>

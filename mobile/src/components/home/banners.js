@@ -2,21 +2,21 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatTier, joinFacts } from '../../lib/format';
-import { RADIUS, SPACE, themedStyles, useIsDesk } from '../../theme';
-import { PlaceArt } from '../catalog/PlaceArt';
+import { RADIUS, SPACE, themedStyles, useIsWideScreen } from '../../theme';
+import { ProviderArt } from '../catalog/ProviderArt';
 import { Button, Card, Icon, Row, Stack, Text } from '../ui';
 
 const VALLEY = { id: 'napa valley' };
 
 function Frame({ provider = VALLEY, onPress, children }) {
   const styles = useStyles();
-  const isDesk = useIsDesk();
+  const isWide = useIsWideScreen();
   return (
-    <Card flush onPress={onPress} style={[styles.frame, isDesk && styles.deskFrame]}>
+    <Card flush onPress={onPress} contentStyle={[styles.frame, isWide && styles.wideFrame]}>
       <View style={StyleSheet.absoluteFill}>
-        <PlaceArt provider={provider} />
+        <ProviderArt provider={provider} />
       </View>
-      {children && <View style={[styles.plate, isDesk && styles.deskPlate]}>{children}</View>}
+      {children && <View style={[styles.plate, isWide && styles.widePlate]}>{children}</View>}
     </Card>
   );
 }
@@ -45,7 +45,7 @@ export function WineryBanner({ winery, match, isGroup, onPress }) {
   );
 }
 
-/** `step` is what stands between the person and a profile: 'signIn', 'quiz' or 'resume'. */
+/** `step` is what the person must do next to get a profile: 'signIn', 'quiz' or 'resume'. */
 export function InvitationBanner({ step, onAccept }) {
   const { t } = useTranslation('home');
   return (
@@ -63,7 +63,7 @@ export function InvitationBanner({ step, onAccept }) {
 
 const useStyles = themedStyles(({ colors }) => ({
   frame: { minHeight: 224, justifyContent: 'flex-end', padding: SPACE.sm, paddingTop: 128 },
-  deskFrame: { minHeight: 280, padding: SPACE.lg, paddingTop: SPACE.lg },
+  wideFrame: { minHeight: 280, padding: SPACE.lg, paddingTop: SPACE.lg },
   plate: { gap: SPACE.md, padding: SPACE.md, borderRadius: RADIUS.control, backgroundColor: colors.card },
-  deskPlate: { width: 340, padding: SPACE.lg },
+  widePlate: { width: 340, padding: SPACE.lg },
 }));

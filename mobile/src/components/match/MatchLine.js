@@ -4,10 +4,10 @@ import { useColors, useTextScale } from '../../theme';
 import { Row, Stack, Text } from '../ui';
 import { BAND_SHAPES } from './bandShapes';
 
-const MOST_MARK_GROWTH = 1.5;
+const MAX_MARK_SCALE = 1.5;
 
 export function BandMark({ band, size = 13 }) {
-  const side = size * useTextScale(MOST_MARK_GROWTH);
+  const side = size * useTextScale(MAX_MARK_SCALE);
   return (
     <Svg width={side} height={side} viewBox="0 0 24 24" aria-hidden>
       <Path d={BAND_SHAPES[band]} fill={useColors().band[band]} />

@@ -1,4 +1,4 @@
-/** Each band's outline on a 24-point square, so that a band can be told without its colour. */
+/** Each band's outline on a 24-point square, so that a band can be told without its color. */
 export const BAND_SHAPES = {
   top: 'M12 1l3.3 7 7.7 1-5.6 5.3 1.4 7.7L12 18.3 5.2 22l1.4-7.7L1 9l7.7-1Z',
   good: 'M12 1.5L22.5 12 12 22.5 1.5 12Z',

@@ -11,7 +11,7 @@ export function ScanCard({ scan: { stage, uri, progress, text }, onDismiss }) {
   const styles = useStyles();
   const percent = Math.round(progress * 100);
   return (
-    <Card style={styles.card}>
+    <Card contentStyle={styles.card}>
       <Image source={{ uri }} accessibilityLabel={t('scan.photo')} style={styles.photo} />
       <Stack grow gap="xs" aria-live="polite">
         <Text variant="eyebrow" color="softInk">

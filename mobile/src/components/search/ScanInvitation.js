@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import Svg, { G, Path, Rect } from 'react-native-svg';
-import { SPACE, useColors, WINE_COLOURS } from '../../theme';
+import { SPACE, useColors, WINE_COLORS } from '../../theme';
 import { Button, Card, Row, Stack, Text } from '../ui';
 
 const BOTTLE = 'M73 4h14v30c0 12 19 14 19 34v58a6 6 0 0 1-6 6H60a6 6 0 0 1-6-6V68c0-20 19-22 19-34z';
@@ -11,7 +11,7 @@ function BottleInFrame() {
   const colors = useColors();
   return (
     <Svg width={160} height={136} viewBox="0 0 160 136" aria-hidden>
-      <Path d={BOTTLE} fill={WINE_COLOURS.red} />
+      <Path d={BOTTLE} fill={WINE_COLORS.red} />
       <Rect x={72} y={2} width={16} height={18} rx={2} fill={colors.amber} />
       <Rect x={59} y={74} width={42} height={40} rx={3} fill={colors.inset} />
       <G fill="none" strokeLinecap="round">
@@ -25,7 +25,7 @@ function BottleInFrame() {
 export function ScanInvitation({ onTake, onChoose }) {
   const { t } = useTranslation('search');
   return (
-    <Card style={styles.card}>
+    <Card contentStyle={styles.card}>
       <Stack gap="sm" style={styles.words}>
         <BottleInFrame />
         <Text variant="heading" level={2} centered>

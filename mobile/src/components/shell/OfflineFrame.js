@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { BAR_GROWTH, GUTTER, SPACE, themedStyles } from '../../theme';
-import { Icon, MostGrowth, Row, Text } from '../ui';
+import { BAR_FONT_SCALE, GUTTER, SPACE, themedStyles } from '../../theme';
+import { Icon, MaxFontScale, Row, Text } from '../ui';
 
 /** Puts the Offline banner above its children, which then no longer reach the status bar. */
 export function OfflineFrame({ offline, children }) {
@@ -11,7 +11,7 @@ export function OfflineFrame({ offline, children }) {
   return (
     <>
       {offline && (
-        <MostGrowth value={BAR_GROWTH}>
+        <MaxFontScale value={BAR_FONT_SCALE}>
           <Row role="alert" style={[styles.banner, { paddingTop: insets.top + SPACE.sm }]}>
             <Icon name="cloud-offline" size={16} color="amberInk" />
             <Text variant="label" color="amberInk">
@@ -21,7 +21,7 @@ export function OfflineFrame({ offline, children }) {
               {t('offline.detail')}
             </Text>
           </Row>
-        </MostGrowth>
+        </MaxFontScale>
       )}
       <SafeAreaInsetsContext value={offline ? { ...insets, top: 0 } : insets}>
         {children}

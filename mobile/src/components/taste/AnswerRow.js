@@ -25,7 +25,7 @@ function Scale({ said, shown }) {
 export function AnswerRow({ picture, name, answer, note, first, onPress, children }) {
   const styles = useStyles();
   return (
-    <Tap sink={0.985} onPress={onPress} style={[styles.row, !first && styles.ruled]}>
+    <Tap pressedScale={0.985} onPress={onPress} style={[styles.row, !first && styles.ruled]}>
       {picture}
       <Stack grow gap="none">
         <Text variant="caption" color="softInk">

@@ -23,7 +23,8 @@ const CUBES = [
   [135, 55],
 ];
 
-const turns = (count) => Array.from({ length: count }, (_, at) => `rotate(${(at * 360) / count} 80 62)`);
+const turns = (count) =>
+  Array.from({ length: count }, (_, index) => `rotate(${(index * 360) / count} 80 62)`);
 
 function Cup({ drink }) {
   return (

@@ -31,10 +31,10 @@ export function LevelSlider({ attribute, value, resting = MIDDLE_LEVEL, restingT
             label={t(`attribute.${attribute}`)}
             value={value ?? resting}
             valueText={value === null ? (restingText ?? name) : t('level', { name, level: value })}
-            least={LEVELS[0]}
-            most={LEVELS.at(-1)}
-            colour={value === null ? colors.fieldLine : colors.amber}
-            trackColour={colors.firmLine}
+            min={LEVELS[0]}
+            max={LEVELS.at(-1)}
+            color={value === null ? colors.fieldLine : colors.amber}
+            trackColor={colors.firmLine}
             onChange={choose}
           />
         </View>
@@ -66,7 +66,7 @@ export function LevelSlider({ attribute, value, resting = MIDDLE_LEVEL, restingT
 }
 
 const styles = {
-  // The thumb's centre travels from the middle of the first name to the middle of the last.
+  // The thumb's center travels from the middle of the first name to the middle of the last.
   track: { paddingHorizontal: '10%' },
   overhang: { marginHorizontal: -15 },
   stops: { alignItems: 'stretch' },

@@ -90,8 +90,8 @@ export function PalateChart({ levels, shown, label, width }) {
             strokeLinejoin="round"
           />
         )}
-        {corners.map(({ x, y }, at) => (
-          <Circle key={at} cx={x} cy={y} r={3 + stroke * 1.5} fill={colors.claret} />
+        {corners.map(({ x, y }, index) => (
+          <Circle key={index} cx={x} cy={y} r={3 + stroke * 1.5} fill={colors.claret} />
         ))}
         {label && ATTRIBUTES.map((attribute) => <AxisName key={attribute} attribute={attribute} />)}
       </Svg>

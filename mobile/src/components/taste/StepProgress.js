@@ -15,8 +15,11 @@ export function StepProgress({ step, total, label }) {
       aria-valuemax={total}
       aria-valuenow={step}
     >
-      {Array.from({ length: total }, (_, at) => (
-        <View key={at} style={[styles.part, { backgroundColor: at < step ? colors.amber : colors.line }]} />
+      {Array.from({ length: total }, (_, index) => (
+        <View
+          key={index}
+          style={[styles.part, { backgroundColor: index < step ? colors.amber : colors.line }]}
+        />
       ))}
     </Row>
   );

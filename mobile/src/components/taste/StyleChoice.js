@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { WINE_STYLES } from '#core/catalog/vocabulary.js';
-import { RADIUS, SPACE, themedStyles, useColors, useTextScale, WINE_COLOURS } from '../../theme';
+import { RADIUS, SPACE, themedStyles, useColors, useTextScale, WINE_COLORS } from '../../theme';
 import { Icon, Row, Tap, Text } from '../ui';
 
 // Each style's glass: its bowl, the wine in it, and where the stem begins.
@@ -24,7 +24,7 @@ export function GlassArt({ style, height = 52 }) {
   const [bowl, wine, stem] = GLASSES[style];
   return (
     <Svg width={(height * 40) / 52} height={height} viewBox="0 0 40 52" aria-hidden>
-      <Path d={wine} fill={WINE_COLOURS[style]} />
+      <Path d={wine} fill={WINE_COLORS[style]} />
       {style === 'sparkling' &&
         BUBBLES.map(([x, y]) => <Circle key={y} cx={x} cy={y} r={1.2} fill="#FFFFFF" />)}
       <Path

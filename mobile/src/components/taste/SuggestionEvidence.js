@@ -6,13 +6,13 @@ import { RADIUS, themedStyles } from '../../theme';
 import { WineArt } from '../catalog/WineArt';
 import { FoldingRow, Row, Stack, Text } from '../ui';
 
-const MOST_NAMED = 3;
+const MAX_NAMED = 3;
 
 /** The wines behind a suggestion, as a fan of bottles and their names. */
 export function SuggestionEvidence({ wines }) {
   const { t } = useTranslation('taste');
   const styles = useStyles();
-  const named = wines.slice(0, MOST_NAMED);
+  const named = wines.slice(0, MAX_NAMED);
   const more = wines.length - named.length;
   return (
     <FoldingRow gap="lg">

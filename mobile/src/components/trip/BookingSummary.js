@@ -7,7 +7,7 @@ import { formatMoment, formatMoney, formatTime } from '../../lib/format';
 import { Card, Fact, Notice } from '../ui';
 import { formatDeadline } from './wording';
 
-/** What became of the money of a booking that was cancelled, as a key of `outcome`. */
+/** What became of the money of a booking that was canceled, as a key of `outcome`. */
 export function refundKey({ refundAmount, refundedAmount, refundStatus, paymentId }) {
   if (refundedAmount) return 'refunded';
   if (refundAmount) return refundStatus === 'failed' ? 'refundOwed' : 'refundPending';

@@ -23,7 +23,7 @@ function Entry({ row, items, isLast, onPress }) {
   const styles = useStyles();
   const { item, part } = row;
   const off = isCalledOff(item);
-  // The later rows of a stay only say where the traveller sleeps.
+  // The later rows of a stay only say where the traveler sleeps.
   const isFirst = part === 'whole' || part === 'checkIn';
   const overlaps = isFirst ? overlapsOf(item, items) : [];
   // A personal plan is known by its own words, and a booking by its place.
@@ -36,7 +36,7 @@ function Entry({ row, items, isLast, onPress }) {
         </View>
         {!isLast && <View style={styles.line} />}
       </View>
-      <Card onPress={onPress} style={[styles.card, off && styles.cardOff]}>
+      <Card onPress={onPress} contentStyle={styles.content} style={[styles.card, off && styles.cardOff]}>
         <Row spread wrap style={styles.top}>
           <Text variant="label" color={off ? 'softInk' : 'amberInk'} tabular>
             {timeOf(row, t)}
@@ -126,7 +126,8 @@ const useStyles = themedStyles(({ colors }) => ({
   },
   stopOff: { borderColor: colors.line, backgroundColor: colors.inset },
   line: { flex: 1, width: 2, marginBottom: -SPACE.sm, backgroundColor: colors.line },
-  card: { flex: 1, minWidth: 0, gap: SPACE.xs, padding: SPACE.md, marginBottom: SPACE.md },
+  card: { flex: 1, minWidth: 0, marginBottom: SPACE.md },
+  content: { gap: SPACE.xs, padding: SPACE.md },
   cardOff: { backgroundColor: colors.page, boxShadow: 'none' },
   top: { rowGap: SPACE.xs },
   struck: { textDecorationLine: 'line-through' },

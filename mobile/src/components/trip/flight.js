@@ -1,4 +1,4 @@
-// The parts of a flight's page that only tell.
+// The read-only parts of a flight's page.
 import i18next from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { checkInWindow } from '#core/trip/balloon.js';
@@ -26,7 +26,7 @@ export function FlightGuidance({ balloon }) {
   const { t } = useTranslation('trip');
   const advice = (icon, title, words) =>
     Boolean(words) && (
-      <RowCard icon={icon} title={title} style={styles.advice}>
+      <RowCard icon={icon} title={title} contentStyle={styles.advice}>
         <Text color="softInk">{words}</Text>
       </RowCard>
     );
@@ -45,8 +45,8 @@ export function SafetySheet({ balloon, operator, children }) {
   return (
     <Section title={t('flight.safety')}>
       <Card>
-        {sheet.split(/\n\s*\n/).map((paragraph, at) => (
-          <Text key={at}>{paragraph}</Text>
+        {sheet.split(/\n\s*\n/).map((paragraph, index) => (
+          <Text key={index}>{paragraph}</Text>
         ))}
       </Card>
       {children}

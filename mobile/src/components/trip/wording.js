@@ -5,6 +5,6 @@ import { formatDate, formatTime } from '../../lib/format';
 /** An itinerary item with its place, since half the valley's tastings share a title. */
 export const nameOfItem = ({ title, place }) => (place ? i18next.t('trip:itemAt', { title, place }) : title);
 
-/** A moment that money hangs on, by its date: the valley's "today" may not be the reader's. */
+/** A deadline, always with its date: the valley's "today" may not be the reader's. */
 export const formatDeadline = (instant) =>
   i18next.t('moment', { day: formatDate(valleyDate(Date.parse(instant))), time: formatTime(instant) });

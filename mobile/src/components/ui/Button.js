@@ -1,8 +1,9 @@
 import { ActivityIndicator } from 'react-native';
+import { Button as PaperButton } from 'react-native-paper';
 import { RADIUS, SPACE, TARGET, useTheme } from '../../theme';
 import { Icon } from './Icon';
-import { useGrowth } from './Stack';
-import { Tap } from './Tap';
+import { Row, useGrowStyle } from './Stack';
+import { Tap, usePress } from './Tap';
 import { Text } from './Text';
 
 const VARIANTS = {
@@ -13,19 +14,31 @@ const VARIANTS = {
 };
 
 /** `title` is shown; `label`, if given, is spoken instead, and must contain it for voice control. */
-export function Button({ title, variant = 'primary', compact, icon, busy, disabled, grow, style, ...props }) {
+export function Button({
+  title,
+  label,
+  variant = 'primary',
+  compact,
+  icon,
+  busy,
+  disabled,
+  grow,
+  onPress,
+  style,
+  ...props
+}) {
   const { colors } = useTheme();
-  const growth = useGrowth();
-  const { ground, ink, line = ground } = VARIANTS[variant];
-  const paint = { backgroundColor: colors[ground], borderColor: colors[line] ?? 'transparent' };
-  return (
-    <Tap
-      haptic="press"
-      disabled={disabled || busy}
-      aria-busy={busy}
-      style={[styles.button, compact && styles.compact, grow && growth, paint, style]}
-      {...props}
-    >
+  const growStyle = useGrowStyle();
+  const { ground, ink, line } = VARIANTS[variant];
+  const [handlers, feedback] = usePress({ onPress, disabled: disabled || busy, haptic: 'press' });
+  const paint = {
+    backgroundColor: colors[ground] ?? 'transparent',
+    borderColor: colors[line],
+    borderWidth: line ? 1 : 0,
+  };
+  // Paper's own label is cut off after one line, which could hide a price. This one wraps, so it goes in the icon's slot.
+  const content = () => (
+    <Row gap={compact ? 'xs' : 'sm'} style={styles.face}>
       {busy ? (
         <ActivityIndicator color={colors[ink]} aria-hidden />
       ) : (
@@ -34,7 +47,21 @@ export function Button({ title, variant = 'primary', compact, icon, busy, disabl
       <Text variant={compact ? 'label' : 'strong'} color={ink} centered style={styles.title}>
         {title}
       </Text>
-    </Tap>
+    </Row>
+  );
+  return (
+    <PaperButton
+      compact
+      icon={content}
+      accessibilityLabel={label ?? title}
+      aria-busy={busy}
+      rippleColor="transparent"
+      labelStyle={styles.hidden}
+      contentStyle={[styles.content, compact && styles.compact]}
+      style={[styles.button, grow && growStyle, paint, style, feedback]}
+      {...handlers}
+      {...props}
+    />
   );
 }
 
@@ -49,20 +76,19 @@ export function IconButton({ icon, color = 'ink', size = 22, floating, style, ..
 }
 
 const styles = {
-  button: {
-    minHeight: 52,
-    maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACE.sm,
-    paddingHorizontal: SPACE.lg,
+  button: { maxWidth: '100%', justifyContent: 'center', borderRadius: RADIUS.control },
+  content: {
+    minHeight: 50,
+    flexDirection: 'column',
+    alignItems: 'stretch',
+    paddingHorizontal: SPACE.sm + 2,
     paddingVertical: SPACE.xs,
-    borderRadius: RADIUS.control,
-    borderWidth: 1,
   },
-  compact: { minHeight: TARGET, paddingHorizontal: SPACE.md, gap: 6 },
+  compact: { minHeight: TARGET, minWidth: TARGET, paddingHorizontal: 6 },
+  // Paper sets the icon's slot this far from the left.
+  face: { justifyContent: 'center', marginRight: 6 },
   title: { flexShrink: 1 },
+  hidden: { display: 'none' },
   round: {
     width: TARGET,
     height: TARGET,

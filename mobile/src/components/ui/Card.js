@@ -1,23 +1,45 @@
 import { View } from 'react-native';
+import { Card as PaperCard } from 'react-native-paper';
 import { RADIUS, SPACE, themedStyles, useIsCramped } from '../../theme';
 import { Icon } from './Icon';
 import { Row, Stack } from './Stack';
 import { Tap } from './Tap';
 import { Text } from './Text';
 
-/** A raised surface; with `onPress`, the whole of it is one button. `flush` drops the padding. */
-export function Card({ flush, highlighted, style, ...props }) {
+// Paper hands its card's children props that are meant for its own parts, and this one ignores them.
+const Content = ({ children }) => children;
+
+/**
+ * A raised surface; with `onPress`, the whole of it is one button. `style` places and paints it, `contentStyle` lays
+ * out its children, and `flush` drops the padding.
+ */
+export function Card({ flush, highlighted, style, contentStyle, children, ...props }) {
   const styles = useStyles();
-  const look = [styles.card, flush ? styles.flush : styles.padded, highlighted && styles.highlighted, style];
-  return props.onPress ? <Tap sink={0.985} style={look} {...props} /> : <View style={look} {...props} />;
+  const outline = [styles.outline, highlighted && styles.highlighted, style];
+  const card = (cardProps) => (
+    <PaperCard
+      mode="contained"
+      contentStyle={[styles.content, flush ? styles.flush : styles.padded, contentStyle]}
+      {...cardProps}
+    >
+      <Content>{children}</Content>
+    </PaperCard>
+  );
+  if (!props.onPress) return card({ style: outline, ...props });
+  // Paper's own pressable card takes no role or label.
+  return (
+    <Tap pressedScale={0.985} style={outline} {...props}>
+      {card({ style: styles.inButton })}
+    </Tap>
+  );
 }
 
 /** A list's card: a thumbnail or icon, a title, a caption, then children, and `end` or a chevron. Large text takes the picture's room. */
-export function RowCard({ picture, icon, title, caption, children, end, style, ...props }) {
+export function RowCard({ picture, icon, title, caption, children, end, contentStyle, ...props }) {
   const styles = useStyles();
   const roomy = !useIsCramped();
   return (
-    <Card style={[styles.rowCard, style]} {...props}>
+    <Card contentStyle={[styles.rowCard, contentStyle]} {...props}>
       {roomy && picture && <View style={styles.picture}>{picture}</View>}
       {roomy && icon && <IconTile icon={icon} />}
       <Stack grow style={styles.words}>
@@ -65,7 +87,7 @@ export function Fact({ name, value, strong }) {
 }
 
 const useStyles = themedStyles(({ colors, lift }) => ({
-  card: {
+  outline: {
     backgroundColor: colors.card,
     borderColor: colors.line,
     borderWidth: 1,
@@ -73,7 +95,9 @@ const useStyles = themedStyles(({ colors, lift }) => ({
     ...lift.low,
   },
   padded: { padding: SPACE.lg, gap: SPACE.md },
-  flush: { overflow: 'hidden' },
+  inButton: { flexGrow: 1, backgroundColor: 'transparent' },
+  content: { flexGrow: 1 },
+  flush: { overflow: 'hidden', borderRadius: RADIUS.card - 1 },
   highlighted: { borderColor: colors.amber, backgroundColor: colors.amberWash },
   rowCard: { flexDirection: 'row', alignItems: 'center', padding: SPACE.md },
   picture: { width: 60, height: 60, borderRadius: RADIUS.control, overflow: 'hidden' },

@@ -1,34 +1,48 @@
-import { View } from 'react-native';
-import { RADIUS, SPACE, themedStyles } from '../../theme';
+import { Chip as PaperChip } from 'react-native-paper';
+import { RADIUS, SPACE, TARGET, themedStyles } from '../../theme';
 import { Icon } from './Icon';
 import { Row, Stack } from './Stack';
-import { Tap } from './Tap';
-import { Text } from './Text';
+import { usePress } from './Tap';
+import { Text, useControlLabel } from './Text';
+
+const PILL_HEIGHT = 36;
+const OVERHANG = (TARGET - PILL_HEIGHT) / 2;
 
 /** A pill that is chosen or not (`role` checkbox or radio), or that acts (`role` button). */
-export function Chip({ title, selected = false, role = 'checkbox', icon, endIcon, style, ...props }) {
+export function Chip({
+  title,
+  label = title,
+  selected = false,
+  role = 'checkbox',
+  icon,
+  disabled,
+  onPress,
+  style,
+}) {
   const styles = useStyles();
   const ink = selected ? 'amberInk' : 'softInk';
+  const [handlers, feedback] = usePress({ onPress, disabled, haptic: 'select' });
+  const { maxFontSizeMultiplier, labelStyle } = useControlLabel('label', ink);
   return (
-    <Tap
-      role={role}
-      aria-checked={role === 'button' ? undefined : selected}
-      haptic="select"
-      style={[styles.target, style]}
-      {...props}
+    <PaperChip
+      compact
+      selected={selected}
+      showSelectedCheck={false}
+      rippleColor="transparent"
+      icon={icon && (() => <Icon name={icon} size={15} color={ink} />)}
+      accessibilityRole={role}
+      accessibilityLabel={label}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      textStyle={[labelStyle, styles.title]}
+      style={[styles.pill, selected && styles.selected, style, feedback]}
+      {...handlers}
     >
-      <View style={[styles.pill, selected && styles.selected]}>
-        {icon && <Icon name={icon} size={15} color={ink} />}
-        <Text variant="label" color={ink} style={styles.title}>
-          {title}
-        </Text>
-        {endIcon && <Icon name={endIcon} size={15} color={ink} />}
-      </View>
-    </Tap>
+      {title}
+    </PaperChip>
   );
 }
 
-/** Labelled chips over [{ value, title, icon?, disabled? }]. With `multiple`, `value` is a list. */
+/** Labeled chips over [{ value, title, icon?, disabled? }]. With `multiple`, `value` is a list. */
 export function ChipGroup({ label, hideLabel, options, value, onChange, multiple }) {
   const isChosen = (option) => (multiple ? value.includes(option) : value === option);
   const toggled = (option) =>
@@ -43,7 +57,7 @@ export function ChipGroup({ label, hideLabel, options, value, onChange, multiple
       <Row wrap role={multiple ? 'group' : 'radiogroup'} aria-label={label} style={{ rowGap: 0 }}>
         {options.map(({ value: option, ...chip }) => (
           <Chip
-            key={String(option)}
+            key={chip.title}
             role={multiple ? 'checkbox' : 'radio'}
             selected={isChosen(option)}
             onPress={() => onChange(multiple ? toggled(option) : option)}
@@ -56,24 +70,24 @@ export function ChipGroup({ label, hideLabel, options, value, onChange, multiple
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  target: { justifyContent: 'center', maxWidth: '100%' },
+  // The part that takes taps is a full target high, and overhangs the pill.
   pill: {
-    minHeight: 36,
-    flexDirection: 'row',
-    alignItems: 'center',
+    height: PILL_HEIGHT,
+    maxWidth: '100%',
+    flexDirection: 'column',
     justifyContent: 'center',
-    gap: 6,
-    paddingHorizontal: SPACE.md + 2,
+    marginVertical: OVERHANG,
     borderRadius: RADIUS.pill,
-    borderWidth: 1,
-    borderColor: colors.firmLine,
+    paddingHorizontal: 2,
     backgroundColor: colors.card,
+    borderColor: colors.firmLine,
   },
-  // The heavier outline tells without colour.
+  // The heavier outline shows the choice without relying on color.
   selected: {
     backgroundColor: colors.amberWash,
     borderColor: colors.amber,
-    boxShadow: `inset 0 0 0 1px ${colors.amber}`,
+    borderWidth: 2,
+    paddingHorizontal: 1,
   },
-  title: { flexShrink: 1 },
+  title: { minWidth: SPACE.xl, lineHeight: TARGET, marginVertical: 0, textAlign: 'center' },
 }));

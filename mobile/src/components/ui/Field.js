@@ -1,23 +1,28 @@
-import { useId, useState } from 'react';
+import { useId } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
+import { TextInput as PaperInput } from 'react-native-paper';
 import { scaledText } from '../../lib/fontScale';
-import { MOST_GROWTH, RADIUS, SPACE, themedStyles, TYPE, useColors, useTextScale } from '../../theme';
+import { MAX_FONT_SCALE, RADIUS, SPACE, themedStyles, TYPE, useColors, useTextScale } from '../../theme';
 import { Icon } from './Icon';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 
 const MULTILINE_HEIGHT = 92;
 
-/** A labelled text input, with its hint or error below and an optional `icon` and `end` inside. */
-export function Field({ label, hideLabel, hint, error, icon, end, onBlur, style, inputStyle, ...input }) {
+/** A labeled text input, with its hint or error below and an optional `icon` and `end` inside. */
+export function Field({ label, hideLabel, hint, error, icon, end, style, inputStyle, ...input }) {
   const styles = useStyles();
   const colors = useColors();
   const scale = useTextScale();
   const noteId = useId();
-  const [focused, setFocused] = useState(false);
   const note = error || hint;
+  const text = [
+    styles.input,
+    input.multiline && [styles.multiline, { minHeight: MULTILINE_HEIGHT * scale }],
+    inputStyle,
+  ];
   return (
     <Stack style={[styles.field, style]}>
       {!hideLabel && (
@@ -25,31 +30,25 @@ export function Field({ label, hideLabel, hint, error, icon, end, onBlur, style,
           {label}
         </Text>
       )}
-      <Row style={[styles.box, focused && styles.focused, error && styles.wrong]}>
-        {icon && <Icon name={icon} color="faintInk" />}
-        <TextInput
-          aria-label={label}
-          aria-invalid={Boolean(error)}
-          aria-describedby={note ? noteId : undefined}
-          placeholderTextColor={colors.faintInk}
-          onFocus={() => setFocused(true)}
-          onBlur={(event) => {
-            setFocused(false);
-            onBlur?.(event);
-          }}
-          maxFontSizeMultiplier={MOST_GROWTH}
-          style={scaledText(
-            [
-              styles.input,
-              input.multiline && [styles.multiline, { minHeight: MULTILINE_HEIGHT * scale }],
-              inputStyle,
-            ],
-            scale,
-          )}
-          {...input}
-        />
-        {end}
-      </Row>
+      <PaperInput
+        dense
+        mode="outlined"
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        aria-describedby={note ? noteId : undefined}
+        error={Boolean(error)}
+        activeOutlineColor={colors.amber}
+        outlineStyle={styles.outline}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        render={(props) => (
+          <Row style={styles.box}>
+            {icon && <Icon name={icon} color="faintInk" />}
+            <TextInput {...props} placeholderTextColor={colors.faintInk} style={scaledText(text, scale)} />
+            {end}
+          </Row>
+        )}
+        {...input}
+      />
       {Boolean(note) && (
         <Text
           id={noteId}
@@ -90,16 +89,8 @@ export function FormField({ control, name, problem, onChangeText, onBlur, ...pro
 
 const useStyles = themedStyles(({ colors }) => ({
   field: { gap: 6 },
-  box: {
-    minHeight: 52,
-    paddingHorizontal: SPACE.md + 2,
-    borderRadius: RADIUS.control,
-    borderWidth: 1,
-    borderColor: colors.fieldLine,
-    backgroundColor: colors.card,
-  },
-  focused: { borderColor: colors.amber, boxShadow: `0 0 0 1px ${colors.amber}` },
-  wrong: { borderColor: colors.dangerInk },
+  outline: { borderRadius: RADIUS.control, backgroundColor: colors.card },
+  box: { minHeight: 52, paddingHorizontal: SPACE.md + 3 },
   // Under 16 points, mobile Safari zooms the page when a field takes focus.
   input: {
     fontFamily: TYPE.body.fontFamily,

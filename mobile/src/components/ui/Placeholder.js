@@ -6,7 +6,7 @@ import { Skeleton } from './Skeleton';
 import { Stack } from './Stack';
 import { Text } from './Text';
 
-/** Stands where content would be: says why there is none, and what to do next. Children are its buttons. */
+/** Shown in place of content: says why there is none, and what to do next. Children are its buttons. */
 export function Placeholder({ icon, title, message, children }) {
   return (
     <Stack style={styles.placeholder}>

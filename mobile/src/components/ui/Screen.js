@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
-  BAR_GROWTH,
+  BAR_FONT_SCALE,
   DOCK_CLEARANCE,
   GUTTER,
   RADIUS,
@@ -13,17 +13,18 @@ import {
   SPACE,
   TARGET,
   themedStyles,
-  useIsDesk,
+  useIsWideScreen,
   useTextScale,
-  WIDE_WIDTH,
+  MAX_CONTENT_WIDTH,
 } from '../../theme';
 import { IconButton } from './Button';
 import { Row, Stack } from './Stack';
-import { MostGrowth, Text } from './Text';
+import { MaxFontScale, Text } from './Text';
+import { ToastSlot } from './Toast';
 
 const COVER_HEIGHT = 230;
 // Actions that would leave the title less than this move to a line of their own.
-const LEAST_TITLE_WIDTH = 72;
+const MIN_TITLE_WIDTH = 72;
 
 const useIsTab = () => use(BottomTabBarHeightContext) !== undefined;
 
@@ -56,13 +57,13 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const isTab = useIsTab();
   const clearance = useBottomClearance();
-  const titleWidth = LEAST_TITLE_WIDTH * useTextScale();
-  const isDesk = useIsDesk();
+  const titleWidth = MIN_TITLE_WIDTH * useTextScale();
+  const isWide = useIsWideScreen();
   const [scrolledPast, setScrolledPast] = useState(false);
   const floating = Boolean(cover) && !scrolledPast;
   const noteScroll = ({ nativeEvent }) =>
     setScrolledPast(nativeEvent.contentOffset.y > (cover ? COVER_HEIGHT - TARGET - SPACE.md : 0));
-  const column = [styles.column, { maxWidth: wide ? WIDE_WIDTH : READING_WIDTH }];
+  const column = [styles.column, { maxWidth: wide ? MAX_CONTENT_WIDTH : READING_WIDTH }];
   const leave =
     onBack ?? (() => (navigation.canGoBack() ? navigation.goBack() : navigation.navigate('Tabs')));
 
@@ -109,7 +110,7 @@ export function Screen({
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
-      <MostGrowth value={BAR_GROWTH}>{header}</MostGrowth>
+      <MaxFontScale value={BAR_FONT_SCALE}>{header}</MaxFontScale>
       {scroll ? (
         <ScrollView
           keyboardShouldPersistTaps="handled"
@@ -124,7 +125,7 @@ export function Screen({
               style={[
                 column,
                 styles.cover,
-                isDesk && styles.deskCover,
+                isWide && styles.wideCover,
                 { height: COVER_HEIGHT + insets.top },
               ]}
             >
@@ -138,6 +139,7 @@ export function Screen({
       ) : (
         <View style={[column, styles.filling]}>{children}</View>
       )}
+      <ToastSlot clearance={footer ? 0 : clearance - SPACE.xl} />
       {footer && (
         <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, SPACE.md) }]}>
           <View style={[column, styles.footerContent]}>{footer}</View>
@@ -159,7 +161,7 @@ const useStyles = themedStyles(({ colors }) => ({
   actions: { flexWrap: 'wrap', maxWidth: '100%' },
   scrolled: { flexGrow: 1 },
   cover: { overflow: 'hidden', marginBottom: SPACE.xs },
-  deskCover: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
+  wideCover: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
   content: { flexGrow: 1, paddingHorizontal: GUTTER, paddingTop: SPACE.md, gap: SPACE.xl },
   filling: { flex: 1 },
   footer: { paddingTop: SPACE.md, borderTopWidth: 1, borderColor: colors.line, backgroundColor: colors.page },

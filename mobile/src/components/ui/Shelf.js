@@ -2,7 +2,7 @@ import { Children, useDeferredValue, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from '../../lib/motion';
-import { GUTTER, SPACE, useIsDesk, useTextScale } from '../../theme';
+import { GUTTER, SPACE, useIsWideScreen, useTextScale } from '../../theme';
 import { IconButton } from './Button';
 import { Section } from './Section';
 
@@ -38,11 +38,11 @@ export function ShelfRow({ children }) {
   const animated = !useReducedMotion();
   const scroller = useRef(null);
 
-  // A mouse cannot swipe, so a desk gets arrows.
-  const isDesk = useIsDesk();
+  // A mouse cannot swipe, so a wide screen gets arrows.
+  const isWide = useIsWideScreen();
   const [first, setFirst] = useState(0);
   const [inSight, setInSight] = useState(Infinity);
-  const tracking = isDesk && {
+  const tracking = isWide && {
     scrollEventThrottle: 50,
     onScroll: ({ nativeEvent }) => setFirst(Math.ceil((nativeEvent.contentOffset.x - 1) / stride)),
     onLayout: ({ nativeEvent }) => setInSight(Math.floor((nativeEvent.layout.width - GUTTER) / stride)),
@@ -62,8 +62,8 @@ export function ShelfRow({ children }) {
       >
         {cards.slice(0, drawn)}
       </ScrollView>
-      {isDesk && first > 0 && <Arrow way="back" onPress={() => turn(-1)} />}
-      {isDesk && first + inSight < cards.length && <Arrow way="onward" onPress={() => turn(1)} />}
+      {isWide && first > 0 && <Arrow way="back" onPress={() => turn(-1)} />}
+      {isWide && first + inSight < cards.length && <Arrow way="onward" onPress={() => turn(1)} />}
     </View>
   );
 }

@@ -32,9 +32,9 @@ export function Skeleton({ shape = 'rows' }) {
   const { count, block, flow } = SHAPES[shape];
   return (
     <Animated.View role="progressbar" aria-label={t('loading')} style={[styles.blocks, flow, { opacity }]}>
-      {Array.from({ length: count }, (_, at) => (
+      {Array.from({ length: count }, (_, index) => (
         <View
-          key={at}
+          key={index}
           style={[
             block,
             flow && { width: cardWidth },

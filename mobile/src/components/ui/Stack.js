@@ -4,16 +4,16 @@ import { SPACE, useIsCramped } from '../../theme';
 
 const Folded = createContext(false);
 
-/** The style that takes the room that is left. In a folded row it first asks for the room that its words need. */
-export const useGrowth = () => (use(Folded) ? styles.growFromContent : styles.grow);
+/** The style that fills the remaining space. In a wrapped row it starts from its content's width. */
+export const useGrowStyle = () => (use(Folded) ? styles.growFromContent : styles.grow);
 
 /** Children one above another. `gap` is a key of SPACE; `grow` takes the room that is left. */
 export function Stack({ gap = 'md', grow, style, ...props }) {
-  const growth = useGrowth();
-  return <View style={[{ gap: SPACE[gap] }, grow && growth, style]} {...props} />;
+  const growStyle = useGrowStyle();
+  return <View style={[{ gap: SPACE[gap] }, grow && growStyle, style]} {...props} />;
 }
 
-/** Children side by side, centred on their height. */
+/** Children side by side, centered on their height. */
 export function Row({ gap = 'sm', wrap, spread, style, ...props }) {
   return (
     <Stack gap={gap} style={[styles.row, wrap && styles.wrap, spread && styles.spread, style]} {...props} />

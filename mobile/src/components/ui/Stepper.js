@@ -4,7 +4,7 @@ import { IconButton } from './Button';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 
-export function Stepper({ label, hint, value, least = 1, most, onChange }) {
+export function Stepper({ label, hint, value, min = 1, max, onChange }) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -20,7 +20,7 @@ export function Stepper({ label, hint, value, least = 1, most, onChange }) {
       <IconButton
         icon="remove"
         label={t('decrease', { label })}
-        disabled={value <= least}
+        disabled={value <= min}
         onPress={() => onChange(value - 1)}
         style={styles.step}
       />
@@ -30,7 +30,7 @@ export function Stepper({ label, hint, value, least = 1, most, onChange }) {
       <IconButton
         icon="add"
         label={t('increase', { label })}
-        disabled={value >= most}
+        disabled={value >= max}
         onPress={() => onChange(value + 1)}
         style={styles.step}
       />

@@ -4,7 +4,7 @@ import { Row } from './Stack';
 import { Text } from './Text';
 import { TONES } from './tones';
 
-/** A small fact that cannot be pressed. */
+/** A small label that cannot be pressed. */
 export function Tag({ title, tone = 'neutral', icon, style }) {
   const { ink, wash } = TONES[tone];
   return (

@@ -1,24 +1,14 @@
-// The one pressable: it springs, ticks, and passes every accessibility prop on.
 import { useState } from 'react';
-import { Animated, Pressable } from 'react-native';
+import { Animated } from 'react-native';
 import { haptics } from '../../lib/haptics';
 import { NATIVE_DRIVER, useReducedMotion } from '../../lib/motion';
+import { Pressable } from '../../lib/Pressable';
 import { TARGET } from '../../theme';
 
-const SpringingPressable = Animated.createAnimatedComponent(Pressable);
-// On the web only buttons answer the space bar by themselves.
-const SPACE_BAR_ROLES = ['checkbox', 'radio', 'switch', 'tab'];
+const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
-export function Tap({
-  role = 'button',
-  label,
-  onPress,
-  disabled,
-  sink = 0.96,
-  haptic = 'tap',
-  style,
-  ...props
-}) {
+/** The handlers and the style that make a control spring and tick when it is pressed. */
+export function usePress({ onPress, disabled, haptic = 'tap', pressedScale = 0.96 }) {
   const [scale] = useState(() => new Animated.Value(1));
   const [held, setHeld] = useState(false);
   const still = useReducedMotion();
@@ -26,46 +16,31 @@ export function Tap({
   const hold = (isHeld) => () => {
     setHeld(isHeld);
     if (still) return;
-    Animated.spring(scale, {
-      toValue: isHeld ? sink : 1,
-      speed: 40,
-      bounciness: 4,
-      useNativeDriver: NATIVE_DRIVER,
-    }).start();
+    const toValue = isHeld ? pressedScale : 1;
+    Animated.spring(scale, { toValue, speed: 40, bounciness: 4, useNativeDriver: NATIVE_DRIVER }).start();
   };
   const press = (event) => {
     haptics[haptic]();
     onPress?.(event);
   };
-  const pressOnSpace = (event) => {
-    if (event.key !== ' ' || disabled) return;
-    event.preventDefault();
-    press(event);
-  };
+  return [
+    { disabled, onPress: press, onPressIn: hold(true), onPressOut: hold(false) },
+    { transform: [{ scale }], opacity: disabled ? 0.45 : held ? 0.85 : 1 },
+  ];
+}
 
+/** A control of any shape, for what Paper has no component for. */
+export function Tap({ role = 'button', label, onPress, disabled, haptic, pressedScale, style, ...props }) {
+  const [handlers, feedback] = usePress({ onPress, disabled, haptic, pressedScale });
   return (
-    <SpringingPressable
+    <AnimatedPressable
       role={role}
       aria-label={label}
-      disabled={disabled}
-      onPress={press}
-      onPressIn={hold(true)}
-      onPressOut={hold(false)}
-      onKeyDown={SPACE_BAR_ROLES.includes(role) ? pressOnSpace : undefined}
-      style={[
-        styles.target,
-        style,
-        { transform: [{ scale }] },
-        held && styles.held,
-        disabled && styles.disabled,
-      ]}
+      style={[styles.target, style, feedback]}
+      {...handlers}
       {...props}
     />
   );
 }
 
-const styles = {
-  target: { minHeight: TARGET, minWidth: TARGET },
-  held: { opacity: 0.85 },
-  disabled: { opacity: 0.45 },
-};
+const styles = { target: { minHeight: TARGET, minWidth: TARGET } };

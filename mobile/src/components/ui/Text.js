@@ -1,10 +1,25 @@
 import { createContext, use } from 'react';
 import { Text as NativeText } from 'react-native';
 import { scaledText } from '../../lib/fontScale';
-import { HEADING_GROWTH, MOST_GROWTH, TYPE, useColors, useTextScale } from '../../theme';
+import {
+  CONTROL_FONT_SCALE,
+  HEADING_FONT_SCALE,
+  MAX_FONT_SCALE,
+  TYPE,
+  useColors,
+  useTextScale,
+} from '../../theme';
 
-/** The most that the text inside may grow: less in a pinned bar, which would else take the room to read in. */
-export const MostGrowth = createContext(MOST_GROWTH);
+/** How far the text inside follows the font scale. It is less in a pinned bar, which would otherwise fill the screen. */
+export const MaxFontScale = createContext(MAX_FONT_SCALE);
+
+/** The props that style the label of one of Paper's controls, which has only one line. */
+export function useControlLabel(variant, color) {
+  const colors = useColors();
+  const maxFontSizeMultiplier = Math.min(CONTROL_FONT_SCALE, use(MaxFontScale));
+  const look = [TYPE[variant], { flexShrink: 1 }, color && { color: colors[color] }];
+  return { maxFontSizeMultiplier, labelStyle: scaledText(look, useTextScale(maxFontSizeMultiplier)) };
+}
 
 /** `variant` is a key of TYPE, `color` a palette role, and `level` makes it a heading for screen readers. */
 export function Text({
@@ -15,13 +30,13 @@ export function Text({
   tabular,
   numberOfLines,
   allowFontScaling = true,
-  maxFontSizeMultiplier = HEADING_GROWTH[variant] ?? MOST_GROWTH,
+  maxFontSizeMultiplier = HEADING_FONT_SCALE[variant] ?? MAX_FONT_SCALE,
   style,
   ...props
 }) {
   const colors = useColors();
-  const most = Math.min(maxFontSizeMultiplier, use(MostGrowth));
-  const scale = useTextScale(allowFontScaling ? most : 1);
+  const max = Math.min(maxFontSizeMultiplier, use(MaxFontScale));
+  const scale = useTextScale(allowFontScaling ? max : 1);
   const look = [
     TYPE[variant],
     { color: colors[color] ?? color },
@@ -33,7 +48,7 @@ export function Text({
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
       allowFontScaling={allowFontScaling}
-      maxFontSizeMultiplier={most}
+      maxFontSizeMultiplier={max}
       // Larger text gets more lines, so that it loses no more words.
       numberOfLines={numberOfLines && Math.round(numberOfLines * scale)}
       style={scaledText(look, scale)}

@@ -16,5 +16,5 @@ export { FoldingRow, Row, Stack } from './Stack';
 export { Stepper } from './Stepper';
 export { Tag } from './Tag';
 export { Tap } from './Tap';
-export { MostGrowth, Text } from './Text';
+export { MaxFontScale, Text } from './Text';
 export { toast, Toasts } from './Toast';

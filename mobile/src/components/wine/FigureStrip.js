@@ -27,8 +27,8 @@ export function FigureStrip({ children }) {
   const cramped = useIsCramped();
   return (
     <View style={[styles.strip, !cramped && styles.across]}>
-      {Children.toArray(children).map((figure, at) => (
-        <View key={figure.key} style={cramped ? styles.line : [styles.cell, at > 0 && styles.ruled]}>
+      {Children.toArray(children).map((figure, index) => (
+        <View key={figure.key} style={cramped ? styles.line : [styles.cell, index > 0 && styles.ruled]}>
           {figure}
         </View>
       ))}

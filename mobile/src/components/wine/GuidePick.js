@@ -19,7 +19,7 @@ export function GuidePick({ pick: { wine, pairing, mood, tasting }, purpose, ban
   const reason = [t(`guide.pairing.${pairing}`, words), mood && t(`guide.reason.${mood}`, words)];
   return (
     <Card flush role="group" aria-label={wineTitle(wine)}>
-      <Tap sink={0.985} onPress={onWine} style={[styles.wine, useIsCramped() && styles.stacked]}>
+      <Tap pressedScale={0.985} onPress={onWine} style={[styles.wine, useIsCramped() && styles.stacked]}>
         <View style={styles.picture}>
           <WineArt wine={wine} />
         </View>
@@ -35,7 +35,7 @@ export function GuidePick({ pick: { wine, pairing, mood, tasting }, purpose, ban
         </Stack>
       </Tap>
       {place ? (
-        <Tap sink={0.985} onPress={onPlace} style={styles.place}>
+        <Tap pressedScale={0.985} onPress={onPlace} style={styles.place}>
           <Icon name="location-outline" size={18} color="amberInk" />
           <Stack grow gap="none">
             <Text variant="label">{t(tasting ? 'guide.tasteAt' : 'guide.askAt', { name: place.name })}</Text>

@@ -7,7 +7,12 @@ export function GuideTiles({ options, onChoose }) {
   return (
     <Row wrap style={styles.grid}>
       {options.map(({ value, title, icon }) => (
-        <Card key={value} onPress={() => onChoose(value)} style={[styles.tile, { flexBasis }]}>
+        <Card
+          key={value}
+          onPress={() => onChoose(value)}
+          style={{ flexGrow: 1, flexBasis }}
+          contentStyle={styles.tile}
+        >
           <IconTile icon={icon} size={36} />
           <Text variant="label" style={styles.title}>
             {title}
@@ -20,6 +25,6 @@ export function GuideTiles({ options, onChoose }) {
 
 const styles = {
   grid: { alignItems: 'stretch' },
-  tile: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', padding: SPACE.md },
+  tile: { flexDirection: 'row', alignItems: 'center', padding: SPACE.md },
   title: { flex: 1 },
 };

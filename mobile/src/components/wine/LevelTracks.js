@@ -15,7 +15,7 @@ const along = (steps) => `${(steps / (STOPS.length - 1)) * 100}%`;
 function Track({ level, wanted, gap, estimated }) {
   const styles = useStyles();
   const at = (stop, mark, key) => (
-    <View key={key} style={[styles.place, { left: along(stop - 1) }]}>
+    <View key={key} style={[styles.offset, { left: along(stop - 1) }]}>
       <View style={mark} />
     </View>
   );
@@ -111,7 +111,7 @@ const useStyles = themedStyles(({ colors }) => ({
   track: { flex: 1, height: RING, marginHorizontal: RING / 2, justifyContent: 'center' },
   rail: { height: 2, backgroundColor: colors.line },
   gap: { position: 'absolute', height: 4, backgroundColor: colors.claret, opacity: 0.35 },
-  place: {
+  offset: {
     position: 'absolute',
     ...disc(RING),
     marginLeft: -RING / 2,

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MOST_NOTE_LENGTH, ratingEdit } from '#core/schemas/rating.js';
+import { MAX_NOTE_LENGTH, ratingEdit } from '#core/schemas/rating.js';
 import { Button, Dialog, Field, FoldingRow } from '../ui';
 
 /** Edits a rating's note. Only Cancel throws typing away: Back and Escape save it. */
@@ -8,7 +8,7 @@ export function NoteDialog({ title, note, onSave, onClose }) {
   const { t } = useTranslation('wine');
   const [typed, setTyped] = useState(note);
   const checked = ratingEdit.shape.note.safeParse(typed);
-  const counts = { length: typed.trim().length, most: MOST_NOTE_LENGTH };
+  const counts = { length: typed.trim().length, max: MAX_NOTE_LENGTH };
 
   const save = () => {
     if (!checked.success) return;

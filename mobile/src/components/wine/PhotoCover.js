@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useReducedMotion } from '../../lib/motion';
 import { GUTTER, SPACE } from '../../theme';
-import { PlaceArt } from '../catalog/PlaceArt';
+import { ProviderArt } from '../catalog/ProviderArt';
 import { Button } from '../ui';
 
-/** A place's cover. Several photos can be swiped, or stepped through with the counter. */
+/** A provider's cover. Several photos can be swiped, or stepped through with the counter. */
 export function PhotoCover({ provider }) {
   const { t } = useTranslation('wine');
   const pager = useRef(null);
@@ -14,9 +14,9 @@ export function PhotoCover({ provider }) {
   const [shown, setShown] = useState(0);
   const animated = !useReducedMotion();
   const { photos } = provider;
-  if (photos.length < 2) return <PlaceArt provider={provider} />;
+  if (photos.length < 2) return <ProviderArt provider={provider} />;
 
-  const place = { number: shown + 1, total: photos.length };
+  const position = { number: shown + 1, total: photos.length };
   return (
     <View style={styles.fill} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       <ScrollView
@@ -30,7 +30,7 @@ export function PhotoCover({ provider }) {
       >
         {photos.map((photo) => (
           <View key={photo} style={{ width, height: '100%' }}>
-            <PlaceArt provider={provider} photo={photo} />
+            <ProviderArt provider={provider} photo={photo} />
           </View>
         ))}
       </ScrollView>
@@ -38,8 +38,8 @@ export function PhotoCover({ provider }) {
         compact
         variant="secondary"
         icon="images-outline"
-        title={t('photos.place', place)}
-        label={t('photos.next', place)}
+        title={t('photos.position', position)}
+        label={t('photos.next', position)}
         onPress={() => pager.current.scrollTo({ x: ((shown + 1) % photos.length) * width, animated })}
         style={styles.counter}
       />

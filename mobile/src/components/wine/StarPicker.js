@@ -18,7 +18,7 @@ export function StarPicker({ label, value = 0, size = 26, onChange }) {
             aria-checked={star === value}
             label={t('stars.count', { count: star })}
             haptic="select"
-            sink={0.8}
+            pressedScale={0.8}
             onPress={() => star !== value && onChange(star)}
             onHoverIn={() => setPointedAt(star)}
             onHoverOut={() => setPointedAt(null)}

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { formatDuration, formatPrice, joinFacts } from '../../lib/format';
-import { SPACE, themedStyles, WINE_COLOURS } from '../../theme';
+import { SPACE, themedStyles, WINE_COLORS } from '../../theme';
 import { Button, Card, FoldingRow, Icon, Row, Stack, Tag, Tap, Text } from '../ui';
 
-const MOST_GLASSES = 6;
+const MAX_GLASSES = 6;
 
 function Glasses({ wines, suited }) {
   const { t } = useTranslation('wine');
@@ -11,8 +11,8 @@ function Glasses({ wines, suited }) {
   return (
     <Row wrap>
       <Row gap="none">
-        {wines.slice(0, MOST_GLASSES).map((wine) => (
-          <Icon key={wine.id} name="wine" size={16} color={WINE_COLOURS[wine.style]} />
+        {wines.slice(0, MAX_GLASSES).map((wine) => (
+          <Icon key={wine.id} name="wine" size={16} color={WINE_COLORS[wine.style]} />
         ))}
       </Row>
       <Text variant="caption" color={suited ? 'claretInk' : 'softInk'}>
@@ -22,14 +22,14 @@ function Glasses({ wines, suited }) {
   );
 }
 
-/** One of `flightsAt`: an offering with what it pours, its price and its own Book button. */
+/** One of `tastingsAt`: an offering with what it pours, its price and its own Book button. */
 export function TastingCard({ offering, wines, suited, best, offline, onOpen, onBook }) {
   const { t } = useTranslation('wine');
   const styles = useStyles();
   const { title, tastingType, durationMin, maxParty, description, exclusive, instantBook } = offering;
   return (
     <Card style={best && styles.best}>
-      <Tap sink={0.985} onPress={onOpen} style={styles.summary}>
+      <Tap pressedScale={0.985} onPress={onOpen} style={styles.summary}>
         {(best || exclusive) && (
           <Row wrap>
             {best && <Tag tone="claret" icon="wine" title={t('tasting.best')} />}

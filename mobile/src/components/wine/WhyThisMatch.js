@@ -1,24 +1,24 @@
 import { useTranslation } from 'react-i18next';
 import { sum } from '#core/collections.js';
 import { tasteOf } from '#core/taste/matcher.js';
-import { compareLevels, workingOf } from '#core/wine/working.js';
+import { compareLevels, breakdownOf } from '#core/wine/breakdown.js';
 import { MatchLine } from '../match/MatchLine';
 import { Card, Section } from '../ui';
 import { LevelTracks } from './LevelTracks';
-import { Working, WorkingLine } from './Working';
+import { ScoreBreakdown, BreakdownLine } from './ScoreBreakdown';
 
 /** My attributes over a wine's, then each term of its score. `matcher` is mine, and gives this wine a score. */
 export function WhyThisMatch({ wine, matcher }) {
   const { t } = useTranslation('wine');
   const levels = compareLevels(wine, matcher.profile);
   const gaps = levels.map(({ gap }) => gap).filter((gap) => gap !== null);
-  const { lines, total } = workingOf(matcher.termsOf(wine));
+  const { lines, total } = breakdownOf(matcher.termsOf(wine));
   const details = {
-    gap: t('working.gapDetail', {
+    gap: t('breakdown.gapDetail', {
       count: sum(gaps),
-      attributes: t('working.attributes', { count: gaps.length }),
+      attributes: t('breakdown.attributes', { count: gaps.length }),
     }),
-    varietal: t('working.varietalDetail', {
+    varietal: t('breakdown.varietalDetail', {
       count: matcher.likedByVarietal.get(tasteOf(wine).varietal) ?? 0,
     }),
   };
@@ -28,17 +28,17 @@ export function WhyThisMatch({ wine, matcher }) {
       <Card>
         <MatchLine match={matcher.wineMatch(wine)} />
         <LevelTracks levels={levels} varietal={wine.varietal} />
-        <Working note={t('working.note')}>
+        <ScoreBreakdown note={t('breakdown.note')}>
           {lines.map(({ term, hundredths }) => (
-            <WorkingLine
+            <BreakdownLine
               key={term}
-              name={t(`working.${term}`, names)}
+              name={t(`breakdown.${term}`, names)}
               detail={details[term]}
               value={t(term === 'start' ? 'score' : 'scoreChange', { score: hundredths / 100 })}
             />
           ))}
-          <WorkingLine total name={t('working.total')} value={t('score', { score: total / 100 })} />
-        </Working>
+          <BreakdownLine total name={t('breakdown.total')} value={t('score', { score: total / 100 })} />
+        </ScoreBreakdown>
       </Card>
     </Section>
   );

@@ -5,7 +5,7 @@ import { bandOf, suits } from '#core/taste/bands.js';
 import { RADIUS, useColors } from '../../theme';
 import { MatchLine } from '../match/MatchLine';
 import { Card, Row, Text } from '../ui';
-import { Working, WorkingLine } from './Working';
+import { ScoreBreakdown, BreakdownLine } from './ScoreBreakdown';
 
 /** How much of a winery's list suits me, and the mean that is its score. `ranked` is [{ wine, score }], best first. */
 export function WineryMatch({ score, ranked }) {
@@ -29,16 +29,20 @@ export function WineryMatch({ score, ranked }) {
           />
         ))}
       </Row>
-      <Working note={t('working.wineryNote')}>
+      <ScoreBreakdown note={t('breakdown.wineryNote')}>
         {scored.map((entry) => (
-          <WorkingLine
+          <BreakdownLine
             key={entry.wine.id}
             name={wineTitle(entry.wine)}
             value={t('score', { score: entry.score })}
           />
         ))}
-        <WorkingLine total name={t('working.mean', { count: scored.length })} value={t('score', { score })} />
-      </Working>
+        <BreakdownLine
+          total
+          name={t('breakdown.mean', { count: scored.length })}
+          value={t('score', { score })}
+        />
+      </ScoreBreakdown>
     </Card>
   );
 }

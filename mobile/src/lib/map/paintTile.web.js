@@ -1,6 +1,6 @@
 // Paints one square of the web map's base, from the facts in core/valley.
 import { range } from 'd3-array';
-import { oncePer } from '#core/collections.js';
+import { memoize } from '#core/collections.js';
 import { clamp, WORLD_SIZE } from '#core/explore/camera.js';
 import { ROADS } from '#core/valley/roads.js';
 import { RIVERS, TOWN_FOOTPRINTS, VALLEY_FLOORS, WATERS } from '#core/valley/terrain.js';
@@ -46,7 +46,7 @@ const ROAD_KINDS = [
   { lines: roadsOf('highway'), width: 1.8, from: 0, fill: 'highway', edge: 'highwayEdge' },
 ];
 
-const boundariesOf = oncePer((outlines) =>
+const boundariesOf = memoize((outlines) =>
   outlines
     .flatMap(({ rings }) => rings)
     .flatMap((ring) =>
@@ -57,33 +57,39 @@ const boundariesOf = oncePer((outlines) =>
     ),
 );
 
-function fill({ pen }, shape, colour) {
-  pen.fillStyle = colour;
+function fill({ pen }, shape, color) {
+  pen.fillStyle = color;
   pen.fill(shape);
 }
 
 // As one path, so that where translucent lines meet they do not darken.
-function stroke({ pen, left, top, side, scale }, lines, colour, width) {
+function stroke({ pen, left, top, side, scale }, lines, color, width) {
   const reach = width / scale;
   const crossing = new Path2D();
   for (const line of lines) {
     const across = line.right > left - reach && line.left < left + side + reach;
     if (across && line.bottom > top - reach && line.top < top + side + reach) crossing.addPath(line.path);
   }
-  Object.assign(pen, { strokeStyle: colour, lineWidth: reach });
+  Object.assign(pen, { strokeStyle: color, lineWidth: reach });
   pen.stroke(crossing);
 }
 
 function paintVines(pen, [x, y, width, length], lengthwise) {
   pen.beginPath();
-  for (let at = PLOT.vineGap; at < (lengthwise ? width : length) - PLOT.headland; at += PLOT.vineGap) {
-    pen.moveTo(...(lengthwise ? [x + at, y + PLOT.headland] : [x + PLOT.headland, y + at]));
-    pen.lineTo(...(lengthwise ? [x + at, y + length - PLOT.headland] : [x + width - PLOT.headland, y + at]));
+  for (
+    let index = PLOT.vineGap;
+    index < (lengthwise ? width : length) - PLOT.headland;
+    index += PLOT.vineGap
+  ) {
+    pen.moveTo(...(lengthwise ? [x + index, y + PLOT.headland] : [x + PLOT.headland, y + index]));
+    pen.lineTo(
+      ...(lengthwise ? [x + index, y + length - PLOT.headland] : [x + width - PLOT.headland, y + index]),
+    );
   }
   pen.stroke();
 }
 
-/** Calls `paint` with the pen turned to lie along the valley and kept inside `shape`, and with the tile's place. */
+/** Calls `paint` with the context rotated along the valley and clipped to `shape`, and with the tile's bounds. */
 function alongTheValley(tile, shape, paint) {
   const { pen, left, top, side } = tile;
   const [x, y] = [left + side / 2, top + side / 2];
@@ -149,7 +155,7 @@ function paintWater(tile, land) {
   Object.assign(tile.pen, { strokeStyle: land.shore, lineWidth: 0.75 / tile.scale });
   tile.pen.stroke(LAKES);
 
-  // The bay runs on past the facts, so it fades into the paper as the hills do.
+  // The bay continues past the mapped area, so it fades out as the hills do.
   const mist = tile.pen.createLinearGradient(0, BAY_FADES[0], 0, BAY_FADES[1]);
   mist.addColorStop(0, `${land.paper}00`);
   mist.addColorStop(1, land.paper);

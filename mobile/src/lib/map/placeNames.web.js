@@ -1,6 +1,6 @@
 // The names on the web map's base: towns, appellations, roads, lakes and peaks, each where no marker is.
 import { sum } from '#core/collections.js';
-import { isWithin, project, scaleAt, screenPlacer, unproject } from '#core/explore/camera.js';
+import { isWithin, project, scaleAt, screenProjector, unproject } from '#core/explore/camera.js';
 import { roomFinder } from '#core/explore/labels.js';
 import { APPELLATIONS } from '#core/valley/appellations.js';
 import { ROADS } from '#core/valley/roads.js';
@@ -25,7 +25,7 @@ const LARGE_LAKE_DEGREES = 0.1;
 
 const spotAt = (position) => ({ ...project(position), dx: 0, dy: 0, angle: 0 });
 
-// A town's centre is where its wineries cluster, so its name steps aside as far as it must.
+// A town's center is where its wineries cluster, so its name is moved as far as needed.
 function aroundTown(town) {
   const half = (town.name.length * KINDS.town.letter) / 2;
   const steps = [8, 20, 32, 46].flatMap((gap) => [
@@ -42,8 +42,8 @@ function aroundTown(town) {
 /** Evenly spaced spots on the stretches of a line that are long enough to carry a name. */
 function alongLine(path, level, length) {
   const points = path.map(project);
-  return points.slice(1).flatMap((to, at) => {
-    const from = points[at];
+  return points.slice(1).flatMap((to, index) => {
+    const from = points[index];
     const [dx, dy] = [to.x - from.x, to.y - from.y];
     const stretch = Math.hypot(dx, dy) * scaleAt(level);
     const count = stretch < length * 0.7 ? 0 : Math.ceil(stretch / NAME_EVERY);
@@ -67,9 +67,9 @@ function roadName({ name, path }, level) {
 
 function lakeName({ name, outline }, level) {
   const middle = (axis) => sum(outline.map((corner) => corner[axis])) / outline.length;
-  const centre = { lat: middle('lat'), lng: middle('lng') };
-  const large = outline.some(({ lng }) => Math.abs(lng - centre.lng) > LARGE_LAKE_DEGREES);
-  return { kind: 'water', text: name, spots: large || level >= SMALL_LAKES_FROM ? [spotAt(centre)] : [] };
+  const center = { lat: middle('lat'), lng: middle('lng') };
+  const large = outline.some(({ lng }) => Math.abs(lng - center.lng) > LARGE_LAKE_DEGREES);
+  return { kind: 'water', text: name, spots: large || level >= SMALL_LAKES_FROM ? [spotAt(center)] : [] };
 }
 
 // Until outlines are imported, the sketched appellations lend their names.
@@ -97,7 +97,7 @@ export const namesAt = (level, outlines) =>
 
 /** The names that fit wholly in view around the `occupied` boxes. */
 export function placeNames(names, { camera, size, occupied }) {
-  const place = screenPlacer(camera, size);
+  const place = screenProjector(camera, size);
   const claim = roomFinder(occupied);
   return names.flatMap(({ kind, text, spots }) => {
     const length = text.length * KINDS[kind].letter;
@@ -108,8 +108,8 @@ export function placeNames(names, { camera, size, occupied }) {
       return { spot, x: x + spot.dx, y: y + spot.dy, width, height };
     });
     const box = claim(
-      boxes.filter(({ width, height, ...centre }) =>
-        isWithin(centre, size, { left: width / 2, right: width / 2, top: height / 2, bottom: height / 2 }),
+      boxes.filter(({ width, height, ...center }) =>
+        isWithin(center, size, { left: width / 2, right: width / 2, top: height / 2, bottom: height / 2 }),
       ),
     );
     return box ? { key: `${kind}:${text}`, kind, text, ...box.spot, ...unproject(box.spot) } : [];

@@ -1,8 +1,8 @@
-// The hills. Where they stand is fact; their folds are noise, as on an illustrated map, and no survey.
+// The hills. Their positions are real; their ridges are generated noise.
 import { blur2, range } from 'd3-array';
 import { contours } from 'd3-contour';
 import { createNoise2D } from 'simplex-noise';
-import { oncePer } from '#core/collections.js';
+import { memoize } from '#core/collections.js';
 import { clamp } from '#core/explore/camera.js';
 import { seededRandom } from '#core/random.js';
 import { APPELLATIONS } from '#core/valley/appellations.js';
@@ -83,7 +83,7 @@ const channelsOf = (hex) => [1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2)
 const mix = (from, to, share) => from + (to - from) * share;
 
 /** The hills as one picture for RELIEF_BOX, lit from the north-west and fading out beyond the county. */
-export const reliefPicture = oncePer((land) => {
+export const reliefPicture = memoize((land) => {
   const [low, high, shade, sunlit] = [land.foothill, land.summit, land.shade, land.sunlit].map(channelsOf);
   const picture = new ImageData(COLUMNS, ROWS);
   heights.forEach((height, cell) => {

@@ -1,4 +1,4 @@
-// The flat sheet that the web map's base is drawn on. One unit is a point at zoom 10, about 120 metres.
+// The flat sheet that the web map's base is drawn on. One unit is a point at zoom 10, about 120 meters.
 import { project, scaleAt } from '#core/explore/camera.js';
 
 const SCALE = scaleAt(10);
@@ -16,14 +16,14 @@ const halfway = ([ax, ay], [bx, by]) => [(ax + bx) / 2, (ay + by) / 2];
 export function roundedShape(corners) {
   const path = new Path2D();
   path.moveTo(...halfway(corners.at(-1), corners[0]));
-  corners.forEach((corner, at) =>
-    path.quadraticCurveTo(...corner, ...halfway(corner, corners[(at + 1) % corners.length])),
+  corners.forEach((corner, index) =>
+    path.quadraticCurveTo(...corner, ...halfway(corner, corners[(index + 1) % corners.length])),
   );
   return path;
 }
 
-function towards([x, y], [toX, toY], most) {
-  const share = Math.min(0.5, most / (Math.hypot(toX - x, toY - y) || 1));
+function towards([x, y], [toX, toY], max) {
+  const share = Math.min(0.5, max / (Math.hypot(toX - x, toY - y) || 1));
   return [x + (toX - x) * share, y + (toY - y) * share];
 }
 
@@ -31,9 +31,9 @@ function towards([x, y], [toX, toY], most) {
 export function lineThrough(points, bend = Infinity) {
   const path = new Path2D();
   path.moveTo(...points[0]);
-  for (let at = 1; at < points.length - 1; at += 1) {
-    path.lineTo(...towards(points[at], points[at - 1], bend));
-    path.quadraticCurveTo(...points[at], ...towards(points[at], points[at + 1], bend));
+  for (let index = 1; index < points.length - 1; index += 1) {
+    path.lineTo(...towards(points[index], points[index - 1], bend));
+    path.quadraticCurveTo(...points[index], ...towards(points[index], points[index + 1], bend));
   }
   path.lineTo(...points.at(-1));
   const [xs, ys] = [0, 1].map((axis) => points.map((point) => point[axis]));

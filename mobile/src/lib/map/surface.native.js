@@ -1,21 +1,21 @@
-// The map on a phone: Google's, in our colours and with its own businesses hidden.
+// The map on a phone: Google's, in our colors and with its own businesses hidden.
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import MapView, { Marker, Polyline, PROVIDER_GOOGLE } from 'react-native-maps';
-import { oncePer } from '#core/collections.js';
-import { cameraOf, LEAST_ZOOM, MOST_ZOOM, regionOf } from '#core/explore/camera.js';
+import { memoize } from '#core/collections.js';
+import { cameraOf, MIN_ZOOM, MAX_ZOOM, regionOf } from '#core/explore/camera.js';
 import { NAME } from '#core/explore/markers.js';
 import { TARGET } from '../../theme';
 import { useReducedMotion } from '../motion';
 
-const FLIGHT_MS = 450;
+const MOVE_MS = 450;
 const REDRAW_MS = 500;
 const NAME_ROOM = 2 * NAME.lineHeight;
 
 const toPosition = ({ latitude, longitude }) => ({ lat: latitude, lng: longitude });
 const paint = (featureType, elementType, color) => ({ featureType, elementType, stylers: [{ color }] });
 
-const googleStyleOf = oncePer((land) => [
+const googleStyleOf = memoize((land) => [
   paint('all', 'geometry', land.floor),
   paint('all', 'labels.text.fill', land.placeInk),
   paint('all', 'labels.text.stroke', land.floor),
@@ -28,7 +28,7 @@ const googleStyleOf = oncePer((land) => [
   ...['poi', 'transit'].map((featureType) => ({ featureType, stylers: [{ visibility: 'off' }] })),
 ]);
 
-const boundariesOf = oncePer((outlines) =>
+const boundariesOf = memoize((outlines) =>
   outlines
     .flatMap(({ rings }) => rings)
     .map((ring) => ring.map(([longitude, latitude]) => ({ latitude, longitude }))),
@@ -72,7 +72,7 @@ export default function Surface({
   label,
   land,
   camera,
-  flight,
+  destination,
   size,
   markers,
   outlines,
@@ -81,16 +81,16 @@ export default function Surface({
   onMarkerPress,
 }) {
   const map = useRef();
-  const flown = useRef(flight);
+  const reached = useRef(destination);
   const still = useReducedMotion();
   const [initialRegion] = useState(() => regionOf(camera, size));
   const [ready, setReady] = useState(false);
 
   useEffect(() => {
-    if (!ready || flight === flown.current) return;
-    flown.current = flight;
-    map.current.animateToRegion(regionOf(flight, size), still ? 1 : FLIGHT_MS);
-  }, [ready, flight, size, still]);
+    if (!ready || destination === reached.current) return;
+    reached.current = destination;
+    map.current.animateToRegion(regionOf(destination, size), still ? 1 : MOVE_MS);
+  }, [ready, destination, size, still]);
 
   return (
     <MapView
@@ -100,8 +100,8 @@ export default function Surface({
       style={StyleSheet.absoluteFill}
       customMapStyle={googleStyleOf(land)}
       initialRegion={initialRegion}
-      minZoomLevel={LEAST_ZOOM}
-      maxZoomLevel={MOST_ZOOM}
+      minZoomLevel={MIN_ZOOM}
+      maxZoomLevel={MAX_ZOOM}
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}
@@ -112,8 +112,8 @@ export default function Surface({
         nativeEvent.action === 'marker-press' || onPress(toPosition(nativeEvent.coordinate))
       }
     >
-      {boundariesOf(outlines).map((coordinates, at) => (
-        <Polyline key={at} coordinates={coordinates} strokeColor={land.boundary} strokeWidth={1} />
+      {boundariesOf(outlines).map((coordinates, index) => (
+        <Polyline key={index} coordinates={coordinates} strokeColor={land.boundary} strokeWidth={1} />
       ))}
       {markers.map((marker) => (
         <Spot key={marker.key} marker={marker} land={land} onPress={onMarkerPress} />

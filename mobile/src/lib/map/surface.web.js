@@ -2,18 +2,18 @@
 import L from 'leaflet';
 import 'leaflet/dist/leaflet.css';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { LEAST_ZOOM, MOST_ZOOM } from '#core/explore/camera.js';
+import { MIN_ZOOM, MAX_ZOOM } from '#core/explore/camera.js';
 import { TARGET } from '../../theme';
 import { useReducedMotion } from '../motion';
 import { Anchored } from './Anchored';
 import { ValleyBase } from './ValleyBase';
 
-const FLIGHT_SECONDS = 0.45;
+const MOVE_SECONDS = 0.45;
 
 function MarkerButton({ map, marker, onPress, onHover }) {
   function press({ detail: clicks }) {
     if (clicks && map.dragging.moved()) return;
-    // A cluster is about to dissolve, and must not take the keyboard's place on the page with it.
+    // A pressed cluster is about to be removed, which would lose the keyboard focus.
     if (!clicks && marker.dissolves) map.getContainer().focus();
     onPress?.(marker);
   }
@@ -40,7 +40,7 @@ export default function Surface({
   label,
   land,
   camera,
-  flight,
+  destination,
   size,
   markers,
   outlines,
@@ -51,7 +51,7 @@ export default function Surface({
   onMarkerHover,
 }) {
   const element = useRef();
-  const flown = useRef(flight);
+  const reached = useRef(destination);
   const still = useReducedMotion();
   const [map, setMap] = useState(null);
 
@@ -63,8 +63,8 @@ export default function Surface({
     L.map(element.current, {
       center: camera,
       zoom: camera.zoom,
-      minZoom: LEAST_ZOOM,
-      maxZoom: MOST_ZOOM,
+      minZoom: MIN_ZOOM,
+      maxZoom: MAX_ZOOM,
       zoomSnap: 0.25,
       zoomControl: false,
       attributionControl: false,
@@ -85,10 +85,10 @@ export default function Surface({
   useEffect(() => void map?.invalidateSize(), [map, size]);
 
   useEffect(() => {
-    if (!map || flight === flown.current) return;
-    flown.current = flight;
-    map.flyTo(flight, flight.zoom, { animate: !still, duration: FLIGHT_SECONDS });
-  }, [map, flight, still]);
+    if (!map || destination === reached.current) return;
+    reached.current = destination;
+    map.flyTo(destination, destination.zoom, { animate: !still, duration: MOVE_SECONDS });
+  }, [map, destination, still]);
 
   return (
     <div ref={element} role="group" aria-label={label} style={{ ...styles.map, background: land.paper }}>

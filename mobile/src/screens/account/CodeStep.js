@@ -1,15 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { codeEntry } from '#core/schemas/account.js';
-import { api } from '../../api';
 import { SignInPage } from '../../components/account/SignInPage';
 import { Button, Failure, FormField, Notice, Row, toast } from '../../components/ui';
 import { useOffline } from '../../stores/connection';
-import { useIsDemo } from '../../stores/demo';
+import { useIsDemo } from '../../data/health';
+import { useRequestCode, useVerifyCode } from '../../data/session';
 
-export function CodeStep({ details, onChangeEmail, onSession }) {
+export function CodeStep({ details, onChangeEmail, onSignedIn }) {
   const { t } = useTranslation('account');
   const offline = useOffline();
   const isDemo = useIsDemo();
@@ -19,14 +18,10 @@ export function CodeStep({ details, onChangeEmail, onSession }) {
     defaultValues: { email, code: '' },
   });
 
-  const verify = useMutation({
-    mutationFn: (entry) => api.post('/auth/code/verify', entry),
-    onSuccess: onSession,
-  });
-  const resend = useMutation({
-    mutationFn: () => api.post('/auth/code/request', details),
+  const verify = useVerifyCode({ onMutate: () => resend.reset(), onSuccess: onSignedIn });
+  const resend = useRequestCode({
+    onMutate: () => verify.reset(),
     onSuccess() {
-      verify.reset();
       reset();
       toast(t('code.resent'));
     },
@@ -60,7 +55,7 @@ export function CodeStep({ details, onChangeEmail, onSession }) {
           title={t('code.resend')}
           busy={resend.isPending}
           disabled={offline}
-          onPress={() => resend.mutate()}
+          onPress={() => resend.mutate(details)}
         />
         <Button compact variant="quiet" title={t('code.changeEmail')} onPress={onChangeEmail} />
       </Row>

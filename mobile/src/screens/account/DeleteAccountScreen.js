@@ -1,21 +1,17 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { api } from '../../api';
 import { Button, ConfirmDialog, Loaded, RowCard, Screen, Section, Text, toast } from '../../components/ui';
 import { formatMoment, formatMoney } from '../../lib/format';
 import { useOffline } from '../../stores/connection';
-import { forgetSession } from '../../stores/session';
+import { useDeleteAccount, useDeletionPreview } from '../../data/account';
 
 export function DeleteAccountScreen({ navigation }) {
   const { t } = useTranslation('account');
   const [asking, setAsking] = useState(false);
-  const preview = useQuery({ queryKey: ['deletion'], queryFn: () => api.get('/me/deletion'), staleTime: 0 });
-  const deletion = useMutation({
-    mutationFn: () => api.delete('/me'),
-    async onSuccess() {
+  const preview = useDeletionPreview();
+  const deletion = useDeleteAccount({
+    onSuccess() {
       navigation.popTo('Tabs', { screen: 'Home' });
-      await forgetSession();
       toast(t('deletion.done'));
     },
   });
@@ -55,12 +51,15 @@ export function DeleteAccountScreen({ navigation }) {
         danger
         visible={asking}
         title={t('deletion.confirmTitle')}
-        message={t('deletion.confirmMessage')}
+        message={t('deletion.confirmMessage', {
+          context: preview.data?.forfeited ? 'forfeit' : undefined,
+          amount: formatMoney(preview.data?.forfeited ?? 0),
+        })}
         confirmTitle={t('deletion.confirm')}
         cancelTitle={t('deletion.keep')}
         busy={deletion.isPending}
         error={deletion.error}
-        onConfirm={() => deletion.mutate()}
+        onConfirm={() => deletion.mutate(preview.data.forfeited)}
         onClose={() => setAsking(false)}
       />
     </Screen>

@@ -1,29 +1,23 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { codeRequest } from '#core/schemas/account.js';
-import { api } from '../../api';
 import { BirthDateBoxes } from '../../components/account/BirthDateBoxes';
 import { SignInPage } from '../../components/account/SignInPage';
 import { Button, Failure, FormField } from '../../components/ui';
-import { passkeysSupported, signInWithPasskey } from '../../lib/passkeys';
+import { passkeysSupported } from '../../lib/passkeys';
 import { useOffline } from '../../stores/connection';
+import { usePasskeySignIn } from '../../data/passkeys';
+import { useRequestCode } from '../../data/session';
 
-export function DetailsStep({ details, onCodeSent, onSession }) {
+export function DetailsStep({ details, onCodeSent, onSignedIn }) {
   const { t } = useTranslation('account', { keyPrefix: 'details' });
   const offline = useOffline();
   const { control, handleSubmit } = useForm({ resolver: zodResolver(codeRequest), defaultValues: details });
   const { field: birthDate, fieldState } = useController({ control, name: 'birthDate' });
 
-  const request = useMutation({
-    mutationFn: (entered) => api.post('/auth/code/request', entered),
-    onSuccess: (answer, entered) => onCodeSent(entered),
-  });
-  const passkey = useMutation({
-    mutationFn: () => signInWithPasskey(),
-    onSuccess: (session) => session && onSession(session),
-  });
+  const request = useRequestCode({ onSuccess: (response, entered) => onCodeSent(entered) });
+  const passkey = usePasskeySignIn({ onSuccess: (user) => user && onSignedIn(user) });
   const send = handleSubmit((entered) => {
     passkey.reset();
     request.mutate(entered);

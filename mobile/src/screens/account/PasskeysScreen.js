@@ -1,8 +1,6 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { valleyDate } from '#core/valley/time.js';
-import { api } from '../../api';
 import {
   Button,
   ConfirmDialog,
@@ -16,32 +14,21 @@ import {
   toast,
 } from '../../components/ui';
 import { formatDate } from '../../lib/format';
-import { createPasskey, passkeysSupported } from '../../lib/passkeys';
+import { passkeysSupported } from '../../lib/passkeys';
 import { useOffline } from '../../stores/connection';
-import { refreshQueries } from '../../stores/queries';
+import { useAddPasskey, usePasskeys, useRemovePasskey } from '../../data/passkeys';
 
 const dayOf = (instant) => formatDate(valleyDate(Date.parse(instant)), { dateStyle: 'medium' });
 
 export function PasskeysScreen() {
   const { t } = useTranslation('account');
   const offline = useOffline();
-  const [doomed, setDoomed] = useState(null);
-  const query = useQuery({ queryKey: ['passkeys'], queryFn: () => api.get('/passkeys') });
-
-  const add = useMutation({
-    async mutationFn() {
-      const response = await createPasskey((await api.post('/passkeys/options')).options);
-      if (!response) return;
-      await api.post('/passkeys', { response });
-      await refreshQueries('passkeys');
-      toast(t('passkeys.added'));
-    },
-  });
-  const remove = useMutation({
-    async mutationFn() {
-      await api.delete(`/passkeys/${doomed.id}`);
-      await refreshQueries('passkeys');
-      setDoomed(null);
+  const [removing, setRemoving] = useState(null);
+  const query = usePasskeys();
+  const add = useAddPasskey({ onSuccess: (added) => added && toast(t('passkeys.added')) });
+  const remove = useRemovePasskey({
+    onSuccess() {
+      setRemoving(null);
       toast(t('passkeys.removed'));
     },
   });
@@ -62,7 +49,7 @@ export function PasskeysScreen() {
             color="dangerInk"
             label={t('passkeys.remove', { date })}
             disabled={offline}
-            onPress={() => setDoomed(passkey)}
+            onPress={() => setRemoving(passkey)}
           />
         }
       />
@@ -85,7 +72,7 @@ export function PasskeysScreen() {
   return (
     <Screen title={t('titles.passkeys')} footer={footer}>
       <Loaded query={query} shape="row">
-        {({ passkeys }) =>
+        {(passkeys) =>
           passkeys.length ? (
             <Stack>{passkeys.map(row)}</Stack>
           ) : (
@@ -99,14 +86,14 @@ export function PasskeysScreen() {
       </Loaded>
       <ConfirmDialog
         danger
-        visible={Boolean(doomed)}
+        visible={Boolean(removing)}
         title={t('passkeys.removeTitle')}
         message={t('passkeys.removeMessage')}
         confirmTitle={t('remove')}
         busy={remove.isPending}
         error={remove.error}
-        onConfirm={() => remove.mutate()}
-        onClose={() => setDoomed(null)}
+        onConfirm={() => remove.mutate(removing.id)}
+        onClose={() => setRemoving(null)}
       />
     </Screen>
   );

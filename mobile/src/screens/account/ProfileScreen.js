@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Identity } from '../../components/account/Identity';
 import { Menu } from '../../components/account/Menu';
 import { Button, ConfirmDialog, Dialog, Failure, FormField, Screen } from '../../components/ui';
-import { useMyRatings, useUnsentRatingCount } from '../../stores/ratings';
-import { signOut, useUser } from '../../stores/session';
+import { useMyRatings, useSavedRatings, useUnsentRatingCount } from '../../data/ratings';
+import { useUser } from '../../stores/session';
 import { useNameForm } from './useNameForm';
+import { useHasDeviceData } from '../../data/deviceData';
+import { signOut } from '../../data/session';
 
 function RenameDialog({ onClose }) {
   const { t } = useTranslation('account');
@@ -24,6 +26,8 @@ export function ProfileScreen({ navigation }) {
   const { t } = useTranslation('account');
   const user = useUser();
   const ratingCount = useMyRatings().length;
+  const savedRatings = useSavedRatings();
+  const hasDeviceData = useHasDeviceData();
   const unsent = useUnsentRatingCount();
   const [dialog, setDialog] = useState(null);
   const close = () => setDialog(null);
@@ -51,7 +55,9 @@ export function ProfileScreen({ navigation }) {
             'MyRatings',
             'star-outline',
             t('profile.ratings'),
-            t('profile.ratingsCaption', { count: ratingCount }),
+            savedRatings.data
+              ? t('profile.ratingsCaption', { count: ratingCount })
+              : t(savedRatings.error ? 'couldNotLoad' : 'loading'),
           ),
         ]}
       />
@@ -74,7 +80,7 @@ export function ProfileScreen({ navigation }) {
         variant="secondary"
         icon="log-out-outline"
         title={t('profile.signOut')}
-        onPress={unsent ? () => setDialog('unsent') : signOut}
+        onPress={unsent || hasDeviceData ? () => setDialog('unsent') : signOut}
       />
 
       {dialog === 'rename' && <RenameDialog onClose={close} />}
@@ -82,7 +88,7 @@ export function ProfileScreen({ navigation }) {
         danger
         visible={dialog === 'unsent'}
         title={t('unsent.title', { count: unsent })}
-        message={t('unsent.message')}
+        message={t(unsent ? 'unsent.message' : 'unsent.deviceData')}
         confirmTitle={t('unsent.confirm')}
         cancelTitle={t('unsent.stay')}
         onConfirm={signOut}

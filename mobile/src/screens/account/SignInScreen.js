@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { SignInPage } from '../../components/account/SignInPage';
 import { Button, Failure, FormField } from '../../components/ui';
 import { haptics } from '../../lib/haptics';
-import { startSession } from '../../stores/session';
 import { CodeStep } from './CodeStep';
 import { DetailsStep } from './DetailsStep';
 import { useFinishFlow } from './flow';
@@ -29,10 +28,9 @@ export function SignInScreen({ navigation, route }) {
   const [step, setStep] = useState('details');
   const [details, setDetails] = useState({ email: '', birthDate: '' });
 
-  async function enter(session) {
-    await startSession(session);
+  function enter(user) {
     haptics.success();
-    if (session.user.displayName) finish();
+    if (user.displayName) finish();
     else setStep('name');
   }
 
@@ -43,6 +41,6 @@ export function SignInScreen({ navigation, route }) {
 
   if (step === 'name') return <NameStep onSaved={() => navigation.replace('Onboarding', route.params)} />;
   if (step === 'code')
-    return <CodeStep details={details} onChangeEmail={() => setStep('details')} onSession={enter} />;
-  return <DetailsStep details={details} onCodeSent={awaitCode} onSession={enter} />;
+    return <CodeStep details={details} onChangeEmail={() => setStep('details')} onSignedIn={enter} />;
+  return <DetailsStep details={details} onCodeSent={awaitCode} onSignedIn={enter} />;
 }

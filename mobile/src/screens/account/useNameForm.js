@@ -1,11 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { accountEdit } from '#core/schemas/account.js';
-import { api } from '../../api';
 import { useOffline } from '../../stores/connection';
-import { setUser, useUser } from '../../stores/session';
+import { useUser } from '../../stores/session';
+import { useEditAccount } from '../../data/account';
 
 /** The display name's form: props for its `field` and its `button`, and the last `error`. */
 export function useNameForm(onSaved) {
@@ -15,10 +14,7 @@ export function useNameForm(onSaved) {
     resolver: zodResolver(accountEdit),
     defaultValues: { displayName },
   });
-  const save = useMutation({
-    mutationFn: async (edit) => setUser((await api.patch('/me', edit)).user),
-    onSuccess: onSaved,
-  });
+  const save = useEditAccount({ onSuccess: onSaved });
   const submit = handleSubmit((edit) => save.mutate(edit));
   return {
     field: {

@@ -1,24 +1,14 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { api } from '../../api';
 import { Button, Failure, Notice, Row, Stack } from '../../components/ui';
 import { cardPage } from '../../lib/cardPage';
 import { useOffline } from '../../stores/connection';
-import { useIsDemo } from '../../stores/demo';
-import { refreshQueries } from '../../stores/queries';
-import { chooseCard } from './useCards';
-
-const ASK_EVERY_MS = 3000;
+import { useIsDemo } from '../../data/health';
+import { useAddDemoCard, useFinishCardSetup, useStartCardSetup } from '../../data/cards';
 
 /** Waits while a card is typed into the processor's own page, which is the only place that sees its number. */
-function CardPageWait({ setup: { setupId, url }, save, onCancel }) {
+function CardPageWait({ setup: { setupId, url }, onSaved, onCancel }) {
   const { t } = useTranslation('booking');
-  const { error } = useQuery({
-    queryKey: ['card-setup', setupId],
-    queryFn: () => save({ setupId }),
-    refetchInterval: ASK_EVERY_MS,
-    refetchIntervalInBackground: true,
-  });
+  const { error } = useFinishCardSetup(setupId, onSaved);
   return (
     <>
       <Notice icon="lock-closed" message={t('cards.onSecurePage')}>
@@ -35,20 +25,13 @@ export function AddCard({ onAdded }) {
   const { t } = useTranslation('booking');
   const offline = useOffline();
   const isDemo = useIsDemo();
-  const setup = useMutation({
-    mutationFn: () => api.post('/payment-methods/setup', { returnPath: cardPage.returnPath }),
-  });
-
-  async function save(source) {
-    const { paymentMethod } = await api.post('/payment-methods', source);
-    chooseCard(paymentMethod.id);
-    await refreshQueries('cards');
+  const setup = useStartCardSetup();
+  const onSaved = () => {
     setup.reset();
     onAdded?.();
-    return paymentMethod;
-  }
-  const demo = useMutation({ mutationFn: (demoCard) => save({ demoCard }) });
-  if (setup.data) return <CardPageWait setup={setup.data} save={save} onCancel={setup.reset} />;
+  };
+  const demo = useAddDemoCard(onSaved);
+  if (setup.data) return <CardPageWait setup={setup.data} onSaved={onSaved} onCancel={setup.reset} />;
 
   const button = {
     compact: true,

@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MOST_NOTES } from '#core/schemas/booking.js';
+import { MAX_NOTES } from '#core/schemas/booking.js';
 import { compareText } from '#core/text.js';
 import { ChoiceFields } from '../../components/booking/ChoiceFields';
 import { RefundTerms, Terms } from '../../components/booking/Terms';
@@ -9,14 +9,14 @@ import { Button, Chip, Failure, FormField, Placeholder, Row, Screen, Stack } fro
 import { formatDate, formatMoney } from '../../lib/format';
 import { useOffline } from '../../stores/connection';
 import { useUser } from '../../stores/session';
-import { refreshAfterBooking, useBookings } from '../../stores/trip';
+import { useBookings } from '../../data/trip';
 import { useVisit } from '../../stores/visit';
 import { useSignedInAction } from '../account/flow';
 import { CardChooser } from './CardChooser';
 import { SeeTripButton } from './SeeTripButton';
 import { UnsettledPayment, UnsettledPayments } from './UnsettledPayments';
 import { useOrder } from './useOrder';
-import { WithOffering } from './WithOffering';
+import { CatalogRecord } from '../wine/CatalogRecord';
 
 function Footer({ order: { choice, paymentMethodId, failure, isSending, submit }, showCards }) {
   const { t } = useTranslation('booking');
@@ -51,7 +51,7 @@ function Footer({ order: { choice, paymentMethodId, failure, isSending, submit }
   );
 }
 
-/** A dog or an allergy comes along to every stop, so the last note sent is one tap away. */
+/** A note about a dog or an allergy applies to every stop, so the last one sent can be reused. */
 function Notes({ form }) {
   const { t } = useTranslation('booking');
   const last = (useBookings().data ?? [])
@@ -65,7 +65,7 @@ function Notes({ form }) {
         name="notes"
         label={t('notes')}
         hint={t('notesHint')}
-        maxLength={MOST_NOTES}
+        maxLength={MAX_NOTES}
       />
       {last && !form.formState.isDirty && (
         <Row>
@@ -104,15 +104,14 @@ function OrderForm({ offering, provider, navigation, route }) {
   const user = useUser();
   const page = useRef(null);
   const order = useOrder(offering, route.params);
-  // The form is put away until the outcome is known: an edit could not change the order that was sent.
+  // The form is hidden until the outcome is known: an edit could not change the order that was sent.
   const { choice, form, isChecking, bookedId } = order;
 
-  // In an effect, so that the guard has stood down by the time the screen is replaced.
+  // In an effect, so that the leave guard is off by the time the screen is replaced.
   const { date } = choice;
   useEffect(() => {
     if (!bookedId) return;
     useVisit.setState({ date });
-    refreshAfterBooking();
     navigation.replace('Confirmation', { id: bookedId });
   }, [bookedId, date, navigation]);
 
@@ -149,8 +148,14 @@ function OrderForm({ offering, provider, navigation, route }) {
 export function BookScreen(props) {
   const { t } = useTranslation('booking');
   return (
-    <WithOffering modal id={props.route.params.id} title={t('titles.book')}>
-      {(offering, provider) => <OrderForm offering={offering} provider={provider} {...props} />}
-    </WithOffering>
+    <CatalogRecord
+      modal
+      title={t('titles.book')}
+      find={(catalog) => catalog.offeringById.get(props.route.params.id)}
+    >
+      {(offering, catalog) => (
+        <OrderForm offering={offering} provider={catalog.providerById.get(offering.providerId)} {...props} />
+      )}
+    </CatalogRecord>
   );
 }

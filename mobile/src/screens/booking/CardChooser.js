@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Button, ChipGroup, Loaded, Row, Stack, Text } from '../../components/ui';
 import { SPACE } from '../../theme';
 import { AddCard } from './AddCard';
-import { chooseCard, useCards, useChosenCardId, wordsOf } from './useCards';
+import { chooseCard, useCards, useChosenCardId } from '../../data/cards';
+import { wordsOf } from '../../components/booking/cardWords';
 
 /** Chooses among my saved cards, or adds one. `useChosenCardId` gives the choice. */
 export function CardChooser() {

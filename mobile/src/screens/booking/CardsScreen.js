@@ -1,25 +1,19 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { api } from '../../api';
 import { ConfirmDialog, IconButton, Loaded, Placeholder, RowCard, Screen, Stack } from '../../components/ui';
 import { useOffline } from '../../stores/connection';
-import { refreshQueries } from '../../stores/queries';
 import { AddCard } from './AddCard';
-import { useCards, wordsOf } from './useCards';
+import { useCards, useRemoveCard } from '../../data/cards';
+import { wordsOf } from '../../components/booking/cardWords';
 
 export function CardsScreen() {
   const { t } = useTranslation('booking');
   const offline = useOffline();
-  const [doomed, setDoomed] = useState(null);
-  const remove = useMutation({
-    mutationFn: () => api.delete(`/payment-methods/${doomed.id}`),
-    onSuccess: () => setDoomed(null),
-    onSettled: () => refreshQueries('cards'),
-  });
+  const [removing, setRemoving] = useState(null);
+  const remove = useRemoveCard({ onSuccess: () => setRemoving(null) });
   const ask = (card) => {
     remove.reset();
-    setDoomed(card);
+    setRemoving(card);
   };
 
   const row = (card) => (
@@ -57,14 +51,14 @@ export function CardsScreen() {
       </Loaded>
       <ConfirmDialog
         danger
-        visible={Boolean(doomed)}
-        title={t('cards.removeQuestion', wordsOf(doomed))}
+        visible={Boolean(removing)}
+        title={t('cards.removeQuestion', wordsOf(removing))}
         message={t('cards.removeMessage')}
         confirmTitle={t('remove')}
         busy={remove.isPending}
         error={remove.error}
-        onConfirm={() => remove.mutate()}
-        onClose={() => setDoomed(null)}
+        onConfirm={() => remove.mutate(removing.id)}
+        onClose={() => setRemoving(null)}
       />
     </Screen>
   );

@@ -4,8 +4,8 @@ import { isFlight } from '#core/trip/balloon.js';
 import { BookingFacts, BookingOutcome } from '../../components/trip/BookingSummary';
 import { Placeholder, Screen, Stack } from '../../components/ui';
 import { joinFacts } from '../../lib/format';
-import { useBookings } from '../../stores/trip';
-import { Absent } from '../trip/Absent';
+import { useBookings } from '../../data/trip';
+import { MissingRecord } from '../../components/shell/MissingRecord';
 import { CancelTerms } from '../trip/CancelBooking';
 import { FlightLink } from '../trip/FlightLink';
 import { SeeTripButton } from './SeeTripButton';
@@ -14,7 +14,7 @@ export function ConfirmationScreen({ route }) {
   const { t } = useTranslation('booking');
   const bookings = useBookings();
   const booking = bookings.data?.find(({ id }) => id === route.params.id);
-  if (!booking) return <Absent modal title={t('titles.confirmation')} query={bookings} />;
+  if (!booking) return <MissingRecord modal title={t('titles.confirmation')} query={bookings} />;
 
   return (
     <Screen modal footer={<SeeTripButton />}>

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { isStay } from '#core/booking/terms.js';
 import { WineCard, WineryCard } from '../../components/catalog/cards';
-import { PlaceArt } from '../../components/catalog/PlaceArt';
+import { ProviderArt } from '../../components/catalog/ProviderArt';
 import { FlightGuidance, SafetySheet } from '../../components/trip/flight';
 import { Button, Card, Fact, Row, Screen, Section, Stack, Tag, Text } from '../../components/ui';
 import { Amenities } from '../../components/wine/Amenities';
 import { formatDuration, formatPrice, joinFacts } from '../../lib/format';
 import { useOffline } from '../../stores/connection';
-import { useMatches } from '../../stores/matches';
-import { WithOffering } from './WithOffering';
+import { useMatches } from '../../data/matches';
+import { CatalogRecord } from '../wine/CatalogRecord';
 
 function Facts({ offering }) {
   const { t } = useTranslation('booking');
@@ -63,37 +63,40 @@ export function OfferingScreen({ navigation, route: { params } }) {
   );
 
   return (
-    <WithOffering id={params.id} title={t('titles.offering')}>
-      {(offering, provider, { wineById }) => (
-        <Screen title={offering.title} cover={<PlaceArt provider={provider} />} footer={footer}>
-          <Stack gap="sm">
-            <Text variant="title" level={1}>
-              {offering.title}
-            </Text>
-            <Text color="softInk">{joinFacts(provider.name, provider.town)}</Text>
-            <Row wrap>
-              {offering.exclusive && <Tag tone="amber" icon="sparkles" title={t('exclusive')} />}
-              {offering.tastingType && <Tag title={t(`tastingType.${offering.tastingType}`)} />}
-              {offering.private && <Tag title={t('private')} />}
-              <Tag title={t(offering.instantBook ? 'instant' : 'onRequest')} />
-            </Row>
-            {Boolean(offering.description) && <Text>{offering.description}</Text>}
-          </Stack>
-          <Stack>
-            <Facts offering={offering} />
-            <FlightGuidance balloon={offering.balloon} />
-          </Stack>
-          {offering.wineIds.length > 0 && (
-            <Section title={t('poured')}>
-              {offering.wineIds.map((id) => (
-                <WineCard key={id} wine={wineById.get(id)} match={matches.forWine(wineById.get(id))} />
-              ))}
-            </Section>
-          )}
-          <Host provider={provider} matches={matches} />
-          {offering.balloon && <SafetySheet balloon={offering.balloon} operator={provider.name} />}
-        </Screen>
-      )}
-    </WithOffering>
+    <CatalogRecord title={t('titles.offering')} find={(catalog) => catalog.offeringById.get(params.id)}>
+      {(offering, { providerById, wineById }) => {
+        const provider = providerById.get(offering.providerId);
+        return (
+          <Screen title={offering.title} cover={<ProviderArt provider={provider} />} footer={footer}>
+            <Stack gap="sm">
+              <Text variant="title" level={1}>
+                {offering.title}
+              </Text>
+              <Text color="softInk">{joinFacts(provider.name, provider.town)}</Text>
+              <Row wrap>
+                {offering.exclusive && <Tag tone="amber" icon="sparkles" title={t('exclusive')} />}
+                {offering.tastingType && <Tag title={t(`tastingType.${offering.tastingType}`)} />}
+                {offering.private && <Tag title={t('private')} />}
+                <Tag title={t(offering.instantBook ? 'instant' : 'onRequest')} />
+              </Row>
+              {Boolean(offering.description) && <Text>{offering.description}</Text>}
+            </Stack>
+            <Stack>
+              <Facts offering={offering} />
+              <FlightGuidance balloon={offering.balloon} />
+            </Stack>
+            {offering.wineIds.length > 0 && (
+              <Section title={t('poured')}>
+                {offering.wineIds.map((id) => (
+                  <WineCard key={id} wine={wineById.get(id)} match={matches.forWine(wineById.get(id))} />
+                ))}
+              </Section>
+            )}
+            <Host provider={provider} matches={matches} />
+            {offering.balloon && <SafetySheet balloon={offering.balloon} operator={provider.name} />}
+          </Screen>
+        );
+      }}
+    </CatalogRecord>
   );
 }

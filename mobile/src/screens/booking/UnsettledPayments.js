@@ -1,14 +1,12 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { api } from '../../api';
 import { Button, Failure, Notice, Stack } from '../../components/ui';
 import { cardPage } from '../../lib/cardPage';
 import { formatMoment, formatMoney, formatTime, joinFacts } from '../../lib/format';
 import { useOffline } from '../../stores/connection';
-import { refreshQueries } from '../../stores/queries';
-import { isUnsettled, usePayments } from './usePayments';
+import { isUnsettled, refreshPayments, usePayments } from '../../data/trip';
+import { useCancelPayment } from '../../data/bookings';
 
 const describe = ({ title, providerName, start }) =>
   joinFacts(title, providerName, start && formatMoment(start));
@@ -16,10 +14,7 @@ const describe = ({ title, providerName, start }) =>
 function Approval({ payment }) {
   const { t } = useTranslation('booking');
   const offline = useOffline();
-  const cancel = useMutation({
-    mutationFn: () => api.post(`/payments/${payment.id}/cancel`),
-    onSettled: () => refreshQueries('payments'),
-  });
+  const cancel = useCancelPayment(payment.id);
   return (
     <Stack gap="sm">
       <Notice
@@ -51,7 +46,7 @@ function Approval({ payment }) {
   );
 }
 
-/** A payment that waits for the processor's word or for the traveller's approval. */
+/** A payment that waits for the processor's word or for the traveler's approval. */
 export function UnsettledPayment({ payment }) {
   const { t } = useTranslation('booking');
   if (payment.status === 'authenticating') return <Approval payment={payment} />;
@@ -69,7 +64,7 @@ export function UnsettledPayment({ payment }) {
 export function UnsettledPayments({ slotId }) {
   const { t } = useTranslation('booking');
   const payments = usePayments();
-  useFocusEffect(useCallback(() => void refreshQueries('payments'), []));
+  useFocusEffect(useCallback(() => void refreshPayments(), []));
 
   // Kept as first seen, because a failed payment no longer says what it was for.
   const [seen, setSeen] = useState([]);

@@ -1,21 +1,12 @@
-// The day, time and party being chosen for an offering, by a traveller or by a concierge on their behalf.
-import { useQuery } from '@tanstack/react-query';
+// The day, time and party being chosen for an offering, by a traveler or by a concierge on their behalf.
 import { useState } from 'react';
 import { firstFullNight } from '#core/booking/capacity.js';
 import { seatsLeft } from '#core/booking/schedule.js';
 import { isStay, seatsNeeded, totalOf } from '#core/booking/terms.js';
 import { firstDayOf, partyOf } from '#core/trip/planning.js';
 import { valleyDate } from '#core/valley/time.js';
-import { api } from '../../api';
 import { useNow } from '../../lib/clock';
-
-/** An offering's slots for `days` from a date or, without one, over the coming days. */
-const useSlots = (offeringId, date, days) =>
-  useQuery({
-    queryKey: ['slots', offeringId, date, days],
-    queryFn: async () => (await api.get('/slots', { offeringId, date, days })).slots,
-    staleTime: 0,
-  });
+import { useSlots } from '../../data/availability';
 
 /** Starts from `wanted` ({ date?, partySize?, slotId? }), and for the rest from the itinerary's `items`. */
 export function useChoice(offering, items, wanted = {}) {
@@ -57,7 +48,7 @@ export function useChoice(offering, items, wanted = {}) {
     slot: slots.data?.find((slot) => slot.id === slotId && hasRoom(slot)),
     nextOpenDay: openDays.find((day) => day > date),
     total: totalOf(offering, { partySize, nights }),
-    /** Any change also settles what was only suggested, so that nothing moves when the itinerary loads. */
+    /** Any change also fixes the suggested defaults, so that nothing moves when the itinerary loads. */
     change: (changes) => setChosen({ ...chosen, group, partySize, date, ...changes }),
   };
 }

@@ -1,24 +1,16 @@
 // The booking form, and the call that books it.
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { bookingOrder, partySize } from '#core/schemas/booking.js';
 import { isoDate } from '#core/schemas/common.js';
-import { api } from '../../api';
-import { cardPage } from '../../lib/cardPage';
-import { serverNow } from '../../lib/clock';
-import { refreshCatalog } from '../../stores/catalog';
-import { refreshAfterBooking, useItinerary } from '../../stores/trip';
 import { useVisit } from '../../stores/visit';
-import { useChosenCardId } from './useCards';
+import { useChosenCardId } from '../../data/cards';
 import { useChoice } from './useChoice';
-import { isUnsettled, unsettledIdOf, usePayments } from './usePayments';
+import { isUnsettled, unsettledIdOf, useItinerary, usePayments } from '../../data/trip';
+import { usePlaceBooking } from '../../data/bookings';
 
 const notesForm = bookingOrder.pick({ notes: true });
-
-// Not a secret: it need only differ from this person's other orders.
-const newKey = () => `${serverNow()}-${Math.random()}`;
 
 /** Failures that do not say whether the call booked. */
 const NO_ANSWER = ['unreachable', 'database_unavailable', 'internal'];
@@ -38,16 +30,7 @@ export function useOrder(offering, params) {
   const choice = useChoice(offering, useItinerary().data ?? [], wanted);
   const paymentMethodId = useChosenCardId();
   const form = useForm({ resolver: zodResolver(notesForm), defaultValues: { notes: '' } });
-
-  // One key for the life of the form: a refused try frees it, and a retry of an unsettled one cannot charge twice.
-  const [key] = useState(newKey);
-  const placing = useMutation({
-    mutationFn: ({ order }) => api.post('/bookings', order, { headers: { 'Idempotency-Key': key } }),
-    onError({ code }) {
-      if (code === 'price_changed') refreshCatalog();
-      refreshAfterBooking();
-    },
-  });
+  const placing = usePlaceBooking();
 
   // An error is about these choices, and goes when one of them changes.
   const { date, slotId, nights } = choice;
@@ -62,7 +45,6 @@ export function useOrder(offering, params) {
         notes,
         paymentMethodId,
         expectedAmount: choice.total,
-        returnPath: cardPage.returnPath,
       },
     }),
   );

@@ -1,10 +1,9 @@
-import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { isRequest } from '#core/booking/states.js';
-import { api } from '../../api';
 import { Button, Dialog, Fact, FoldingRow, Loaded, Notice, Stack, Text } from '../../components/ui';
 import { formatMoney, joinFacts } from '../../lib/format';
 import { ExplainDialog } from './ExplainDialog';
+import { useStaffCancellation } from '../../data/desk';
 
 function Affected({ booking }) {
   const { t } = useTranslation('concierge');
@@ -50,16 +49,10 @@ function Outcome({ preview: { affected, used, unsettledPayments, refund } }) {
   );
 }
 
-/** Cancels the 'slot' or 'booking' (`kind`) at `path`, on exactly the terms that it shows. */
-export function CancelDialog({ kind, path, name, onClose }) {
+/** Cancels the 'slot' or 'booking' (`kind`) with this `id`, on exactly the terms that it shows. */
+export function CancelDialog({ kind, id, name, onClose }) {
   const { t } = useTranslation('concierge');
-  // Not live: the sum must not change under a finger. The server refuses terms that are out of date.
-  const query = useQuery({
-    queryKey: ['cancellation', path],
-    queryFn: () => api.get(`${path}/cancellation`),
-    staleTime: Infinity,
-    gcTime: 0,
-  });
+  const { preview: query, cancel } = useStaffCancellation(kind, id);
   const preview = query.data;
   const title = t('callOff.question', { context: kind, name });
   if (!preview || (kind === 'booking' && !preview.affected.length)) {
@@ -76,13 +69,11 @@ export function CancelDialog({ kind, path, name, onClose }) {
   const words = { name, total: formatMoney(preview.refund), count: preview.affected.length };
   return (
     <ExplainDialog
-      path={`${path}/cancel`}
-      fields={{ expectedFingerprint: preview.fingerprint }}
+      decision={cancel}
       title={title}
       message={t(`callOff.${kind}${isStay ? 'Stay' : ''}`, words)}
       confirmTitle={t(preview.refund ? 'callOff.confirm' : `callOff.button_${kind}`, words)}
       done={t('callOff.done', { context: kind, name })}
-      onRefused={() => query.refetch()}
       onClose={onClose}
     >
       <Outcome preview={preview} />

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '../../components/ui';
-import { useOwnThread } from './useOwnThread';
+import { useOwnThread } from '../../data/threads';
 
 /** Opens the chat, and stands out while a reply is unread. */
 export function ChatButton() {

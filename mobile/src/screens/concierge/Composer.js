@@ -1,32 +1,24 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { MOST_MESSAGE } from '#core/schemas/concierge.js';
-import { api } from '../../api';
+import { z } from 'zod';
+import { MAX_MESSAGE } from '#core/schemas/concierge.js';
 import { Failure, Field, IconButton, Stack, useBottomClearance } from '../../components/ui';
 import { useOffline } from '../../stores/connection';
 import { personalStore } from '../../stores/device';
-import { refreshQueries } from '../../stores/queries';
 import { GUTTER, SPACE } from '../../theme';
+import { useSendMessage } from '../../data/threads';
 
 // By thread, so that looking something up in the middle of a message loses nothing.
-const useDrafts = personalStore('drafts', { drafts: {} });
+const useDrafts = personalStore('drafts', { drafts: z.record(z.string(), z.string().optional()).catch({}) });
 const redraft = (id, edit) =>
   useDrafts.setState(({ drafts }) => ({ drafts: { ...drafts, [id]: edit(drafts[id] ?? '') || undefined } }));
-
-export const useSending = (thread, onSuccess) =>
-  useMutation({
-    mutationFn: (message) => api.post(`/threads/${thread.id}/messages`, message),
-    onSuccess,
-    onSettled: () => refreshQueries('messages'),
-  });
 
 export function Composer({ thread }) {
   const { t } = useTranslation('concierge');
   const body = useDrafts(({ drafts }) => drafts[thread.id] ?? '');
   // What was typed while the message was on its way stays.
-  const sending = useSending(thread, (answer, sent) =>
-    redraft(thread.id, (draft) => draft.replace(sent.body, '').trimStart()),
-  );
+  const sending = useSendMessage(thread.id, {
+    onSuccess: (response, sent) => redraft(thread.id, (draft) => draft.replace(sent.body, '').trimStart()),
+  });
   const disabled = useOffline() || sending.isPending || !body.trim();
   const send = () => disabled || sending.mutate({ body });
 
@@ -45,7 +37,7 @@ export function Composer({ thread }) {
         label={t('message')}
         placeholder={t('message')}
         value={body}
-        maxLength={MOST_MESSAGE}
+        maxLength={MAX_MESSAGE}
         onChangeText={(typed) => redraft(thread.id, () => typed)}
         onKeyPress={sendOnEnter}
         inputStyle={styles.growing}

@@ -1,11 +1,9 @@
-// One thread's messages and its composer, for the traveller and the concierge alike.
-import { useInfiniteQuery } from '@tanstack/react-query';
+// One thread's messages and its composer, for the traveler and the concierge alike.
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { groupBy } from '#core/collections.js';
 import { valleyDate } from '#core/valley/time.js';
-import { api } from '../../api';
 import { Bubble } from '../../components/concierge/Bubble';
 import { Button, Loaded, Placeholder, Stack, Text } from '../../components/ui';
 import { formatDay } from '../../lib/format';
@@ -13,7 +11,7 @@ import { useUser } from '../../stores/session';
 import { GUTTER, SPACE, TARGET } from '../../theme';
 import { Composer } from './Composer';
 import { Proposal } from './Proposal';
-import { useLive } from './useLive';
+import { useMessages } from '../../data/threads';
 
 /** Props for a scroller that stays at its end as it grows, unless its reader has gone back up and nothing is new. */
 function useStayingAtEnd(newest) {
@@ -31,20 +29,13 @@ function useStayingAtEnd(newest) {
   return { ref, onScroll, scrollEventThrottle: 100, onContentSizeChange: follow, onLayout: follow };
 }
 
-/** `items` is the traveller's itinerary, which proposals are held against. */
+/** `items` is the traveler's itinerary, which proposals are held against. */
 export function Conversation({ thread, items }) {
   const { t } = useTranslation('concierge');
   const myId = useUser()?.id;
   const asTraveller = myId === thread.travellerId;
   const empty = asTraveller ? 'empty' : 'emptyAtDesk';
-  const query = useInfiniteQuery({
-    queryKey: ['messages', thread.id],
-    queryFn: async ({ pageParam }) =>
-      (await api.get(`/threads/${thread.id}/messages`, { before: pageParam })).messages,
-    initialPageParam: null,
-    getNextPageParam: ([oldest]) => (oldest?.position > 1 ? oldest.position : undefined),
-    ...useLive(),
-  });
+  const query = useMessages(thread.id);
   const messages = [...(query.data?.pages ?? [])].reverse().flat();
   const scroller = useStayingAtEnd(messages.at(-1)?.position ?? 0);
 

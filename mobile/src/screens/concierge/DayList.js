@@ -1,19 +1,17 @@
 // Who is coming where on one day: the providers, and then one provider's slots.
-import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HORIZON_DAYS } from '#core/booking/schedule.js';
 import { groupBy, sum } from '#core/collections.js';
 import { compareText, fold } from '#core/text.js';
 import { addDays, valleyDate } from '#core/valley/time.js';
-import { api } from '../../api';
 import { KIND_ICONS } from '../../components/trip/kindIcons';
 import { DatePicker, Field, Loaded, RowCard, Section, Stack, Text } from '../../components/ui';
 import { useNow } from '../../lib/clock';
 import { joinFacts } from '../../lib/format';
-import { useCatalog } from '../../stores/catalog';
+import { useCatalog } from '../../data/catalog';
 import { ProviderDay } from './ProviderDay';
-import { useLive } from './useLive';
+import { useDayBookings } from '../../data/desk';
 
 const MAX_UNBOOKED_SHOWN = 5;
 
@@ -44,11 +42,7 @@ function findProviders(bookings, catalog, typed) {
 function ProviderFinder({ date, typed, onType, onPick }) {
   const { t } = useTranslation('concierge');
   const catalog = useCatalog();
-  const query = useQuery({
-    queryKey: ['desk', date],
-    queryFn: () => api.get('/desk/bookings', { date }),
-    ...useLive(),
-  });
+  const query = useDayBookings(date);
   const row = ({ parties = [], ...provider }) => (
     <RowCard
       key={provider.id}

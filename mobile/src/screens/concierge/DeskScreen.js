@@ -1,13 +1,11 @@
-import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { api } from '../../api';
 import { Loaded, Notice, Row, RowCard, Screen, Section, Stack, Tag, Text } from '../../components/ui';
 import { formatMoment, formatMoney, joinFacts } from '../../lib/format';
-import { useIsDesk } from '../../theme';
+import { useIsWideScreen } from '../../theme';
 import { DayList } from './DayList';
 import { Request } from './Request';
-import { useLive } from './useLive';
 import { WriteButton } from './WriteButton';
+import { useDesk } from '../../data/desk';
 
 function InboxRow({ thread: { travellerName, lastMessageAt, lastWords, unread, awaitsReply }, onPress }) {
   const { t } = useTranslation('concierge');
@@ -48,8 +46,8 @@ function TroubledRefund({ refund }) {
 
 export function DeskScreen({ navigation }) {
   const { t } = useTranslation('concierge');
-  const sideBySide = useIsDesk();
-  const query = useQuery({ queryKey: ['desk'], queryFn: () => api.get('/desk'), ...useLive() });
+  const sideBySide = useIsWideScreen();
+  const query = useDesk();
   const listOr = (rows, empty) => (rows.length ? rows : <Text color="softInk">{t(empty)}</Text>);
   const openThread = ({ id }) => navigation.navigate('DeskThread', { id });
 

@@ -1,20 +1,18 @@
-import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { isAhead } from '#core/trip/itinerary.js';
-import { api } from '../../api';
 import { PalateSummary } from '../../components/taste/PalateSummary';
 import { Timeline } from '../../components/trip/Timeline';
 import { Button, Card, Screen, Section, Segments, Stack, Text } from '../../components/ui';
 import { useNow } from '../../lib/clock';
 import { useOffline } from '../../stores/connection';
-import { GUTTER, SPACE, useIsDesk } from '../../theme';
-import { Absent } from '../trip/Absent';
+import { GUTTER, SPACE, useIsWideScreen } from '../../theme';
+import { MissingRecord } from '../../components/shell/MissingRecord';
 import { Conversation } from './Conversation';
 import { ProposalDialog } from './ProposalDialog';
 import { Request } from './Request';
-import { useLive } from './useLive';
+import { useDeskThread } from '../../data/desk';
 
 function Traveller({ items, requests, profile, style }) {
   const { t } = useTranslation('concierge');
@@ -41,12 +39,12 @@ function Traveller({ items, requests, profile, style }) {
   );
 }
 
-/** Side by side at a desk, and one at a time on a phone. */
+/** Side by side on a wide screen, and one at a time on a phone. */
 function Panes({ thread, ...about }) {
   const { t } = useTranslation('concierge');
   const [pane, setPane] = useState('messages');
   const conversation = <Conversation thread={thread} items={about.items} />;
-  if (useIsDesk()) {
+  if (useIsWideScreen()) {
     return (
       <Stack grow style={styles.panes}>
         <Traveller {...about} style={styles.beside} />
@@ -75,12 +73,8 @@ export function DeskThreadScreen({ route: { params } }) {
   const { t } = useTranslation('concierge');
   const offline = useOffline();
   const [proposing, setProposing] = useState(false);
-  const query = useQuery({
-    queryKey: ['desk', params.id],
-    queryFn: () => api.get(`/desk/threads/${encodeURIComponent(params.id)}`),
-    ...useLive(),
-  });
-  if (!query.data) return <Absent title={t('traveller')} query={query} />;
+  const query = useDeskThread(params.id);
+  if (!query.data) return <MissingRecord title={t('traveller')} query={query} />;
   const { thread, items } = query.data;
   return (
     <Screen

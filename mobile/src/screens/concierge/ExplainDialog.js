@@ -1,31 +1,28 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MOST_NOTES } from '#core/schemas/booking.js';
-import { api } from '../../api';
+import { MAX_NOTES } from '#core/schemas/booking.js';
 import { ConfirmDialog, Field, toast } from '../../components/ui';
-import { refreshQueries } from '../../stores/queries';
 
-/** Asks before travellers are given bad news, and posts the reason that they will read to `path`, with `fields`. */
-export function ExplainDialog({ path, fields, done, onRefused, onClose, children, ...dialog }) {
+/** Asks before travelers are given bad news, and gives the reason that they will read to the `decision`, a mutation. */
+export function ExplainDialog({ decision, done, onClose, children, ...dialog }) {
   const { t } = useTranslation('concierge');
   const [note, setNote] = useState('');
-  const sending = useMutation({
-    mutationFn: () => api.post(path, { ...fields, note }),
-    onSuccess() {
-      toast(done, { tone: 'info' });
-      onClose();
-    },
-    onError: (error) => error.status && onRefused?.(),
-    onSettled: () => refreshQueries('desk', 'slots', 'availability'),
-  });
+  // Not the mutation's own callback, which is dropped when the refreshed desk no longer shows this dialog.
+  const decide = () =>
+    decision.mutateAsync(note).then(
+      () => {
+        toast(done, { tone: 'info' });
+        onClose();
+      },
+      () => {},
+    );
   return (
     <ConfirmDialog
       danger
       visible
-      busy={sending.isPending}
-      error={sending.error}
-      onConfirm={() => sending.mutate()}
+      busy={decision.isPending}
+      error={decision.error}
+      onConfirm={decide}
       onClose={onClose}
       {...dialog}
     >
@@ -35,7 +32,7 @@ export function ExplainDialog({ path, fields, done, onRefused, onClose, children
         label={t('reason')}
         hint={t('reasonHint')}
         value={note}
-        maxLength={MOST_NOTES}
+        maxLength={MAX_NOTES}
         onChangeText={setNote}
       />
     </ConfirmDialog>

@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { parseSlotId } from '#core/booking/schedule.js';
 import { overlapsOf } from '#core/trip/itinerary.js';
 import { itemIfBooked } from '#core/trip/planning.js';
-import { api } from '../../api';
 import { Clashes } from '../../components/booking/ChoiceFields';
 import { RefundTerms } from '../../components/booking/Terms';
 import { WhenFacts } from '../../components/trip/BookingSummary';
@@ -22,17 +20,15 @@ import {
   Text,
   toast,
 } from '../../components/ui';
-import { cardPage } from '../../lib/cardPage';
 import { useNow } from '../../lib/clock';
 import { formatMoment, formatMoney } from '../../lib/format';
-import { useCatalog } from '../../stores/catalog';
+import { useCatalog } from '../../data/catalog';
 import { useOffline } from '../../stores/connection';
-import { refreshQueries } from '../../stores/queries';
-import { refreshAfterBooking } from '../../stores/trip';
 import { CardChooser } from '../booking/CardChooser';
 import { UnsettledPayments } from '../booking/UnsettledPayments';
-import { useChosenCardId } from '../booking/useCards';
-import { unsettledIdOf } from '../booking/usePayments';
+import { useChosenCardId } from '../../data/cards';
+import { unsettledIdOf } from '../../data/trip';
+import { useAnswerProposal, useWithdrawProposal } from '../../data/threads';
 
 const TONE = {
   open: 'amber',
@@ -45,11 +41,7 @@ const TONE = {
 function Answer({ message: { id, proposalAmount: amount } }) {
   const { t } = useTranslation('concierge');
   const paymentMethodId = useChosenCardId();
-  const answer = useMutation({
-    mutationFn: (verb) =>
-      api.post(`/messages/${id}/${verb}`, { paymentMethodId, returnPath: cardPage.returnPath }),
-    onSettled: () => Promise.all([refreshQueries('messages'), refreshAfterBooking()]),
-  });
+  const answer = useAnswerProposal(id, paymentMethodId);
   const disabled = useOffline() || answer.isPending;
   return (
     <>
@@ -76,11 +68,9 @@ function Answer({ message: { id, proposalAmount: amount } }) {
 
 function Withdrawal({ message: { id } }) {
   const { t } = useTranslation('concierge');
-  const withdrawal = useMutation({
-    mutationFn: () => api.post(`/messages/${id}/withdraw`),
-    // A toast, since the card that refuses has usually just been answered.
+  // A toast, since a proposal that cannot be withdrawn has usually just been answered.
+  const withdrawal = useWithdrawProposal(id, {
     onError: (error) => toast(error.message, { tone: 'danger' }),
-    onSettled: () => refreshQueries('messages'),
   });
   return (
     <Button

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { oncePer } from '#core/collections.js';
-import { MOST_MESSAGE } from '#core/schemas/concierge.js';
+import { memoize } from '#core/collections.js';
+import { MAX_MESSAGE } from '#core/schemas/concierge.js';
 import { fold } from '#core/text.js';
 import { ChoiceFields } from '../../components/booking/ChoiceFields';
 import { KIND_ICONS } from '../../components/trip/kindIcons';
@@ -17,14 +17,14 @@ import {
   Text,
 } from '../../components/ui';
 import { formatMoney, formatPrice, joinFacts } from '../../lib/format';
-import { useCatalogQuery } from '../../stores/catalog';
+import { useCatalogQuery } from '../../data/catalog';
 import { useOffline } from '../../stores/connection';
 import { useChoice } from '../booking/useChoice';
-import { useSending } from './Composer';
+import { useSendMessage } from '../../data/threads';
 
-const MOST_SHOWN = 5;
+const MAX_SHOWN = 5;
 
-const entriesOf = oncePer((catalog) =>
+const entriesOf = memoize((catalog) =>
   catalog.offerings.map((offering) => {
     const host = catalog.providerById.get(offering.providerId);
     const words = fold(joinFacts(offering.title, host.name, host.town, host.type, ...host.amenities));
@@ -39,7 +39,7 @@ function OfferingFinder({ typed, onType, onPick }) {
     const found = entriesOf(catalog).filter(({ words }) => wanted.every((word) => words.includes(word)));
     return (
       <Stack gap="sm">
-        {found.slice(0, MOST_SHOWN).map(({ offering, host }) => (
+        {found.slice(0, MAX_SHOWN).map(({ offering, host }) => (
           <RowCard
             key={offering.id}
             icon={KIND_ICONS[host.type]}
@@ -48,9 +48,9 @@ function OfferingFinder({ typed, onType, onPick }) {
             onPress={() => onPick({ offering, host })}
           />
         ))}
-        {(found.length > MOST_SHOWN || !found.length) && (
+        {(found.length > MAX_SHOWN || !found.length) && (
           <Text variant="caption" color="softInk" role="status" centered>
-            {t('proposal.more', { count: Math.max(found.length - MOST_SHOWN, 0) })}
+            {t('proposal.more', { count: Math.max(found.length - MAX_SHOWN, 0) })}
           </Text>
         )}
       </Stack>
@@ -78,7 +78,7 @@ function Details({ offering, thread, items, onSent }) {
   const offline = useOffline();
   const choice = useChoice(offering, items);
   const [body, setBody] = useState('');
-  const sending = useSending(thread, onSent);
+  const sending = useSendMessage(thread.id, { onSuccess: onSent });
   const send = () =>
     sending.mutate({
       body,
@@ -89,7 +89,7 @@ function Details({ offering, thread, items, onSent }) {
   return (
     <>
       <ChoiceFields choice={choice} />
-      <Field label={t('proposal.note')} value={body} maxLength={MOST_MESSAGE} onChangeText={setBody} />
+      <Field label={t('proposal.note')} value={body} maxLength={MAX_MESSAGE} onChangeText={setBody} />
       <Failure error={sending.error} />
       <Button
         title={
@@ -103,7 +103,7 @@ function Details({ offering, thread, items, onSent }) {
   );
 }
 
-/** `items` is the traveller's itinerary, which suggests the day and the party. */
+/** `items` is the traveler's itinerary, which suggests the day and the party. */
 export function ProposalDialog({ thread, items, onClose }) {
   const { t } = useTranslation('concierge');
   const [typed, setTyped] = useState('');

@@ -1,24 +1,21 @@
-// One provider's slots on a day, with their parties, and closing or cancelling them.
-import { useMutation, useQuery } from '@tanstack/react-query';
+// One provider's slots on a day, with their parties, and closing or canceling them.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isConfirmed, isRequest } from '#core/booking/states.js';
 import { isUsedUp } from '#core/booking/unused.js';
 import { isFlight } from '#core/trip/balloon.js';
-import { api } from '../../api';
 import { Party } from '../../components/concierge/Party';
 import { passengerLines } from '../../components/trip/flight';
 import { Button, Card, Failure, FoldingRow, Loaded, Row, Stack, Tag, Text } from '../../components/ui';
 import { useNow } from '../../lib/clock';
 import { formatDate, formatMoment, formatTime, joinFacts } from '../../lib/format';
 import { useOffline } from '../../stores/connection';
-import { refreshQueries } from '../../stores/queries';
 import { SPACE, themedStyles } from '../../theme';
 import { CancelDialog } from './CancelDialog';
-import { useLive } from './useLive';
 import { WriteButton } from './WriteButton';
+import { useProviderSlots, useToggleSlot } from '../../data/desk';
 
-function Standing({ booking, isOver }) {
+function PartyStatus({ booking, isOver }) {
   const { t } = useTranslation('concierge');
   if (isRequest(booking)) return <Tag tone="amber" icon="time-outline" title={t('party.requested')} />;
   if (isOver) return <Tag title={t('party.over')} />;
@@ -48,7 +45,7 @@ function SlotParty({ booking, slot, onCancel }) {
             {t(slot.isNight ? 'party.checkIn' : 'party.bookedFor', { moment: formatMoment(start) })}
           </Text>
         )}
-        <Standing booking={booking} isOver={isOver} />
+        <PartyStatus booking={booking} isOver={isOver} />
       </Party>
       <Row wrap gap="none" style={styles.actions}>
         <WriteButton booking={booking} />
@@ -58,7 +55,7 @@ function SlotParty({ booking, slot, onCancel }) {
             variant="quiet"
             title={t('callOff.button_booking')}
             disabled={offline}
-            onPress={() => onCancel({ kind: 'booking', path: `/desk/bookings/${id}`, name: reference })}
+            onPress={() => onCancel({ kind: 'booking', id, name: reference })}
           />
         )}
       </Row>
@@ -70,18 +67,14 @@ function Slot({ slot, date, onCancel }) {
   const { t } = useTranslation('concierge');
   const { title, start, isNight, booked, capacity, closedBy, saleEnded, bookings } = slot;
   const now = useNow();
-  const path = `/desk/slots/${encodeURIComponent(slot.id)}`;
-  const toggle = useMutation({
-    mutationFn: (action) => api.post(`${path}/${action}`),
-    onSettled: () => refreshQueries('desk', 'slots', 'availability'),
-  });
+  const toggle = useToggleSlot(slot.id);
   const disabled = useOffline() || toggle.isPending;
   const when = isNight ? t('slot.night', { date: formatDate(date) }) : formatTime(start);
   const action = closedBy ? 'reopen' : 'close';
   const canToggle = !saleEnded && closedBy !== 'date';
   const canCancel = bookings.some((booking) => !isUsedUp(booking, now));
   const cancel = () =>
-    onCancel({ kind: 'slot', path, name: joinFacts(title, isNight ? when : formatMoment(start)) });
+    onCancel({ kind: 'slot', id: slot.id, name: joinFacts(title, isNight ? when : formatMoment(start)) });
 
   return (
     <Card role="group" aria-label={joinFacts(title, when)}>
@@ -130,11 +123,7 @@ export function ProviderDay({ provider: { id: providerId, name, phone }, date, o
   const { t } = useTranslation('concierge');
   // Kept here, so that the dialog outlives a party that goes while it is open.
   const [cancelling, setCancelling] = useState(null);
-  const query = useQuery({
-    queryKey: ['desk', date, providerId],
-    queryFn: () => api.get('/desk/slots', { providerId, date }),
-    ...useLive(),
-  });
+  const query = useProviderSlots(providerId, date);
   return (
     <>
       <FoldingRow>

@@ -1,17 +1,15 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isConfirmed } from '#core/booking/states.js';
-import { api } from '../../api';
 import { Party } from '../../components/concierge/Party';
 import { SlotHeading } from '../../components/concierge/SlotHeading';
 import { formatDeadline } from '../../components/trip/wording';
 import { Button, Card, Notice, Row, Tag, toast } from '../../components/ui';
 import { formatMoney } from '../../lib/format';
 import { useOffline } from '../../stores/connection';
-import { refreshQueries } from '../../stores/queries';
 import { SPACE } from '../../theme';
 import { ExplainDialog } from './ExplainDialog';
+import { useConfirmRequest, useDeclineRequest } from '../../data/desk';
 
 // The server asks before it charges for a place that is archived or closed.
 const isDoubt = (error) => ['offering_withdrawn', 'date_closed'].includes(error?.code);
@@ -22,15 +20,14 @@ export function Request({ booking, children }) {
   const { id, title, amount, paymentPending } = booking;
   const [declining, setDeclining] = useState(false);
   const [doubt, setDoubt] = useState(null);
-  const confirm = useMutation({
-    mutationFn: () => api.post(`/bookings/${id}/confirm`, { anyway: Boolean(doubt) }),
-    onSuccess: (answer) =>
-      isConfirmed(answer.booking)
+  const confirm = useConfirmRequest(id, {
+    onSuccess: (answered) =>
+      isConfirmed(answered)
         ? toast(t('request.confirmed', { title }))
         : toast(t('request.refused', { title }), { tone: 'danger' }),
     onError: (error) => (isDoubt(error) ? setDoubt(error.message) : toast(error.message, { tone: 'danger' })),
-    onSettled: () => refreshQueries('desk'),
   });
+  const decline = useDeclineRequest(id);
   const disabled = useOffline() || confirm.isPending || paymentPending;
 
   return (
@@ -57,7 +54,7 @@ export function Request({ booking, children }) {
           variant={doubt ? 'danger' : 'primary'}
           busy={confirm.isPending}
           disabled={disabled}
-          onPress={() => confirm.mutate()}
+          onPress={() => confirm.mutate({ anyway: Boolean(doubt) })}
         />
         <Button
           compact
@@ -69,7 +66,7 @@ export function Request({ booking, children }) {
       </Row>
       {declining && (
         <ExplainDialog
-          path={`/bookings/${id}/decline`}
+          decision={decline}
           title={t('request.declineQuestion', { title })}
           message={t('request.declineMessage')}
           confirmTitle={t('request.decline')}

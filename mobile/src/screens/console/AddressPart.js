@@ -1,12 +1,11 @@
 // An address becomes a pin only when the editor has seen it on the map and confirmed it.
-import { useMutation } from '@tanstack/react-query';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { VALLEY_CENTRE } from '#core/valley/distance.js';
-import { api } from '../../api';
+import { VALLEY_CENTER } from '#core/valley/distance.js';
 import { Beside, Entry, FormPart, Note } from '../../components/console/fields';
 import { PinPicker } from '../../components/explore/PinPicker';
 import { Button, ChipGroup, Failure, Notice, Row, Tag } from '../../components/ui';
+import { useGeocode } from '../../data/console';
 
 export function AddressPart() {
   const { t } = useTranslation('console');
@@ -23,12 +22,9 @@ export function AddressPart() {
   }
   const propose = ({ lat, lng }) => changePin({ lat, lng, confirmed: false });
 
-  const lookUp = useMutation({
-    mutationFn: () =>
-      api.get('/geocode', { address: [addressLine, town].filter((part) => part.trim()).join(', ') }),
-    onSuccess: ({ candidates: [best] }) => best && propose(best),
-  });
-  const find = () => addressLine.trim() && lookUp.mutate();
+  const lookUp = useGeocode({ onSuccess: ([best]) => best && propose(best) });
+  const find = () =>
+    addressLine.trim() && lookUp.mutate([addressLine, town].filter((part) => part.trim()).join(', '));
   // A pin that was confirmed for one address says nothing of another.
   const entry = {
     onChangeText() {
@@ -38,7 +34,7 @@ export function AddressPart() {
     onBlur: () => lookUp.isIdle && !pin?.confirmed && isRetyped && find(),
     onSubmitEditing: find,
   };
-  const candidates = lookUp.data?.candidates;
+  const candidates = lookUp.data;
 
   return (
     <FormPart title={t('part.address')}>
@@ -61,7 +57,7 @@ export function AddressPart() {
             compact
             variant="quiet"
             title={t('pin.byHand')}
-            onPress={() => changePin({ ...VALLEY_CENTRE, confirmed: false, unmoved: true })}
+            onPress={() => changePin({ ...VALLEY_CENTER, confirmed: false, unmoved: true })}
           />
         )}
       </Row>
@@ -72,7 +68,7 @@ export function AddressPart() {
       {candidates?.length > 0 && (
         <ChipGroup
           label={t('pin.matches', { count: candidates.length })}
-          options={candidates.map(({ label }, at) => ({ value: at, title: label }))}
+          options={candidates.map(({ label }, index) => ({ value: index, title: label }))}
           value={candidates.findIndex(({ lat, lng }) => lat === pin?.lat && lng === pin?.lng)}
           onChange={(at) => propose(candidates[at])}
         />

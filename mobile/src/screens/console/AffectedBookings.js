@@ -1,23 +1,15 @@
 // Bookings keep what they were made under. This tells the editor of them, and offers to update them.
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { api } from '../../api';
 import { Button, Failure, Notice, toast } from '../../components/ui';
 import { useOffline } from '../../stores/connection';
-import { refreshQueries } from '../../stores/queries';
-import { recordPath, useRecord } from './records';
+import { useRecord, useUpdateBookings } from '../../data/console';
 
 function Outdated({ kind, record, count, onKeep }) {
   const { t } = useTranslation('console');
   const offline = useOffline();
-  const update = useMutation({
-    mutationFn: () =>
-      api.post(`${recordPath(kind, record.id)}/update-bookings`, { revision: record.revision }),
-    onSuccess({ updatedBookings }) {
-      toast(t('outdated.done', { count: updatedBookings }));
-      return refreshQueries('console');
-    },
+  const update = useUpdateBookings(kind, record, {
+    onSuccess: (updated) => toast(t('outdated.done', { count: updated })),
   });
   return (
     <>

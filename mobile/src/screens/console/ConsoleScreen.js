@@ -2,7 +2,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionMenu } from '../../components/console/SectionMenu';
 import { Screen, Stack } from '../../components/ui';
-import { useIsDesk } from '../../theme';
+import { useIsWideScreen } from '../../theme';
 import { RecordList } from './RecordList';
 import { StaffLog } from './StaffLog';
 
@@ -21,7 +21,7 @@ export function ConsoleScreen({ navigation, route }) {
 
   return (
     <Screen wide title={t('titles.console')} scrollProps={{ ref: page }}>
-      <Stack gap="lg" style={useIsDesk() && styles.beside}>
+      <Stack gap="lg" style={useIsWideScreen() && styles.beside}>
         <SectionMenu
           label={t('sections')}
           options={SECTIONS.map((option) => ({ ...option, title: t(`section.${option.value}`) }))}

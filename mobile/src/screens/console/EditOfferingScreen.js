@@ -13,18 +13,18 @@ import { AffectedBookings } from './AffectedBookings';
 import { BLANK_FLIGHT, BLANK_TEMPLATE, timesAsText } from './drafts';
 import { EditorFrame, OpenedRecord } from './EditorFrame';
 import { ProviderChooser } from './ProviderChooser';
-import { useRecord } from './records';
+import { useRecord } from '../../data/console';
 import { SchedulePart } from './SchedulePart';
 import { useRecordEditor } from './useRecordEditor';
 
-const MOST_SLOTS_NAMED = 3;
+const MAX_SLOTS_NAMED = 3;
 const BLANK_NIGHT = { ...BLANK_TEMPLATE, times: timesAsText([USUAL_CHECK_IN]) };
 
 function Overbooked({ slots }) {
   const { t } = useTranslation('console');
   if (!slots.length) return null;
   const lines = slots
-    .slice(0, MOST_SLOTS_NAMED)
+    .slice(0, MAX_SLOTS_NAMED)
     .map(({ start, booked }) => t('overbooked.slot', { when: formatMoment(start), booked }));
   return (
     <Notice

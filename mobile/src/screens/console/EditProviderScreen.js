@@ -10,7 +10,8 @@ import { AddressPart } from './AddressPart';
 import { AffectedBookings } from './AffectedBookings';
 import { EditorFrame, OpenedRecord } from './EditorFrame';
 import { PhotosPart } from './PhotosPart';
-import { NEW, useOpenEditor, useRecord } from './records';
+import { useRecord } from '../../data/console';
+import { NEW, useOpenEditor } from './records';
 import { useRecordEditor } from './useRecordEditor';
 
 function Belongings({ kind, providerId }) {

@@ -7,7 +7,7 @@ import { completeWine } from '#core/taste/varietals.js';
 import { Beside, Choice, Entry, FormPart, NumberEntry } from '../../components/console/fields';
 import { EditorFrame, OpenedRecord } from './EditorFrame';
 import { ProviderChooser } from './ProviderChooser';
-import { useRecord } from './records';
+import { useRecord } from '../../data/console';
 import { useRecordEditor } from './useRecordEditor';
 
 const LEVELS = [1, 2, 3, 4, 5, null];

@@ -3,33 +3,21 @@ import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { LeaveGuard } from '../../components/shell/LeaveGuard';
-import {
-  Button,
-  ConfirmDialog,
-  Failure,
-  Loaded,
-  Notice,
-  Row,
-  Screen,
-  Stack,
-  Text,
-} from '../../components/ui';
+import { Button, ConfirmDialog, Failure, Notice, Row, Screen, Stack, Text } from '../../components/ui';
 import { useOffline } from '../../stores/connection';
-import { useIsDesk } from '../../theme';
-import { NEW, useRecord } from './records';
+import { useIsWideScreen } from '../../theme';
+import { useIsUploading, useRecord } from '../../data/console';
+import { NEW } from './records';
+import { MissingRecord } from '../../components/shell/MissingRecord';
 
 /** Calls `children` with the record to edit, or with nothing for a new one. */
 export function OpenedRecord({ kind, id, children }) {
   const { t } = useTranslation('console');
   // A new record gains its id when saved, and its form carries on.
   const [firstId] = useState(id);
-  const query = useRecord(kind, firstId);
+  const query = useRecord(kind, firstId === NEW ? null : firstId);
   if (firstId === NEW || query.data) return children(query.data?.record);
-  return (
-    <Screen title={t(`titles.${kind}`)}>
-      <Loaded query={query} />
-    </Screen>
-  );
+  return <MissingRecord title={t(`titles.${kind}`)} query={query} />;
 }
 
 function Conflict({ fields, keepMine, takeTheirs }) {
@@ -47,18 +35,22 @@ function Conflict({ fields, keepMine, takeTheirs }) {
   );
 }
 
-/** `notice` stands above the Save button, where the editor is looking. `aside` stands beside the form at a desk. */
+/** `notice` stands above the Save button, where the editor is looking. `aside` stands beside the form on a wide screen. */
 export function EditorFrame({ editor, title, subtitle, notice, aside, children }) {
   const { t } = useTranslation('console');
   const offline = useOffline();
-  const sideBySide = useIsDesk() && Boolean(aside);
+  const uploading = useIsUploading();
+  const sideBySide = useIsWideScreen() && Boolean(aside);
   const [askingToArchive, setAskingToArchive] = useState(false);
   const { kind, form, record, busy, conflict } = editor;
   const { isDirty, errors } = form.formState;
   const hasErrors = Object.keys(errors).length > 0;
   const status =
-    (hasErrors && 'invalid') || (offline && 'offline') || (isDirty ? 'unsaved' : record.id && 'saved');
-  const blocked = offline || Boolean(conflict);
+    (hasErrors && 'invalid') ||
+    (offline && 'offline') ||
+    (uploading && 'uploading') ||
+    (isDirty ? 'unsaved' : record.id && 'saved');
+  const blocked = offline || uploading || Boolean(conflict);
 
   const archive = () => {
     setAskingToArchive(false);
@@ -134,7 +126,7 @@ export function EditorFrame({ editor, title, subtitle, notice, aside, children }
         onConfirm={archive}
         onClose={() => setAskingToArchive(false)}
       />
-      <LeaveGuard when={isDirty} />
+      <LeaveGuard when={isDirty || uploading} />
     </Screen>
   );
 }

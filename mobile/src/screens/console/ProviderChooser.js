@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Note } from '../../components/console/fields';
 import { RecordTable } from '../../components/console/RecordTable';
 import { Button, Failure, Field, FoldingRow, Stack, Text } from '../../components/ui';
-import { useRecord, useRecordSearch } from './records';
+import { useRecord } from '../../data/console';
+import { useRecordSearch } from './records';
 
-const MOST_SUGGESTIONS = 5;
+const MAX_SUGGESTIONS = 5;
 
 /** Sets the form's `name` field to a provider that is found by typing, optionally of one `type`. */
 export function ProviderChooser({ name, type }) {
@@ -30,7 +31,7 @@ export function ProviderChooser({ name, type }) {
       </FoldingRow>
     );
 
-  const rows = q && search.data?.rows.slice(0, MOST_SUGGESTIONS);
+  const rows = q && search.data?.rows.slice(0, MAX_SUGGESTIONS);
   return (
     <Stack gap="sm">
       <Field

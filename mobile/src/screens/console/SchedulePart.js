@@ -32,29 +32,29 @@ export function SchedulePart({ blank, inRooms }) {
 
   return (
     <Section title={t('field.slotTemplates.label')} subtitle={t('schedule.about')}>
-      {templates.map(({ id }, at) => (
+      {templates.map(({ id }, index) => (
         <Card
           key={id}
           role="group"
-          aria-label={t('schedule.name', { number: at + 1 })}
+          aria-label={t('schedule.name', { number: index + 1 })}
           style={styles.template}
         >
           <Choice
             multiple
-            name={`slotTemplates.${at}.days`}
+            name={`slotTemplates.${index}.days`}
             values={EVERY_DAY}
             titleOf={(day) => weekdays[day - 1]}
           />
-          <TimesEntry name={`slotTemplates.${at}.times`} inRooms={inRooms} />
+          <TimesEntry name={`slotTemplates.${index}.times`} inRooms={inRooms} />
           <NumberEntry
-            name={`slotTemplates.${at}.capacity`}
+            name={`slotTemplates.${index}.capacity`}
             hint={t(inRooms ? 'schedule.rooms' : 'schedule.guests')}
           />
           <Button
             compact
             variant="quiet"
             title={t('schedule.remove')}
-            onPress={() => remove(at)}
+            onPress={() => remove(index)}
             style={styles.remove}
           />
         </Card>

@@ -1,12 +1,11 @@
-import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { api } from '../../api';
 import { Pager } from '../../components/console/Pager';
 import { Table } from '../../components/console/Table';
 import { Loaded, Placeholder, Section, Text } from '../../components/ui';
 import { formatMoment, formatMoney, joinFacts } from '../../lib/format';
 import { useOpenEditor } from './records';
+import { useStaffLog } from '../../data/console';
 
 const EDITABLE = ['providers', 'wines', 'offerings'];
 
@@ -38,11 +37,7 @@ export function StaffLog({ onTurn }) {
   const { t } = useTranslation('concierge');
   const openEditor = useOpenEditor();
   const [page, setPage] = useState(1);
-  const log = useQuery({
-    queryKey: ['console', 'log', page],
-    queryFn: () => api.get('/console/log', { page }),
-    gcTime: 0,
-  });
+  const log = useStaffLog(page);
 
   const rowOf = (entry) => {
     const { id, at, displayName, email, change } = entry;

@@ -117,7 +117,7 @@ const offerings = {
   }),
 };
 
-// One unreadable time spoils the whole list, so that the error lands on the field and not on an entry.
+// One unreadable time makes the whole list invalid, so that the error lands on the field and not on an entry.
 export const readTimes = (text) => parseTimes(text)?.sort() ?? [];
 
 export const DRAFTS = { providers, wines, offerings };

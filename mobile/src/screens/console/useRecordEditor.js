@@ -1,24 +1,20 @@
 // One record's form: saving, archiving, and what happens when someone else saved first.
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { api } from '../../api';
 import { toast } from '../../components/ui';
-import { refreshCatalog } from '../../stores/catalog';
-import { refreshQueries } from '../../stores/queries';
+import { useWriteRecord } from '../../data/console';
+import { changedFields } from '#core/collections.js';
 import { DRAFTS } from './drafts';
-import { recordPath } from './records';
 
-const differing = (a, b) =>
-  Object.keys(a).filter((name) => JSON.stringify(a[name]) !== JSON.stringify(b[name]));
+const differing = (after, before) => Object.keys(changedFields(before, after));
 
 /** `opened` is the stored record, or what a new one starts with. */
 export function useRecordEditor(kind, opened) {
-  const { t } = useTranslation('console');
+  const { t, i18n } = useTranslation('console');
   const navigation = useNavigation();
   const { schema, toDraft, fromDraft } = DRAFTS[kind];
   const [record, setRecord] = useState(opened);
@@ -35,37 +31,28 @@ export function useRecordEditor(kind, opened) {
     setRecord(newer);
   }
 
-  const write = useMutation({
-    mutationFn: ({ send }) => send(),
+  const write = useWriteRecord(kind, record, {
     onSuccess({ record: saved }, { draft, message }) {
       adopt(saved, draft);
       if (!record.id) navigation.setParams({ id: saved.id, providerId: undefined });
       toast(t(message));
-      refreshQueries('console', 'slots', 'availability');
-      refreshCatalog();
     },
   });
 
   const save = form.handleSubmit((fields) =>
-    write.mutate({
-      message: 'saved',
-      draft: form.getValues(),
-      send: () =>
-        record.id
-          ? api.put(recordPath(kind, record.id), { ...fields, revision: record.revision })
-          : api.post(`/console/${kind}`, fields),
-    }),
+    write.mutate({ fields, message: 'saved', draft: form.getValues() }),
   );
-
   const setActive = (active) =>
-    write.mutate({
-      message: active ? 'restored' : 'archived',
-      draft: toDraft(record),
-      send: () =>
-        api.post(`${recordPath(kind, record.id)}/${active ? 'restore' : 'archive'}`, {
-          revision: record.revision,
-        }),
-    });
+    write.mutate({ active, message: active ? 'restored' : 'archived', draft: toDraft(record) });
+
+  // The form's own label says which field the server refused.
+  function describe(error) {
+    const { field, problem } = error.details;
+    const key = `console:field.${field?.split('.')[0]}.label`;
+    return i18n.exists(key)
+      ? { message: t('errors:invalid_input_named', { label: t(key), problem }) }
+      : error;
+  }
 
   const theirs = write.error?.details?.current;
   const settleConflict = (draft) => {
@@ -80,7 +67,7 @@ export function useRecordEditor(kind, opened) {
     save,
     setActive,
     busy: write.isPending,
-    error: theirs ? null : write.error,
+    error: theirs ? null : write.error && describe(write.error),
     overbookedSlots: write.data?.overbookedSlots ?? [],
     conflict: theirs && {
       fields: differing(toDraft(theirs), toDraft(record)),

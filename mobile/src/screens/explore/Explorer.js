@@ -1,4 +1,4 @@
-// The list and the map over one result set: side by side at a desk, one at a time on a phone.
+// The list and the map over one result set: side by side on a wide screen, one at a time on a phone.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, useWindowDimensions, View } from 'react-native';
@@ -6,7 +6,7 @@ import { cameraOn } from '#core/explore/camera.js';
 import { TOWN_ZOOM } from '#core/explore/moves.js';
 import { Screen, Segments, useBottomClearance } from '../../components/ui';
 import { isFarFrom, locateDevice } from '../../stores/origin';
-import { GUTTER, RADIUS, SPACE, themedStyles, useIsDesk, useTextScale } from '../../theme';
+import { GUTTER, RADIUS, SPACE, themedStyles, useIsWideScreen, useTextScale } from '../../theme';
 import { FilterBar } from './FilterBar';
 import { MapPane } from './MapPane';
 import { OriginDialog } from './OriginDialog';
@@ -43,7 +43,7 @@ function ViewSwitch({ link }) {
 export function Explorer({ catalog }) {
   const { t } = useTranslation('explore');
   const styles = useStyles();
-  const desk = useIsDesk();
+  const isWide = useIsWideScreen();
   const { height } = useWindowDimensions();
   const textScale = useTextScale();
   const dock = useBottomClearance() - SPACE.sm;
@@ -55,7 +55,7 @@ export function Explorer({ catalog }) {
   const [choosingOrigin, setChoosingOrigin] = useState(false);
 
   // Google's logo must stay in sight, so only the web map runs on under the tab bar.
-  const underDock = !desk && !HAS_GOOGLE_LOGO;
+  const underDock = !isWide && !HAS_GOOGLE_LOGO;
   const bottom = underDock ? dock : HAS_GOOGLE_LOGO ? SPACE.xxl : SPACE.md;
   const cover = { top: EDGE, left: EDGE, right: EDGE, bottom: bottom + KEY_HEIGHT + SPACE.lg };
   const { wineries } = catalog;
@@ -70,30 +70,32 @@ export function Explorer({ catalog }) {
   const onChooseOrigin = () => setChoosingOrigin(true);
   const onLocate = origin.device ? () => locateDevice().then(showPlace) : onChooseOrigin;
 
-  const showsMap = desk || link.view !== 'list';
+  const showsMap = isWide || link.view !== 'list';
   // A short screen has room for the card and its pin only if the search and the map's buttons step aside.
-  const crowded = !desk && showsMap && Boolean(chosen) && height / textScale < SHORT_SCREEN;
-  const pairing = desk ? { chosen, lit, onChoose: selection.choose, onHover: setLit } : undefined;
+  const crowded = !isWide && showsMap && Boolean(chosen) && height / textScale < SHORT_SCREEN;
+  const pairing = isWide ? { chosen, lit, onChoose: selection.choose, onHover: setLit } : undefined;
   return (
     <Screen
       wide
       scroll={false}
       title={t('titles.explore')}
       subtitle={found.checking ? t('availability.checking') : t('count', { count: results.length })}
-      actions={!desk && <ViewSwitch link={link} />}
+      actions={!isWide && <ViewSwitch link={link} />}
     >
-      <View style={[styles.fill, desk && styles.sideBySide]}>
-        <View style={desk ? styles.column : !showsMap && styles.fill}>
+      <View style={[styles.fill, isWide && styles.sideBySide]}>
+        <View style={isWide ? styles.column : !showsMap && styles.fill}>
           {!crowded && <FilterBar found={found} onChange={link.change} />}
-          {(desk || !showsMap) && (
+          {(isWide || !showsMap) && (
             <ResultList {...{ found, link, pairing, onChooseOrigin }} scene={view.scene} />
           )}
         </View>
         {showsMap && (
-          <View style={[styles.map, desk && styles.framed, !underDock && { marginBottom: dock - SPACE.sm }]}>
+          <View
+            style={[styles.map, isWide && styles.framed, !underDock && { marginBottom: dock - SPACE.sm }]}
+          >
             <MapPane
               {...{ found, link, view, selection, lit, bottom, crowded, onLocate, onChooseOrigin }}
-              alone={!desk}
+              alone={!isWide}
               onHover={setLit}
               onCardHeight={setCardHeight}
             />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { preloadSheet } from '../../components/explore/Sheet';
 import { Loaded, Screen } from '../../components/ui';
 import { GestureRoot } from '../../lib/GestureRoot';
-import { useCatalogQuery } from '../../stores/catalog';
+import { useCatalogQuery } from '../../data/catalog';
 import { Explorer } from './Explorer';
 
 const MAP_FIRST_MS = 400;

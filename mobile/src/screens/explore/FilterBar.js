@@ -4,18 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { HORIZON_DAYS } from '#core/booking/schedule.js';
 import { activeFilters, withoutFilter } from '#core/explore/filters.js';
-import { LONGEST_SEARCH } from '#core/schemas/explore.js';
+import { MAX_SEARCH_LENGTH } from '#core/schemas/explore.js';
 import { addDays, valleyDate } from '#core/valley/time.js';
 import { Chip, Field, Icon, IconButton, Row, Tap, Text } from '../../components/ui';
 import { serverNow } from '../../lib/clock';
-import { GUTTER, RADIUS, SPACE, themedStyles, useIsDesk } from '../../theme';
+import { GUTTER, RADIUS, SPACE, themedStyles, useIsWideScreen } from '../../theme';
 import { filterName } from './filterNames';
 import { FilterSheet } from './FilterSheet';
 
 const DOGS = 'dog friendly';
 
 /** The filters that are one tap away and not yet in use, as { icon, title, change }. */
-function shortcutsFor(t, { filters: { sameDay, date, band, saved, amenity = [] }, matches, shortlist }) {
+function shortcutsFor(t, { filters: { sameDay, date, band, saved, amenity = [] }, matches, savedIds }) {
   const today = valleyDate(serverNow());
   const nextDay = (sameDay || date) && addDays(date ?? today, 1);
   const offer = (icon, name, value, change = { [name]: value }) => ({
@@ -32,12 +32,12 @@ function shortcutsFor(t, { filters: { sameDay, date, band, saved, amenity = [] }
       },
     !nextDay && offer('time-outline', 'sameDay', true),
     matches.personalized && !band && offer('star-outline', 'band', 'top'),
-    shortlist.ids.length > 0 && !saved && offer('heart-outline', 'saved', true),
+    savedIds.length > 0 && !saved && offer('heart-outline', 'saved', true),
     !amenity.includes(DOGS) && offer('paw-outline', 'amenity', DOGS, { amenity: [...amenity, DOGS] }),
   ].filter(Boolean);
 }
 
-// The link learns of a keystroke a moment late, which would throw the caret, so the field keeps its own text.
+// Route params update a moment after a keystroke, which would move the caret, so the field keeps its own text.
 function SearchField({ linked, onSearch }) {
   const { t } = useTranslation('explore');
   const styles = useStyles();
@@ -56,7 +56,7 @@ function SearchField({ linked, onSearch }) {
       placeholder={t('search.placeholder')}
       icon="search"
       value={text}
-      maxLength={LONGEST_SEARCH}
+      maxLength={MAX_SEARCH_LENGTH}
       autoCorrect={false}
       returnKeyType="search"
       onChangeText={type}
@@ -77,13 +77,13 @@ function SearchField({ linked, onSearch }) {
   );
 }
 
-// A mouse cannot swipe, so at a desk the chips wrap.
+// A mouse cannot swipe, so on a wide screen the chips wrap.
 function ChipLine({ inUse, children }) {
   const styles = useStyles();
   const line = useRef();
   // A shortcut that is tapped moves to the head of the line, among the filters in use.
   useEffect(() => void line.current?.scrollTo({ x: 0 }), [inUse]);
-  if (useIsDesk())
+  if (useIsWideScreen())
     return (
       <Row wrap style={styles.chips}>
         {children}
@@ -134,7 +134,7 @@ export function FilterBar({ found, onChange }) {
             selected
             title={filterName(t, filter)}
             label={t('filters.remove', { name: filterName(t, filter) })}
-            endIcon="close"
+            icon="close"
             onPress={() => onChange(withoutFilter(filters, filter))}
           />
         ))}

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { HORIZON_DAYS } from '#core/booking/schedule.js';
 import { AMENITIES, PRICE_TIERS, TASTING_TYPES } from '#core/catalog/vocabulary.js';
-import { oncePer } from '#core/collections.js';
-import { MOST_GUESTS } from '#core/schemas/explore.js';
+import { memoize } from '#core/collections.js';
+import { MAX_GUESTS } from '#core/schemas/explore.js';
 import { BANDS } from '#core/taste/bands.js';
 import { KM_PER_MILE } from '#core/valley/distance.js';
 import { addDays, valleyDate } from '#core/valley/time.js';
@@ -12,9 +12,9 @@ import { filterName } from './filterNames';
 import { originName } from './OriginDialog';
 
 const DISTANCES_KM = [2, 5, 10, 20].map((miles) => Number((miles * KM_PER_MILE).toFixed(2)));
-const LEAST_BANDS = BANDS.slice(0, -1);
+const MIN_BANDS = BANDS.slice(0, -1);
 
-const appellationsOf = oncePer(({ wineries }) =>
+const appellationsOf = memoize(({ wineries }) =>
   [...new Set(wineries.map(({ appellation }) => appellation))].filter(Boolean).sort(),
 );
 
@@ -48,7 +48,7 @@ function When({ filters: { sameDay, date, partySize = 1 }, onChange }) {
         label={t('filters.partySize')}
         hint={t('filters.partyHint')}
         value={partySize}
-        most={MOST_GUESTS}
+        max={MAX_GUESTS}
         onChange={(size) => onChange({ partySize: size > 1 && size })}
       />
     </>
@@ -82,7 +82,7 @@ export function FilterFields({ found: { filters, catalog, matches, origin }, onC
   return (
     <>
       <When filters={filters} onChange={onChange} />
-      {matches.personalized && group('band', LEAST_BANDS, { multiple: false })}
+      {matches.personalized && group('band', MIN_BANDS, { multiple: false })}
       {group('priceTier', PRICE_TIERS)}
       {group('tastingType', TASTING_TYPES)}
       {group('amenity', AMENITIES)}

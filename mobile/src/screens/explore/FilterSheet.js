@@ -11,13 +11,13 @@ import { FilterFields } from './FilterFields';
 import { NoResults } from './NoResults';
 
 const SNAP_POINTS = ['90%'];
-const MOST_WIDTH = 620;
+const MAX_WIDTH = 620;
 
 export function FilterSheet({ found, onChange, onClose }) {
   const { t } = useTranslation('explore');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const marginHorizontal = Math.max(0, (useWindowDimensions().width - MOST_WIDTH) / 2);
+  const marginHorizontal = Math.max(0, (useWindowDimensions().width - MAX_WIDTH) / 2);
   const count = found.results.length;
 
   // In the platform's own modal, which lies over the tab bar, holds focus, and closes on Escape or Back.

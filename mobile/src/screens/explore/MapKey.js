@@ -4,7 +4,7 @@ import { Banner } from '../../components/explore/Banner';
 import { Legend } from '../../components/explore/Legend';
 import { useUser } from '../../stores/session';
 
-/** What the pins mean, or to someone with no palate yet, how to make them mean something. */
+/** The map's legend or, for someone with no palate yet, a link to the quiz. */
 export function MapKey({ personalized }) {
   const { t } = useTranslation('explore');
   const navigation = useNavigation();

@@ -4,7 +4,7 @@ import { Banner } from '../../components/explore/Banner';
 import { NoResults } from './NoResults';
 import { OriginBanner } from './OriginBanner';
 
-/** The most pressing thing to say over the map, if anything. Beside the list, what the list says is left to it. */
+/** The most important notice for the map, if any. It leaves out what the list beside it already says. */
 export function MapNotice({ found, scene, alone, onChange, onShowAll, onChooseOrigin }) {
   const { t } = useTranslation('explore');
   const { results, origin } = found;

@@ -1,29 +1,21 @@
 // The map with everything that lies over it.
-import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { clampZoom } from '#core/explore/camera.js';
 import { cameraForAll, cameraForCluster } from '#core/explore/moves.js';
-import { HOUR } from '#core/valley/time.js';
-import { api } from '../../api';
 import { MapSurface } from '../../components/explore/MapSurface';
 import { ZoomButtons } from '../../components/explore/ZoomButtons';
-import { Button, IconButton, MostGrowth, Placeholder, Stack } from '../../components/ui';
-import { BAR_GROWTH, RADIUS, SPACE, themedStyles } from '../../theme';
+import { Button, IconButton, MaxFontScale, Placeholder, Stack } from '../../components/ui';
+import { useAppellations } from '../../data/catalog';
+import { BAR_FONT_SCALE, RADIUS, SPACE, themedStyles } from '../../theme';
 import { PartySwitch } from '../taste/PartySwitch';
 import { MapKey } from './MapKey';
 import { MapNotice } from './MapNotice';
 import { PreviewCard } from './PreviewCard';
 import { SameSpotDialog } from './SameSpotDialog';
 import { useMarkers } from './useMarkers';
-
-const OUTLINES = {
-  queryKey: ['appellations'],
-  queryFn: async () => (await api.get('/appellations')).appellations,
-  staleTime: HOUR,
-};
 
 function MapFailure({ resetErrorBoundary }) {
   const { t } = useTranslation('explore');
@@ -54,9 +46,9 @@ export function MapPane({
 }) {
   const { t } = useTranslation('explore');
   const styles = useStyles();
-  const outlines = useQuery(OUTLINES).data;
+  const outlines = useAppellations();
   const [sameSpot, setSameSpot] = useState(null);
-  const { scene, flight, flyTo } = view;
+  const { scene, destination, flyTo } = view;
   const { camera, size } = scene;
   const { chosen, choose } = selection;
   const { markers, occupied } = useMarkers(scene, found, { chosen, lit, bottom });
@@ -74,12 +66,12 @@ export function MapPane({
 
   return (
     <View style={styles.pane} onLayout={view.onLayout}>
-      <MostGrowth value={BAR_GROWTH}>
+      <MaxFontScale value={BAR_FONT_SCALE}>
         <ErrorBoundary FallbackComponent={MapFailure}>
           {view.measured && (
             <MapSurface
               label={t('map.label')}
-              {...{ camera, flight, size, markers, outlines, occupied }}
+              {...{ camera, destination, size, markers, outlines, occupied }}
               onCameraChange={view.onCameraChange}
               onPress={() => press(null)}
               onMarkerPress={press}
@@ -137,7 +129,7 @@ export function MapPane({
             onClose={() => choose(null)}
           />
         )}
-      </MostGrowth>
+      </MaxFontScale>
       {sameSpot && (
         <SameSpotDialog
           wineries={sameSpot}

@@ -27,7 +27,7 @@ function wayOut(t, { catalog, failed, toDrop }) {
   };
 }
 
-/** With no results, says why and offers the step that brings most back; otherwise nothing. */
+/** With no results, says why and offers the change that finds the most; otherwise nothing. */
 export function NoResults({ found, onChange, slim, floating }) {
   const { t } = useTranslation('explore');
   if (found.results.length || found.checking) return null;

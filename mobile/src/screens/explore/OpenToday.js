@@ -11,15 +11,15 @@ import { Banner } from '../../components/explore/Banner';
 import { Button, Section, ShelfRow, Skeleton, Tag } from '../../components/ui';
 import { serverNow } from '../../lib/clock';
 import { formatMiles, formatTime } from '../../lib/format';
-import { useCatalog } from '../../stores/catalog';
+import { useCatalog } from '../../data/catalog';
 import { useOffline } from '../../stores/connection';
-import { useMatches } from '../../stores/matches';
+import { useMatches } from '../../data/matches';
 import { useOrigin } from '../../stores/origin';
 import { OriginBanner } from './OriginBanner';
 import { OriginDialog, originName } from './OriginDialog';
-import { useDayOpenings } from './useOpenings';
+import { useDayOpenings } from '../../data/availability';
 
-const MOST_SHOWN = 10;
+const MAX_SHOWN = 10;
 const TODAY = { sameDay: true };
 
 export function OpenToday() {
@@ -62,7 +62,7 @@ export function OpenToday() {
     }
     return (
       <ShelfRow>
-        {open.slice(0, MOST_SHOWN).map((winery) => (
+        {open.slice(0, MAX_SHOWN).map((winery) => (
           <WineryCard
             key={winery.id}
             as="shelf"

@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { TOWNS } from '#core/valley/towns.js';
 import { KIND_ICONS } from '../../components/trip/kindIcons';
 import { Button, ChipGroup, Dialog, Text } from '../../components/ui';
-import { useCatalog } from '../../stores/catalog';
-import { CENTRE, chooseOrigin, DEVICE, locateDevice, placeOf } from '../../stores/origin';
-import { useStops } from '../../stores/stops';
+import { useCatalog } from '../../data/catalog';
+import { CENTER, chooseOrigin, DEVICE, locateDevice, placeOf } from '../../stores/origin';
+import { useStops } from '../../data/trip';
 
 /** What an origin is called in "from …". */
 export const originName = (t, source) =>
-  source === DEVICE || source === CENTRE ? t(`explore:origin.name.${source}`) : source;
+  source === DEVICE || source === CENTER ? t(`explore:origin.name.${source}`) : source;
 
 /** Says what the position is for before the system asks for it, and offers a stop of the trip or a town instead. */
 export function OriginDialog({ visible, origin, onClose, onChosen }) {
@@ -17,7 +17,7 @@ export function OriginDialog({ visible, origin, onClose, onChosen }) {
   const stops = [...useStops().keys()].flatMap((id) => catalog?.providerById.get(id) ?? []);
   const places = [
     ...stops.map(({ id, name, type }) => ({ value: id, title: name, icon: KIND_ICONS[type] })),
-    { value: CENTRE, title: t('origin.centre') },
+    { value: CENTER, title: t('origin.center') },
     ...TOWNS.map(({ name }) => ({ value: name, title: name })),
   ];
 
@@ -39,7 +39,7 @@ export function OriginDialog({ visible, origin, onClose, onChosen }) {
       <ChipGroup
         label={t('origin.orPlace')}
         options={places}
-        value={origin.source === CENTRE ? CENTRE : origin.choice}
+        value={origin.source === CENTER ? CENTER : origin.choice}
         onChange={choose}
       />
       <Button variant="secondary" title={t('notNow')} onPress={onClose} />

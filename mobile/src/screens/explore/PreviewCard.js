@@ -4,8 +4,7 @@ import { View } from 'react-native';
 import { firstOpening, fittingOfferings } from '#core/explore/openings.js';
 import { distanceKm } from '#core/valley/distance.js';
 import { valleyDate } from '#core/valley/time.js';
-import { PlaceArt } from '../../components/catalog/PlaceArt';
-import { SaveButton } from '../../components/explore/SaveButton';
+import { ProviderArt } from '../../components/catalog/ProviderArt';
 import { Sheet } from '../../components/explore/Sheet';
 import { StopTag } from '../../components/explore/StopTag';
 import { MatchLine } from '../../components/match/MatchLine';
@@ -14,9 +13,10 @@ import { formatMiles, formatMoment, formatPrice, formatTier, joinFacts } from '.
 import { usePanel } from '../../lib/panel';
 import { useOffline } from '../../stores/connection';
 import { RADIUS, SPACE, themedStyles, useIsCramped } from '../../theme';
-import { useComingOpenings } from './useOpenings';
+import { useComingOpenings } from '../../data/availability';
+import { SaveButton } from './SaveButton';
 
-const MOST_WIDTH = 420;
+const MAX_WIDTH = 420;
 
 /** The first time that suits the filters, the offering to book, and what to say of them. */
 function useNextTasting({ catalog, filters, openings }, winery) {
@@ -41,7 +41,7 @@ function Preview({ found, selection: { chosen: winery, at, total, step }, onClos
   const offline = useOffline();
   const cramped = useIsCramped();
   const panel = usePanel(onClose);
-  const { matches, origin, shortlist, stops, filters } = found;
+  const { matches, origin, stops, filters } = found;
   const { opening, offering, words } = useNextTasting(found, winery);
   const match = matches.forWinery(winery);
   const km = distanceKm(origin.position, winery);
@@ -58,7 +58,7 @@ function Preview({ found, selection: { chosen: winery, at, total, step }, onClos
       <Row gap="md" style={styles.top}>
         {!cramped && (
           <View style={styles.cover}>
-            <PlaceArt provider={winery} />
+            <ProviderArt provider={winery} />
           </View>
         )}
         <Stack grow gap="none" aria-live="polite" style={styles.words}>
@@ -77,7 +77,7 @@ function Preview({ found, selection: { chosen: winery, at, total, step }, onClos
         </Stack>
         <View style={styles.corner}>
           <IconButton icon="close" size={20} color="softInk" label={t('close')} onPress={onClose} />
-          <SaveButton winery={winery} saved={shortlist.ids.includes(winery.id)} onToggle={shortlist.toggle} />
+          <SaveButton winery={winery} />
         </View>
       </Row>
       {stops.has(winery.id) && <StopTag booking={stops.get(winery.id)[0]} />}
@@ -99,7 +99,7 @@ function Preview({ found, selection: { chosen: winery, at, total, step }, onClos
           <Row
             gap="none"
             role="group"
-            aria-label={t('preview.place', { at: at + 1, total })}
+            aria-label={t('preview.position', { at: at + 1, total })}
             style={styles.steps}
           >
             <IconButton
@@ -127,7 +127,7 @@ function Preview({ found, selection: { chosen: winery, at, total, step }, onClos
 
 /** The chosen winery, on a card that floats `bottom` points above the foot of a map that is `width` wide. */
 export function PreviewCard({ width, bottom, onHeight, ...preview }) {
-  const marginHorizontal = Math.max(SPACE.md, (width - MOST_WIDTH) / 2);
+  const marginHorizontal = Math.max(SPACE.md, (width - MAX_WIDTH) / 2);
   return (
     <Sheet
       detached

@@ -13,7 +13,7 @@ import { NoResults } from './NoResults';
 import { OriginBanner } from './OriginBanner';
 import { originName } from './OriginDialog';
 import { ResultRow } from './ResultRow';
-import { useKeptPlace } from './useKeptPlace';
+import { useScrollMemory } from './useScrollMemory';
 import { useRevealedRow } from './useRevealedRow';
 
 // A ranked list must follow its ranking, and not hold on to the row that happened to be on top.
@@ -49,9 +49,9 @@ function Whereabouts({ origin, link, onChooseOrigin }) {
 export function ResultList({ found, link, scene, pairing, onChooseOrigin }) {
   const { t } = useTranslation('explore');
   const list = useRef();
-  const { onScroll, onLayout } = useKeptPlace(list);
+  const { onScroll, onLayout } = useScrollMemory(list);
   const paddingBottom = useBottomClearance();
-  const { results, sort, filters, origin, matches, openings, stops, shortlist } = found;
+  const { results, sort, filters, origin, matches, openings, stops } = found;
   const sorts = SORTS.filter((value) => value !== 'match' || matches.personalized);
   const rows = link.inArea ? results.filter(viewTest(scene.camera, scene.size)) : results;
 
@@ -74,9 +74,7 @@ export function ResultList({ found, link, scene, pairing, onChooseOrigin }) {
       km={distanceKm(origin.position, winery)}
       opening={firstOpening(openings?.get(winery.id), filters)}
       booking={stops.get(winery.id)?.[0]}
-      saved={shortlist.ids.includes(winery.id)}
       highlighted={winery === chosen || pairing?.lit.includes(winery)}
-      onSave={shortlist.toggle}
       onChoose={pairing?.onChoose}
       onHover={pairing?.onHover}
     />

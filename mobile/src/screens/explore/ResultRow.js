@@ -1,11 +1,11 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import { WineryCard } from '../../components/catalog/cards';
-import { SaveButton } from '../../components/explore/SaveButton';
 import { StopTag } from '../../components/explore/StopTag';
 import { Tag } from '../../components/ui';
 import { formatMiles, formatPrice, formatTime, joinFacts } from '../../lib/format';
 import { SPACE, TARGET } from '../../theme';
+import { SaveButton } from './SaveButton';
 
 /** With `onChoose` and `onHover` it stands beside the map, and shows its pin instead of opening. */
 export const ResultRow = memo(function ResultRow({
@@ -13,8 +13,6 @@ export const ResultRow = memo(function ResultRow({
   km,
   opening,
   booking,
-  saved,
-  onSave,
   onChoose,
   onHover,
   ...card
@@ -42,7 +40,7 @@ export const ResultRow = memo(function ResultRow({
           />
         )}
       </WineryCard>
-      <SaveButton winery={winery} saved={saved} onToggle={onSave} style={styles.save} />
+      <SaveButton winery={winery} style={styles.save} />
     </View>
   );
 });

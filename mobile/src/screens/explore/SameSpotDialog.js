@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { WineryCard } from '../../components/catalog/cards';
 import { Button, Dialog, Stack } from '../../components/ui';
 
-/** Lists the members of a cluster that no zoom can part. */
+/** Lists the members of a cluster that no zoom can split. */
 export function SameSpotDialog({ wineries, matches, onChoose, onClose }) {
   const { t } = useTranslation('explore');
   return (

@@ -2,7 +2,7 @@
 import { useEffect, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { writeParams } from '#core/explore/link.js';
-import { openingCamera } from '#core/explore/moves.js';
+import { initialCamera } from '#core/explore/moves.js';
 import { useSize } from '../../components/explore/useSize';
 
 // Safari refuses a page that rewrites its address too often.
@@ -13,10 +13,10 @@ export function useCamera({ wineries, results, link, cover }) {
   const windowSize = useWindowDimensions();
   const [measured, onLayout] = useSize();
   const [moved, setMoved] = useState(link.at);
-  const [flight, setFlight] = useState(null);
+  const [destination, setDestination] = useState(null);
   const size = measured ?? windowSize;
   const [opening, setOpening] = useState(null);
-  if (measured && !opening) setOpening(openingCamera({ wineries, size, cover }));
+  if (measured && !opening) setOpening(initialCamera({ wineries, size, cover }));
 
   const { change } = link;
   const unwritten = moved && writeParams({ at: moved }).at !== writeParams({ at: link.at }).at;
@@ -26,18 +26,18 @@ export function useCamera({ wineries, results, link, cover }) {
     return () => clearTimeout(timer);
   }, [unwritten, moved, change]);
 
-  const camera = moved ?? opening ?? openingCamera({ wineries, size, cover });
+  const camera = moved ?? opening ?? initialCamera({ wineries, size, cover });
   return {
     scene: { wineries, results, camera, size, cover },
     measured: Boolean(measured),
     onLayout,
-    flight,
+    destination,
     onCameraChange: setMoved,
     /** Does nothing when given no camera. */
     flyTo(destination) {
       if (!destination) return;
       setMoved(destination);
-      setFlight(destination);
+      setDestination(destination);
     },
   };
 }

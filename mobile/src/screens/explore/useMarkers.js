@@ -1,4 +1,4 @@
-// Dresses core/explore's markers for the map: a face to see and a name to hear.
+// Gives each of core/explore's markers its drawing and its accessibility label.
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { levelOf } from '#core/explore/camera.js';
@@ -20,7 +20,7 @@ const layerOf = (band) => LAYERS.plain + (band ? BANDS.length - BANDS.indexOf(ba
 const bandName = (t, band) => band && t(`match:band.${band}`);
 const spoken = (...parts) => parts.filter(Boolean).join(', ');
 
-function dressPin(t, { winery, band, nameBox }, { lit, booked, chosen, savedIds }) {
+function pinMarker(t, { winery, band, nameBox }, { lit, booked, chosen, savedIds }) {
   const saved = savedIds.includes(winery.id);
   const look = {
     band,
@@ -39,12 +39,12 @@ function dressPin(t, { winery, band, nameBox }, { lit, booked, chosen, savedIds 
   };
 }
 
-function dressCluster(t, { members, band, counts }, { lit, booked }) {
+function clusterMarker(t, { members, band, counts }, { lit, booked }) {
   const look = { count: members.length, band, counts, lit, booked };
-  const place = members[members.length >> 1].town;
+  const town = members[members.length >> 1].town;
   return {
     label: spoken(
-      t(place ? 'map.clusterNear' : 'count', { count: look.count, place }),
+      t(town ? 'map.clusterNear' : 'count', { count: look.count, town }),
       band && t('map.clusterBest', { band: bandName(t, band) }),
       booked && t('stop.cluster'),
     ),
@@ -54,7 +54,7 @@ function dressCluster(t, { members, band, counts }, { lit, booked }) {
   };
 }
 
-// Where the traveller is, and where they sleep: to be seen, not pressed.
+// The traveler's position and their hotel. These markers cannot be pressed.
 function landmarks(t, { catalog, stops, origin: { device } }) {
   const landmark = (key, { lat, lng }, label, face) => ({
     key,
@@ -79,7 +79,7 @@ function landmarks(t, { catalog, stops, origin: { device } }) {
 /** `markers` for MapSurface, and the boxes that they, their names and the controls occupy. */
 export function useMarkers(
   { wineries, results, camera, size },
-  { catalog, bandFor, shortlist, stops, origin },
+  { catalog, bandFor, savedIds, stops, origin },
   { chosen, lit, bottom },
 ) {
   const { t } = useTranslation('explore');
@@ -94,8 +94,8 @@ export function useMarkers(
   const markers = placed.map((marker) => {
     const { members } = marker;
     const booked = members.some(({ id }) => stops.has(id));
-    const state = { chosen, booked, savedIds: shortlist.ids, lit: members.includes(lit[0]) };
-    const dressed = (marker.winery ? dressPin : dressCluster)(t, marker, state);
+    const state = { chosen, booked, savedIds, lit: members.includes(lit[0]) };
+    const dressed = (marker.winery ? pinMarker : clusterMarker)(t, marker, state);
     const layer = dressed.chosen ? LAYERS.chosen : state.lit ? LAYERS.lit : layerOf(marker.band);
     return { ...marker, ...dressed, layer };
   });

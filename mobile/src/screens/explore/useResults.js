@@ -2,16 +2,16 @@
 import { useMemo } from 'react';
 import { bestFilterToDrop, filterWineries, needsAvailability } from '#core/explore/filters.js';
 import { sortWineries } from '#core/explore/order.js';
-import { useMatches } from '../../stores/matches';
+import { useMatches } from '../../data/matches';
 import { useOrigin } from '../../stores/origin';
-import { useShortlist } from '../../stores/shortlist';
-import { useStops } from '../../stores/stops';
-import { useDayOpenings } from './useOpenings';
+import { useSavedWineryIds } from '../../data/savedWineries';
+import { useStops } from '../../data/trip';
+import { useDayOpenings } from '../../data/availability';
 
 export function useResults(catalog, link) {
   const matches = useMatches();
   const origin = useOrigin();
-  const shortlist = useShortlist();
+  const savedIds = useSavedWineryIds();
   const stops = useStops();
   const { personalized } = matches;
 
@@ -45,7 +45,7 @@ export function useResults(catalog, link) {
   const failed = waiting && Boolean(day.error);
   const { results, toDrop } = useMemo(() => {
     if (failed) return { results: [] };
-    const facts = { ...taste, catalog, origin: origin.position, savedIds: shortlist.ids, openings };
+    const facts = { ...taste, catalog, origin: origin.position, savedIds, openings };
     // Until the day's availability arrives the other filters apply, so the map does not blink empty.
     const known = waiting ? { ...filters, sameDay: undefined, date: undefined } : filters;
     const passing = filterWineries(sorted, known, facts);
@@ -53,13 +53,13 @@ export function useResults(catalog, link) {
       results: passing,
       toDrop: passing.length || waiting ? null : bestFilterToDrop(sorted, known, facts),
     };
-  }, [failed, taste, catalog, origin.position, shortlist.ids, openings, waiting, filters, sorted]);
+  }, [failed, taste, catalog, origin.position, savedIds, openings, waiting, filters, sorted]);
 
   return {
     catalog,
     matches,
     origin,
-    shortlist,
+    savedIds,
     stops,
     filters,
     sort,

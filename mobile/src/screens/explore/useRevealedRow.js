@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 
-const MOST_JUMPS = 5;
+const MAX_JUMPS = 5;
 
 /**
  * Whenever `cue` changes, scrolls a FlashList to the row that `findIndex` gives, unless -1. A jump goes by
@@ -19,7 +19,7 @@ export function useRevealedRow(list, findIndex, cue) {
       const { startIndex, endIndex } = list.current.computeVisibleIndices();
       if (topOfRow() !== aimedAt || index <= startIndex || index >= endIndex) jump(left - 1);
     }
-    if (wanted) jump(MOST_JUMPS);
+    if (wanted) jump(MAX_JUMPS);
     return () => void (wanted = false);
   }, [list, cue]);
 }

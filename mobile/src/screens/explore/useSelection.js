@@ -1,9 +1,9 @@
-// The winery on the preview card, and the walk from it to its neighbours.
+// The winery on the preview card, and stepping from it to its neighbors.
 import { useCallback, useMemo, useState } from 'react';
 import { nearestFirst } from '#core/explore/order.js';
 
 export function useSelection(results, { winery: chosenId, change }) {
-  // A walk keeps the order of distance from where it began, so Next never doubles back.
+  // Steps follow the distance from the first winery, so Next never returns to an earlier one.
   const [walk, setWalk] = useState({ number: 0, fromId: chosenId, atId: chosenId });
   if (chosenId !== walk.atId) {
     const stepped = chosenId && chosenId === walk.nextId;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { exclusives } from '#core/recommend/rows.js';
 import { OfferingCard } from '../../components/catalog/cards';
 import { Shelf } from '../../components/ui';
-import { useMatches } from '../../stores/matches';
+import { useMatches } from '../../data/matches';
 
 export function Exclusive({ catalog }) {
   const { t } = useTranslation('home');

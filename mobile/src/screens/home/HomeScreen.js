@@ -7,17 +7,18 @@ import { Contained } from '../../components/home/Contained';
 import { Notice, Screen } from '../../components/ui';
 import { useNow } from '../../lib/clock';
 import { formatDate } from '../../lib/format';
-import { refreshCatalog, useCatalog } from '../../stores/catalog';
-import { queryClient } from '../../stores/queries';
+import { useCatalog } from '../../data/catalog';
+import { refreshStaleCrowd } from '../../data/crowd';
+import { refreshAll } from '../../data/queryClient';
 import { useUser } from '../../stores/session';
 import { OpenToday } from '../explore/OpenToday';
 import { PartySwitch } from '../taste/PartySwitch';
 import { SuggestionCard } from '../taste/SuggestionCard';
 import { RatePrompt } from '../trip/RatePrompt';
 import { Exclusive } from './Exclusive';
-import { Favourites } from './Favourites';
+import { Favorites } from './Favorites';
 import { ForYou } from './ForYou';
-import { Opening } from './Opening';
+import { Hero } from './Hero';
 import { useForYou } from './useForYou';
 
 const LONG_DATE = { weekday: 'long', month: 'long', day: 'numeric' };
@@ -29,17 +30,11 @@ function partOfDay(now) {
   return hour < 12 ? 'morning' : 'afternoon';
 }
 
-// A tab is never mounted afresh, so coming back to it is the cue to see what the crowd has taught since.
-function catchUpWithCrowd() {
-  for (const name of ['crowd', 'recommendations'])
-    queryClient.refetchQueries({ queryKey: [name], stale: true }, { cancelRefetch: false });
-}
-
 function usePullToRefresh() {
   const [refreshing, setRefreshing] = useState(false);
   async function refresh() {
     setRefreshing(true);
-    await Promise.all([refreshCatalog(), queryClient.invalidateQueries()]);
+    await refreshAll();
     setRefreshing(false);
   }
   return <RefreshControl refreshing={refreshing} onRefresh={refresh} />;
@@ -65,7 +60,7 @@ function Recommended() {
   const query = useForYou();
   return (
     <>
-      <Opening ranking={query.data} />
+      <Hero ranking={query.data} />
       <Contained>
         <RatePrompt />
         <SuggestionCard />
@@ -78,7 +73,8 @@ function Recommended() {
 export function HomeScreen() {
   const { t } = useTranslation('home');
   const catalog = useCatalog();
-  useFocusEffect(catchUpWithCrowd);
+  // A tab stays mounted, so its queries do not refetch by themselves on a return to it.
+  useFocusEffect(refreshStaleCrowd);
   return (
     <Greeted>
       <Contained>
@@ -91,7 +87,7 @@ export function HomeScreen() {
         <OpenToday />
       </Contained>
       <Contained>{catalog && <Exclusive catalog={catalog} />}</Contained>
-      <Contained>{catalog && <Favourites catalog={catalog} />}</Contained>
+      <Contained>{catalog && <Favorites catalog={catalog} />}</Contained>
       {catalog?.fictional && <Notice tone="neutral" message={t('fictional')} />}
     </Greeted>
   );

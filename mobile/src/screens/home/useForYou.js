@@ -1,15 +1,14 @@
 import { useMemo } from 'react';
-import { unpackAffinity } from '#core/recommend/affinity.js';
 import { forYou } from '#core/recommend/forYou.js';
-import { standingAlsoLoved } from '#core/recommend/rows.js';
-import { useCatalogQuery } from '../../stores/catalog';
-import { useLearnedForMe, useTallies } from '../../stores/crowd';
-import { useMatches } from '../../stores/matches';
-import { useTasteProfile } from '../../stores/palate';
-import { useSavedRatings } from '../../stores/ratings';
+import { currentAlsoLoved } from '#core/recommend/rows.js';
+import { useCatalogQuery } from '../../data/catalog';
+import { useLearnedForMe, useTallies } from '../../data/crowd';
+import { useMatches } from '../../data/matches';
+import { useTasteProfile } from '../../data/palate';
+import { useSavedRatings } from '../../data/ratings';
 import { useUser } from '../../stores/session';
 
-/** "For you", ranked on the device so that a rating counts at once. Shaped like a query, for `Loaded`. */
+/** "For you", ranked on the device so that a rating counts at once, with the `error` and `refetch` that `Loaded` needs. */
 export function useForYou() {
   const user = useUser();
   const catalogQuery = useCatalogQuery();
@@ -17,10 +16,10 @@ export function useForYou() {
   const savedRatings = useSavedRatings();
   const matches = useMatches();
   const { tallies, settled: talliesSettled } = useTallies();
-  const { learned, settled: learnedSettled } = useLearnedForMe();
+  const { affinity, alsoLoved, settled: learnedSettled } = useLearnedForMe();
 
   const catalog = catalogQuery.data;
-  // The crowd's part may fail, but is waited for once, so that the cards do not reshuffle under a thumb.
+  // The crowd's figures are optional, but are awaited once so that the cards do not reorder after they appear.
   const knowsMe = !user || (profileQuery.data !== undefined && savedRatings.isFetched);
   const ready = Boolean(catalog) && knowsMe && talliesSettled && learnedSettled;
 
@@ -29,13 +28,13 @@ export function useForYou() {
     const matcher = matches.mine;
     const group = matches.isGroup ? matches : undefined;
     return {
-      ...forYou(catalog, { matcher, group, tallies, affinity: unpackAffinity(catalog, learned.affinity) }),
+      ...forYou(catalog, { matcher, group, tallies, affinity }),
       // The second row follows one person's ratings, so a group has none.
-      alsoLoved: group ? [] : standingAlsoLoved(catalog, learned.alsoLoved, matcher.starsByWine),
+      alsoLoved: group ? [] : currentAlsoLoved(catalog, alsoLoved, matcher.starsByWine),
       matches,
       tallies,
     };
-  }, [ready, catalog, matches, tallies, learned]);
+  }, [ready, catalog, matches, tallies, affinity, alsoLoved]);
 
   const { error, refetch } = catalog ? profileQuery : catalogQuery;
   return { data, error, refetch };

@@ -2,12 +2,13 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { searchLabel } from '#core/search/label.js';
 import { searchTyped, TYPED_RESULTS } from '#core/search/typed.js';
+import { isSameBottling } from '#core/wine/vintages.js';
 import { WineCard } from '../../components/catalog/cards';
 import { Button, Notice, Placeholder, Row, Section, Stack, Text } from '../../components/ui';
 import { Stars } from '../../components/wine/Stars';
 import { joinFacts } from '../../lib/format';
-import { useMatches } from '../../stores/matches';
-import { useMyRatings } from '../../stores/ratings';
+import { useMatches } from '../../data/matches';
+import { useMyRatings } from '../../data/ratings';
 
 export function WineList({ wines, highlighted }) {
   const { t } = useTranslation('search');
@@ -82,7 +83,7 @@ export function LabelResults({ catalog, text, onRetry }) {
       </Placeholder>
     );
   }
-  const isBest = ({ producer, name }) => sure && producer === wines[0].producer && name === wines[0].name;
+  const isBest = (wine) => sure && isSameBottling(wine, wines[0]);
   const best = wines.filter(isBest);
   const others = wines.filter((wine) => !isBest(wine));
   return (

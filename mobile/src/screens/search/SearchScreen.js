@@ -1,21 +1,21 @@
 import * as Linking from 'expo-linking';
 import { useDeferredValue, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MOST_TYPED } from '#core/schemas/search.js';
+import { MAX_TYPED } from '#core/schemas/search.js';
 import { searchLabel } from '#core/search/label.js';
 import { legibleText } from '#core/search/labelWords.js';
 import { typedIndex } from '#core/search/typed.js';
 import { ScanCard } from '../../components/search/ScanCard';
 import { ScanInvitation } from '../../components/search/ScanInvitation';
 import { Button, Field, IconButton, Loaded, Notice, Row, Screen, Section, Stack } from '../../components/ui';
-import { useCatalogQuery, useCatalogStore } from '../../stores/catalog';
-import { useMyRatings } from '../../stores/ratings';
+import { getCatalog, useCatalogQuery } from '../../data/catalog';
+import { useMyRatings } from '../../data/ratings';
 import { RADIUS, SPACE, themedStyles } from '../../theme';
 import { LabelResults, TypedResults, WineList } from './Results';
 import { useLabelScan } from './useLabelScan';
 
 const RECENT_COUNT = 3;
-const AFTER_OPENING_MS = 300;
+const INDEX_DELAY_MS = 300;
 
 function RecentlyRated({ catalog }) {
   const { t } = useTranslation('search');
@@ -39,9 +39,9 @@ export function SearchScreen() {
   const sought = useDeferredValue(typed).trim();
 
   const { scan, cameraDenied, takePhoto, choosePhoto, dismiss } = useLabelScan((text) => {
-    const catalog = useCatalogStore.getState().data;
+    const catalog = getCatalog();
     const matched = catalog && searchLabel(catalog, text).wines.length > 0;
-    setTyped(matched ? '' : legibleText(text).slice(0, MOST_TYPED));
+    setTyped(matched ? '' : legibleText(text).slice(0, MAX_TYPED));
   });
   const type = (text) => {
     dismiss();
@@ -50,7 +50,7 @@ export function SearchScreen() {
 
   // Built between the screen's opening and the first keystroke, so that neither waits for it.
   useEffect(() => {
-    const timer = setTimeout(() => catalogQuery.data && typedIndex(catalogQuery.data), AFTER_OPENING_MS);
+    const timer = setTimeout(() => catalogQuery.data && typedIndex(catalogQuery.data), INDEX_DELAY_MS);
     return () => clearTimeout(timer);
   }, [catalogQuery.data]);
 
@@ -72,7 +72,7 @@ export function SearchScreen() {
             placeholder={t('placeholder')}
             value={typed}
             onChangeText={type}
-            maxLength={MOST_TYPED}
+            maxLength={MAX_TYPED}
             autoCapitalize="none"
             autoCorrect={false}
             enterKeyHint="search"

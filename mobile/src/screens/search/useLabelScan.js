@@ -1,7 +1,7 @@
 import * as ImagePicker from 'expo-image-picker';
 import { useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
-import { MOST_LABEL } from '#core/schemas/search.js';
+import { MAX_LABEL } from '#core/schemas/search.js';
 import { recognizeText } from '../../lib/labelReader';
 
 const PHOTO = { mediaTypes: ['images'] };
@@ -31,7 +31,7 @@ export function useLabelScan(onRead) {
     const show = (state) => turn === latest.current && setScan({ uri, ...state });
     show({ stage: 'reading', progress: 0 });
     try {
-      const text = (await recognizeText(uri, show)).slice(0, MOST_LABEL);
+      const text = (await recognizeText(uri, show)).slice(0, MAX_LABEL);
       show({ stage: 'read', text });
       if (turn === latest.current) onRead(text);
     } catch {

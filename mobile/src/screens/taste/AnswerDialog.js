@@ -5,22 +5,22 @@ import { BestMatch } from '../../components/taste/BestMatch';
 import { LevelQuestion } from '../../components/taste/LevelQuestion';
 import { StyleChoice } from '../../components/taste/StyleChoice';
 import { Button, Chip, Dialog, Failure, FoldingRow, toast } from '../../components/ui';
-import { useCatalog } from '../../stores/catalog';
+import { useCatalog } from '../../data/catalog';
 import { useOffline } from '../../stores/connection';
-import { dropQuizDraft, useProfileEdit } from '../../stores/palate';
+import { useEditProfile } from '../../data/palate';
+import { changedFields } from '#core/collections.js';
 
 /** Asks one of the quiz's questions again. */
 export function AnswerDialog({ question, profile, onClose }) {
   const { t } = useTranslation('taste');
   const catalog = useCatalog();
   const offline = useOffline();
-  const edit = useProfileEdit();
+  const edit = useEditProfile();
   const [answer, setAnswer] = useState(profile[question]);
+  const [opened] = useState(profile);
   const change = { [question]: answer };
 
   function onSuccess() {
-    // A retake left half done still holds the old answer.
-    dropQuizDraft('me');
     toast(t('quiz.saved'));
     onClose();
   }
@@ -35,7 +35,7 @@ export function AnswerDialog({ question, profile, onClose }) {
           title={t(offline ? 'offline.title' : 'save')}
           busy={edit.isPending}
           disabled={offline}
-          onPress={() => edit.mutate(change, { onSuccess })}
+          onPress={() => edit.mutate(changedFields(opened, change), { onSuccess })}
         />
       </FoldingRow>
     </>

@@ -4,14 +4,16 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { companionName, MOST_NAME_LENGTH } from '#core/schemas/taste.js';
-import { MOST_COMPANIONS } from '#core/taste/group.js';
+import { companionName, MAX_NAME_LENGTH } from '#core/schemas/taste.js';
+import { MAX_COMPANIONS } from '#core/taste/group.js';
 import { isEmptyProfile } from '#core/taste/score.js';
 import { Missing } from '../../components/shell/Missing';
 import {
   Button,
+  Failure,
   FormField,
   IconTile,
+  Loaded,
   Notice,
   Screen,
   Skeleton,
@@ -20,10 +22,12 @@ import {
   toast,
 } from '../../components/ui';
 import { haptics } from '../../lib/haptics';
-import { addCompanion, editCompanion, useCompanions } from '../../stores/companions';
-import { dropQuizDraft, useQuizDrafts } from '../../stores/palate';
+import { useAddCompanion, useCompanions, useCompanionsQuery, useEditCompanion } from '../../data/companions';
+import { dropQuizDraft, useQuizDrafts } from '../../stores/quizDrafts';
 import { Quiz } from './Quiz';
 import { useQuiz } from './useQuiz';
+import { changedFields } from '#core/collections.js';
+import { useOffline } from '../../stores/connection';
 
 function NameStep({ name, takenNames, onDone }) {
   const { t } = useTranslation('taste');
@@ -52,7 +56,7 @@ function NameStep({ name, takenNames, onDone }) {
         problem={t(
           formState.errors.name?.type === 'custom' ? 'companions.nameTaken' : 'companions.nameMissing',
         )}
-        maxLength={MOST_NAME_LENGTH}
+        maxLength={MAX_NAME_LENGTH}
         autoCapitalize="words"
         autoCorrect={false}
         returnKeyType="next"
@@ -68,6 +72,9 @@ function CompanionQuiz({ companion, others, onSaved }) {
   const quiz = useQuiz(whose, companion?.profile);
   const name = quiz.name ?? companion?.name ?? '';
   const [naming, setNaming] = useState(true);
+  const offline = useOffline();
+  const [add, edit] = [useAddCompanion(), useEditCompanion()];
+  const { isPending, error } = companion ? edit : add;
   const isBlank = isEmptyProfile(quiz.answers);
 
   function start(chosen) {
@@ -75,14 +82,19 @@ function CompanionQuiz({ companion, others, onSaved }) {
     setNaming(false);
   }
 
-  function save() {
-    const fields = { name, profile: quiz.answers };
+  function onSuccess() {
     onSaved();
-    if (companion) editCompanion(companion.id, fields);
-    else addCompanion(fields);
     dropQuizDraft(whose);
     haptics.success();
     toast(t('companions.saved', { name }));
+  }
+
+  function save() {
+    if (!companion) return add.mutate({ name, profile: quiz.answers }, { onSuccess });
+    return edit.mutate(
+      { id: companion.id, ...changedFields(companion, { name }), profile: quiz.changes },
+      { onSuccess },
+    );
   }
 
   if (naming) return <NameStep name={name} takenNames={others.map((other) => other.name)} onDone={start} />;
@@ -90,15 +102,18 @@ function CompanionQuiz({ companion, others, onSaved }) {
     <Quiz
       quiz={{ ...quiz, back: quiz.back ?? (() => setNaming(true)) }}
       title={t('companions.quizTitle', { name })}
-      notice={isBlank && <Notice tone="amber" message={t('companions.needsAnswer')} />}
-      finish={{ title: t('companions.finish'), disabled: isBlank, onPress: save }}
+      notice={
+        isBlank ? <Notice tone="amber" message={t('companions.needsAnswer')} /> : <Failure error={error} />
+      }
+      finish={{ title: t('companions.finish'), busy: isPending, disabled: isBlank || offline, onPress: save }}
     />
   );
 }
 
 export function CompanionScreen({ route, navigation }) {
   const { t } = useTranslation('taste');
-  const { companions, hydrated } = useCompanions();
+  const query = useCompanionsQuery();
+  const companions = useCompanions();
   const draftsRead = useQuizDrafts((store) => store.hydrated);
   const [saved, setSaved] = useState(false);
   const companion = companions.find(({ id }) => id === route.params?.id);
@@ -115,8 +130,8 @@ export function CompanionScreen({ route, navigation }) {
   }
 
   if (saved) return bare(null);
-  if (!hydrated || !draftsRead) return bare(<Skeleton />);
+  if (!query.data || !draftsRead) return bare(<Loaded query={query}>{() => <Skeleton />}</Loaded>);
   if (route.params?.id && !companion) return bare(<Missing />);
-  if (others.length >= MOST_COMPANIONS) return bare(<Notice message={t('companions.full')} />);
+  if (!companion && others.length >= MAX_COMPANIONS) return bare(<Notice message={t('companions.full')} />);
   return <CompanionQuiz companion={companion} others={others} onSaved={leave} />;
 }

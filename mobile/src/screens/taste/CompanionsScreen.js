@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MOST_COMPANIONS } from '#core/taste/group.js';
+import { MAX_COMPANIONS } from '#core/taste/group.js';
 import { isEmptyProfile } from '#core/taste/score.js';
 import { PalateSummary } from '../../components/taste/PalateSummary';
 import {
@@ -8,37 +8,45 @@ import {
   Card,
   Chip,
   ConfirmDialog,
+  Failure,
   FoldingRow,
   IconButton,
+  Loaded,
   Notice,
   Placeholder,
   Row,
   Screen,
-  Skeleton,
   Stack,
   Text,
 } from '../../components/ui';
-import { editCompanion, removeCompanion, setTogether, useCompanions } from '../../stores/companions';
-import { dropQuizDraft, useTasteProfile } from '../../stores/palate';
+import {
+  setTogether,
+  useCompanions,
+  useCompanionsQuery,
+  useEditCompanion,
+  useRemoveCompanion,
+} from '../../data/companions';
+import { useTasteProfile } from '../../data/palate';
+import { useOffline } from '../../stores/connection';
+import { dropQuizDraft } from '../../stores/quizDrafts';
 
 function CompanionCard({ companion: { id, name, profile, coming }, onEdit }) {
   const { t } = useTranslation('taste');
   const [removing, setRemoving] = useState(false);
-
-  function remove() {
-    dropQuizDraft(id);
-    removeCompanion(id);
-  }
+  const offline = useOffline();
+  const edit = useEditCompanion();
+  const remove = useRemoveCompanion({ onSuccess: () => dropQuizDraft(id) });
 
   return (
-    <Card role="group" aria-label={name} style={styles.card}>
+    <Card role="group" aria-label={name} contentStyle={styles.card}>
       <PalateSummary title={name} profile={profile} />
       <FoldingRow spread gap="none">
         <Chip
           title={t('companions.coming')}
           icon={coming ? 'checkmark-circle' : 'ellipse-outline'}
           selected={coming}
-          onPress={() => editCompanion(id, { coming: !coming })}
+          disabled={offline}
+          onPress={() => edit.mutate({ id, coming: !coming })}
         />
         <Row gap="none">
           <IconButton
@@ -51,17 +59,21 @@ function CompanionCard({ companion: { id, name, profile, coming }, onEdit }) {
             icon="trash-outline"
             color="softInk"
             label={t('companions.remove', { name })}
+            disabled={offline}
             onPress={() => setRemoving(true)}
           />
         </Row>
       </FoldingRow>
+      <Failure error={edit.error} />
       <ConfirmDialog
         danger
         visible={removing}
         title={t('companions.removeTitle', { name })}
         message={t('companions.removeMessage')}
         confirmTitle={t('remove')}
-        onConfirm={remove}
+        busy={remove.isPending}
+        error={remove.error}
+        onConfirm={() => remove.mutate(id)}
         onClose={() => setRemoving(false)}
       />
     </Card>
@@ -70,10 +82,11 @@ function CompanionCard({ companion: { id, name, profile, coming }, onEdit }) {
 
 export function CompanionsScreen({ route, navigation }) {
   const { t } = useTranslation('taste');
-  const { companions, hydrated } = useCompanions();
+  const query = useCompanionsQuery();
+  const companions = useCompanions();
   const profile = useTasteProfile().data;
   const hasCompany = companions.some(({ coming }) => coming);
-  const isFull = companions.length >= MOST_COMPANIONS;
+  const isFull = companions.length >= MAX_COMPANIONS;
 
   function chooseForUs() {
     setTogether(true);
@@ -99,13 +112,16 @@ export function CompanionsScreen({ route, navigation }) {
         </FoldingRow>
       }
     >
-      {!hydrated && <Skeleton />}
-      {hydrated && !companions.length && (
-        <Placeholder
-          icon="people-outline"
-          title={t('companions.none.title')}
-          message={t('companions.none.message')}
-        />
+      {!companions.length && (
+        <Loaded query={query}>
+          {() => (
+            <Placeholder
+              icon="people-outline"
+              title={t('companions.none.title')}
+              message={t('companions.none.message')}
+            />
+          )}
+        </Loaded>
       )}
       {companions.length > 0 && (
         <Stack>

@@ -3,7 +3,8 @@ import { isEmptyProfile } from '#core/taste/score.js';
 import { Button, Failure, Notice, Screen, Skeleton, toast } from '../../components/ui';
 import { haptics } from '../../lib/haptics';
 import { useOffline } from '../../stores/connection';
-import { dropQuizDraft, useProfileEdit, useQuizDrafts, useTasteProfile } from '../../stores/palate';
+import { useEditProfile, useTasteProfile } from '../../data/palate';
+import { dropQuizDraft, useQuizDrafts } from '../../stores/quizDrafts';
 import { useFinishFlow } from '../account/flow';
 import { Quiz } from './Quiz';
 import { useQuiz } from './useQuiz';
@@ -15,7 +16,7 @@ export function OnboardingScreen() {
   const hydrated = useQuizDrafts((store) => store.hydrated);
   const { data: profile, isLoading } = useTasteProfile();
   const quiz = useQuiz('me', profile);
-  const edit = useProfileEdit();
+  const edit = useEditProfile();
 
   function onSuccess() {
     haptics.success();
@@ -42,7 +43,7 @@ export function OnboardingScreen() {
         title: t('quiz.finish'),
         busy: edit.isPending,
         disabled: offline,
-        onPress: () => edit.mutate(quiz.answers, { onSuccess }),
+        onPress: () => edit.mutate(quiz.changes, { onSuccess }),
       }}
     />
   );

@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { likedWines, meanLevels, scoredBy, tastingsOf } from '#core/taste/palate.js';
+import { likedWines, meanLevels, scoredBy, ratedWinesOf } from '#core/taste/palate.js';
 import { isEmptyProfile } from '#core/taste/score.js';
 import { Button, Loaded, Placeholder, RowCard, Screen, Stack } from '../../components/ui';
-import { useCatalog } from '../../stores/catalog';
-import { useCompanions } from '../../stores/companions';
-import { useHasUnfinishedQuiz, useTasteProfile } from '../../stores/palate';
-import { useMyRatings } from '../../stores/ratings';
-import { useIsDesk } from '../../theme';
+import { useCatalog } from '../../data/catalog';
+import { useCompanions, useCompanionsQuery } from '../../data/companions';
+import { useTasteProfile } from '../../data/palate';
+import { useHasUnfinishedQuiz } from '../../stores/quizDrafts';
+import { useMyRatings } from '../../data/ratings';
+import { useIsWideScreen } from '../../theme';
 import { Answers, StyleSliders, Varietals } from './PalateSections';
 import { Portrait } from './Portrait';
 import { SuggestionCard } from './SuggestionCard';
@@ -15,10 +16,10 @@ function Palate({ profile, quizButton, companionsLink }) {
   const { t } = useTranslation('taste');
   const catalog = useCatalog();
   const ratings = useMyRatings();
-  const isDesk = useIsDesk();
-  const loved = catalog ? likedWines(tastingsOf(catalog, ratings)) : [];
+  const isWide = useIsWideScreen();
+  const loved = catalog ? likedWines(ratedWinesOf(catalog, ratings)) : [];
   const isEmpty = isEmptyProfile(profile);
-  const sideBySide = isDesk && !isEmpty;
+  const sideBySide = isWide && !isEmpty;
 
   return (
     <Stack gap="xl" style={sideBySide && styles.columns}>
@@ -49,19 +50,20 @@ export function PalateScreen({ navigation }) {
   const { t } = useTranslation('taste');
   const query = useTasteProfile();
   const isUnfinished = useHasUnfinishedQuiz();
-  const count = useCompanions(({ companions }) => companions.length);
+  const count = useCompanions().length;
+  const hasLoaded = Boolean(useCompanionsQuery().data);
   const isEmpty = isEmptyProfile(query.data);
   const quizButton = {
     title: t(isUnfinished ? 'palate.resume' : isEmpty ? 'palate.take' : 'palate.retake'),
     onPress: () => navigation.navigate('Onboarding', { then: 'back' }),
   };
   const companionsLink = {
-    caption: t('palate.company', { count }),
+    caption: (hasLoaded || count > 0) && t('palate.company', { count }),
     onPress: () => navigation.navigate('Companions'),
   };
 
   return (
-    <Screen wide={useIsDesk() && !isEmpty} title={t('titles.palate')}>
+    <Screen wide={useIsWideScreen() && !isEmpty} title={t('titles.palate')}>
       <Loaded query={query}>
         {(profile) => <Palate profile={profile} quizButton={quizButton} companionsLink={companionsLink} />}
       </Loaded>

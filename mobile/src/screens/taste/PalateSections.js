@@ -23,10 +23,10 @@ export function Answers({ profile, shown }) {
   return (
     <Section title={t('palate.answers')} subtitle={t('palate.answersNote')}>
       <Card flush>
-        {ATTRIBUTES.map((attribute, at) => (
+        {ATTRIBUTES.map((attribute, index) => (
           <LevelRow
             key={attribute}
-            first={at === 0}
+            first={index === 0}
             attribute={attribute}
             said={profile[attribute]}
             shown={shown[attribute]}
@@ -73,12 +73,12 @@ export function StyleSliders({ profile }) {
   return (
     <Section title={t('palate.byStyle')} subtitle={t('palate.byStyleNote')}>
       <Card flush>
-        {WINE_STYLES.map((style, at) => {
+        {WINE_STYLES.map((style, index) => {
           const isOwn = hasOwnSliders(profile, style);
           return (
             <AnswerRow
               key={style}
-              first={at === 0}
+              first={index === 0}
               picture={<GlassArt style={style} height={40} />}
               name={t(`style.${style}`)}
               answer={isOwn ? describePalate(profileFor(profile, style)) : t('palate.asUsual')}

@@ -2,7 +2,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { IconButton, Row, Segments, Stack, Text } from '../../components/ui';
 import { joinWords } from '../../lib/words';
-import { setTogether, useCompanions, useParty } from '../../stores/companions';
+import { setTogether, useCompanions, useParty } from '../../data/companions';
 import { useUser } from '../../stores/session';
 
 /**
@@ -16,7 +16,7 @@ export function PartySwitch({ named }) {
   const user = useUser();
   const party = useParty();
   const isGroup = party.length > 0;
-  const hasCompany = useCompanions(({ companions }) => companions.some(({ coming }) => coming));
+  const hasCompany = useCompanions().some(({ coming }) => coming);
   if (!user) return null;
 
   const openCompanions = () => navigation.navigate('Companions', { from: route.name });

@@ -1,5 +1,5 @@
 // The six questions, for me or for a companion.
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, BackHandler, Platform, useWindowDimensions } from 'react-native';
 import { isEmptyProfile } from '#core/taste/score.js';
@@ -9,12 +9,23 @@ import { LevelQuestion } from '../../components/taste/LevelQuestion';
 import { PalateSummary } from '../../components/taste/PalateSummary';
 import { StepProgress } from '../../components/taste/StepProgress';
 import { StyleChoice } from '../../components/taste/StyleChoice';
-import { Button, FoldingRow, Screen, Stack, Text } from '../../components/ui';
-import { useCatalog } from '../../stores/catalog';
+import { Button, FoldingRow, Row, Screen, Stack, Text } from '../../components/ui';
+import { useCatalog } from '../../data/catalog';
 import { SPACE } from '../../theme';
 import { QUESTIONS } from './useQuiz';
 
 const TALL_WINDOW = 780;
+const DOUBLE_TAP_MS = 350;
+
+/** Whether `step` has only just appeared, so that a tap would be the second half of a double tap. */
+function useHasJustChanged(step) {
+  const [settled, setSettled] = useState(step);
+  useEffect(() => {
+    const timer = setTimeout(setSettled, DOUBLE_TAP_MS, step);
+    return () => clearTimeout(timer);
+  }, [step]);
+  return settled !== step;
+}
 
 function useHardwareBack(goBack) {
   useEffect(() => {
@@ -34,8 +45,15 @@ export function Quiz({ quiz, title, actions, onLeave, finish, notice }) {
   const isTall = useWindowDimensions().height >= TALL_WINDOW;
   const { step, question, answers } = quiz;
   const isLast = question === 'styles';
-  const place = { step: step + 1, total: QUESTIONS.length };
+  const position = { step: step + 1, total: QUESTIONS.length };
   const wording = t(`${question}.question`);
+
+  const guard = { pointerEvents: useHasJustChanged(step) ? 'none' : 'auto' };
+  const [resumed, setResumed] = useState(step > 0);
+  const restart = () => {
+    setResumed(false);
+    quiz.restart();
+  };
 
   const page = useRef(null);
   useEffect(() => void page.current.scrollTo({ y: 0, animated: false }), [step]);
@@ -45,7 +63,7 @@ export function Quiz({ quiz, title, actions, onLeave, finish, notice }) {
   return (
     <Screen
       title={title}
-      subtitle={t('quiz.progress', place)}
+      subtitle={t('quiz.progress', position)}
       modal={!quiz.back}
       onBack={quiz.back ?? onLeave}
       actions={actions}
@@ -54,14 +72,22 @@ export function Quiz({ quiz, title, actions, onLeave, finish, notice }) {
         <>
           {isLast && notice}
           <FoldingRow>
-            {!isLast && <Button variant="secondary" title={t('notSure')} onPress={quiz.pass} />}
-            <Button grow {...(isLast ? finish : { title: t('quiz.next'), onPress: quiz.next })} />
+            {!isLast && <Button variant="secondary" title={t('notSure')} onPress={quiz.pass} {...guard} />}
+            <Button grow {...guard} {...(isLast ? finish : { title: t('quiz.next'), onPress: quiz.next })} />
           </FoldingRow>
         </>
       }
     >
       <Stack gap="lg" style={styles.page}>
-        <StepProgress {...place} label={t('quiz.progress', place)} />
+        <StepProgress {...position} label={t('quiz.progress', position)} />
+        {resumed && (
+          <Row spread wrap>
+            <Text variant="caption" color="softInk">
+              {t('quiz.resumed')}
+            </Text>
+            <Button compact variant="quiet" icon="refresh" title={t('quiz.restart')} onPress={restart} />
+          </Row>
+        )}
         <Arriving cue={step} style={styles.step}>
           <Stack gap="xs" aria-live={Platform.OS === 'web' ? 'polite' : undefined}>
             <Text variant={isTall ? 'title' : 'heading'} level={2}>

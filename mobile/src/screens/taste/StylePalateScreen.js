@@ -2,16 +2,16 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ATTRIBUTES, WINE_STYLES } from '#core/catalog/vocabulary.js';
-import { favouritesOf, hasOwnSliders, MIDDLE_LEVEL } from '#core/taste/palate.js';
+import { favoritesOf, hasOwnSliders, MIDDLE_LEVEL } from '#core/taste/palate.js';
 import { isEmptyProfile } from '#core/taste/score.js';
 import { Missing } from '../../components/shell/Missing';
 import { BestMatch } from '../../components/taste/BestMatch';
 import { LevelSlider } from '../../components/taste/LevelSlider';
 import { levelName } from '../../components/taste/wording';
 import { Button, ChipGroup, Failure, Loaded, Row, Screen, Stack, Text, toast } from '../../components/ui';
-import { useCatalog } from '../../stores/catalog';
+import { useCatalog } from '../../data/catalog';
 import { useOffline } from '../../stores/connection';
-import { useProfileEdit, useTasteProfile } from '../../stores/palate';
+import { useEditProfile, useTasteProfile } from '../../data/palate';
 
 function OwnSlider({ attribute, value, usual, onChange }) {
   const { t } = useTranslation('taste');
@@ -39,10 +39,10 @@ function StyleEditor({ style, profile, onDone }) {
   const { t } = useTranslation('taste');
   const catalog = useCatalog();
   const offline = useOffline();
-  const edit = useProfileEdit();
+  const edit = useEditProfile();
   const [own, setOwn] = useState(profile.byStyle[style] ?? {});
   const wines = useMemo(() => catalog?.wines.filter((wine) => wine.style === style) ?? [], [catalog, style]);
-  const favourites = useMemo(() => favouritesOf(wines), [wines]);
+  const favorites = useMemo(() => favoritesOf(wines), [wines]);
   const names = { wines: t(`plural.${style}`) };
   const withOwn = (levels) => ({ ...profile, byStyle: { ...profile.byStyle, [style]: levels } });
 
@@ -52,7 +52,7 @@ function StyleEditor({ style, profile, onDone }) {
       toast(t(isOwn ? 'ownSliders.saved' : 'ownSliders.cleared', names));
       onDone();
     };
-    edit.mutate({ byStyle: withOwn(isOwn ? levels : undefined).byStyle }, { onSuccess });
+    edit.mutate({ byStyle: { [style]: isOwn ? levels : null } }, { onSuccess });
   }
 
   return (
@@ -67,10 +67,10 @@ function StyleEditor({ style, profile, onDone }) {
       }
     >
       <Text color="softInk">{t('ownSliders.note', names)}</Text>
-      {favourites.length > 0 && (
+      {favorites.length > 0 && (
         <ChipGroup
           label={t('ownSliders.presets')}
-          options={favourites.map(({ varietal, levels }) => ({ value: levels, title: varietal }))}
+          options={favorites.map(({ varietal, levels }) => ({ value: levels, title: varietal }))}
           value={own}
           onChange={setOwn}
         />

@@ -3,7 +3,7 @@ import { PalateSummary } from '../../components/taste/PalateSummary';
 import { SuggestionEvidence } from '../../components/taste/SuggestionEvidence';
 import { levelName } from '../../components/taste/wording';
 import { Button, Card, Failure, Notice, Row, Stack, Text } from '../../components/ui';
-import { useCatalog } from '../../stores/catalog';
+import { useCatalog } from '../../data/catalog';
 import { useOffline } from '../../stores/connection';
 import { useSuggestion } from './useSuggestion';
 
@@ -16,7 +16,7 @@ function questionOf(t, { attribute, from, to }, wines) {
       levels.length === 1
         ? t(`${attribute}.loved.alike`, { count, phrase: t(`${attribute}.phrases.${levels[0]}`) })
         : t(`${attribute}.loved.${direction}`, { count }),
-    change: t(`suggestion.${direction}`, { attribute: t(`${attribute}.name`), to }),
+    change: t('suggestion.change', { attribute: t(`${attribute}.name`), name: levelName(attribute, to) }),
   });
 }
 
@@ -26,7 +26,7 @@ function Taken({ taken, pending, error, act, close }) {
   const [{ attribute, to }] = taken.changes;
   const title = taken.isWhole
     ? t('suggestion.wholeTaken')
-    : t('suggestion.taken', { attribute: t(`attribute.${attribute}`), to, name: levelName(attribute, to) });
+    : t('suggestion.taken', { attribute: t(`attribute.${attribute}`), name: levelName(attribute, to) });
   return (
     <Stack gap="sm">
       <Notice tone="success" title={title} message={t('suggestion.followed')}>

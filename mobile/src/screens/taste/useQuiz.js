@@ -1,28 +1,44 @@
 import { useMemo } from 'react';
 import { ATTRIBUTES } from '#core/catalog/vocabulary.js';
-import { byAttribute, MIDDLE_LEVEL } from '#core/taste/palate.js';
+import { BLANK_PROFILE, byAttribute, MIDDLE_LEVEL } from '#core/taste/palate.js';
 import { isEmptyProfile } from '#core/taste/score.js';
-import { keepQuizDraft, useQuizDrafts } from '../../stores/palate';
+import { changedFields } from '#core/collections.js';
+import { dropQuizDraft, saveQuizDraft, useQuizDrafts } from '../../stores/quizDrafts';
 
 export const QUESTIONS = [...ATTRIBUTES, 'styles'];
 
-function freshDraft(earlier) {
-  const levels = byAttribute((attribute) => (isEmptyProfile(earlier) ? MIDDLE_LEVEL : earlier[attribute]));
-  return { step: 0, answers: { ...levels, styles: earlier?.styles ?? [] } };
+const answersOf = (profile) => Object.fromEntries(QUESTIONS.map((question) => [question, profile[question]]));
+
+function freshDraft(base) {
+  return {
+    step: 0,
+    base,
+    answers: { ...base, ...(isEmptyProfile(base) && byAttribute(() => MIDDLE_LEVEL)) },
+  };
 }
 
-/** A quiz that is kept on the device at every change. It starts from the `earlier` profile, if there is one. */
-export function useQuiz(whose, earlier) {
-  const kept = useQuizDrafts(({ drafts }) => drafts[whose]);
-  const draft = useMemo(() => kept ?? freshDraft(earlier), [kept, earlier]);
-  const { step, answers } = draft;
-  const question = QUESTIONS[step];
-  const keep = (changes) => keepQuizDraft(whose, { ...draft, ...changes });
+// Whatever has changed in the saved profile since the draft was written is newer than the draft's answer.
+const rebased = (draft, base) => ({
+  ...draft,
+  base,
+  answers: { ...draft.answers, ...changedFields(draft.base ?? BLANK_PROFILE, base) },
+});
 
-  // A question that has not been asked yet has no say in the preview.
+/** A quiz that is stored on the device at every step. `changes` are the answers that differ from the `saved` profile. */
+export function useQuiz(whose, saved) {
+  const stored = useQuizDrafts(({ drafts }) => drafts[whose]);
+  const draft = useMemo(() => {
+    const base = answersOf(saved ?? BLANK_PROFILE);
+    return stored ? rebased(stored, base) : freshDraft(base);
+  }, [stored, saved]);
+  const { step, answers, base } = draft;
+  const question = QUESTIONS[step];
+  const update = (changes) => saveQuizDraft(whose, { ...draft, ...changes });
+
+  // A question that has not been asked yet does not count in the preview.
   const soFar = useMemo(
     () => ({
-      ...byAttribute((attribute, at) => (at <= step ? answers[attribute] : null)),
+      ...byAttribute((attribute, index) => (index <= step ? answers[attribute] : null)),
       styles: question === 'styles' ? answers.styles : [],
     }),
     [step, question, answers],
@@ -33,12 +49,14 @@ export function useQuiz(whose, earlier) {
     question,
     answers,
     soFar,
+    changes: changedFields(base, answers),
     name: draft.name,
-    // Another name means that the phone is in other hands, which start from the first question.
-    setName: (name) => keep(name === draft.name ? {} : { ...freshDraft(earlier), name }),
-    answer: (value) => keep({ answers: { ...answers, [question]: value } }),
-    next: () => keep({ step: step + 1 }),
-    pass: () => keep({ step: step + 1, answers: { ...answers, [question]: null } }),
-    back: step > 0 ? () => keep({ step: step - 1 }) : null,
+    // A new name means a new person, who starts from the first question.
+    setName: (name) => update(name === draft.name ? {} : { ...freshDraft(base), name }),
+    answer: (value) => update({ answers: { ...answers, [question]: value } }),
+    next: () => update({ step: step + 1 }),
+    pass: () => update({ step: step + 1, answers: { ...answers, [question]: null } }),
+    back: step > 0 ? () => update({ step: step - 1 }) : null,
+    restart: () => (draft.name ? update(freshDraft(base)) : dropQuizDraft(whose)),
   };
 }

@@ -1,9 +1,7 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { api } from '../../api';
-import { useProfileEdit, useTasteProfile } from '../../stores/palate';
-import { refreshQueries } from '../../stores/queries';
-import { useMyRatings } from '../../stores/ratings';
+import { LIKED_STARS } from '#core/taste/score.js';
+import { useAnswerSuggestion, useSuggestions, useTasteProfile } from '../../data/palate';
+import { useMyRatings } from '../../data/ratings';
 
 /** The strongest suggestion, or the whole profile on offer, with the edits that take and reverse it. */
 function offerOf({ suggestions, styles }, profile) {
@@ -21,46 +19,31 @@ function offerOf({ suggestions, styles }, profile) {
   };
 }
 
-async function dismissOffer({ changes }) {
-  await api.post('/taste-profile/dismissals', { attributes: changes.map(({ attribute }) => attribute) });
-  await refreshQueries('suggestions');
-}
-
 /** What my ratings suggest (`offer`), or what I just accepted and may still undo (`taken`). */
 export function useSuggestion() {
   const profile = useTasteProfile().data;
   const ratings = useMyRatings();
-  const { data } = useQuery({
-    queryKey: ['suggestions'],
-    queryFn: () => api.get('/taste-profile/suggestions'),
-    enabled: ratings.length > 0,
-  });
-  const { mutateAsync: editProfile } = useProfileEdit();
+  const { data } = useSuggestions({ enabled: ratings.length > 0 });
+  const { mutate, isPending, variables, error } = useAnswerSuggestion();
   const [accepted, setAccepted] = useState(null);
 
-  const offer = data && profile !== undefined ? offerOf(data, profile) : null;
+  // A rating that is still on its way may already have taken a wine out of the evidence.
+  const isLiked = (id) => ratings.some(({ wineId, stars }) => wineId === id && stars >= LIKED_STARS);
+  const isCurrent = profile !== undefined && data?.suggestions.every(({ wineIds }) => wineIds.every(isLiked));
+  const offer = isCurrent ? offerOf(data, profile) : null;
   // Once the level has been changed some other way, there is nothing left to undo.
   const taken = accepted?.changes.every(({ attribute, to }) => profile?.[attribute] === to) ? accepted : null;
-  const actions = {
-    accept() {
-      setAccepted(offer);
-      return editProfile(offer.edit);
-    },
-    dismiss: () => dismissOffer(offer),
-    // Dismissed first, or the same suggestion would come straight back.
-    async undo() {
-      await dismissOffer(taken);
-      await editProfile(taken.reversal);
-      setAccepted(null);
-    },
-  };
-  const { mutate, isPending, variables, error } = useMutation({ mutationFn: (action) => actions[action]() });
+
+  function act(action) {
+    if (action === 'accept') setAccepted(offer);
+    mutate({ action, offer: action === 'undo' ? taken : offer });
+  }
 
   return {
     offer,
     taken,
-    act: mutate,
-    pending: isPending ? variables : null,
+    act,
+    pending: isPending ? variables.action : null,
     error,
     close: () => setAccepted(null),
   };

@@ -1,18 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { isCalledOff, isCompleted } from '#core/booking/states.js';
 import { isFlight } from '#core/trip/balloon.js';
-import { winesWithIds } from '#core/wine/flights.js';
-import { PlaceArt } from '../../components/catalog/PlaceArt';
+import { winesWithIds } from '#core/wine/tastings.js';
+import { ProviderArt } from '../../components/catalog/ProviderArt';
 import { dial } from '../../components/shell/dial';
 import { BookingFacts, BookingOutcome } from '../../components/trip/BookingSummary';
 import { StatusTag } from '../../components/trip/StatusTag';
 import { RowCard, Screen, Stack, Text } from '../../components/ui';
-import { useCatalog } from '../../stores/catalog';
-import { useBookings } from '../../stores/trip';
-import { Absent } from './Absent';
+import { useCatalog } from '../../data/catalog';
+import { useBookings } from '../../data/trip';
+import { MissingRecord } from '../../components/shell/MissingRecord';
 import { CancelBooking } from './CancelBooking';
 import { FlightLink } from './FlightLink';
-import { useRefreshOnFocus } from './useRefreshOnFocus';
+import { useRefreshOnFocus } from '../../data/focus';
 
 function BookingPage({ booking, navigation }) {
   const { t } = useTranslation('trip');
@@ -28,7 +28,7 @@ function BookingPage({ booking, navigation }) {
   };
 
   return (
-    <Screen title={booking.title} cover={<PlaceArt provider={provider} />}>
+    <Screen title={booking.title} cover={<ProviderArt provider={provider} />}>
       <Stack gap="sm">
         <StatusTag status={booking.status} />
         <Stack gap="none">
@@ -46,7 +46,7 @@ function BookingPage({ booking, navigation }) {
           <RowCard
             icon="star-outline"
             title={t('prompt.rate')}
-            onPress={() => navigation.navigate('RateFlight', { id: offeringId, bookingId: id })}
+            onPress={() => navigation.navigate('RateTasting', { id: offeringId, bookingId: id })}
           />
         )}
         <RowCard
@@ -80,6 +80,6 @@ export function BookingDetailScreen({ navigation, route }) {
   const { t } = useTranslation('trip');
   const bookings = useRefreshOnFocus(useBookings());
   const booking = bookings.data?.find(({ id }) => id === route.params.id);
-  if (!booking) return <Absent title={t('titles.bookingDetail')} query={bookings} />;
+  if (!booking) return <MissingRecord title={t('titles.bookingDetail')} query={bookings} />;
   return <BookingPage booking={booking} navigation={navigation} />;
 }

@@ -7,8 +7,8 @@ import { StatusTag } from '../../components/trip/StatusTag';
 import { Button, Loaded, Placeholder, Row, RowCard, Screen, Section, Text } from '../../components/ui';
 import { useNow } from '../../lib/clock';
 import { formatMoment } from '../../lib/format';
-import { useBookings } from '../../stores/trip';
-import { useRefreshOnFocus } from './useRefreshOnFocus';
+import { useBookings } from '../../data/trip';
+import { useRefreshOnFocus } from '../../data/focus';
 
 function BookingList({ title, bookings, onOpen }) {
   const { t } = useTranslation('trip');

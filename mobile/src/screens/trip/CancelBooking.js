@@ -1,15 +1,12 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { canCancel, isRequest, refundOnCancel } from '#core/booking/states.js';
-import { api } from '../../api';
 import { formatDeadline } from '../../components/trip/wording';
 import { Button, ConfirmDialog, Notice, Stack, Text, toast } from '../../components/ui';
 import { useNow } from '../../lib/clock';
 import { formatMoney } from '../../lib/format';
 import { useOffline } from '../../stores/connection';
-import { refreshQueries } from '../../stores/queries';
-import { refreshAfterBooking } from '../../stores/trip';
+import { useCancelBooking, useRecheckTrip } from '../../data/bookings';
 
 const TERMS_CHANGED = ['status_changed', 'refund_changed'];
 
@@ -24,7 +21,7 @@ const valuesOf = ({ amount, cancelDeadline }) => ({
   deadline: formatDeadline(cancelDeadline),
 });
 
-/** What cancelling now would cost. */
+/** What canceling now would cost. */
 export function CancelTerms({ booking }) {
   const { t } = useTranslation('booking');
   const now = useNow();
@@ -37,8 +34,8 @@ export function CancelTerms({ booking }) {
 }
 
 /**
- * The cancel button with its terms, for as long as the booking can be cancelled. The question always shows the
- * terms as they stand and sends those, and the server refuses to cancel on worse ones.
+ * The cancel button with its terms, for as long as the booking can be canceled. The question always shows the
+ * terms as they are and sends those, and the server refuses to cancel on worse ones.
  */
 export function CancelBooking({ booking }) {
   const { t } = useTranslation('booking');
@@ -46,16 +43,14 @@ export function CancelBooking({ booking }) {
   const now = useNow();
   // The terms that were in view when the question was opened.
   const [openedOn, setOpenedOn] = useState(null);
-  const recheck = useMutation({ mutationFn: () => refreshQueries('bookings') });
-  const cancel = useMutation({
-    mutationFn: (seen) => api.post(`/bookings/${booking.id}/cancel`, seen),
-    onSuccess({ booking: { refundAmount } }) {
+  const recheck = useRecheckTrip();
+  const cancel = useCancelBooking(booking.id, {
+    onSuccess({ refundAmount }) {
       setOpenedOn(null);
       toast(
         t(refundAmount ? 'cancelling.refunded' : 'cancelling.done', { amount: formatMoney(refundAmount) }),
       );
     },
-    onSettled: refreshAfterBooking,
   });
   if (!canCancel(booking, now)) return null;
 

@@ -1,14 +1,14 @@
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { MOST_NAME } from '#core/schemas/trip.js';
-import { LEAST_KG, MOST_KG } from '#core/trip/balloon.js';
+import { MAX_NAME } from '#core/schemas/trip.js';
+import { MIN_KG, MAX_KG } from '#core/trip/balloon.js';
 import { convertRow, kgToPounds } from '#core/trip/weights.js';
 import { Card, FormField, Icon, Row, Section, Segments, Stack, Tap, Text } from '../../components/ui';
 import { RADIUS, SPACE, themedStyles } from '../../theme';
 
 const RANGES = {
-  lb: { least: kgToPounds(LEAST_KG), most: kgToPounds(MOST_KG) },
-  kg: { least: LEAST_KG, most: MOST_KG },
+  lb: { min: kgToPounds(MIN_KG), max: kgToPounds(MAX_KG) },
+  kg: { min: MIN_KG, max: MAX_KG },
 };
 
 export function Passengers({ form: { control, setValue, formState } }) {
@@ -33,21 +33,21 @@ export function Passengers({ form: { control, setValue, formState } }) {
         />
       }
     >
-      {passengers.map((_, at) => (
-        <Card key={at} role="group" aria-label={t('checkIn.passenger', { number: at + 1 })}>
+      {passengers.map((_, index) => (
+        <Card key={index} role="group" aria-label={t('checkIn.passenger', { number: index + 1 })}>
           <Row wrap gap="md" style={styles.fields}>
             <FormField
               control={control}
-              name={`passengers.${at}.name`}
-              label={t('checkIn.name', { number: at + 1 })}
+              name={`passengers.${index}.name`}
+              label={t('checkIn.name', { number: index + 1 })}
               problem={t('checkIn.nameProblem')}
-              maxLength={MOST_NAME}
+              maxLength={MAX_NAME}
               autoCapitalize="words"
               style={styles.name}
             />
             <FormField
               control={control}
-              name={`passengers.${at}.weightKg`}
+              name={`passengers.${index}.weightKg`}
               label={t('checkIn.weight', { unit: t(`checkIn.units.${unit.value}`) })}
               problem={t(`checkIn.weightProblem.${unit.value}`, RANGES[unit.value])}
               inputMode="numeric"
@@ -71,7 +71,7 @@ export function Acknowledgement({ control }) {
       role="checkbox"
       aria-checked={value}
       haptic="select"
-      sink={0.985}
+      pressedScale={0.985}
       onPress={() => onChange(!value)}
       style={[styles.box, value && styles.ticked]}
     >

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,20 +6,19 @@ import { isCalledOff } from '#core/booking/states.js';
 import { checkInForm } from '#core/schemas/trip.js';
 import { checkInState, isFlight } from '#core/trip/balloon.js';
 import { rowOfPassenger } from '#core/trip/weights.js';
-import { api } from '../../api';
 import { LeaveGuard } from '../../components/shell/LeaveGuard';
 import { CheckedIn, FlightFacts, SafetySheet, WindowNotice } from '../../components/trip/flight';
 import { Button, Failure, FoldingRow, Notice, Screen, Text, toast } from '../../components/ui';
 import { useNow } from '../../lib/clock';
 import { haptics } from '../../lib/haptics';
 import { useOffline } from '../../stores/connection';
-import { refreshQueries } from '../../stores/queries';
 import { useUser } from '../../stores/session';
-import { useBookings } from '../../stores/trip';
-import { Absent } from './Absent';
+import { useBookings } from '../../data/trip';
+import { MissingRecord } from '../../components/shell/MissingRecord';
 import { Acknowledgement, Passengers } from './CheckInFields';
 import { useClearOnEdit } from './useClearOnEdit';
-import { useRefreshOnFocus } from './useRefreshOnFocus';
+import { useRefreshOnFocus } from '../../data/focus';
+import { useCheckIn } from '../../data/bookings';
 
 // A weight stays as text, in the form's unit, until the form's schema reads it.
 function formFor({ partySize, checkIn }, ownName) {
@@ -54,16 +52,12 @@ function Flight({ booking }) {
     setCorrecting(false);
     page.current?.scrollTo({ y: 0, animated: false });
   };
-  const checkIn = useMutation({
-    mutationFn: (details) => api.post(`/balloon/${booking.id}/checkin`, details),
-    async onSuccess() {
-      await refreshQueries('bookings', 'itinerary');
+  const checkIn = useCheckIn(booking.id, {
+    onSuccess() {
       closeForm();
       haptics.success();
       toast(t('checkIn.saved'));
     },
-    // The flight may have been moved or called off meanwhile.
-    onError: () => void refreshQueries('bookings', 'itinerary'),
   });
   useClearOnEdit(form, checkIn);
   const correct = () => {
@@ -139,6 +133,6 @@ export function FlightScreen({ route }) {
   return booking ? (
     <Flight key={booking.id} booking={booking} />
   ) : (
-    <Absent title={t('titles.flight')} query={bookings} />
+    <MissingRecord title={t('titles.flight')} query={bookings} />
   );
 }

@@ -1,15 +1,13 @@
 // Adds or changes a personal plan. A booking's item has only its notes to change.
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { HORIZON_DAYS } from '#core/booking/schedule.js';
-import { MOST_NOTES, MOST_PLACE, MOST_TITLE, notesForm, planForm } from '#core/schemas/trip.js';
+import { MAX_NOTES, MAX_PLACE, MAX_TITLE, notesForm, planForm } from '#core/schemas/trip.js';
 import { toClockFace } from '#core/trip/clockFace.js';
 import { firstDayOf } from '#core/trip/planning.js';
 import { addDays, valleyDate } from '#core/valley/time.js';
-import { api } from '../../api';
 import { LeaveGuard } from '../../components/shell/LeaveGuard';
 import { TimeField } from '../../components/trip/TimeField';
 import {
@@ -24,10 +22,10 @@ import {
 } from '../../components/ui';
 import { serverNow } from '../../lib/clock';
 import { useOffline } from '../../stores/connection';
-import { refreshQueries } from '../../stores/queries';
-import { useItinerary } from '../../stores/trip';
-import { Absent } from './Absent';
+import { useItinerary } from '../../data/trip';
+import { MissingRecord } from '../../components/shell/MissingRecord';
 import { useClearOnEdit } from './useClearOnEdit';
+import { useRemovePlan, useSavePlan } from '../../data/plans';
 
 function PlanFields({ control, firstDate }) {
   const { t } = useTranslation('trip');
@@ -40,7 +38,7 @@ function PlanFields({ control, firstDate }) {
         label={t('plan.title')}
         placeholder={t('plan.titleExample')}
         problem={t('plan.titleProblem')}
-        maxLength={MOST_TITLE}
+        maxLength={MAX_TITLE}
       />
       <Controller
         control={control}
@@ -67,7 +65,7 @@ function PlanFields({ control, firstDate }) {
           />
         )}
       />
-      <FormField control={control} name="place" label={t('plan.place')} maxLength={MOST_PLACE} />
+      <FormField control={control} name="place" label={t('plan.place')} maxLength={MAX_PLACE} />
     </>
   );
 }
@@ -90,22 +88,12 @@ function PlanForm({ item, usualDate, navigation }) {
   });
   const { control, handleSubmit, formState } = form;
 
-  const finish = (message) => async () => {
-    await refreshQueries('itinerary', 'bookings');
-    toast(message);
-  };
-  const save = useMutation({
-    mutationFn: (fields) =>
-      item ? api.patch(`/itinerary/${item.id}`, fields) : api.post('/itinerary', fields),
-    onSuccess: finish(t('plan.saved')),
-  });
+  const [opened] = useState(item);
+  const save = useSavePlan(opened, { onSuccess: () => toast(t('plan.saved')) });
   useClearOnEdit(form, save);
-  const remove = useMutation({
-    mutationFn: () => api.delete(`/itinerary/${item.id}`),
-    onSuccess: finish(t('plan.removed')),
-  });
+  const remove = useRemovePlan({ onSuccess: () => toast(t('plan.removed')) });
 
-  // In an effect, so that the guard has stood down by the time the screen closes.
+  // In an effect, so that the leave guard is off by the time the screen closes.
   const isDone = save.isSuccess || remove.isSuccess;
   useEffect(() => {
     if (!isDone) return;
@@ -138,7 +126,7 @@ function PlanForm({ item, usualDate, navigation }) {
           name="notes"
           label={t('plan.notes')}
           hint={t('plan.notesHint')}
-          maxLength={MOST_NOTES}
+          maxLength={MAX_NOTES}
         />
         {item && !isBooking && (
           <Button
@@ -159,7 +147,7 @@ function PlanForm({ item, usualDate, navigation }) {
         confirmTitle={t('remove')}
         busy={remove.isPending}
         error={remove.error}
-        onConfirm={() => remove.mutate()}
+        onConfirm={() => remove.mutate(item.id)}
         onClose={() => setRemoving(false)}
       />
       <LeaveGuard when={formState.isDirty && !isDone} />
@@ -177,7 +165,7 @@ export function PlanScreen({ navigation, route }) {
   const [item, setItem] = useState(null);
   const listed = items.find((candidate) => candidate.id === id);
   if (listed && listed !== item) setItem(listed);
-  if (id && !item) return <Absent modal title={t('titles.plan')} query={itinerary} />;
+  if (id && !item) return <MissingRecord modal title={t('titles.plan')} query={itinerary} />;
 
   // Someone planning from home means the trip's first day, not today.
   const usualDate = firstDayOf(items, serverNow()) ?? valleyDate(serverNow());

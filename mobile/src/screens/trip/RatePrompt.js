@@ -1,36 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { tastingToRate } from '#core/trip/ratePrompt.js';
-import { winesWithIds } from '#core/wine/flights.js';
-import { api } from '../../api';
+import { winesWithIds } from '#core/wine/tastings.js';
 import { Button, Card, FoldingRow, IconTile, Stack, Text } from '../../components/ui';
 import { useNow } from '../../lib/clock';
-import { useCatalog } from '../../stores/catalog';
-import { personalStore } from '../../stores/device';
-import { useMyRatings } from '../../stores/ratings';
-import { useBookings } from '../../stores/trip';
-
-const useAnswered = personalStore('ratePrompts', { bookingIds: [] });
+import { useCatalog } from '../../data/catalog';
+import { answerRatePrompt, useAnsweredPrompts } from '../../data/bookings';
+import { useMyRatings } from '../../data/ratings';
+import { useBookings } from '../../data/trip';
 
 /** After a tasting, asks for its wines to be rated. Either answer ends the asking; with nothing to ask, draws nothing. */
 export function RatePrompt() {
   const { t } = useTranslation('trip');
   const navigation = useNavigation();
-  const { bookingIds, hydrated } = useAnswered();
+  const { bookingIds, hydrated } = useAnsweredPrompts();
   const catalog = useCatalog();
   const bookings = useBookings().data ?? [];
   const known = { catalog, ratings: useMyRatings(), answeredIds: bookingIds, now: useNow() };
   const booking = catalog && tastingToRate(bookings, known);
   if (!booking || !hydrated) return null;
 
-  const dismiss = () => {
-    useAnswered.setState({ bookingIds: [...bookingIds, booking.id] });
-    // This device remembers by itself; with no signal, only another device might ask again.
-    api.post(`/bookings/${booking.id}/rate-prompt`).catch(() => {});
-  };
+  const dismiss = () => answerRatePrompt(booking.id);
   const rate = () => {
     dismiss();
-    navigation.navigate('RateFlight', { id: booking.offeringId, bookingId: booking.id });
+    navigation.navigate('RateTasting', { id: booking.offeringId, bookingId: booking.id });
   };
   return (
     <Card highlighted>

@@ -7,9 +7,9 @@ import { OfferingCard } from '../../components/catalog/cards';
 import { KIND_ICONS } from '../../components/trip/kindIcons';
 import { ChipGroup, Placeholder, Screen, useBottomClearance } from '../../components/ui';
 import { joinFacts } from '../../lib/format';
-import { useCatalogQuery } from '../../stores/catalog';
+import { useCatalogQuery } from '../../data/catalog';
 import { GUTTER, SPACE } from '../../theme';
-import { Absent } from './Absent';
+import { MissingRecord } from '../../components/shell/MissingRecord';
 
 const EXCLUSIVE = 'exclusive';
 const KINDS = ['balloon', 'lodging', 'dining', 'transport', 'other', EXCLUSIVE];
@@ -63,7 +63,7 @@ function Offerings({ catalog, kind }) {
 export default function ServicesScreen({ navigation, route }) {
   const { t } = useTranslation('trip');
   const catalogQuery = useCatalogQuery();
-  if (!catalogQuery.data) return <Absent title={t('titles.services')} query={catalogQuery} />;
+  if (!catalogQuery.data) return <MissingRecord title={t('titles.services')} query={catalogQuery} />;
   const kind = KINDS.find((known) => known === route.params?.kind) ?? KINDS[0];
   const options = KINDS.map((value) =>
     value === EXCLUSIVE

@@ -12,13 +12,13 @@ import { Button, Chip, Loaded, Placeholder, Row, RowCard, Screen, Stack } from '
 import { useNow } from '../../lib/clock';
 import { formatMoney, joinFacts } from '../../lib/format';
 import { useOffline } from '../../stores/connection';
-import { useBookings, useItinerary } from '../../stores/trip';
+import { useBookings, useItinerary } from '../../data/trip';
 import { GUTTER, SPACE } from '../../theme';
 import { UnsettledPayments } from '../booking/UnsettledPayments';
 import { ChatButton } from '../concierge/ChatButton';
 import { awaitsCheckIn, FlightLink } from './FlightLink';
 import { RatePrompt } from './RatePrompt';
-import { useRefreshOnFocus } from './useRefreshOnFocus';
+import { useRefreshOnFocus } from '../../data/focus';
 
 const KINDS_TO_ADD = ['winery', 'lodging', 'dining', 'balloon', 'transport', 'other'];
 
@@ -98,7 +98,7 @@ export function TripScreen({ navigation }) {
   const bookings = useRefreshOnFocus(useBookings()).data ?? [];
   const offline = useOffline();
   const now = useNow();
-  // What I cancelled myself is no news, unlike what was declined or called off.
+  // What I canceled myself is no news, unlike what was declined or called off.
   const isWanted = (item) =>
     !bookings.some(({ id, cancelledBy }) => id === item.id && cancelledBy === 'user');
   return (

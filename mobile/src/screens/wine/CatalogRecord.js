@@ -1,15 +1,9 @@
-import { Missing } from '../../components/shell/Missing';
-import { Loaded, Screen } from '../../components/ui';
-import { useCatalogQuery } from '../../stores/catalog';
+import { MissingRecord } from '../../components/shell/MissingRecord';
+import { useCatalogQuery } from '../../data/catalog';
 
-/** Draws `children(record, catalog)`, a whole screen, once `find(catalog)` has the record; until then, says why not. */
-export function CatalogRecord({ title, find, children }) {
+/** Draws `children(record, catalog)`, a whole screen, once `find(catalog)` has the record. */
+export function CatalogRecord({ find, children, ...screen }) {
   const query = useCatalogQuery();
   const record = query.data && find(query.data);
-  if (record) return children(record, query.data);
-  return (
-    <Screen title={title}>
-      <Loaded query={query}>{() => <Missing />}</Loaded>
-    </Screen>
-  );
+  return record ? children(record, query.data) : <MissingRecord query={query} {...screen} />;
 }

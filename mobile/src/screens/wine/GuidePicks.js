@@ -5,8 +5,8 @@ import { chooseWines } from '#core/guide/choose.js';
 import { bandOf } from '#core/taste/bands.js';
 import { Button, Notice, Placeholder, Stack } from '../../components/ui';
 import { GuidePick } from '../../components/wine/GuidePick';
-import { useMatches } from '../../stores/matches';
-import { useMyRatings } from '../../stores/ratings';
+import { useMatches } from '../../data/matches';
+import { useMyRatings } from '../../data/ratings';
 
 /** The wines that a set of answers leads to. They hold still, so that rating one does not whisk it away. */
 export function GuidePicks({ catalog, answers, onTurn }) {

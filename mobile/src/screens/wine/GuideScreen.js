@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { stylesFor } from '#core/guide/choose.js';
 import { Chip, Loaded, Row, Screen, Stack, Text } from '../../components/ui';
-import { useCatalogQuery } from '../../stores/catalog';
+import { useCatalogQuery } from '../../data/catalog';
 import { GuidePicks } from './GuidePicks';
 import { MoodQuestion, PurposeQuestion, StyleQuestion } from './GuideQuestions';
 
@@ -51,7 +51,7 @@ function Guide({ catalog, onTurn }) {
                 key={question}
                 selected
                 role="button"
-                endIcon="close"
+                icon="close"
                 title={given[question]}
                 label={t('guide.change', { answer: given[question] })}
                 onPress={() => answer(question, undefined)}

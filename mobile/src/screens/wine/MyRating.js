@@ -4,7 +4,7 @@ import { wineTitle } from '#core/catalog/catalog.js';
 import { Button, Card, Row, Stack, Text } from '../../components/ui';
 import { NoteDialog } from '../../components/wine/NoteDialog';
 import { StarPicker } from '../../components/wine/StarPicker';
-import { useMyRatings } from '../../stores/ratings';
+import { useMyRatings } from '../../data/ratings';
 import { useUser } from '../../stores/session';
 import { RADIUS, SPACE, themedStyles } from '../../theme';
 import { useSignedInAction } from '../account/flow';
@@ -22,12 +22,12 @@ export function MyRating({ wine }) {
   const [noting, setNoting] = useState(null);
 
   const change = (edit, message) => rateWithUndo(wine.id, edit, { before: rating, message });
-  const setStars = (stars) => change({ stars, note: rating?.note }, t('rating.saved', { count: stars }));
-  const setNote = (note) => change({ stars: (rating ?? noting).stars, note }, t('note.saved'));
+  const setStars = (stars) => change({ stars }, t('rating.saved', { count: stars }));
+  const setNote = (note) => change({ ...(!rating && { stars: noting.stars }), note }, t('note.saved'));
 
   return (
     <Card role="group" aria-label={t('rating.title')}>
-      <Stack gap="xs" style={styles.centred}>
+      <Stack gap="xs" style={styles.centered}>
         <Text variant="subheading" level={2} centered>
           {rating ? t(`stars.verdict.${rating.stars}`) : t('rating.prompt')}
         </Text>
@@ -71,7 +71,7 @@ export function MyRating({ wine }) {
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  centred: { alignItems: 'center' },
+  centered: { alignItems: 'center' },
   waiting: { alignSelf: 'center' },
   note: { padding: SPACE.md, borderRadius: RADIUS.control, backgroundColor: colors.inset },
   actions: { margin: -SPACE.sm },

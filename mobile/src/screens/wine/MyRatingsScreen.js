@@ -15,8 +15,8 @@ import {
   Stack,
   useBottomClearance,
 } from '../../components/ui';
-import { useCatalogQuery } from '../../stores/catalog';
-import { useMyRatings, useRefusedRatings, useSavedRatings } from '../../stores/ratings';
+import { useCatalogQuery } from '../../data/catalog';
+import { useMyRatings, useRefusedRatings, useSavedRatings } from '../../data/ratings';
 import { GUTTER, SPACE } from '../../theme';
 import { JournalEntry } from './JournalEntry';
 import { RefusedRatings } from './RefusedRatings';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { RowCard } from '../../components/ui';
-import { useTasteProfile } from '../../stores/palate';
+import { useTasteProfile } from '../../data/palate';
 import { useSignedInAction } from '../account/flow';
 
 /** Stands where a match would be, for someone with no palate yet. */

@@ -1,20 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { wineTitle } from '#core/catalog/catalog.js';
-import { api } from '../../api';
 import { BandMark } from '../../components/match/MatchLine';
 import { Icon, Stack, Tap, Text } from '../../components/ui';
 import { Figure, FigureStrip } from '../../components/wine/FigureStrip';
+import { useWineFigures } from '../../data/crowd';
 import { joinFacts } from '../../lib/format';
 import { SPACE, useColors } from '../../theme';
 
 function CrowdFigure({ wine }) {
   const { t } = useTranslation('wine');
-  const { data, error } = useQuery({
-    queryKey: ['wine', wine.id],
-    queryFn: async () => (await api.get(`/wines/${encodeURIComponent(wine.id)}`)).wine,
-  });
+  const { data, error } = useWineFigures(wine.id);
   if (!data) return <Figure value={t('none')} caption={t(error ? 'crowd.unavailable' : 'loading')} />;
   const { averageStars, ratingCount: count } = data;
   if (averageStars === null) return <Figure value={t('none')} caption={t('crowd.tooFew', { count })} />;

@@ -4,13 +4,12 @@ import { dial } from '../../components/shell/dial';
 import { Button, Row, Stack, Text } from '../../components/ui';
 import { Figure, FigureStrip } from '../../components/wine/FigureStrip';
 import { formatMoney, formatTier, joinFacts } from '../../lib/format';
-import { useShortlist } from '../../stores/shortlist';
+import { useSaveToggle } from './useSaveToggle';
 
 function Actions({ winery }) {
   const { t } = useTranslation('wine');
   const navigation = useNavigation();
-  const shortlist = useShortlist();
-  const saved = shortlist.ids.includes(winery.id);
+  const { saved, ...toggle } = useSaveToggle(winery);
   const action = { compact: true, variant: 'secondary', style: styles.action };
   return (
     <Row wrap>
@@ -19,7 +18,7 @@ function Actions({ winery }) {
         icon={saved ? 'heart' : 'heart-outline'}
         title={t(saved ? 'winery.saved' : 'save')}
         label={t(saved ? 'winery.unsave' : 'winery.save')}
-        onPress={() => shortlist.toggle(winery.id)}
+        {...toggle}
       />
       <Button
         {...action}
@@ -39,15 +38,15 @@ function Actions({ winery }) {
 export function WineryHeading({ winery, wines, offerings }) {
   const { t } = useTranslation('wine');
   const place = joinFacts(winery.town, winery.appellation !== winery.town && winery.appellation);
-  const least = Math.min(...offerings.map(({ price }) => price));
+  const minPrice = Math.min(...offerings.map(({ price }) => price));
   const figures = [
     winery.priceTier && {
       value: formatTier(winery.priceTier),
       caption: t(`winery.tier.${winery.priceTier}`),
     },
     offerings.length && {
-      value: least ? formatMoney(least) : t('price.free'),
-      caption: t('winery.leastPrice', { count: offerings.length }),
+      value: minPrice ? formatMoney(minPrice) : t('price.free'),
+      caption: t('winery.minPrice', { count: offerings.length }),
     },
     wines.length && { value: wines.length, caption: t('winery.wineCount', { count: wines.length }) },
   ].filter(Boolean);

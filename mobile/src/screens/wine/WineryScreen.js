@@ -1,18 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { flightsAt, inOrderOfScore } from '#core/wine/flights.js';
+import { tastingsAt, inOrderOfScore } from '#core/wine/tastings.js';
 import { WineCard } from '../../components/catalog/cards';
 import { GroupPours } from '../../components/taste/GroupPours';
-import { Button, MostGrowth, Notice, Row, Screen, Section, Stack, Tag, Text } from '../../components/ui';
+import { Button, MaxFontScale, Notice, Row, Screen, Section, Stack, Tag, Text } from '../../components/ui';
 import { Amenities } from '../../components/wine/Amenities';
 import { PhotoCover } from '../../components/wine/PhotoCover';
 import { TastingCard } from '../../components/wine/TastingCard';
 import { WineryMatch } from '../../components/wine/WineryMatch';
 import { formatPrice, joinFacts } from '../../lib/format';
 import { useOffline } from '../../stores/connection';
-import { useMatches } from '../../stores/matches';
-import { BAR_GROWTH } from '../../theme';
+import { useMatches } from '../../data/matches';
+import { BAR_FONT_SCALE } from '../../theme';
 import { useVisit } from '../../stores/visit';
 import { CatalogRecord } from './CatalogRecord';
 import { QuizInvitation } from './QuizInvitation';
@@ -65,7 +65,7 @@ function WineList({ ranked, matcher }) {
 function BookingBar({ offering, disabled, onBook }) {
   const { t } = useTranslation('wine');
   return (
-    <MostGrowth value={BAR_GROWTH}>
+    <MaxFontScale value={BAR_FONT_SCALE}>
       <Row gap="md">
         <Stack grow gap="none">
           <Text variant="strong">{formatPrice(offering)}</Text>
@@ -75,7 +75,7 @@ function BookingBar({ offering, disabled, onBook }) {
         </Stack>
         <Button title={t('book')} disabled={disabled} onPress={onBook} style={styles.book} />
       </Row>
-    </MostGrowth>
+    </MaxFontScale>
   );
 }
 
@@ -87,13 +87,13 @@ function WineryPage({ winery, catalog }) {
   const wines = catalog.winesOf(winery.id);
   const ranked = inOrderOfScore(wines, mine.wineScore);
   const score = mine.wineryScore(winery);
-  const flights = flightsAt(catalog, winery, mine.wineScore);
+  const tastings = tastingsAt(catalog, winery, mine.wineScore);
   const open =
     (screen, { id }) =>
     () =>
       navigation.push(screen, { id });
   const { partySize = 1 } = useVisit();
-  const first = (flights.find(({ offering }) => offering.maxParty >= partySize) ?? flights[0])?.offering;
+  const first = (tastings.find(({ offering }) => offering.maxParty >= partySize) ?? tastings[0])?.offering;
   return (
     <Screen
       title={winery.name}
@@ -105,13 +105,13 @@ function WineryPage({ winery, catalog }) {
       {score !== null && <WineryMatch score={score} ranked={ranked} />}
       <About winery={winery} />
       <Section title={t('winery.tastings')}>
-        {flights.map((flight) => (
+        {tastings.map((tasting) => (
           <TastingCard
-            key={flight.offering.id}
-            {...flight}
+            key={tasting.offering.id}
+            {...tasting}
             offline={offline}
-            onOpen={open('Offering', flight.offering)}
-            onBook={open('Book', flight.offering)}
+            onOpen={open('Offering', tasting.offering)}
+            onBook={open('Book', tasting.offering)}
           />
         ))}
         {!first && (

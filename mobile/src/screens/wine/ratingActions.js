@@ -1,26 +1,29 @@
-// Rating as a person meets it: a tick, a word on what happened, and a way back.
+// Rating with feedback: a haptic tick, a toast and Undo.
 import i18next from 'i18next';
 import { toast } from '../../components/ui';
 import { haptics } from '../../lib/haptics';
-import { saveRating } from '../../stores/ratings';
-import { useSession } from '../../stores/session';
+import { saveRating } from '../../data/ratings';
+import { currentUser } from '../../stores/session';
 
 const t = (key) => i18next.t(`wine:${key}`);
-const accountId = () => useSession.getState().user?.id;
+const DELETION = { stars: null, note: '' };
 
-/** Sets a wine's stars and note; null stars delete. It says nothing unless the device could not keep the edit. */
-export async function rate(wineId, { stars, note }) {
-  if (!(await saveRating({ wineId, stars, note }))) toast(t('rating.notKept'), { tone: 'danger' });
+/** Changes a wine's stars, note or both; null stars delete. It says nothing unless the device could not keep the edit. */
+export async function rate(wineId, changes) {
+  if (!(await saveRating(wineId, changes))) toast(t('rating.notKept'), { tone: 'danger' });
 }
 
-/** The same, followed by `message` and an offer to go back to the rating `before`, if there was one. */
-export function rateWithUndo(wineId, edit, { before = { stars: null }, message }) {
-  const rater = accountId();
-  const undo = () => accountId() === rater && rate(wineId, before);
+/** The same, followed by `message` and an offer to put back the fields that it changed in the rating `before`. */
+export function rateWithUndo(wineId, changes, { before, message }) {
+  const rater = currentUser()?.id;
+  const reversal = before
+    ? Object.fromEntries(Object.keys(changes).map((field) => [field, before[field]]))
+    : DELETION;
+  const undo = () => currentUser()?.id === rater && rate(wineId, reversal);
   haptics.success();
   toast(message, { action: { title: i18next.t('undo'), onPress: undo } });
-  rate(wineId, edit);
+  rate(wineId, changes);
 }
 
 export const deleteRating = (rating) =>
-  rateWithUndo(rating.wineId, { stars: null }, { before: rating, message: t('rating.deleted') });
+  rateWithUndo(rating.wineId, DELETION, { before: rating, message: t('rating.deleted') });

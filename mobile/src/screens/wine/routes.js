@@ -1,5 +1,5 @@
 import { GuideScreen } from './GuideScreen';
-import { RateFlightScreen } from './RateFlightScreen';
+import { RateTastingScreen } from './RateTastingScreen';
 import { WineryScreen } from './WineryScreen';
 import { WineScreen } from './WineScreen';
 
@@ -15,10 +15,10 @@ export default [
     access: 'user',
   },
   {
-    name: 'RateFlight',
+    name: 'RateTasting',
     path: 'offerings/:id/rate',
-    title: 'wine:titles.rateFlight',
-    screen: RateFlightScreen,
+    title: 'wine:titles.rateTasting',
+    screen: RateTastingScreen,
     access: 'user',
   },
 ];

@@ -22,7 +22,7 @@ async function prepare(tx) {
 }
 
 export default {
-  mostRows: 500_000,
+  maxRows: 500_000,
   columns: {
     ...positionColumns({ required: true }),
     number: { required: true, aliases: ['house number', 'street number'], read: houseNumber, rule: z.int() },

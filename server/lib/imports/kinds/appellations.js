@@ -35,7 +35,7 @@ async function prepare(tx) {
 }
 
 export default {
-  mostRows: 500,
+  maxRows: 500,
   onlyGeoJson: true,
   columns: {
     name: {

@@ -83,7 +83,7 @@ async function save(tx, offerings, now) {
 }
 
 export default {
-  mostRows: 50_000,
+  maxRows: 50_000,
   columns: {
     id: { aliases: ['offering id'], read: asWritten, rule: id },
     provider: {

@@ -19,7 +19,7 @@ async function prepare(tx) {
 }
 
 export default {
-  mostRows: 2_000_000,
+  maxRows: 2_000_000,
   columns: {
     rater: {
       required: true,

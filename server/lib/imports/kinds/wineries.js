@@ -81,7 +81,7 @@ function notes(wineries, stored) {
 }
 
 export default {
-  mostRows: 20_000,
+  maxRows: 20_000,
   columns: {
     id: { aliases: ['winery id'], read: asWritten, rule: id },
     name: {

@@ -56,7 +56,7 @@ function notes(wines) {
 }
 
 export default {
-  mostRows: 100_000,
+  maxRows: 100_000,
   columns: {
     id: { aliases: ['wine id'], prefixed: true, read: asWritten, rule: id },
     winery: { aliases: ['winery id', 'winery name'], read: oneLine, rule: id },
@@ -76,7 +76,7 @@ export default {
     },
     style: {
       required: true,
-      aliases: ['wine style', 'wine type', 'type', 'color', 'colour'],
+      aliases: ['wine style', 'wine type', 'type', 'color', 'color'],
       read: (cell) => readStyle(cell.replace(/ wine$/i, '')),
       rule: rules.style,
     },

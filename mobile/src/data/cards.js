@@ -1,0 +1,61 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { z } from 'zod';
+import { cardPage } from '../lib/cardPage';
+import { personalStore } from '../stores/device';
+import { useUser } from '../stores/session';
+import { create, remove } from './edits';
+import { api, path } from './http';
+import { refresh } from './queryClient';
+
+const CARDS_KEY = ['cards'];
+const SETUP_POLL_MS = 3000;
+
+const useLastChosen = personalStore('card', { id: z.string().nullable().catch(null) });
+
+export const useCards = () =>
+  useQuery({
+    queryKey: CARDS_KEY,
+    queryFn: async () => (await api.get('/payment-methods')).paymentMethods,
+    enabled: Boolean(useUser()),
+  });
+
+export const chooseCard = (id) => useLastChosen.setState({ id });
+
+/** The id of the card to pay with: the one last chosen on this device, or else the newest. */
+export function useChosenCardId() {
+  const { id } = useLastChosen();
+  const cards = useCards().data ?? [];
+  return (cards.find((card) => card.id === id) ?? cards[0])?.id;
+}
+
+async function saveCard(source, onSaved) {
+  const { paymentMethod } = await create('/payment-methods', source);
+  chooseCard(paymentMethod.id);
+  await refresh(CARDS_KEY);
+  onSaved();
+  return paymentMethod;
+}
+
+/** Takes 'approved' or 'declined'. */
+export const useAddDemoCard = (onSaved) =>
+  useMutation({ mutationFn: (demoCard) => saveCard({ demoCard }, onSaved) });
+
+/** Gives { setupId, url } for the processor's card page. */
+export const useStartCardSetup = () =>
+  useMutation({ mutationFn: () => api.post('/payment-methods/setup', { returnPath: cardPage.returnPath }) });
+
+/** Tries to save a setup's card until its page is finished, failing meanwhile with 'setup_unfinished'. */
+export const useFinishCardSetup = (setupId, onSaved) =>
+  useQuery({
+    queryKey: ['card-setup', setupId],
+    queryFn: () => saveCard({ setupId }, onSaved),
+    refetchInterval: SETUP_POLL_MS,
+    refetchIntervalInBackground: true,
+  });
+
+export const useRemoveCard = ({ onSuccess }) =>
+  useMutation({
+    mutationFn: (id) => remove(path`/payment-methods/${id}`),
+    onSuccess,
+    onSettled: () => refresh(CARDS_KEY),
+  });
