@@ -1,12 +1,13 @@
-// The palates of the people I travel with. They belong to the account; any on the device move into it at sign-in.
+// The palates of the people I travel with. They belong to the account; a guest's move into it at sign-in.
 import { useMutation } from '@tanstack/react-query';
 import { useId } from 'react';
 import { z } from 'zod';
 import { memoize } from '#core/collections.js';
 import { newCompanion } from '#core/schemas/taste.js';
+import { nameAmong } from '#core/taste/edits.js';
 import { levelsOf } from '#core/taste/score.js';
 import { personalStore, storedList } from '../stores/device';
-import { useUser } from '../stores/session';
+import { currentUser, useUser } from '../stores/session';
 import { create, remove } from './edits';
 import { api, path } from './http';
 import { refresh, sendAndCache, useStoredQuery } from './queryClient';
@@ -27,9 +28,14 @@ const isOnDevice = (id) => useDeviceCompanions.getState().companions.some((compa
 const changeOnDevice = (change) =>
   useDeviceCompanions.setState(({ companions }) => ({ companions: change(companions) }));
 
+const readCompanions = async () => (await api.get('/companions')).companions;
+
 /** The query for the account's side alone, which says whether the list is loading or has failed. */
-export const useCompanionsQuery = () =>
-  useStoredQuery(COMPANIONS_KEY, async () => (await api.get('/companions')).companions);
+export function useCompanionsQuery() {
+  const { data, error, refetch } = useStoredQuery(COMPANIONS_KEY, readCompanions);
+  const hydrated = useDeviceCompanions((store) => store.hydrated);
+  return useUser() ? { data, error, refetch } : { data: hydrated ? NOBODY : undefined, error: null, refetch };
+}
 
 /** Each is { id, name, profile, coming }. It is the same list until one changes. */
 export function useCompanions() {
@@ -53,11 +59,17 @@ async function saveInAccount(send) {
   ).finally(() => void refresh(COMPANIONS_KEY));
 }
 
+function addOnDevice(companion) {
+  const added = { id: `device-${Date.now()}`, coming: true, ...companion };
+  changeOnDevice((companions) => [...companions, added]);
+}
+
 /** Takes { name, profile }, and switches to "Us". */
 export function useAddCompanion() {
   const form = useId();
   return useMutation({
-    mutationFn: (companion) => saveInAccount(() => create('/companions', companion, form)),
+    mutationFn: async (companion) =>
+      currentUser() ? saveInAccount(() => create('/companions', companion, form)) : addOnDevice(companion),
     onSuccess: () => setTogether(true),
   });
 }
@@ -88,9 +100,13 @@ export const useRemoveCompanion = (options) => useMutation({ mutationFn: removeC
 
 export async function moveCompanionsToAccount() {
   for (const { id, ...companion } of useDeviceCompanions.getState().companions) {
-    // The key comes from the person, so that a restart, or a second device that has them too, makes one record.
-    const key = `${levelsOf(companion.profile).join('')}:${encodeURIComponent(companion.name)}`;
-    await saveInAccount(() => api.post('/companions', companion, { headers: { 'Idempotency-Key': key } }));
+    const name = nameAmong(await readCompanions(), companion);
+    // The key comes from the person, so that a second device that has them too makes one record.
+    const headers = {
+      'Idempotency-Key': `${levelsOf(companion.profile).join('')}:${encodeURIComponent(name)}`,
+    };
+    if (name) await saveInAccount(() => api.post('/companions', { ...companion, name }, { headers }));
+    else await refresh(COMPANIONS_KEY);
     changeOnDevice(without(id));
   }
 }

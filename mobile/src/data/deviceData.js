@@ -1,14 +1,22 @@
-// Moves saved wineries and companions from the device into the account.
+// Moves a guest's palate, saved wineries and companions from the device into the account.
 import { useEffect } from 'react';
 import { useOffline } from '../stores/connection';
 import { useUser } from '../stores/session';
 import { moveCompanionsToAccount, useDeviceCompanions } from './companions';
+import { moveProfileToAccount, useDeviceProfile } from './palate';
 import { moveWineriesToAccount, useDeviceWineries } from './savedWineries';
 
 /** Whether any of them is only on this device. */
 export function useHasDeviceData() {
   const hasWineries = useDeviceWineries(({ ids }) => ids.length > 0);
-  return useDeviceCompanions(({ companions }) => companions.length > 0) || hasWineries;
+  const hasProfile = useDeviceProfile(({ profile }) => Boolean(profile));
+  return useDeviceCompanions(({ companions }) => companions.length > 0) || hasWineries || hasProfile;
+}
+
+/** Whether a palate cannot be saved for want of a connection. A guest's is saved on the device, and always can. */
+export function useAccountOffline() {
+  const offline = useOffline();
+  return Boolean(useUser()) && offline;
 }
 
 export function useDeviceDataSync() {
@@ -21,4 +29,9 @@ export function useDeviceDataSync() {
     if (userId && hydrated && !offline)
       Promise.allSettled([moveWineriesToAccount(), moveCompanionsToAccount()]);
   }, [userId, hydrated, offline]);
+
+  const profile = useDeviceProfile((store) => store.profile);
+  useEffect(() => {
+    if (userId && profile && !offline) Promise.allSettled([moveProfileToAccount()]);
+  }, [userId, profile, offline]);
 }

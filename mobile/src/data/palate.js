@@ -1,27 +1,77 @@
-// My taste profile, and the changes to it that my ratings suggest.
+// My taste profile, and the changes to it that my ratings suggest. A guest's profile stays on the device.
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { tasteProfile } from '#core/schemas/taste.js';
+import { editedProfile, isSameProfile } from '#core/taste/edits.js';
+import { BLANK_PROFILE } from '#core/taste/palate.js';
+import { personalStore } from '../stores/device';
+import { currentUser, useUser } from '../stores/session';
 import { LEARNED_KEY } from './crowd';
 import { api } from './http';
-import { refresh, sendAndCache, useStoredQuery } from './queryClient';
+import { queryClient, refresh, sendAndCache, useStoredQuery } from './queryClient';
 
 const PROFILE_KEY = ['taste-profile'];
 export const SUGGESTIONS_KEY = ['suggestions'];
 
-/** A query whose data is my taste profile, or null if I have none. It never runs for a guest. */
-export const useTasteProfile = () =>
-  useStoredQuery(PROFILE_KEY, async () => (await api.get('/taste-profile')).profile);
+export const useDeviceProfile = personalStore('palate', { profile: tasteProfile.nullable().catch(null) });
+
+const isBlank = (profile) => !profile || isSameProfile(profile, BLANK_PROFILE);
+const readProfile = async () => (await api.get('/taste-profile')).profile;
+const useAccountProfile = () => useStoredQuery(PROFILE_KEY, readProfile);
+// A guest's answers stay in use after sign-in, until the account is known to have some.
+const followsDevice = (user, onDevice, inAccount) => !user || (Boolean(onDevice) && isBlank(inAccount));
+
+export const dropDeviceProfile = () => useDeviceProfile.setState({ profile: null });
+
+/** My taste profile or null as `data`, with a query's `isLoading`, `error` and `refetch`. */
+export function useTasteProfile() {
+  const { data, isLoading, error, refetch } = useAccountProfile();
+  const { profile, hydrated } = useDeviceProfile();
+  return followsDevice(useUser(), profile, data)
+    ? { data: hydrated ? profile : undefined, isLoading: !hydrated, error: null, refetch }
+    : { data, isLoading, error, refetch };
+}
+
+async function saveInAccount(send) {
+  await sendAndCache(PROFILE_KEY, send, (cached, { profile }) => profile);
+  refresh(SUGGESTIONS_KEY, LEARNED_KEY);
+}
 
 async function editProfile(changes) {
-  await sendAndCache(
-    PROFILE_KEY,
-    () => api.patch('/taste-profile', changes),
-    (cached, { profile }) => profile,
-  );
-  refresh(SUGGESTIONS_KEY, LEARNED_KEY);
+  const onDevice = useDeviceProfile.getState().profile;
+  if (!followsDevice(currentUser(), onDevice, queryClient.getQueryData(PROFILE_KEY)))
+    return saveInAccount(() => api.patch('/taste-profile', changes));
+  const profile = editedProfile(onDevice ?? BLANK_PROFILE, changes);
+  return useDeviceProfile.setState({ profile: isBlank(profile) ? null : profile });
 }
 
 /** Takes the fields to change. `byStyle` changes only the styles that it names. */
 export const useEditProfile = () => useMutation({ mutationFn: editProfile });
+
+async function replaceAccountProfile(profile) {
+  await saveInAccount(() => api.put('/taste-profile', profile));
+  if (useDeviceProfile.getState().profile === profile) dropDeviceProfile();
+}
+
+/** Moves the device's profile into an account that has none. Different ones are left for their owner to settle. */
+export async function moveProfileToAccount() {
+  const onDevice = useDeviceProfile.getState().profile;
+  if (!onDevice) return;
+  const inAccount = await readProfile();
+  if (isBlank(inAccount)) await replaceAccountProfile(onDevice);
+  else if (isSameProfile(inAccount, onDevice)) dropDeviceProfile();
+  else await refresh(PROFILE_KEY);
+}
+
+/** { inAccount, onDevice } when each has a profile and they differ; otherwise null. */
+export function useProfileConflict() {
+  const inAccount = useAccountProfile().data;
+  const onDevice = useDeviceProfile(({ profile }) => profile);
+  const differ = useUser() && onDevice && !isBlank(inAccount) && !isSameProfile(inAccount, onDevice);
+  return differ ? { inAccount, onDevice } : null;
+}
+
+/** Takes the device's profile. */
+export const useReplaceAccountProfile = () => useMutation({ mutationFn: replaceAccountProfile });
 
 export const useSuggestions = ({ enabled }) =>
   useQuery({ queryKey: SUGGESTIONS_KEY, queryFn: () => api.get('/taste-profile/suggestions'), enabled });

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SignInPage } from '../../components/account/SignInPage';
 import { Button, Failure, FormField } from '../../components/ui';
+import { useTasteProfile } from '../../data/palate';
 import { haptics } from '../../lib/haptics';
 import { CodeStep } from './CodeStep';
 import { DetailsStep } from './DetailsStep';
@@ -25,6 +26,7 @@ function NameStep({ onSaved }) {
 
 export function SignInScreen({ navigation, route }) {
   const finish = useFinishFlow();
+  const profile = useTasteProfile().data;
   const [step, setStep] = useState('details');
   const [details, setDetails] = useState({ email: '', birthDate: '' });
 
@@ -34,12 +36,18 @@ export function SignInScreen({ navigation, route }) {
     else setStep('name');
   }
 
+  function offerQuiz() {
+    const isQuizOpen = navigation.getState().routes.some(({ name }) => name === 'Onboarding');
+    if (profile || isQuizOpen) finish();
+    else navigation.replace('Onboarding', route.params);
+  }
+
   function awaitCode(entered) {
     setDetails(entered);
     setStep('code');
   }
 
-  if (step === 'name') return <NameStep onSaved={() => navigation.replace('Onboarding', route.params)} />;
+  if (step === 'name') return <NameStep onSaved={offerQuiz} />;
   if (step === 'code')
     return <CodeStep details={details} onChangeEmail={() => setStep('details')} onSignedIn={enter} />;
   return <DetailsStep details={details} onCodeSent={awaitCode} onSignedIn={enter} />;

@@ -1,5 +1,6 @@
 // Sign-in and the quiz end at Home, or, when opened with `then: 'back'`, where they began.
-import { useNavigation, useRoute } from '@react-navigation/native';
+import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useUser } from '../../stores/session';
 
 export function useFinishFlow() {
@@ -8,9 +9,33 @@ export function useFinishFlow() {
   return () => (params?.then === 'back' ? navigation.goBack() : navigation.popTo('Tabs', { screen: 'Home' }));
 }
 
-/** Wraps an action so that a guest is asked to sign in instead, and then returns to this screen. */
-export function useSignedInAction() {
+/** Opens sign-in, which returns to this screen and does nothing more: for a step that moves money. */
+export function useSignIn() {
   const navigation = useNavigation();
+  return () => navigation.navigate('SignIn', { then: 'back' });
+}
+
+/**
+ * `action`, for which a guest is first asked to sign in. Back on this screen it is carried out once, with the same
+ * arguments, when the account's data that it reads is `ready`. A guest who turns back has dropped it.
+ */
+export function useSignedInAction(action, { ready = true } = {}) {
   const user = useUser();
-  return (action) => (user ? action : () => navigation.navigate('SignIn', { then: 'back' }));
+  const signIn = useSignIn();
+  const focused = useIsFocused();
+  const waiting = useRef(null);
+
+  const carryOut = useEffectEvent((args) => void action(...args));
+  useEffect(() => {
+    if (!focused || (user && !ready)) return;
+    const args = waiting.current;
+    waiting.current = null;
+    if (user && args) carryOut(args);
+  }, [focused, user, ready]);
+
+  if (!action) return (given) => (user ? given : signIn);
+  return (...args) => {
+    waiting.current = user ? null : args;
+    return user ? action(...args) : signIn();
+  };
 }

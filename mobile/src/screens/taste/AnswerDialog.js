@@ -6,7 +6,7 @@ import { LevelQuestion } from '../../components/taste/LevelQuestion';
 import { StyleChoice } from '../../components/taste/StyleChoice';
 import { Button, Chip, Dialog, Failure, FoldingRow, toast } from '../../components/ui';
 import { useCatalog } from '../../data/catalog';
-import { useOffline } from '../../stores/connection';
+import { useAccountOffline } from '../../data/deviceData';
 import { useEditProfile } from '../../data/palate';
 import { changedFields } from '#core/collections.js';
 
@@ -14,7 +14,7 @@ import { changedFields } from '#core/collections.js';
 export function AnswerDialog({ question, profile, onClose }) {
   const { t } = useTranslation('taste');
   const catalog = useCatalog();
-  const offline = useOffline();
+  const offline = useAccountOffline();
   const edit = useEditProfile();
   const [answer, setAnswer] = useState(profile[question]);
   const [opened] = useState(profile);

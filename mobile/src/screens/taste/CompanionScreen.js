@@ -27,7 +27,7 @@ import { dropQuizDraft, useQuizDrafts } from '../../stores/quizDrafts';
 import { Quiz } from './Quiz';
 import { useQuiz } from './useQuiz';
 import { changedFields } from '#core/collections.js';
-import { useOffline } from '../../stores/connection';
+import { useAccountOffline } from '../../data/deviceData';
 
 function NameStep({ name, takenNames, onDone }) {
   const { t } = useTranslation('taste');
@@ -72,7 +72,7 @@ function CompanionQuiz({ companion, others, onSaved }) {
   const quiz = useQuiz(whose, companion?.profile);
   const name = quiz.name ?? companion?.name ?? '';
   const [naming, setNaming] = useState(true);
-  const offline = useOffline();
+  const offline = useAccountOffline();
   const [add, edit] = [useAddCompanion(), useEditCompanion()];
   const { isPending, error } = companion ? edit : add;
   const isBlank = isEmptyProfile(quiz.answers);

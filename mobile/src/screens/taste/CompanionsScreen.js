@@ -27,13 +27,13 @@ import {
   useRemoveCompanion,
 } from '../../data/companions';
 import { useTasteProfile } from '../../data/palate';
-import { useOffline } from '../../stores/connection';
+import { useAccountOffline } from '../../data/deviceData';
 import { dropQuizDraft } from '../../stores/quizDrafts';
 
 function CompanionCard({ companion: { id, name, profile, coming }, onEdit }) {
   const { t } = useTranslation('taste');
   const [removing, setRemoving] = useState(false);
-  const offline = useOffline();
+  const offline = useAccountOffline();
   const edit = useEditCompanion();
   const remove = useRemoveCompanion({ onSuccess: () => dropQuizDraft(id) });
 

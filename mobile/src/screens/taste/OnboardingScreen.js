@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { isEmptyProfile } from '#core/taste/score.js';
 import { Button, Failure, Notice, Screen, Skeleton, toast } from '../../components/ui';
 import { haptics } from '../../lib/haptics';
-import { useOffline } from '../../stores/connection';
+import { useAccountOffline } from '../../data/deviceData';
 import { useEditProfile, useTasteProfile } from '../../data/palate';
 import { dropQuizDraft, useQuizDrafts } from '../../stores/quizDrafts';
 import { useFinishFlow } from '../account/flow';
@@ -12,7 +12,7 @@ import { useQuiz } from './useQuiz';
 export function OnboardingScreen() {
   const { t } = useTranslation('taste');
   const leave = useFinishFlow();
-  const offline = useOffline();
+  const offline = useAccountOffline();
   const hydrated = useQuizDrafts((store) => store.hydrated);
   const { data: profile, isLoading } = useTasteProfile();
   const quiz = useQuiz('me', profile);

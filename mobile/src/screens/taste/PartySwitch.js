@@ -3,21 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { IconButton, Row, Segments, Stack, Text } from '../../components/ui';
 import { joinWords } from '../../lib/words';
 import { setTogether, useCompanions, useParty } from '../../data/companions';
-import { useUser } from '../../stores/session';
 
 /**
- * Chooses for me or for the group. With nobody coming, "Us" leads to adding someone. Nothing for a guest.
+ * Chooses for me or for the group. With nobody coming, "Us" leads to adding someone.
  * When `named`, it says who the group is.
  */
 export function PartySwitch({ named }) {
   const { t } = useTranslation('taste');
   const navigation = useNavigation();
   const route = useRoute();
-  const user = useUser();
   const party = useParty();
   const isGroup = party.length > 0;
   const hasCompany = useCompanions().some(({ coming }) => coming);
-  if (!user) return null;
 
   const openCompanions = () => navigation.navigate('Companions', { from: route.name });
   const choose = (together) => {

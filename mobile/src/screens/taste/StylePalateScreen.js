@@ -10,7 +10,7 @@ import { LevelSlider } from '../../components/taste/LevelSlider';
 import { levelName } from '../../components/taste/wording';
 import { Button, ChipGroup, Failure, Loaded, Row, Screen, Stack, Text, toast } from '../../components/ui';
 import { useCatalog } from '../../data/catalog';
-import { useOffline } from '../../stores/connection';
+import { useAccountOffline } from '../../data/deviceData';
 import { useEditProfile, useTasteProfile } from '../../data/palate';
 
 function OwnSlider({ attribute, value, usual, onChange }) {
@@ -38,7 +38,7 @@ function OwnSlider({ attribute, value, usual, onChange }) {
 function StyleEditor({ style, profile, onDone }) {
   const { t } = useTranslation('taste');
   const catalog = useCatalog();
-  const offline = useOffline();
+  const offline = useAccountOffline();
   const edit = useEditProfile();
   const [own, setOwn] = useState(profile.byStyle[style] ?? {});
   const wines = useMemo(() => catalog?.wines.filter((wine) => wine.style === style) ?? [], [catalog, style]);

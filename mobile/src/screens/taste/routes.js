@@ -28,4 +28,4 @@ export default [
     screen: CompanionScreen,
     modal: true,
   },
-].map((route) => ({ ...route, access: 'user' }));
+];

@@ -1,19 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { RowCard } from '../../components/ui';
 import { useTasteProfile } from '../../data/palate';
-import { useSignedInAction } from '../account/flow';
 
 /** Stands where a match would be, for someone with no palate yet. */
 export function QuizInvitation({ title, caption }) {
   const navigation = useNavigation();
-  const signedIn = useSignedInAction();
   if (useTasteProfile().isLoading) return null;
   return (
     <RowCard
       icon="color-wand-outline"
       title={title}
       caption={caption}
-      onPress={signedIn(() => navigation.navigate('Onboarding', { then: 'back' }))}
+      onPress={() => navigation.navigate('Onboarding', { then: 'back' })}
     />
   );
 }
