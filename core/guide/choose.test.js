@@ -90,8 +90,8 @@ test('a thin catalog is made up from other styles, says when a pairing is poor, 
 });
 
 test('the rules name listed grapes, and each pairing has its words', () => {
-  const strings = new URL('../../mobile/src/locales/en/wine.json', import.meta.url);
-  const { purposes } = JSON.parse(readFileSync(strings, 'utf8')).guide;
+  const strings = new URL('../../mobile/src/locales/en/guide.json', import.meta.url);
+  const { purposes } = JSON.parse(readFileSync(strings, 'utf8'));
   for (const [purpose, kinds] of Object.entries(PAIRINGS)) {
     assert.deepEqual(Object.keys(purposes[purpose]), ['title', 'phrase', ...kinds.map(({ style }) => style)]);
     for (const name of [...HOUSEHOLD_NAMES, ...kinds.flatMap(({ classics }) => classics)])

@@ -1,4 +1,4 @@
-// What "Help me choose" knows about pairing. To add a food or an occasion, add a line here and its words in wine.json.
+// What "Help me choose" knows about pairing. To add a food or an occasion, add a line here and its words in guide.json.
 
 // A kind of wine: its style, its ideal sweetness, body, acidity, tannin and oak, and its classic grapes.
 const kind = (style, levels, ...classics) => ({ style, levels, classics });

@@ -8,6 +8,7 @@ import concierge from './en/concierge.json';
 import catalogConsole from './en/console.json';
 import errors from './en/errors.json';
 import explore from './en/explore.json';
+import guide from './en/guide.json';
 import home from './en/home.json';
 import match from './en/match.json';
 import search from './en/search.json';
@@ -23,6 +24,7 @@ const en = {
   console: catalogConsole,
   errors,
   explore,
+  guide,
   home,
   match,
   search,

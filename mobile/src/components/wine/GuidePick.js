@@ -9,14 +9,14 @@ import { Card, Icon, Row, Stack, Tap, Text } from '../ui';
 
 /** One of the guide's wines: the bottle, why it was chosen, and where to taste it. `place` is a provider, if any. */
 export function GuidePick({ pick: { wine, pairing, mood, tasting }, purpose, band, place, onWine, onPlace }) {
-  const { t } = useTranslation('wine');
+  const { t } = useTranslation('guide');
   const styles = useStyles();
   const words = {
     varietal: wine.varietal,
     wines: t(`taste:plural.${wine.style}`),
-    purpose: t(`guide.purposes.${purpose}.phrase`),
+    purpose: t(`purposes.${purpose}.phrase`),
   };
-  const reason = [t(`guide.pairing.${pairing}`, words), mood && t(`guide.reason.${mood}`, words)];
+  const reason = [t(`pairing.${pairing}`, words), mood && t(`reason.${mood}`, words)];
   return (
     <Card flush role="group" aria-label={wineTitle(wine)}>
       <Tap pressedScale={0.985} onPress={onWine} style={[styles.wine, useIsCramped() && styles.stacked]}>
@@ -38,7 +38,7 @@ export function GuidePick({ pick: { wine, pairing, mood, tasting }, purpose, ban
         <Tap pressedScale={0.985} onPress={onPlace} style={styles.place}>
           <Icon name="location-outline" size={18} color="amberInk" />
           <Stack grow gap="none">
-            <Text variant="label">{t(tasting ? 'guide.tasteAt' : 'guide.askAt', { name: place.name })}</Text>
+            <Text variant="label">{t(tasting ? 'tasteAt' : 'askAt', { name: place.name })}</Text>
             <Text variant="caption" color="softInk">
               {joinFacts(place.town, tasting?.title, tasting && formatPrice(tasting))}
             </Text>
@@ -48,7 +48,7 @@ export function GuidePick({ pick: { wine, pairing, mood, tasting }, purpose, ban
       ) : (
         <Row style={styles.place}>
           <Text variant="caption" color="softInk">
-            {t('wine.notPoured')}
+            {t('wine:wine.notPoured')}
           </Text>
         </Row>
       )}

@@ -10,14 +10,13 @@ import { useMyRatings } from '../../data/ratings';
 
 /** The wines that a set of answers leads to. They hold still, so that rating one does not whisk it away. */
 export function GuidePicks({ catalog, answers, onTurn }) {
-  const { t } = useTranslation('wine');
+  const { t } = useTranslation('guide');
   const navigation = useNavigation();
   const ratings = useMyRatings();
   const scoreOf = useMatches().mine.wineScore;
   const choose = (passed) => ({ ...chooseWines(catalog, answers, { ratings, scoreOf, passed }), passed });
   const [{ picks, more, passed }, setChoice] = useState(() => choose([]));
-  if (!picks.length)
-    return <Placeholder icon="wine-outline" title={t('guide.none')} message={t('guide.noneHint')} />;
+  if (!picks.length) return <Placeholder icon="wine-outline" title={t('none')} message={t('noneHint')} />;
 
   const { purpose, style } = answers;
   const showOthers = () => {
@@ -27,7 +26,7 @@ export function GuidePicks({ catalog, answers, onTurn }) {
   return (
     <Stack>
       {style && picks.some(({ wine }) => wine.style !== style) && (
-        <Notice tone="neutral" message={t('guide.otherStyles', { wines: t(`taste:plural.${style}`) })} />
+        <Notice tone="neutral" message={t('otherStyles', { wines: t(`taste:plural.${style}`) })} />
       )}
       {picks.map((pick) => {
         const { wine, tasting } = pick;
@@ -44,7 +43,7 @@ export function GuidePicks({ catalog, answers, onTurn }) {
           />
         );
       })}
-      {more && <Button variant="secondary" icon="refresh" title={t('guide.more')} onPress={showOthers} />}
+      {more && <Button variant="secondary" icon="refresh" title={t('more')} onPress={showOthers} />}
     </Stack>
   );
 }

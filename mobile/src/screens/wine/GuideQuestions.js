@@ -23,14 +23,14 @@ const ICONS = {
 };
 
 export function PurposeQuestion({ onAnswer }) {
-  const { t } = useTranslation('wine');
+  const { t } = useTranslation('guide');
   return Object.entries({ food: FOODS, occasion: OCCASIONS }).map(([group, purposes]) => (
-    <Section key={group} minor title={t(`guide.${group}`)}>
+    <Section key={group} minor title={t(`${group}`)}>
       <GuideTiles
         options={Object.keys(purposes).map((value) => ({
           value,
           icon: ICONS[value],
-          title: t(`guide.purposes.${value}.title`),
+          title: t(`purposes.${value}.title`),
         }))}
         onChoose={onAnswer}
       />
@@ -39,7 +39,7 @@ export function PurposeQuestion({ onAnswer }) {
 }
 
 export function StyleQuestion({ purpose, styles, onAnswer }) {
-  const { t } = useTranslation('wine');
+  const { t } = useTranslation('guide');
   return (
     <Stack gap="sm">
       {styles.map((style) => (
@@ -47,14 +47,14 @@ export function StyleQuestion({ purpose, styles, onAnswer }) {
           key={style}
           picture={<WineArt wine={{ style, producer: style }} />}
           title={t(`style.${style}`)}
-          caption={t(`guide.purposes.${purpose}.${style}`)}
+          caption={t(`purposes.${purpose}.${style}`)}
           onPress={() => onAnswer(style)}
         />
       ))}
       <RowCard
         icon="shuffle-outline"
-        title={t('guide.anyStyle')}
-        caption={t('guide.anyStyleHint')}
+        title={t('anyStyle')}
+        caption={t('anyStyleHint')}
         onPress={() => onAnswer(null)}
       />
     </Stack>
@@ -62,15 +62,15 @@ export function StyleQuestion({ purpose, styles, onAnswer }) {
 }
 
 export function MoodQuestion({ onAnswer }) {
-  const { t } = useTranslation('wine');
+  const { t } = useTranslation('guide');
   return (
     <Stack gap="sm">
       {MOODS.map((mood) => (
         <RowCard
           key={mood}
           icon={ICONS[mood]}
-          title={t(`guide.moods.${mood}.title`)}
-          caption={t(`guide.moods.${mood}.hint`)}
+          title={t(`moods.${mood}.title`)}
+          caption={t(`moods.${mood}.hint`)}
           onPress={() => onAnswer(mood)}
         />
       ))}

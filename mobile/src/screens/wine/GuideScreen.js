@@ -8,7 +8,7 @@ import { GuidePicks } from './GuidePicks';
 import { MoodQuestion, PurposeQuestion, StyleQuestion } from './GuideQuestions';
 
 function Guide({ catalog, onTurn }) {
-  const { t } = useTranslation('wine');
+  const { t } = useTranslation('guide');
   const [answers, setAnswers] = useState({});
   const { purpose, style, mood } = answers;
   const styles = purpose ? stylesFor(catalog, purpose) : [];
@@ -23,9 +23,9 @@ function Guide({ catalog, onTurn }) {
   };
   const onAnswer = (value) => answer(asking, value);
   const given = {
-    purpose: purpose && t(`guide.purposes.${purpose}.title`),
-    style: style === null ? t('guide.anyStyle') : style && t(`style.${style}`),
-    mood: mood && t(`guide.moods.${mood}.title`),
+    purpose: purpose && t(`purposes.${purpose}.title`),
+    style: style === null ? t('anyStyle') : style && t(`style.${style}`),
+    mood: mood && t(`moods.${mood}.title`),
   };
   const soleStyle = style ?? (styles.length === 1 && styles[0]);
 
@@ -34,15 +34,13 @@ function Guide({ catalog, onTurn }) {
       <Stack gap="xs">
         <Text variant="eyebrow" color="softInk">
           {asking
-            ? t('guide.progress', { step: questions.indexOf(asking) + 1, total: questions.length })
-            : t('guide.ready')}
+            ? t('progress', { step: questions.indexOf(asking) + 1, total: questions.length })
+            : t('ready')}
         </Text>
         <Text variant="title" level={2} aria-live="polite">
-          {asking
-            ? t(`guide.ask.${asking}`)
-            : t('guide.picks', { purpose: t(`guide.purposes.${purpose}.phrase`) })}
+          {asking ? t(`ask.${asking}`) : t('picks', { purpose: t(`purposes.${purpose}.phrase`) })}
         </Text>
-        {!asking && soleStyle && <Text color="softInk">{t(`guide.purposes.${purpose}.${soleStyle}`)}</Text>}
+        {!asking && soleStyle && <Text color="softInk">{t(`purposes.${purpose}.${soleStyle}`)}</Text>}
         <Row wrap style={NO_ROW_GAP}>
           {questions
             .filter((question) => given[question])
@@ -53,7 +51,7 @@ function Guide({ catalog, onTurn }) {
                 role="button"
                 icon="close"
                 title={given[question]}
-                label={t('guide.change', { answer: given[question] })}
+                label={t('change', { answer: given[question] })}
                 onPress={() => answer(question, undefined)}
               />
             ))}
@@ -68,11 +66,11 @@ function Guide({ catalog, onTurn }) {
 }
 
 export function GuideScreen() {
-  const { t } = useTranslation('wine');
+  const { t } = useTranslation('guide');
   const page = useRef(null);
   const toTop = () => page.current.scrollTo({ y: 0, animated: false });
   return (
-    <Screen modal title={t('titles.guide')} scrollProps={{ ref: page }}>
+    <Screen modal title={t('wine:titles.guide')} scrollProps={{ ref: page }}>
       <Loaded query={useCatalogQuery()}>{(catalog) => <Guide catalog={catalog} onTurn={toTop} />}</Loaded>
     </Screen>
   );
