@@ -16,16 +16,6 @@ export const suggestion = named('Suggestion', {
   wineIds: z.array(text),
 });
 
-export const rating = named('Rating', {
-  id: text,
-  userId: text,
-  wineId: text,
-  stars: level,
-  note: text,
-  createdAt: instant,
-  editedAt: instant,
-});
-
 const match = z.object({
   score: z.number().nullable().describe('From 0 to 6.5; not a percentage'),
   band: z.enum(BANDS).nullable(),

@@ -1,17 +1,21 @@
 import { z } from 'zod';
 import { id } from '#core/schemas/common.js';
 import { noteEdit, ratingEdit, ratingRemoval } from '#core/schemas/rating.js';
-import { rating } from '../responses/taste.js';
+import { ratedWine, rating } from '../responses/ratings.js';
+import { listUnratedWines } from '../lib/ratings/privateWines.js';
 import { editRating, listRatings } from '../lib/ratings/ratings.js';
 
 export default [
   {
     method: 'get',
     path: '/ratings',
-    summary: 'My ratings, latest first',
+    summary: 'My ratings, last edited first, and my private wines that have none',
     access: 'user',
-    response: { ratings: rating.array() },
-    handle: async ({ db }, { user }) => ({ ratings: await listRatings(db, user.id) }),
+    response: { ratings: rating.array(), unrated: ratedWine.array() },
+    handle: async ({ db }, { user }) => ({
+      ratings: await listRatings(db, user.id),
+      unrated: await listUnratedWines(db, user.id),
+    }),
   },
   {
     method: 'post',

@@ -2,7 +2,7 @@ import { emptyWriteAheadLog } from '../../db/writeAheadLog.js';
 import { releaseBookings } from '../bookings/account.js';
 import { sendRefunds } from '../bookings/refunds.js';
 import { forgetFormerCustomers } from '../payments/cards.js';
-import { forgetRater } from '../ratings/ratings.js';
+import { eraseRatings } from '../ratings/ratings.js';
 import { forgetCodesFor } from './codes.js';
 import { markSessionsDeleted } from './sessions.js';
 
@@ -13,7 +13,7 @@ import { markSessionsDeleted } from './sessions.js';
 export async function deleteAccount(context, user, expected) {
   const refunds = await context.db.transaction().execute(async (tx) => {
     const owed = await releaseBookings(context, tx, user.id, expected);
-    await forgetRater(tx, user.id);
+    await eraseRatings(tx, user.id);
     await forgetCodesFor(tx, context.secret, user.email);
     await markSessionsDeleted(tx, user.id);
     await tx.deleteFrom('users').where('id', '=', user.id).execute();

@@ -46,6 +46,9 @@ async function browse({ me }, round) {
   await me.delete(`/companions/${companion.id}`);
   await me.delete(`/saved-wineries/${winery.id}`);
   await me.delete(`/ratings/${wines[0].id}`);
+  const ownWine = `/private-wines/private-${newId()}`;
+  await me.put(ownWine, { producer: 'Domaine Perdu', name: 'Vieilles Vignes', varietal: 'Gamay' });
+  await me.delete(ownWine);
 }
 
 async function freeSlots(me, offerings) {
