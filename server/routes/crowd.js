@@ -11,7 +11,8 @@ export default [
   {
     method: 'get',
     path: '/crowd',
-    summary: '[wine id, [raters, total stars]] for each wine with three raters or more, revalidated by ETag',
+    summary:
+      '[wine id, [raters, total stars]] for each wine with three raters or more, counted in batches of three people; revalidated by ETag',
     access: 'anyone',
     response: { tallies: z.array(z.tuple([text, z.tuple([count, count])])) },
     handle: ({ crowd }, { req, res }) => talliesResponse(crowd.current.tallies)(req, res),

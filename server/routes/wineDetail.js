@@ -3,7 +3,6 @@ import { idParams } from '#core/schemas/common.js';
 import { createMatcher } from '#core/taste/matcher.js';
 import { scoredWine } from '../responses/taste.js';
 import { found } from '../lib/errors.js';
-import { tallyOf } from '../lib/ratings/votes.js';
 import { readTaster } from '../lib/recommendations/taster.js';
 
 export default [
@@ -14,9 +13,10 @@ export default [
     access: 'optional',
     params: idParams,
     response: { wine: scoredWine },
-    async handle({ db, catalog: { current } }, { user, params }) {
+    async handle({ db, catalog: { current }, crowd }, { user, params }) {
       const wine = found(current.wineById.get(params.id), 'wine');
-      const [taster, tally] = await Promise.all([readTaster(db, user), tallyOf(db, wine.id)]);
+      const taster = await readTaster(db, user);
+      const tally = crowd.current.tallies.get(wine.id) ?? [0, 0];
       const match = createMatcher(current, taster).wineMatch(wine);
       return { wine: { ...wine, ...match, averageStars: averageStars(tally), ratingCount: tally[0] } };
     },

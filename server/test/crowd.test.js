@@ -40,7 +40,10 @@ test('nothing rests on fewer than three people', async (t) => {
   assert.deepEqual((await me.get('/crowd/mine')).body, { affinity: [], alsoLoved: [] });
   assert.deepEqual(await talliesOn(server), { 'quail-rose': [3, 14] });
 
+  // The third fan is learned from once two more people have filled the rosé's next batch.
   await peopleWho(server, 1, PAIR);
+  assert.deepEqual(await secondRowOf(me), []);
+  await peopleWho(server, 2, { 'quail-rose': 1 });
   assert.deepEqual(await secondRowOf(me), PINOT_FROM_ROSE);
 });
 

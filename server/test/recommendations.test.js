@@ -128,13 +128,14 @@ describe('GET /wines/:id', () => {
     const figures = [];
     for (const stars of [5, 4, 3]) {
       await (await server.signIn()).post('/ratings', { wineId: 'quail-zin', stars, note: 'For my eyes' });
+      await server.runJobs();
       const { wine } = (await server.guest.get('/wines/quail-zin')).body;
       assert.doesNotMatch(JSON.stringify(wine), /For my eyes/);
       figures.push([wine.ratingCount, wine.averageStars]);
     }
     assert.deepEqual(figures, [
-      [1, null],
-      [2, null],
+      [0, null],
+      [0, null],
       [3, 4],
     ]);
   });

@@ -80,6 +80,7 @@ test("each server learns from the other's ratings, and unlearns a deleted accoun
     for (const wineId of ['quail-rose', 'fogline-pinot'])
       await on[turn % 2].post('/ratings', { wineId, stars: 5 });
   }
+  await onBoth(guests, async (guest) => assert.equal((await guest.get('/crowd')).body.tallies.length, 2));
   const me = await fleet.signIn();
   const forMe = async (client) => (await client.get('/recommendations')).body;
   const isRose = ({ id }) => id === 'quail-rose';
@@ -95,9 +96,9 @@ test("each server learns from the other's ratings, and unlearns a deleted accoun
         alsoLoved,
       );
     });
-  await assertLearned({ 'quail-rose': [4, 19], 'fogline-pinot': [3, 15] }, ['fogline-pinot']);
+  await assertLearned({ 'quail-rose': [3, 15], 'fogline-pinot': [3, 15] }, ['fogline-pinot']);
   await fans[0].on[1].delete('/me');
-  await assertLearned({ 'quail-rose': [3, 14] }, []);
+  await assertLearned({}, []);
 });
 
 test('a new role, a lost role and a sign-out hold on both servers at once', async () => {

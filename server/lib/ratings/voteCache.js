@@ -1,6 +1,7 @@
-// Everyone's stars in memory, wine by wine, at five bytes a rating.
-import { sum } from '#core/collections.js';
-import { MIN_PEOPLE } from '#core/recommend/figures.js';
+// The counted stars in memory, wine by wine, at five bytes a rating.
+import { isDeepStrictEqual } from 'node:util';
+
+const NO_VOTES = { raters: new Int32Array(), stars: new Int8Array() };
 
 export function createVoteCache() {
   const byWine = new Map();
@@ -11,21 +12,15 @@ export function createVoteCache() {
   };
 
   return {
-    /** Sets all of one wine's { rater, stars } votes. */
+    /** Sets all of one wine's { rater, stars } votes, and says whether they differ from those it had. */
     replace(wineId, votes) {
-      const stars = votes.map((vote) => vote.stars);
-      byWine.set(wineId, {
+      const before = byWine.get(wineId) ?? NO_VOTES;
+      const after = {
         raters: new Int32Array(votes.map(numberOf)),
-        stars: new Int8Array(stars),
-        tally: [stars.length, sum(stars)],
-      });
-    },
-
-    /** The tallies that may be shown, by wine id. */
-    tallies() {
-      const tallies = new Map();
-      for (const [wineId, { tally }] of byWine) if (tally[0] >= MIN_PEOPLE) tallies.set(wineId, tally);
-      return tallies;
+        stars: new Int8Array(votes.map(({ stars }) => stars)),
+      };
+      byWine.set(wineId, after);
+      return !isDeepStrictEqual(before, after);
     },
 
     /** The wines' ids, and their votes as the flat table that `learnLinks` reads. */

@@ -13,7 +13,7 @@ function CrowdFigure({ wine }) {
   const { data, error } = useWineFigures(wine.id);
   if (!data) return <Figure value={t('none')} caption={t(error ? 'crowd.unavailable' : 'loading')} />;
   const { averageStars, ratingCount: count } = data;
-  if (averageStars === null) return <Figure value={t('none')} caption={t('crowd.tooFew', { count })} />;
+  if (averageStars === null) return <Figure value={t('none')} caption={t('crowd.tooFew')} />;
   return (
     <Figure
       mark={<Icon name="star" size={16} color="amber" />}
