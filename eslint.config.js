@@ -12,6 +12,11 @@ const CACHE_INTERNALS = {
   importNamePattern: '_KEY$|^(queryClient|refresh|sendAndCache|useStoredQuery|create|remove)$',
   message: 'Add a hook to data/ instead.',
 };
+// `done?.(await save())` never saves when there is no `done`.
+const SKIPPED_ARGUMENTS = [
+  'CallExpression[optional=true] > CallExpression.arguments',
+  'CallExpression:matches([optional=true], [callee.optional=true]) > :matches(AwaitExpression, AssignmentExpression, UpdateExpression).arguments',
+].map((selector) => ({ selector, message: 'An optional call may skip its arguments. Compute this first.' }));
 const folders = (...names) => `^\\.{1,2}/(.*/)?(${names.join('|')})(/|$|\\.js$)`;
 
 /** Imports run one way: these files may not import from anything that matches `patterns`. */
@@ -37,6 +42,7 @@ export default [
       'prefer-const': 'error',
       'object-shorthand': 'error',
       'max-lines': ['error', 300],
+      'no-restricted-syntax': ['error', ...SKIPPED_ARGUMENTS],
     },
   },
   {
@@ -63,6 +69,7 @@ export default [
       'react/jsx-no-literals': 'error',
       'no-restricted-syntax': [
         'error',
+        ...SKIPPED_ARGUMENTS,
         {
           selector: 'JSXElement[openingElement.name.name!="Text"] > JSXExpressionContainer > Literal',
           message: 'A phone draws text only inside <Text>, even a space.',

@@ -59,5 +59,8 @@ export default {
       { iosGoogleMapsApiKey: GOOGLE_MAPS_IOS_KEY, androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY },
     ],
   ],
-  extra: { apiUrl: API_URL },
+  extra: {
+    apiUrl: API_URL,
+    hasMapsKey: { ios: Boolean(GOOGLE_MAPS_IOS_KEY), android: Boolean(GOOGLE_MAPS_ANDROID_KEY) },
+  },
 };

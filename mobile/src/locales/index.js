@@ -10,6 +10,7 @@ import errors from './en/errors.json';
 import explore from './en/explore.json';
 import guide from './en/guide.json';
 import home from './en/home.json';
+import map from './en/map.json';
 import match from './en/match.json';
 import search from './en/search.json';
 import taste from './en/taste.json';
@@ -26,6 +27,7 @@ const en = {
   explore,
   guide,
   home,
+  map,
   match,
   search,
   taste,

@@ -12,33 +12,60 @@ import { personalStore } from './device';
 export const DEVICE = 'device';
 export const CENTER = 'center';
 
-const useChoice = personalStore('origin', { choice: z.string().catch(DEVICE) });
+const LOOK_EVERY_MS = 60_000;
+// A fix wanders by a few doors, which must not reorder a list.
+const MIN_MOVE_KM = 0.2;
+
+// A place chosen from home stands in for the device only until it reaches the valley.
+const useChoice = personalStore('origin', {
+  choice: z.string().catch(DEVICE),
+  chosenInValley: z.boolean().catch(false),
+});
 const useDevice = create(() => ({ status: 'locating', position: null }));
 
 let users = 0;
-let foreground;
+let stopWatching;
+
+function remember({ status, position = null }) {
+  useDevice.setState((before) => {
+    const stayed = position && before.position && distanceKm(position, before.position) < MIN_MOVE_KM;
+    return { status, position: stayed ? before.position : position };
+  });
+}
 
 async function look({ ask }) {
-  const { status, position = null } = await findDevice({ ask });
-  // A device that has not moved keeps its position's identity, so nothing is sorted again.
-  useDevice.setState((before) => ({
-    status,
-    position:
-      position && before.position && !distanceKm(position, before.position) ? before.position : position,
-  }));
-  return position;
+  const found = await findDevice({ ask });
+  remember(found);
+  return found.position ?? null;
+}
+
+// The traveler drives on with the app open. A fix that fails, as in a cellar, leaves the last one standing.
+async function follow() {
+  if (AppState.currentState !== 'active' || !['found', 'failed'].includes(useDevice.getState().status))
+    return;
+  const found = await findDevice({ ask: false });
+  if (found.position) remember(found);
 }
 
 function watchDevice() {
   if ((users += 1) === 1) {
     look({ ask: false });
-    foreground = AppState.addEventListener('change', (state) => state === 'active' && look({ ask: false }));
+    const foreground = AppState.addEventListener(
+      'change',
+      (state) => state === 'active' && look({ ask: false }),
+    );
+    const timer = setInterval(follow, LOOK_EVERY_MS);
+    stopWatching = () => {
+      foreground.remove();
+      clearInterval(timer);
+    };
   }
-  return () => void ((users -= 1) || foreground.remove());
+  return () => void ((users -= 1) || stopWatching());
 }
 
-/** `choice` is CENTER, a town's name or a provider's id. */
-export const chooseOrigin = (choice) => useChoice.setState({ choice });
+/** `choice` is CENTER, a town's name or a provider's id, and the origin is the one that it replaces. */
+export const chooseOrigin = (choice, { inValley }) =>
+  useChoice.setState({ choice, chosenInValley: inValley });
 
 /** The town or provider that a choice names, if it names one. */
 export const placeOf = (choice, catalog) =>
@@ -46,7 +73,7 @@ export const placeOf = (choice, catalog) =>
 
 /** Measures from the device, asking for permission if need be. Gives its position, or null. */
 export function locateDevice() {
-  chooseOrigin(DEVICE);
+  useChoice.setState({ choice: DEVICE });
   useDevice.setState({ status: 'locating' });
   return look({ ask: true });
 }
@@ -60,20 +87,23 @@ export const isFarFrom = (wineries, position) =>
  * wanted: 'unasked', 'denied', 'failed' or 'far'.
  */
 export function useOrigin() {
-  const choice = useChoice((chosen) => chosen.choice);
+  const { choice: chosen, chosenInValley } = useChoice();
   const { status, position: device } = useDevice();
   const catalog = useCatalog();
   useEffect(watchDevice, []);
 
   return useMemo(() => {
+    const far = Boolean(device) && isFarFrom(catalog?.wineries ?? [], device);
+    const inValley = Boolean(device && catalog) && !far;
+    const choice = inValley && !chosenInValley ? DEVICE : chosen;
     const place = placeOf(choice, catalog);
-    const known = { choice, status, device };
+    const known = { choice, status, device, inValley };
     if (place) return { ...known, source: place.name, position: place, nearbyKm: NEARBY_KM };
     if (choice === DEVICE && device) {
-      const problem = isFarFrom(catalog?.wineries ?? [], device) ? 'far' : undefined;
+      const problem = far ? 'far' : undefined;
       return { ...known, source: DEVICE, position: device, nearbyKm: NEARBY_KM, problem };
     }
     const problem = choice === DEVICE && status !== 'locating' ? status : undefined;
     return { ...known, source: CENTER, position: VALLEY_CENTER, problem };
-  }, [choice, status, device, catalog]);
+  }, [chosen, chosenInValley, status, device, catalog]);
 }

@@ -62,15 +62,28 @@ jest.mock('react-native-maps', () => {
     useImperativeHandle(ref, () => ({ animateToRegion }));
     return <View testID="map" {...props} />;
   }
-  const Marker = (props) => <View testID="marker" {...props} />;
+  const redraw = jest.fn();
+  function Marker({ ref, ...props }) {
+    useImperativeHandle(ref, () => ({ redraw: () => redraw(props.identifier) }));
+    // Google's marker takes its spoken name from its title.
+    return <View testID="marker" {...props} accessibilityLabel={props.title} />;
+  }
+  const Polyline = (props) => <View testID="line" {...props} />;
   return {
     __esModule: true,
     default: MapView,
     Marker,
-    Polyline: View,
+    Polyline,
+    Callout: View,
     PROVIDER_GOOGLE: 'google',
     animateToRegion,
+    redraw,
   };
+});
+jest.mock('expo-constants', () => {
+  const actual = jest.requireActual('expo-constants');
+  const expoConfig = { extra: { hasMapsKey: { ios: true, android: true } } };
+  return { ...actual, __esModule: true, default: { ...actual.default, expoConfig } };
 });
 jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
 jest.mock('expo-location', () => ({

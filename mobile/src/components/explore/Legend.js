@@ -5,10 +5,10 @@ import { BandMark } from '../match/MatchLine';
 import { Row, Text } from '../ui';
 
 export function Legend() {
-  const { t } = useTranslation('explore');
+  const { t } = useTranslation('map');
   const styles = useStyles();
   return (
-    <Row wrap role="list" aria-label={t('map.legend')} style={styles.legend}>
+    <Row wrap role="list" aria-label={t('legend')} style={styles.legend}>
       {BANDS.map((band) => (
         <Row key={band} role="listitem" gap="xs">
           <BandMark band={band} size={12} />

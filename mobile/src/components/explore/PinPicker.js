@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { clampZoom, project, scaleAt, unproject, viewTest } from '#core/explore/camera.js';
 import { VALLEY_CENTER } from '#core/valley/distance.js';
+import { isMapAvailable } from '../../lib/map/available';
 import { RADIUS, SPACE, themedStyles } from '../../theme';
 import { FoldingRow, IconButton, Row, Stack, Text } from '../ui';
 import { PinFace } from './faces';
@@ -24,7 +25,7 @@ const toTheMetre = ({ lat, lng }) => ({ lat: Number(lat.toFixed(5)), lng: Number
 
 /** A small map with one pin, moved by a drag, a tap or four buttons. `position` is { lat, lng }, or null. */
 export function PinPicker({ position, onChange, label }) {
-  const { t } = useTranslation('explore');
+  const { t } = useTranslation('map');
   const styles = useStyles();
   const [size, onLayout] = useSize();
   const { lat, lng } = position ?? VALLEY_CENTER;
@@ -45,6 +46,7 @@ export function PinPicker({ position, onChange, label }) {
     move(unproject({ x: x + dx * step, y: y + dy * step }));
   }
 
+  if (!isMapAvailable()) return <Text color="softInk">{t('picker.noMap')}</Text>;
   const pin = {
     key: 'pin',
     lat,

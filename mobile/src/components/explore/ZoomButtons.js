@@ -5,17 +5,12 @@ import { RADIUS, themedStyles } from '../../theme';
 import { IconButton } from '../ui';
 
 export function ZoomButtons({ zoom, onZoom, style }) {
-  const { t } = useTranslation('explore');
+  const { t } = useTranslation('map');
   const styles = useStyles();
   return (
     <View style={[styles.pair, style]}>
-      <IconButton icon="add" label={t('map.zoomIn')} disabled={zoom >= MAX_ZOOM} onPress={() => onZoom(1)} />
-      <IconButton
-        icon="remove"
-        label={t('map.zoomOut')}
-        disabled={zoom <= MIN_ZOOM}
-        onPress={() => onZoom(-1)}
-      />
+      <IconButton icon="add" label={t('zoomIn')} disabled={zoom >= MAX_ZOOM} onPress={() => onZoom(1)} />
+      <IconButton icon="remove" label={t('zoomOut')} disabled={zoom <= MIN_ZOOM} onPress={() => onZoom(-1)} />
     </View>
   );
 }

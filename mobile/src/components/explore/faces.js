@@ -180,6 +180,24 @@ export function HereFace() {
   return <Face drawing={drawing} />;
 }
 
+/** A stop on a route, with its place in the order. */
+export function NumberedFace({ number, chosen }) {
+  const { colors } = useTheme();
+  const drawing = (
+    <>
+      {chosen && <Circle {...CENTER} r={19} fill={colors.card} stroke={colors.amber} strokeWidth={3.5} />}
+      <Circle {...CENTER} r={14} fill={colors.infoInk} stroke={colors.card} strokeWidth={2.5} />
+    </>
+  );
+  return (
+    <Face drawing={drawing}>
+      <Text allowFontScaling={false} centered tabular color="card" style={styles.count}>
+        {number}
+      </Text>
+    </Face>
+  );
+}
+
 export function StayFace() {
   const { colors } = useTheme();
   const drawing = (

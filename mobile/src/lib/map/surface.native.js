@@ -1,7 +1,7 @@
 // The map on a phone: Google's, in our colors and with its own businesses hidden.
-import { useEffect, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import MapView, { Marker, Polyline, PROVIDER_GOOGLE } from 'react-native-maps';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import MapView, { Callout, Marker, Polyline, PROVIDER_GOOGLE } from 'react-native-maps';
 import { memoize } from '#core/collections.js';
 import { cameraOf, MIN_ZOOM, MAX_ZOOM, regionOf } from '#core/explore/camera.js';
 import { NAME } from '#core/explore/markers.js';
@@ -10,9 +10,10 @@ import { useReducedMotion } from '../motion';
 
 const MOVE_MS = 450;
 const REDRAW_MS = 500;
-const NAME_ROOM = 2 * NAME.lineHeight;
+const NAME_ROOM = 3 * NAME.lineHeight;
 
 const toPosition = ({ latitude, longitude }) => ({ lat: latitude, lng: longitude });
+const toCoordinate = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
 const paint = (featureType, elementType, color) => ({ featureType, elementType, stylers: [{ color }] });
 
 const googleStyleOf = memoize((land) => [
@@ -34,36 +35,46 @@ const boundariesOf = memoize((outlines) =>
     .map((ring) => ring.map(([longitude, latitude]) => ({ latitude, longitude }))),
 );
 
+// Android reads a marker's zIndex only when it creates it.
+const mountKey = ({ key, layer }) => (Platform.OS === 'android' ? `${key}:${layer}` : key);
+
 // A marker is a snapshot of its view. Taking one on every frame is slow, so that is done only just after a change.
-function useJustChanged(look) {
+// Android takes none for `tracksViewChanges` alone, so it is told to: at once, and when the view has settled.
+function useSnapshots(look) {
+  const ref = useRef();
   const [settled, setSettled] = useState(null);
+  const tracksViewChanges = settled !== look;
   useEffect(() => {
     const timer = setTimeout(() => setSettled(look), REDRAW_MS);
     return () => clearTimeout(timer);
   }, [look]);
-  return settled !== look;
+  useEffect(() => void (Platform.OS === 'android' && ref.current.redraw()), [look, tracksViewChanges]);
+  return { ref, tracksViewChanges };
 }
 
 function Spot({ marker, land, onPress }) {
-  const { key, lat, lng, label, look, layer, face, nameBox, inert, onDrop } = marker;
+  const { key, label, look, layer, face, nameBox, onDrop } = marker;
+  const { width, height } = marker.frame ?? { width: TARGET, height: TARGET };
   // The snapshot is cut at the view's edges, so the view is as large as the face and its name.
   const above = nameBox?.side === 'above' ? NAME_ROOM : 0;
-  const frame = { width: nameBox ? NAME.width : TARGET, height: TARGET + (nameBox ? NAME_ROOM : 0) };
+  const frame = nameBox ? { width: NAME.width, height: height + NAME_ROOM } : { width, height };
   return (
     <Marker
+      {...useSnapshots([look, land.paper].join())}
       identifier={key}
-      coordinate={{ latitude: lat, longitude: lng }}
-      anchor={{ x: 0.5, y: (above + TARGET / 2) / frame.height }}
+      coordinate={toCoordinate(marker)}
+      anchor={{ x: 0.5, y: (above + height / 2) / frame.height }}
       zIndex={layer}
-      accessibilityLabel={label}
-      tracksViewChanges={useJustChanged([look, land.paper].join())}
+      title={label}
       draggable={Boolean(onDrop)}
       onDragEnd={({ nativeEvent }) => onDrop(toPosition(nativeEvent.coordinate))}
-      onPress={() => inert || onPress?.(marker)}
+      onPress={() => onPress(marker)}
     >
       <View collapsable={false} style={[frame, { alignItems: 'center', paddingTop: above }]}>
         {face}
       </View>
+      {/* Only `title` reaches Google's marker, and so a screen reader. This keeps it from showing in a bubble. */}
+      <Callout tooltip style={styles.noCallout} />
     </Marker>
   );
 }
@@ -76,6 +87,7 @@ export default function Surface({
   size,
   markers,
   outlines,
+  lines,
   onCameraChange,
   onPress,
   onMarkerPress,
@@ -86,11 +98,23 @@ export default function Surface({
   const [initialRegion] = useState(() => regionOf(camera, size));
   const [ready, setReady] = useState(false);
 
+  // Only a duration of 0 is no animation: iOS takes its own time over any other.
+  const moveTo = useCallback(
+    (to) => map.current.animateToRegion(regionOf(to, size), still ? 0 : MOVE_MS),
+    [size, still],
+  );
+
   useEffect(() => {
     if (!ready || destination === reached.current) return;
     reached.current = destination;
-    map.current.animateToRegion(regionOf(destination, size), still ? 1 : MOVE_MS);
-  }, [ready, destination, size, still]);
+    moveTo(destination);
+  }, [ready, destination, moveTo]);
+
+  function pressMarker(marker) {
+    // iOS ignores `moveOnMarkerPress` and starts to center the marker, which could put it under a card.
+    if (Platform.OS === 'ios') moveTo(camera);
+    if (!marker.inert) onMarkerPress?.(marker);
+  }
 
   return (
     <MapView
@@ -115,9 +139,20 @@ export default function Surface({
       {boundariesOf(outlines).map((coordinates, index) => (
         <Polyline key={index} coordinates={coordinates} strokeColor={land.boundary} strokeWidth={1} />
       ))}
+      {lines.map(({ key, positions, color, width }, index) => (
+        <Polyline
+          key={key}
+          coordinates={positions.map(toCoordinate)}
+          strokeColor={color}
+          strokeWidth={width}
+          zIndex={index + 1}
+        />
+      ))}
       {markers.map((marker) => (
-        <Spot key={marker.key} marker={marker} land={land} onPress={onMarkerPress} />
+        <Spot key={mountKey(marker)} marker={marker} land={land} onPress={pressMarker} />
       ))}
     </MapView>
   );
 }
+
+const styles = { noCallout: { width: 1, height: 1 } };

@@ -6,9 +6,14 @@ import { MIN_ZOOM, MAX_ZOOM } from '#core/explore/camera.js';
 import { TARGET } from '../../theme';
 import { useReducedMotion } from '../motion';
 import { Anchored } from './Anchored';
+import { Line } from './Line';
 import { ValleyBase } from './ValleyBase';
 
 const MOVE_SECONDS = 0.45;
+
+function placeOf({ frame: { width, height } = { width: TARGET, height: TARGET } }) {
+  return { position: 'absolute', left: -width / 2, top: -height / 2, width, height };
+}
 
 function MarkerButton({ map, marker, onPress, onHover }) {
   function press({ detail: clicks }) {
@@ -29,7 +34,7 @@ function MarkerButton({ map, marker, onPress, onHover }) {
       onFocus={reveal}
       onMouseEnter={() => onHover?.(marker)}
       onMouseLeave={() => onHover?.(null)}
-      style={styles.button}
+      style={{ ...placeOf(marker), ...styles.button }}
     >
       {marker.face}
     </button>
@@ -44,6 +49,7 @@ export default function Surface({
   size,
   markers,
   outlines,
+  lines,
   occupied = [],
   onCameraChange,
   onPress,
@@ -93,6 +99,7 @@ export default function Surface({
   return (
     <div ref={element} role="group" aria-label={label} style={{ ...styles.map, background: land.paper }}>
       {map && <ValleyBase {...{ map, land, outlines, camera, size, occupied }} />}
+      {map && lines.map(({ key, ...line }) => <Line key={key} map={map} {...line} />)}
       {map &&
         markers.map((marker) => (
           <Anchored
@@ -105,7 +112,7 @@ export default function Surface({
             onDrop={marker.onDrop}
           >
             {marker.inert ? (
-              <div role="img" aria-label={marker.label} style={styles.place}>
+              <div role={marker.label && 'img'} aria-label={marker.label} style={placeOf(marker)}>
                 {marker.face}
               </div>
             ) : (
@@ -117,10 +124,7 @@ export default function Surface({
   );
 }
 
-const place = { position: 'absolute', left: -TARGET / 2, top: -TARGET / 2, width: TARGET, height: TARGET };
-
 const styles = {
   map: { position: 'absolute', inset: 0, zIndex: 0, outlineOffset: -2 },
-  place,
-  button: { ...place, padding: 0, border: 0, borderRadius: '50%', background: 'none', cursor: 'pointer' },
+  button: { padding: 0, border: 0, borderRadius: TARGET / 2, background: 'none', cursor: 'pointer' },
 };

@@ -6,7 +6,7 @@ import { OriginBanner } from './OriginBanner';
 
 /** The most important notice for the map, if any. It leaves out what the list beside it already says. */
 export function MapNotice({ found, scene, alone, onChange, onShowAll, onChooseOrigin }) {
-  const { t } = useTranslation('explore');
+  const { t } = useTranslation('map');
   const { results, origin } = found;
   if (!results.length) return alone && <NoResults slim floating found={found} onChange={onChange} />;
   if (!results.some(viewTest(scene.camera, scene.size)))

@@ -18,9 +18,9 @@ import { SameSpotDialog } from './SameSpotDialog';
 import { useMarkers } from './useMarkers';
 
 function MapFailure({ resetErrorBoundary }) {
-  const { t } = useTranslation('explore');
+  const { t } = useTranslation('map');
   return (
-    <Placeholder icon="map-outline" title={t('map.failed')} message={t('map.useList')}>
+    <Placeholder icon="map-outline" title={t('failed')} message={t('useList')}>
       <Button variant="secondary" title={t('retry')} onPress={resetErrorBoundary} />
     </Placeholder>
   );
@@ -44,7 +44,7 @@ export function MapPane({
   onLocate,
   onChooseOrigin,
 }) {
-  const { t } = useTranslation('explore');
+  const { t } = useTranslation('map');
   const styles = useStyles();
   const outlines = useAppellations();
   const [sameSpot, setSameSpot] = useState(null);
@@ -70,7 +70,7 @@ export function MapPane({
         <ErrorBoundary FallbackComponent={MapFailure}>
           {view.measured && (
             <MapSurface
-              label={t('map.label')}
+              label={t('label')}
               {...{ camera, destination, size, markers, outlines, occupied }}
               onCameraChange={view.onCameraChange}
               onPress={() => press(null)}
@@ -90,16 +90,10 @@ export function MapPane({
                   floating
                   icon={found.origin.device ? 'navigate' : 'navigate-outline'}
                   size={20}
-                  label={t('map.locate')}
+                  label={t('locate')}
                   onPress={onLocate}
                 />
-                <IconButton
-                  floating
-                  icon="expand-outline"
-                  size={20}
-                  label={t('map.whole')}
-                  onPress={showAll}
-                />
+                <IconButton floating icon="expand-outline" size={20} label={t('whole')} onPress={showAll} />
                 <ZoomButtons
                   zoom={camera.zoom}
                   onZoom={(by) => flyTo({ ...camera, zoom: clampZoom(camera.zoom + by) })}

@@ -8,11 +8,11 @@ import { useStops } from '../../data/trip';
 
 /** What an origin is called in "from …". */
 export const originName = (t, source) =>
-  source === DEVICE || source === CENTER ? t(`explore:origin.name.${source}`) : source;
+  source === DEVICE || source === CENTER ? t(`map:origin.name.${source}`) : source;
 
 /** Says what the position is for before the system asks for it, and offers a stop of the trip or a town instead. */
 export function OriginDialog({ visible, origin, onClose, onChosen }) {
-  const { t } = useTranslation('explore');
+  const { t } = useTranslation('map');
   const catalog = useCatalog();
   const stops = [...useStops().keys()].flatMap((id) => catalog?.providerById.get(id) ?? []);
   const places = [
@@ -23,13 +23,15 @@ export function OriginDialog({ visible, origin, onClose, onChosen }) {
 
   async function locate() {
     onClose();
-    onChosen?.(await locateDevice());
+    const position = await locateDevice();
+    onChosen?.(position);
   }
 
   function choose(choice) {
     onClose();
-    chooseOrigin(choice);
-    onChosen?.(placeOf(choice, catalog));
+    chooseOrigin(choice, origin);
+    const place = placeOf(choice, catalog);
+    onChosen?.(place);
   }
 
   return (

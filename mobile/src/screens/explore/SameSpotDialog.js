@@ -4,9 +4,9 @@ import { Button, Dialog, Stack } from '../../components/ui';
 
 /** Lists the members of a cluster that no zoom can split. */
 export function SameSpotDialog({ wineries, matches, onChoose, onClose }) {
-  const { t } = useTranslation('explore');
+  const { t } = useTranslation('map');
   return (
-    <Dialog visible title={t('map.sameSpot', { count: wineries.length })} onClose={onClose}>
+    <Dialog visible title={t('sameSpot', { count: wineries.length })} onClose={onClose}>
       <Stack gap="sm">
         {wineries.map((winery) => (
           <WineryCard

@@ -32,7 +32,12 @@ function pinMarker(t, { winery, band, nameBox }, { lit, booked, chosen, savedIds
     side: nameBox?.side,
   };
   return {
-    label: spoken(winery.name, bandName(t, band), saved && t('filters.savedOnly'), booked && t('stop.pin')),
+    label: spoken(
+      winery.name,
+      bandName(t, band),
+      saved && t('explore:filters.savedOnly'),
+      booked && t('stop.pin'),
+    ),
     face: <PinFace {...look} />,
     look: JSON.stringify(look),
     chosen: look.chosen,
@@ -44,8 +49,8 @@ function clusterMarker(t, { members, band, counts }, { lit, booked }) {
   const town = members[members.length >> 1].town;
   return {
     label: spoken(
-      t(town ? 'map.clusterNear' : 'count', { count: look.count, town }),
-      band && t('map.clusterBest', { band: bandName(t, band) }),
+      t(town ? 'clusterNear' : 'explore:count', { count: look.count, town }),
+      band && t('clusterBest', { band: bandName(t, band) }),
       booked && t('stop.cluster'),
     ),
     face: <ClusterFace {...look} />,
@@ -72,7 +77,7 @@ function landmarks(t, { catalog, stops, origin: { device } }) {
     ...stays.map((stay) =>
       landmark(`stay:${stay.id}`, stay, t('stop.stay', { name: stay.name }), <StayFace />),
     ),
-    ...(device ? [landmark('here', device, t('map.here'), <HereFace />)] : []),
+    ...(device ? [landmark('here', device, t('here'), <HereFace />)] : []),
   ];
 }
 
@@ -82,7 +87,7 @@ export function useMarkers(
   { catalog, bandFor, savedIds, stops, origin },
   { chosen, lit, bottom },
 ) {
-  const { t } = useTranslation('explore');
+  const { t } = useTranslation('map');
   const level = levelOf(camera.zoom);
   const groups = useMemo(() => groupWineries(wineries, results, level), [wineries, results, level]);
   const controls = useMemo(() => controlBoxes(size, bottom), [size, bottom]);

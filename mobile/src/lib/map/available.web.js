@@ -1,0 +1,2 @@
+/** The web map needs no key. */
+export const isMapAvailable = () => true;
