@@ -7,6 +7,7 @@ import { Worker } from 'node:worker_threads';
 import { chunks } from '#core/collections.js';
 import { publicPart } from '#core/recommend/counting.js';
 import { learnLinks } from '#core/recommend/learn.js';
+import { compareText } from '#core/text.js';
 import { createVoteCache } from './voteCache.js';
 import { changesSince } from './changes.js';
 import { countAndRead } from './votes.js';
@@ -32,6 +33,9 @@ async function learn({ wineIds, votes }) {
     restUntil: isQuick ? 0 : ended + (ended - started) * REST_PER_WORK,
   };
 }
+
+// The same order on every server, and one that does not show which wine was rated last.
+const sortedById = (tallies) => new Map([...tallies].sort(([a], [b]) => compareText(a, b)));
 
 export async function openCrowd({ db }) {
   const voteCache = createVoteCache();
@@ -64,7 +68,7 @@ export async function openCrowd({ db }) {
 
   async function catchUp() {
     await rereadChanged();
-    if (stale.tallies) crowd.current = { ...crowd.current, tallies: new Map(tallies) };
+    if (stale.tallies) crowd.current = { ...crowd.current, tallies: sortedById(tallies) };
     stale.tallies = false;
     if (!stale.links || performance.now() < restUntil) return;
     const learned = await learn(voteCache.table());
