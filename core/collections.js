@@ -42,3 +42,9 @@ export function memoize(compute) {
     return result;
   };
 }
+
+/** Puts off a computation until its result is first asked for. */
+export function lazy(compute) {
+  let result;
+  return () => (result ??= compute());
+}

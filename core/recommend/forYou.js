@@ -55,18 +55,19 @@ function scoringFor(catalog, matcher, group) {
 
 /**
  * The wines not yet rated, and the wineries, that best suit a `matcher`'s person, or else the `group` whose
- * { forWine, forWinery } is given. Ties go to the higher `affinity`, then to the crowd's `tallies`, then by id.
+ * { forWine, forWinery } is given. No wine has a warning. Ties go to the higher `affinity`, then to the crowd's `tallies`, then by id.
  */
 export function forYou(catalog, { matcher, group, tallies = NO_TALLIES, affinity = NO_AFFINITY }) {
   const { wines, wineries } = crowdOrder(catalog)(tallies);
   const { wineScore, wineryScore } = scoringFor(catalog, matcher, group);
   const strengths = matcher.personalized && !group ? affinity : NO_AFFINITY;
   const strengthOf = ({ id }) => strengths.get(id) ?? 0;
+  const isWelcome = (wine) => !matcher.warningOf(wine) && !group?.forWine(wine)?.warning;
 
   function* unratedWines() {
     for (const tier of tiersOf(wines, wineScore))
       yield* tier
-        .filter(({ id }) => !matcher.starsByWine.has(id))
+        .filter((wine) => !matcher.starsByWine.has(wine.id) && isWelcome(wine))
         .sort((a, b) => strengthOf(b) - strengthOf(a));
   }
   return {

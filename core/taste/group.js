@@ -1,49 +1,57 @@
-// Matches for several palates at once. A group's score is the lowest of its members' scores.
-import { memoize } from '../collections.js';
+// What each taster would be poured, and how a group fares: as well as its least happy taster.
 import { isSameBottling } from '../wine/vintages.js';
-import { bandOf } from './bands.js';
+import { suits, worseBand } from './bands.js';
 import { POINTS_PER_SCORE } from './score.js';
 
 export const MAX_COMPANIONS = 7;
 
-// A tasting is more than one glass, so a winery loses a quarter of the step down
+// A tasting is more than one glass, so it loses a quarter of the step down
 // from someone's best wine to their next, counting that step as one at most.
 const NEXT_WINE_WEIGHT = 1 / 4;
+const OFF_STYLE_PENALTY = POINTS_PER_SCORE;
+const NOTHING_WELCOME_PENALTY = 2 * POINTS_PER_SCORE;
 
-const pointsOf = ({ score }) => Math.round(score * POINTS_PER_SCORE);
-
-function pourOf({ id, name, matcher }, wine) {
-  const score = matcher.wineScore(wine);
-  return score === null ? null : { id, name, wine, score, band: bandOf(score) };
-}
-
-/** What a taster would drink among these wines, and how they would score the visit; null if none has a score. */
-function visitOf(taster, wines) {
-  const scored = wines.map((wine) => pourOf(taster, wine)).filter(Boolean);
-  const welcome = scored.filter(({ wine }) => !taster.matcher.termsOf(wine).dislike);
-  const [pour, ...others] = (welcome.length ? welcome : scored).sort((a, b) => b.score - a.score);
-  if (!pour) return null;
-  const next = others.find(({ wine }) => !isSameBottling(wine, pour.wine));
-  const stepDown = Math.min(next ? pointsOf(pour) - pointsOf(next) : Infinity, POINTS_PER_SCORE);
-  return { pour, score: (pointsOf(pour) - stepDown * NEXT_WINE_WEIGHT) / POINTS_PER_SCORE };
-}
-
-function verdictOf(visits) {
-  if (visits.includes(null)) return null;
-  const { score, pour } = visits.reduce((worst, visit) => (visit.score < worst.score ? visit : worst));
-  return { score, band: bandOf(score), pours: visits.map((visit) => visit.pour), worstPour: pour };
-}
+const scoreOf = (points) => Math.max(points, 0) / POINTS_PER_SCORE;
+const bestFirst = (a, b) => suits(b) - suits(a) || b.points - a.points;
 
 /**
- * `tasters` is one or more { id, name, matcher }. A match is { score, band, pours, worstPour }, where `pours` holds
- * each taster's { id, name, wine, score, band } and `worstPour` is one of them; null if any taster has no score.
+ * One taster among some wines, as { id, name, score, band, pours, inStyle }; null if none has a score. `pours` are
+ * their best wine and any others that suit them, within their chosen styles if there are any, and never one with a
+ * warning. `band` is that of the best, and no better than fair outside their styles.
  */
-export function createGroupMatcher(catalog, tasters) {
-  const sipOf = (pour) => pour && { pour, score: pour.score };
+export function visitOf({ id, name, matcher }, wines) {
+  const scored = wines.map(matcher.bandedWine).filter(Boolean).sort(bestFirst);
+  if (!scored.length) return null;
+  const welcome = scored.filter(({ warning }) => !warning);
+  if (!welcome.length) {
+    const score = scoreOf(scored[0].points - NOTHING_WELCOME_PENALTY);
+    return { id, name, score, band: 'stretch', pours: [], inStyle: false };
+  }
+
+  const { styles } = matcher.profile;
+  const chosen = styles.length ? welcome.filter(({ wine }) => styles.includes(wine.style)) : welcome;
+  const inStyle = chosen.length > 0;
+  const [best, ...others] = inStyle ? chosen : welcome;
+  const next = others.find(({ wine }) => !isSameBottling(wine, best.wine));
+  const stepDown = next
+    ? Math.min(Math.max(best.points - next.points, 0), POINTS_PER_SCORE)
+    : POINTS_PER_SCORE;
   return {
-    wineMatch: memoize((wine) => verdictOf(tasters.map((taster) => sipOf(pourOf(taster, wine))))),
-    wineryMatch: memoize(({ id }) =>
-      verdictOf(tasters.map((taster) => visitOf(taster, catalog.winesOf(id)))),
-    ),
+    id,
+    name,
+    score: scoreOf(best.points - stepDown * NEXT_WINE_WEIGHT - (inStyle ? 0 : OFF_STYLE_PENALTY)),
+    band: inStyle ? best.band : worseBand(best.band, 'fair'),
+    pours: [best, ...others.filter(suits)],
+    inStyle,
+  };
+}
+
+/** The lowest score and the worst band among some tasters, as { score, band, tasters }; null if any is null. */
+export function leastHappy(tasters) {
+  if (!tasters.length || tasters.includes(null)) return null;
+  return {
+    score: Math.min(...tasters.map(({ score }) => score)),
+    band: tasters.map(({ band }) => band).reduce(worseBand),
+    tasters,
   };
 }

@@ -2,8 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { buildCatalog } from '../catalog/catalog.js';
-import { createGroupMatcher } from './group.js';
-import { createMatcher } from './matcher.js';
+import { createMatches } from './matches.js';
 import { byAttribute } from './palate.js';
 import { completeWine, findVarietal, VARIETALS } from './varietals.js';
 
@@ -12,7 +11,7 @@ const loverOf = (name, ratings = []) => {
   return { name, profile: { ...typical, styles: [style] }, ratings };
 };
 
-/** `cellars` gives each winery's varietals by its id. Gives each winery's match by its id. */
+/** `cellars` gives each winery's varietals by its id. Gives the match of each winery's one tasting. */
 function matchesOf(cellars, people) {
   const catalog = buildCatalog({
     providers: Object.keys(cellars).map((id) => ({ id, type: 'winery' })),
@@ -28,17 +27,14 @@ function matchesOf(cellars, people) {
         }),
       ),
     ),
-    offerings: [],
+    offerings: Object.keys(cellars).map((id) => ({ id, providerId: id, wineIds: [] })),
   });
-  const group = createGroupMatcher(
-    catalog,
-    people.map((person) => ({ name: person.name, matcher: createMatcher(catalog, person) })),
-  );
-  return Object.fromEntries(catalog.wineries.map((winery) => [winery.id, group.wineryMatch(winery)]));
+  const { forTasting } = createMatches(catalog, people);
+  return Object.fromEntries(catalog.offerings.map((offering) => [offering.id, forTasting(offering)]));
 }
 
 const COUPLE = [loverOf('Cabernet Sauvignon'), loverOf('Sauvignon Blanc')];
-const drinksOf = ({ pours }) => pours.map(({ wine }) => wine.name);
+const drinksOf = ({ tasters }) => tasters.map(({ pours }) => pours[0].wine.name);
 
 test('a red lover and a white lover get the winery that pours both', () => {
   const { both, reds, whites, compromise, empty } = matchesOf(
@@ -54,7 +50,10 @@ test('a red lover and a white lover get the winery that pours both', () => {
   assert.equal(both.score, 5.25);
   assert.deepEqual(drinksOf(both), ['Cabernet Sauvignon', 'Sauvignon Blanc']);
   for (const other of [reds, whites, compromise]) assert.ok(other.score < both.score - 1);
-  assert.equal(reds.worstPour.name, 'Sauvignon Blanc');
+  assert.deepEqual(
+    reds.tasters.map(({ inStyle }) => inStyle),
+    [true, false],
+  );
   assert.equal(empty, null);
 });
 

@@ -1,102 +1,143 @@
-// Scores one person's palate and ratings against a catalog.
-import { WINE_STYLES } from '../catalog/vocabulary.js';
-import { memoize, sum } from '../collections.js';
-import { fold } from '../text.js';
-import { bandOf, suits } from './bands.js';
-import { wineReason, wineryReason } from './reasons.js';
+// Scores one person's palate and ratings against a catalog, and bands each score among their others.
+import { lazy, memoize, sum } from '../collections.js';
+import { bandsAmong, betterBand, suits, WINE_SCALE, WINERY_SCALE, worseBand } from './bands.js';
+import { historyOf, isLiked, tasteOf } from './history.js';
+import { wineReasons, wineryReason } from './reasons.js';
 import {
   dislikePoints,
   fitOfLevels,
   isEmptyProfile,
-  levelsOf,
-  LIKED_STARS,
   POINTS_PER_SCORE,
   stylePoints,
   varietalPoints,
   wantedLevels,
 } from './score.js';
 
-/** What the formula reads of a wine. Folding a name costs more than scoring it, so it is done once. */
-export const tasteOf = memoize((wine) => ({
-  style: wine.style,
-  levels: levelsOf(wine),
-  varietal: fold(wine.varietal),
-}));
+export { tasteOf };
 
+/** `ratings` are { wineId, stars, wine? }, where `wine` stands in for one that the catalog lacks. */
 export function createMatcher(catalog, { profile, ratings = [] }) {
   const personalized = !isEmptyProfile(profile);
-  const wantedByStyle = new Map(
-    personalized ? WINE_STYLES.map((style) => [style, wantedLevels(profile, style)]) : [],
-  );
-  const starsByWine = new Map(ratings.map(({ wineId, stars }) => [wineId, stars]));
-  const likedByVarietal = new Map();
-  const likedOf = (varietal) => likedByVarietal.get(varietal) ?? 0;
-  for (const [wineId, stars] of starsByWine) {
-    const wine = catalog.wineById.get(wineId);
-    if (!wine || stars < LIKED_STARS) continue;
-    const { varietal } = tasteOf(wine);
-    likedByVarietal.set(varietal, likedOf(varietal) + 1);
-  }
+  const history = historyOf(catalog, { profile, ratings });
+  const { starsByWine, warningOf } = history;
+  const wantedFor = memoize((style) => wantedLevels(profile, style));
 
   /** The terms of a wine's score, in points; null when it has no score. */
   function termsOf(wine) {
     const taste = tasteOf(wine);
-    const fit = personalized ? fitOfLevels(wantedByStyle.get(taste.style), taste.levels) : null;
+    const fit = personalized ? fitOfLevels(wantedFor(taste.style), taste.levels) : null;
     if (fit === null) return null;
     return {
       fit,
       style: stylePoints(profile, taste),
-      varietal: varietalPoints(likedOf(taste.varietal)),
+      varietal: varietalPoints(history.likedCountOf(wine)),
       dislike: dislikePoints(starsByWine.get(wine.id)),
     };
   }
 
-  function pointsOf(wine) {
+  const scoredWine = memoize((wine) => {
     const terms = termsOf(wine);
-    return terms && terms.fit + terms.style + terms.varietal + terms.dislike;
+    if (!terms) return null;
+    const points = terms.fit + terms.style + terms.varietal + terms.dislike;
+    return { wine, points, score: points / POINTS_PER_SCORE, warning: warningOf(wine) };
+  });
+  const scoredAmong = (wines) => wines.map(scoredWine).filter(Boolean);
+
+  // What cannot be praised counts as last, and so leaves its place to something that can.
+  const wineScores = lazy(() =>
+    scoredAmong(catalog.wines).map(({ score, warning }) => (warning ? 0 : score)),
+  );
+  const wineBands = lazy(() => bandsAmong(wineScores(), WINE_SCALE));
+
+  function bandOfWine({ wine, score, warning }) {
+    if (warning) return 'stretch';
+    const band = wineBands()(score);
+    return isLiked({ stars: starsByWine.get(wine.id) }) ? betterBand(band, 'good') : band;
   }
 
-  function wineScore(wine) {
-    const points = pointsOf(wine);
-    return points === null ? null : points / POINTS_PER_SCORE;
-  }
+  /** A wine's { wine, points, score, band, warning }, without the cost of a reason. */
+  const bandedWine = memoize((wine) => {
+    const scored = scoredWine(wine);
+    if (!scored) return null;
+    const { points, score, warning } = scored;
+    return { wine, points, score, warning, band: bandOfWine(scored) };
+  });
 
-  const meanScore = (points) => (points.length ? sum(points) / (points.length * POINTS_PER_SCORE) : null);
-  const scoredPoints = (wines) => wines.map(pointsOf).filter((points) => points !== null);
+  /** Everything true that can be said for a wine's match, the most telling first. */
+  const reasonsFor = (wine) =>
+    wineReasons(bandedWine(wine), {
+      history,
+      wanted: wantedFor(wine.style),
+      preferredStyle: stylePoints(profile, wine) > 0,
+    });
 
   function wineMatch(wine) {
-    const score = wineScore(wine);
-    if (score === null) return null;
-    const taste = tasteOf(wine);
-    const reason = wineReason({
-      wine,
-      score,
-      wanted: wantedByStyle.get(taste.style),
-      levels: taste.levels,
-      preferredStyle: stylePoints(profile, taste) > 0,
-      likedOfVarietal: likedOf(taste.varietal),
-      stars: starsByWine.get(wine.id),
-    });
-    return { score, band: bandOf(score), reason };
+    if (!scoredWine(wine)) return null;
+    const { score, band, warning } = bandedWine(wine);
+    return { score, band, warning, reason: reasonsFor(wine)[0] };
   }
 
-  function wineryMatch(winery) {
-    const wines = catalog.winesOf(winery.id);
-    const points = scoredPoints(wines);
-    const score = meanScore(points);
+  /** How many of the catalog's scored wines come before this one, and how many share its score. */
+  function placeOf(wine) {
+    const { score } = scoredWine(wine);
+    const count = (test) => wineScores().filter(test).length;
+    return {
+      above: count((other) => other > score),
+      level: count((other) => other === score),
+      total: wineScores().length,
+    };
+  }
+
+  function wineryScore({ id }) {
+    const scored = scoredAmong(catalog.winesOf(id));
+    return scored.length
+      ? sum(scored.map(({ points }) => points)) / (scored.length * POINTS_PER_SCORE)
+      : null;
+  }
+
+  /** Whether most of a winery's wines are not for this person, or draw a caution. */
+  function isUnwelcome({ id }) {
+    const wines = catalog.winesOf(id);
+    return wines.filter(warningOf).length > wines.length / 2;
+  }
+
+  const scoredWinery = memoize((winery) => {
+    const score = wineryScore(winery);
     if (score === null) return null;
-    const suited = points.filter((each) => suits(each / POINTS_PER_SCORE)).length;
-    return { score, band: bandOf(score), reason: wineryReason({ suited, total: wines.length }) };
+    const wines = catalog.winesOf(winery.id);
+    const suited = wines.map(bandedWine).filter(suits).length;
+    return { score, suited, total: wines.length, praisable: suited > 0 && !isUnwelcome(winery) };
+  });
+
+  const wineryBands = lazy(() => {
+    const scored = catalog.wineries.map(scoredWinery).filter(Boolean);
+    return bandsAmong(
+      scored.map(({ score, praisable }) => (praisable ? score : 0)),
+      WINERY_SCALE,
+    );
+  });
+
+  function wineryMatch(winery) {
+    const scored = scoredWinery(winery);
+    if (!scored) return null;
+    const { score, suited, praisable } = scored;
+    const best = (praisable && 'top') || (suited ? 'fair' : 'stretch');
+    return { score, band: worseBand(wineryBands()(score), best), reason: wineryReason(scored) };
   }
 
   return {
     personalized,
     profile,
     starsByWine,
-    likedByVarietal,
+    likedCountOf: history.likedCountOf,
+    warningOf,
+    isUnwelcome,
     termsOf,
-    wineScore,
-    wineryScore: (winery) => meanScore(scoredPoints(catalog.winesOf(winery.id))),
+    wineScore: (wine) => scoredWine(wine)?.score ?? null,
+    wineryScore,
+    bandedWine,
+    placeOf,
+    reasonsFor,
     wineMatch,
     wineryMatch,
   };

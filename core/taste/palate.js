@@ -1,7 +1,7 @@
 // What can be said about one palate: its blank form, what its ratings show, and the wines that fit it.
 import { ATTRIBUTES, WINE_STYLES } from '../catalog/vocabulary.js';
-import { groupBy, sum } from '../collections.js';
-import { bandOf } from './bands.js';
+import { groupBy, memoize, sum } from '../collections.js';
+import { bandsAmong, WINE_SCALE } from './bands.js';
 import {
   fitPoints,
   isEmptyProfile,
@@ -19,7 +19,7 @@ const MAX_FAVORITES = 4;
 export const byAttribute = (valueOf) =>
   Object.fromEntries(ATTRIBUTES.map((attribute, index) => [attribute, valueOf(attribute, index)]));
 
-export const BLANK_PROFILE = { ...byAttribute(() => null), styles: [], byStyle: {} };
+export const BLANK_PROFILE = { ...byAttribute(() => null), styles: [], byStyle: {}, avoidedVarietals: [] };
 
 export const hasOwnSliders = (profile, style) => !isEmptyProfile(profile.byStyle?.[style]);
 
@@ -48,10 +48,17 @@ export function facetsOf(profile) {
 export const scoredBy = (profile, style, wines) =>
   wines.filter((wine) => (style ? wine.style === style : !hasOwnSliders(profile, wine.style)));
 
-/** Ratings as { wine, stars }, without those of wines that have left the catalog. */
+const standInFor = memoize(
+  ({ wineId, wine }) => wine && { ...byAttribute(() => null), estimated: [], ...wine, id: wineId },
+);
+
+/** Ratings as { wine, stars }. A rating's own `wine` stands in for a private or archived one. */
 export const ratedWinesOf = (catalog, ratings) =>
   ratings
-    .map(({ wineId, stars }) => ({ wine: catalog.wineById.get(wineId), stars }))
+    .map((rating) => ({
+      wine: catalog.wineById.get(rating.wineId) ?? standInFor(rating),
+      stars: rating.stars,
+    }))
     .filter(({ wine }) => wine);
 
 export const likedWines = (rated) =>
@@ -72,6 +79,7 @@ export function typicalLevels(wines) {
 /** The commonest varietals among these wines, each as { varietal, levels }. */
 export const favoritesOf = (wines) =>
   [...groupBy(wines, (wine) => wine.varietal)]
+    .filter(([varietal]) => varietal)
     .sort(([, a], [, b]) => b.length - a.length)
     .slice(0, MAX_FAVORITES)
     .map(([varietal, its]) => ({ varietal, levels: typicalLevels(its) }));
@@ -80,24 +88,36 @@ export const favoritesOf = (wines) =>
 function fitsOf(profile, wines) {
   return wines.flatMap((wine) => {
     const fit = fitPoints(profile, wine);
-    return fit === null ? [] : { wine, points: fit + stylePoints(profile, wine) };
+    return fit === null || profile.avoidedVarietals?.includes(wine.varietal)
+      ? []
+      : { wine, points: fit + stylePoints(profile, wine) };
   });
 }
 
 const bestOf = (fits) => fits.reduce((best, fit) => (fit.points > best.points ? fit : best));
-const matchOf = (points) => ({ score: points / POINTS_PER_SCORE, band: bandOf(points / POINTS_PER_SCORE) });
+
+/** A function from points to their { score, band } among these fits. */
+function matchesAmong(fits) {
+  const bandOf = bandsAmong(
+    fits.map(({ points }) => points / POINTS_PER_SCORE),
+    WINE_SCALE,
+  );
+  return (points) => ({ score: points / POINTS_PER_SCORE, band: bandOf(points / POINTS_PER_SCORE) });
+}
 
 /** The wine that fits a profile best, as { wine, match }; null when none has a score. */
 export function bestFit(profile, wines) {
   const fits = fitsOf(profile, wines);
   if (!fits.length) return null;
   const { wine, points } = bestOf(fits);
-  return { wine, match: matchOf(points) };
+  return { wine, match: matchesAmong(fits)(points) };
 }
 
 /** Varietals by the mean fit of their wines, best first, each as { wine, match } with its best wine. */
 export function bestVarietals(profile, wines) {
-  const kinds = groupBy(fitsOf(profile, wines), ({ wine }) => `${wine.style} ${wine.varietal}`);
+  const all = fitsOf(profile, wines);
+  const matchOf = matchesAmong(all);
+  const kinds = groupBy(all, ({ wine }) => `${wine.style} ${wine.varietal}`);
   return [...kinds.values()]
     .map((fits) => ({
       wine: bestOf(fits).wine,

@@ -1,8 +1,11 @@
-// The main reason for a match, as { key, values } for the app to put into words.
+// The reasons for a match, each as { key, values } for the app to put into words.
 import { ATTRIBUTES } from '../catalog/vocabulary.js';
+import { wineTitle } from '../catalog/catalog.js';
 import { suits } from './bands.js';
+import { isDisliked, isLiked, tasteOf } from './history.js';
 
 const MIDDLE = 3;
+const MAX_WINES_NAMED = 3;
 // Nearly every wine is dry, so sweetness is named only where nothing else stands out.
 const TELLING_FIRST = ['body', 'tannin', 'oak', 'acidity', 'sweetness'].map((name) =>
   ATTRIBUTES.indexOf(name),
@@ -20,30 +23,85 @@ function sharedTraits(wanted, levels) {
     .map((at) => TRAITS[at][levels[at] - 1]);
 }
 
-function widestGap(wanted, levels) {
+const reason = (key, values = {}) => ({ key: `match:reason.${key}`, values });
+
+/** Where a wine misses the palate, the widest gap first. */
+function gapReasons(wanted, levels) {
   const gap = (at) => (wanted[at] && levels[at] ? Math.abs(wanted[at] - levels[at]) : 0);
-  const at = TELLING_FIRST.reduce((widest, next) => (gap(next) > gap(widest) ? next : widest));
-  const side = levels[at] > wanted[at] ? 'more' : 'less';
-  return { key: `match:reason.${side}.${ATTRIBUTES[at]}`, values: {} };
+  return TELLING_FIRST.filter(gap)
+    .sort((a, b) => gap(b) - gap(a))
+    .map((at) => reason(`${levels[at] > wanted[at] ? 'more' : 'less'}.${ATTRIBUTES[at]}`));
 }
 
-/** Why a wine suits someone, or else what most keeps it from doing so. `stars` is their own rating of it. */
-export function wineReason({ wine, score, wanted, levels, preferredStyle, likedOfVarietal, stars }) {
-  if (stars) return { key: 'match:reason.rated', values: { count: stars } };
-  if (!suits(score)) return widestGap(wanted, levels);
-  if (likedOfVarietal)
-    return { key: 'match:reason.varietal', values: { count: likedOfVarietal, varietal: wine.varietal } };
+/** Every pair of shared traits, and then each alone. */
+function traitReasons(traits, kind) {
+  const pairs = traits.flatMap((second, index) =>
+    traits.slice(0, index).map((first) => ({ first, second, context: 'two' })),
+  );
+  return [...pairs, ...traits.map((first) => ({ first }))].map((values) =>
+    kind ? reason('style', { kind, ...values }) : reason('traits', values),
+  );
+}
 
-  const [first, second] = sharedTraits(wanted, levels);
-  if (!first) return widestGap(wanted, levels);
-  const context = second && 'two';
-  return preferredStyle
-    ? { key: 'match:reason.style', values: { kind: wine.style, first, second, context } }
-    : { key: 'match:reason.traits', values: { first, second, context } };
+/** Liked wines of this grape and style, unless as many of them were disliked. */
+function likedReasons(wine, history) {
+  const mostlyLiked = (rated) => {
+    const liked = rated.filter(isLiked);
+    return liked.length > rated.filter(isDisliked).length ? liked : [];
+  };
+  const { length: count } = mostlyLiked(history.ratedOfKind(wine));
+  const alike = mostlyLiked(history.ratedAlike(wine)).filter((rated) => rated.wine.producer);
+  return [
+    ...(count ? [reason('varietal', { count, varietal: wine.varietal })] : []),
+    ...alike
+      .sort((a, b) => b.stars - a.stars)
+      .slice(0, MAX_WINES_NAMED)
+      .map((rated) => reason('like', { producer: rated.wine.producer, wine: wineTitle(rated.wine) })),
+  ];
+}
+
+/** Why a wine suits someone, or else what keeps it from doing so: at least one reason, the most telling first. */
+export function wineReasons(banded, { history, wanted, preferredStyle }) {
+  const { wine, warning } = banded;
+  const stars = history.starsByWine.get(wine.id);
+  if (warning === 'avoided') return [reason('avoided', { varietal: wine.varietal })];
+  if (warning === 'caution')
+    return [reason('caution', { count: history.ratedAlike(wine).filter(isDisliked).length })];
+  if (stars) return [reason('rated', { count: stars })];
+
+  const { levels } = tasteOf(wine);
+  const gaps = gapReasons(wanted, levels);
+  if (!suits(banded)) return gaps.length ? gaps : [reason('outranked')];
+  const praise = [
+    ...likedReasons(wine, history),
+    ...traitReasons(sharedTraits(wanted, levels), preferredStyle && wine.style),
+  ];
+  return praise.length ? praise : gaps;
 }
 
 export function wineryReason({ suited, total }) {
-  if (!suited) return { key: 'match:reason.noneSuited', values: {} };
-  if (total === 1) return { key: 'match:reason.onlyWineSuits', values: {} };
-  return { key: 'match:reason.suited', values: { count: suited, total } };
+  if (!suited) return reason('noneSuited');
+  return total === 1 ? reason('onlyWineSuits') : reason('suited', { count: suited, total });
+}
+
+/** How many of a tasting's wines suit one person. */
+export function tastingReason({ wines, tasters: [{ pours, inStyle }] }, matcher) {
+  if (!pours.length) return reason('nothingWelcome');
+  if (!inStyle) return reason('offStyle');
+  return wineryReason({ suited: wines.map(matcher.bandedWine).filter(suits).length, total: wines.length });
+}
+
+/** How many of a group are suited. */
+export function groupReason(tasters) {
+  const count = tasters.filter(suits).length;
+  if (count === tasters.length) return reason(count > 1 ? 'suitsAll' : 'suitsParty');
+  return count ? reason('suitsSome', { count, total: tasters.length }) : reason('suitsNone');
+}
+
+/** One reason from each list: the first that the row has used least. */
+export function variedReasons(lists) {
+  const used = [];
+  const timesUsed = (each) => used.filter((other) => JSON.stringify(other) === JSON.stringify(each)).length;
+  for (const reasons of lists) used.push([...reasons].sort((a, b) => timesUsed(a) - timesUsed(b))[0]);
+  return used;
 }

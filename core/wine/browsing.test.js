@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { createMatches } from '../taste/matches.js';
+import { BLANK_PROFILE } from '../taste/palate.js';
 import { catalogOf, wineOf } from './test/catalogs.js';
-import { tastingsAt, inOrderOfScore, tastingsPouring } from './tastings.js';
+import { tastingsAt, inOrderOfMatch, tastingsPouring } from './tastings.js';
 import { journalOf, searchJournal } from './journal.js';
 import { similarWines } from './similar.js';
 import { vintagesOf } from './vintages.js';
@@ -41,7 +43,9 @@ test('a wine with no attributes is similar only to its own grape', () => {
 });
 
 test('the tasting that scores best leads, the cheaper on a tie, and none does if nothing suits', () => {
-  const wines = ['love', 'like', 'meh'].map((id) => wineOf(id, 'Merlot'));
+  const wines = Object.entries({ love: 5, like: 4, meh: 1 }).map(([id, oak]) =>
+    wineOf(id, 'Merlot', { oak, body: oak }),
+  );
   const offering = (id, price, ...wineIds) => ({ id, providerId: 'p', price, wineIds });
   const offerings = [
     offering('dear', 90, 'like', 'love'),
@@ -50,26 +54,21 @@ test('the tasting that scores best leads, the cheaper on a tie, and none does if
     offering('classic', 40, 'love', 'meh'),
   ];
   const catalog = catalogOf(wines, { offerings });
-  const listed = (scoreOf) =>
-    tastingsAt(catalog, { id: 'p' }, scoreOf).map(({ offering, suited, best }) => [
-      offering.id,
-      suited,
-      best,
-    ]);
+  const matchesOf = (levels) => createMatches(catalog, [{ profile: { ...BLANK_PROFILE, ...levels } }]);
+  const listed = (levels) =>
+    tastingsAt(catalog, { id: 'p' }, matchesOf(levels)).map(({ offering, best }) => [offering.id, best]);
 
-  assert.deepEqual(
-    listed(({ id }) => ({ love: 5.5, like: 4.4, meh: 3 })[id]),
-    [
-      ['reserve', 2, true],
-      ['walk', null, undefined],
-      ['classic', 1, undefined],
-      ['dear', 2, undefined],
-    ],
-  );
-  for (const score of [3, null]) assert.ok(listed(() => score).every(([, , best]) => !best));
+  assert.deepEqual(listed({ oak: 5, body: 5, sweetness: 1 }), [
+    ['reserve', true],
+    ['walk', false],
+    ['classic', false],
+    ['dear', false],
+  ]);
+  for (const levels of [{ sweetness: 5 }, {}]) assert.ok(listed(levels).every(([, best]) => !best));
   assert.deepEqual(idsOf(tastingsPouring(catalog, wines[0])), ['classic', 'reserve', 'dear']);
+  const matches = { love: null, like: { band: 'stretch', score: 5 }, meh: { band: 'fair', score: 4 } };
   assert.deepEqual(
-    inOrderOfScore(wines, ({ id }) => ({ love: null, like: 0, meh: 3 })[id]).map(({ wine }) => wine.id),
+    inOrderOfMatch(wines, ({ id }) => matches[id]).map(({ wine }) => wine.id),
     ['meh', 'like', 'love'],
   );
 });

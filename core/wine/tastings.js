@@ -1,9 +1,8 @@
 // The wines that tastings pour.
-import { groupBy, memoize, sum } from '../collections.js';
-import { suits } from '../taste/bands.js';
-import { POINTS_PER_SCORE } from '../taste/score.js';
+import { groupBy, memoize } from '../collections.js';
+import { byMatch, suits } from '../taste/bands.js';
 
-const cheapestFirst = (offerings) => [...offerings].sort((a, b) => a.price - b.price);
+export const cheapestFirst = (offerings) => [...offerings].sort((a, b) => a.price - b.price);
 
 const poursByWine = memoize((catalog) =>
   groupBy(
@@ -23,28 +22,35 @@ export const tastingsPouring = (catalog, wine) =>
 /** The wines that are still listed, in the order given. */
 export const winesWithIds = (catalog, ids) => ids.map((id) => catalog.wineById.get(id)).filter(Boolean);
 
-/** Wines as [{ wine, score }], best first; those with no score keep their order, last. */
-export const inOrderOfScore = (wines, scoreOf) =>
-  wines.map((wine) => ({ wine, score: scoreOf(wine) })).sort((a, b) => (b.score ?? -1) - (a.score ?? -1));
+/** Wines as [{ wine, match }], best first; those with no match keep their order, last. */
+export function inOrderOfMatch(wines, forWine) {
+  const entries = wines.map((wine) => ({ wine, match: forWine(wine) }));
+  return [
+    ...entries.filter(({ match }) => match).sort((a, b) => byMatch(a.match, b.match)),
+    ...entries.filter(({ match }) => !match),
+  ];
+}
 
-function tastingOf(catalog, offering, scoreOf) {
-  const wines = winesWithIds(catalog, offering.wineIds);
-  const scores = wines.map(scoreOf).filter((score) => score !== null);
-  // In whole points, so that tastings with equal scores tie and the price decides.
-  const points = scores.map((score) => Math.round(score * POINTS_PER_SCORE));
-  const meanPoints = points.length ? sum(points) / points.length : -1;
-  return { offering, wines, suited: scores.length ? scores.filter(suits).length : null, meanPoints };
+/** What an offering pours, as { wines, listed }. A tasting that lists none may pour any of its winery's. */
+export function winesPoured(catalog, { providerId, wineIds }) {
+  const wines = winesWithIds(catalog, wineIds);
+  return wines.length ? { wines, listed: true } : { wines: catalog.winesOf(providerId), listed: false };
 }
 
 /**
- * A winery's offerings as [{ offering, wines, suited, best }], cheapest first. The one whose wines score best
- * on average leads as `best`, provided that it pours something that suits and there is another to choose.
+ * A winery's offerings as [{ offering, wines, match, best }], cheapest first. The best match leads, and is called
+ * `best` if it pours something that suits somebody and there is another to choose.
  */
-export function tastingsAt(catalog, winery, scoreOf) {
-  const tastings = cheapestFirst(catalog.offeringsOf(winery.id)).map((offering) =>
-    tastingOf(catalog, offering, scoreOf),
-  );
-  const [best] = tastings.filter(({ suited }) => suited > 0).sort((a, b) => b.meanPoints - a.meanPoints);
-  if (!best || tastings.length === 1) return tastings;
-  return [{ ...best, best: true }, ...tastings.filter((tasting) => tasting !== best)];
+export function tastingsAt(catalog, winery, { forTasting, bestTasting }) {
+  const offerings = cheapestFirst(catalog.offeringsOf(winery.id));
+  const leader = bestTasting(offerings);
+  const leads = (offering) => offering === leader?.offering;
+  return offerings
+    .sort((a, b) => leads(b) - leads(a))
+    .map((offering) => ({
+      offering,
+      wines: winesWithIds(catalog, offering.wineIds),
+      match: forTasting(offering),
+      best: leads(offering) && offerings.length > 1 && leader.tasters.some(suits),
+    }));
 }

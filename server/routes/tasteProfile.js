@@ -16,7 +16,8 @@ export default [
   {
     method: 'put',
     path: '/taste-profile',
-    summary: 'Replace my taste profile; without byStyle, no style keeps sliders of its own',
+    summary:
+      'Replace my taste profile; without byStyle, no style keeps sliders of its own, and without avoidedVarietals those stay',
     access: 'user',
     body: tasteProfile,
     response: { profile },

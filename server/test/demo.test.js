@@ -6,7 +6,7 @@ import { buildCatalog } from '#core/catalog/catalog.js';
 import { ATTRIBUTES, PROVIDER_TYPES } from '#core/catalog/vocabulary.js';
 import { groupBy } from '#core/collections.js';
 import { offeringEdit, offeringFault, providerEdit, wineEdit } from '#core/schemas/catalog.js';
-import { bandOf, BANDS } from '#core/taste/bands.js';
+import { BANDS } from '#core/taste/bands.js';
 import { createMatcher } from '#core/taste/matcher.js';
 import { WATERS } from '#core/valley/terrain.js';
 import { datesFrom, DAY, HOUR, MINUTE } from '#core/valley/time.js';
@@ -83,14 +83,14 @@ test('very different palates each find wines and wineries of all four bands', ()
       ...Object.fromEntries(ATTRIBUTES.map((name, index) => [name, levels[index]])),
       styles: [style],
     };
-    const { wineScore, wineryScore } = createMatcher(catalog, { profile });
+    const { wineMatch, wineryMatch } = createMatcher(catalog, { profile });
     assert.equal(
-      distinct(catalog.wines, (wine) => bandOf(wineScore(wine))),
+      distinct(catalog.wines, (wine) => wineMatch(wine).band),
       BANDS.length,
       `wines for ${levels}`,
     );
     assert.equal(
-      distinct(catalog.wineries, (winery) => bandOf(wineryScore(winery))),
+      distinct(catalog.wineries, (winery) => wineryMatch(winery).band),
       BANDS.length,
       `wineries for ${levels}`,
     );

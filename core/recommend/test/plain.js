@@ -23,6 +23,21 @@ export function plainScore(profile, ratings, wine) {
   return score;
 }
 
+/** 'disliked', 'avoided', 'caution' or null. */
+export function plainWarning(profile, ratings, wine) {
+  const stars = ratings.find((rating) => rating.wine === wine)?.stars;
+  if (stars <= 2) return 'disliked';
+  if (profile.avoidedVarietals?.includes(wine.varietal)) return 'avoided';
+  const alike = ratings.filter(
+    ({ wine: other }) =>
+      other.varietal === wine.varietal &&
+      other.style === wine.style &&
+      ATTRIBUTES.every((name) => !other[name] || !wine[name] || Math.abs(other[name] - wine[name]) <= 1),
+  );
+  const disliked = alike.filter((rating) => rating.stars <= 2).length;
+  return !(stars >= 4) && disliked >= 3 && disliked / alike.length >= 0.75 ? 'caution' : null;
+}
+
 function plainWines(scored, ratings, { affinityOf, smoothedOf }) {
   const ranked = scored
     .filter(({ wine }) => !ratings.some((rating) => rating.wine === wine))
@@ -59,7 +74,11 @@ export function plainForYou(catalog, { profile, ratings }, tieBreaks = {}) {
   });
   const scored = [...scores].map(([wine, score]) => ({ id: wine.id, wine, score }));
   return {
-    wines: plainWines(scored, rated, { affinityOf, smoothedOf }),
+    wines: plainWines(
+      scored.filter(({ wine }) => !plainWarning(profile, rated, wine)),
+      rated,
+      { affinityOf, smoothedOf },
+    ),
     wineries: wineries
       .sort((a, b) => byScore(a, b) || smoothedOf(b.poured) - smoothedOf(a.poured) || byId(a, b))
       .slice(0, 10),

@@ -1,11 +1,20 @@
 import { BLANK_PROFILE } from '#core/taste/palate.js';
 import { isEmptyProfile } from '#core/taste/score.js';
+import { findVarietal } from '#core/taste/varietals.js';
 import { toIso } from '#core/valley/time.js';
 
-const fromRow = (row) => ({ ...row, styles: JSON.parse(row.styles), byStyle: JSON.parse(row.byStyle) });
+const fromRow = (row) => ({
+  ...row,
+  styles: JSON.parse(row.styles),
+  byStyle: JSON.parse(row.byStyle),
+  avoidedVarietals: JSON.parse(row.avoidedVarietals),
+});
 
-const toRow = ({ styles, byStyle, ...fields }) => ({
+const toRow = ({ styles, byStyle, avoidedVarietals, ...fields }) => ({
   ...fields,
+  avoidedVarietals: JSON.stringify([
+    ...new Set(avoidedVarietals.map((name) => findVarietal(name)?.name ?? name)),
+  ]),
   styles: JSON.stringify([...new Set(styles)]),
   byStyle: JSON.stringify(
     Object.fromEntries(Object.entries(byStyle).filter(([, own]) => !isEmptyProfile(own))),
@@ -37,8 +46,13 @@ const changeProfile = ({ db, now }, userId, change) =>
     return fromRow(row);
   });
 
+/** Replaces a profile. The grapes to avoid are no answer of the quiz, so they stay unless they are given. */
 export const saveProfile = (context, userId, profile) =>
-  changeProfile(context, userId, () => ({ ...BLANK_PROFILE, ...profile }));
+  changeProfile(context, userId, ({ avoidedVarietals }) => ({
+    ...BLANK_PROFILE,
+    avoidedVarietals,
+    ...profile,
+  }));
 
 /** Changes the given fields, and within `byStyle` the given styles. A style with no levels loses its own sliders. */
 export const editProfile = (context, userId, changes) =>

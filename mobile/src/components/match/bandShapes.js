@@ -5,3 +5,7 @@ export const BAND_SHAPES = {
   fair: 'M12 4a8 8 0 1 0 0 16 8 8 0 0 0 0-16Z',
   stretch: 'M12 4a8 8 0 1 0 0 16 8 8 0 0 0 0-16Zm0 3.5a4.5 4.5 0 1 1 0 9 4.5 4.5 0 0 1 0-9Z',
 };
+
+/** A ring with a bar across it, for a wine that a person's own word rules out. */
+export const WARNING_SHAPE =
+  'M12 2a10 10 0 1 0 0 20 10 10 0 0 0 0-20Zm0 3a7 7 0 1 1 0 14 7 7 0 0 1 0-14ZM6 16l2 2L18 8l-2-2Z';

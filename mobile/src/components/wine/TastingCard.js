@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { formatDuration, formatPrice, joinFacts } from '../../lib/format';
 import { SPACE, themedStyles, WINE_COLORS } from '../../theme';
+import { TastingMatch } from '../match/TastingMatch';
 import { Button, Card, FoldingRow, Icon, Row, Stack, Tag, Tap, Text } from '../ui';
 
 const MAX_GLASSES = 6;
 
-function Glasses({ wines, suited }) {
+function Glasses({ wines }) {
   const { t } = useTranslation('wine');
-  const total = wines.length;
   return (
     <Row wrap>
       <Row gap="none">
@@ -15,15 +15,15 @@ function Glasses({ wines, suited }) {
           <Icon key={wine.id} name="wine" size={16} color={WINE_COLORS[wine.style]} />
         ))}
       </Row>
-      <Text variant="caption" color={suited ? 'claretInk' : 'softInk'}>
-        {suited ? t('tasting.suited', { count: suited, total }) : t('tasting.wines', { count: total })}
+      <Text variant="caption" color="softInk">
+        {t('tasting.wines', { count: wines.length })}
       </Text>
     </Row>
   );
 }
 
 /** One of `tastingsAt`: an offering with what it pours, its price and its own Book button. */
-export function TastingCard({ offering, wines, suited, best, offline, onOpen, onBook }) {
+export function TastingCard({ offering, wines, match, best, offline, onOpen, onBook }) {
   const { t } = useTranslation('wine');
   const styles = useStyles();
   const { title, tastingType, durationMin, maxParty, description, exclusive, instantBook } = offering;
@@ -32,7 +32,9 @@ export function TastingCard({ offering, wines, suited, best, offline, onOpen, on
       <Tap pressedScale={0.985} onPress={onOpen} style={styles.summary}>
         {(best || exclusive) && (
           <Row wrap>
-            {best && <Tag tone="claret" icon="wine" title={t('tasting.best')} />}
+            {best && (
+              <Tag tone="claret" icon="wine" title={t(match.isGroup ? 'match:group.best' : 'tasting.best')} />
+            )}
             {exclusive && <Tag tone="amber" icon="sparkles" title={t('exclusive')} />}
           </Row>
         )}
@@ -54,7 +56,8 @@ export function TastingCard({ offering, wines, suited, best, offline, onOpen, on
             {description}
           </Text>
         )}
-        {wines.length > 0 && <Glasses wines={wines} suited={suited} />}
+        {wines.length > 0 && <Glasses wines={wines} />}
+        <TastingMatch match={match} />
       </Tap>
       <FoldingRow style={styles.foot}>
         <Stack grow gap="none">

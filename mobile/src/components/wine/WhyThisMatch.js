@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { sum } from '#core/collections.js';
-import { tasteOf } from '#core/taste/matcher.js';
 import { compareLevels, breakdownOf } from '#core/wine/breakdown.js';
 import { MatchLine } from '../match/MatchLine';
 import { Card, Section } from '../ui';
@@ -19,7 +18,7 @@ export function WhyThisMatch({ wine, matcher }) {
       attributes: t('breakdown.attributes', { count: gaps.length }),
     }),
     varietal: t('breakdown.varietalDetail', {
-      count: matcher.likedByVarietal.get(tasteOf(wine).varietal) ?? 0,
+      count: matcher.likedCountOf(wine),
     }),
   };
   const names = { style: t(`taste:plural.${wine.style}`), varietal: wine.varietal };

@@ -20,7 +20,7 @@ export function useForYou() {
 
   const catalog = catalogQuery.data;
   // The crowd's figures are optional, but are awaited once so that the cards do not reorder after they appear.
-  const knowsMe = !user || (profileQuery.data !== undefined && savedRatings.isFetched);
+  const knowsMe = profileQuery.data !== undefined && (!user || savedRatings.isFetched);
   const ready = Boolean(catalog) && knowsMe && talliesSettled && learnedSettled;
 
   const data = useMemo(() => {

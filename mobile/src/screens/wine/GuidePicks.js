@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { chooseWines } from '#core/guide/choose.js';
-import { bandOf } from '#core/taste/bands.js';
 import { Button, Notice, Placeholder, Stack } from '../../components/ui';
 import { GuidePick } from '../../components/wine/GuidePick';
 import { useMatches } from '../../data/matches';
@@ -13,7 +12,7 @@ export function GuidePicks({ catalog, answers, onTurn }) {
   const { t } = useTranslation('guide');
   const navigation = useNavigation();
   const ratings = useMyRatings();
-  const scoreOf = useMatches().mine.wineScore;
+  const { wineScore: scoreOf, bandedWine } = useMatches().mine;
   const choose = (passed) => ({ ...chooseWines(catalog, answers, { ratings, scoreOf, passed }), passed });
   const [{ picks, more, passed }, setChoice] = useState(() => choose([]));
   if (!picks.length) return <Placeholder icon="wine-outline" title={t('none')} message={t('noneHint')} />;
@@ -36,7 +35,7 @@ export function GuidePicks({ catalog, answers, onTurn }) {
             key={wine.id}
             pick={pick}
             purpose={purpose}
-            band={bandOf(scoreOf(wine))}
+            band={bandedWine(wine)?.band}
             place={place}
             onWine={() => navigation.push('Wine', { id: wine.id })}
             onPlace={() => navigation.push(tasting ? 'Offering' : 'Winery', { id: (tasting ?? place).id })}

@@ -59,9 +59,9 @@ export function WineHeading({ wine, winery, match, children }) {
         <CrowdFigure wine={wine} />
         {match && (
           <Figure
-            mark={<BandMark band={match.band} size={15} />}
+            mark={<BandMark band={match.band} warning={match.warning} size={15} />}
             color={colors.band[match.band]}
-            value={t(`band.${match.band}`)}
+            value={match.warning ? t(`match:warning.${match.warning}`) : t(`band.${match.band}`)}
             caption={t('wine.forYou')}
             worded
           />

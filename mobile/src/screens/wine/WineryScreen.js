@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { tastingsAt, inOrderOfScore } from '#core/wine/tastings.js';
+import { tastingsAt, inOrderOfMatch } from '#core/wine/tastings.js';
 import { WineCard } from '../../components/catalog/cards';
 import { GroupPours } from '../../components/taste/GroupPours';
 import { Button, MaxFontScale, Notice, Row, Screen, Section, Stack, Tag, Text } from '../../components/ui';
@@ -36,19 +36,22 @@ function About({ winery: { description, tastingTypes, isPartner } }) {
   );
 }
 
-function WineList({ ranked, matcher }) {
+function WineList({ ranked, matches: { personalized, isGroup } }) {
   const { t } = useTranslation('wine');
   const [whole, setWhole] = useState(false);
   if (!ranked.length) return null;
   const shown = whole ? ranked : ranked.slice(0, WINES_AT_FIRST);
   return (
-    <Section title={t('winery.wines')} subtitle={matcher.personalized && t('winery.winesInOrder')}>
-      {shown.map(({ wine }) => (
+    <Section
+      title={t('winery.wines')}
+      subtitle={personalized && t(isGroup ? 'match:group.winesInOrder' : 'winery.winesInOrder')}
+    >
+      {shown.map(({ wine, match }) => (
         <WineCard
           key={wine.id}
           wine={wine}
           caption={joinFacts(t(`style.${wine.style}`), wine.varietal)}
-          match={matcher.wineMatch(wine)}
+          match={match}
         />
       ))}
       {shown.length < ranked.length && (
@@ -83,11 +86,11 @@ function WineryPage({ winery, catalog }) {
   const { t } = useTranslation('wine');
   const navigation = useNavigation();
   const offline = useOffline();
-  const { mine, isGroup, forWinery } = useMatches();
+  const matches = useMatches();
   const wines = catalog.winesOf(winery.id);
-  const ranked = inOrderOfScore(wines, mine.wineScore);
-  const score = mine.wineryScore(winery);
-  const tastings = tastingsAt(catalog, winery, mine.wineScore);
+  const ranked = inOrderOfMatch(wines, matches.forWine);
+  const match = matches.forWinery(winery);
+  const tastings = tastingsAt(catalog, winery, matches);
   const open =
     (screen, { id }) =>
     () =>
@@ -101,8 +104,8 @@ function WineryPage({ winery, catalog }) {
       footer={first && <BookingBar offering={first} disabled={offline} onBook={open('Book', first)} />}
     >
       <WineryHeading winery={winery} wines={wines} offerings={catalog.offeringsOf(winery.id)} />
-      {isGroup && <GroupPours match={forWinery(winery)} />}
-      {score !== null && <WineryMatch score={score} ranked={ranked} />}
+      {match &&
+        (match.isGroup ? <GroupPours match={match} /> : <WineryMatch match={match} ranked={ranked} />)}
       <About winery={winery} />
       <Section title={t('winery.tastings')}>
         {tastings.map((tasting) => (
@@ -125,10 +128,10 @@ function WineryPage({ winery, catalog }) {
           />
         )}
       </Section>
-      {!mine.personalized && wines.length > 0 && (
+      {!matches.mine.personalized && wines.length > 0 && (
         <QuizInvitation title={t('winery.quiz')} caption={t('quizHint')} />
       )}
-      <WineList ranked={ranked} matcher={mine} />
+      <WineList ranked={ranked} matches={matches} />
       {winery.amenities.length > 0 && (
         <Section title={t('winery.amenities')}>
           <Amenities amenities={winery.amenities} />

@@ -1,0 +1,25 @@
+// A match in words.
+import i18next from 'i18next';
+import { findVarietal } from '#core/taste/varietals.js';
+import { joinWords } from '../../lib/words';
+
+const MAX_KINDS_NAMED = 2;
+
+const t = (key, values) => i18next.t(`match:${key}`, values);
+
+/** What a match or a taster is called: its warning, or else its band. */
+export const verdictName = ({ band, warning }) => t(warning ? `warning.${warning}` : `band.${band}`);
+
+/** My own `name` is null. */
+export const tasterName = ({ name }) => name ?? t('group.you');
+
+/** A wine's grape, with its style where the grape alone would mislead: "Pinot Noir rosé". */
+export const kindOf = ({ varietal, style }) =>
+  findVarietal(varietal)?.style === style ? varietal : t(`kind.${style}`, { varietal });
+
+/** What one taster would be poured at a tasting. */
+export function poursInWords({ pours, inStyle }) {
+  if (!pours.length) return t('group.noPours');
+  const kinds = [...new Set(pours.map(({ wine }) => kindOf(wine)))].slice(0, MAX_KINDS_NAMED);
+  return inStyle ? joinWords(kinds) : t('group.offStyle');
+}
