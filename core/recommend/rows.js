@@ -3,8 +3,8 @@ import { LIKED_STARS } from '../taste/score.js';
 import { ROW_LENGTH } from './forYou.js';
 import { enjoyed } from './learn.js';
 
-/** The server's second row, without entries that a later rating has made untrue. */
-export function currentAlsoLoved(catalog, entries, starsByWine) {
+/** The server's second row, without entries that a later rating or answer has made untrue. */
+export function currentAlsoLoved(catalog, entries, { starsByWine, warningOf }) {
   return entries
     .filter(({ id, becauseOf }) => !starsByWine.has(id) && enjoyed(starsByWine.get(becauseOf)))
     .map(({ id, becauseOf }) => ({
@@ -12,7 +12,7 @@ export function currentAlsoLoved(catalog, entries, starsByWine) {
       becauseOf: catalog.wineById.get(becauseOf),
       liked: starsByWine.get(becauseOf) >= LIKED_STARS,
     }))
-    .filter(({ wine, becauseOf }) => wine && becauseOf)
+    .filter(({ wine, becauseOf }) => wine && becauseOf && !warningOf(wine))
     .slice(0, ROW_LENGTH);
 }
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { ATTRIBUTES } from '#core/catalog/vocabulary.js';
 import { level, newCompanion, tasteProfile } from '#core/schemas/taste.js';
 import { BANDS } from '#core/taste/bands.js';
-import { wine } from './catalog.js';
+import { offering, provider, wine } from './catalog.js';
 import { count, flag, instant, named, text } from './common.js';
 
 export const profile = named('TasteProfile', { userId: text, ...tasteProfile.shape, updatedAt: instant });
@@ -25,8 +25,20 @@ const match = z.object({
     .describe("A key in the app's strings, and the values to fill it with"),
 });
 
+const scored = match.partial().shape;
+
+export const scoredWinery = provider.extend(scored);
+export const scoredOffering = offering.extend({
+  ...scored,
+  pours: z.array(text).optional().describe('Ids of the best wines for me that it pours, best first'),
+});
+
 export const scoredWine = wine.extend({
-  ...match.partial().shape,
+  ...scored,
+  warning: z
+    .enum(['disliked', 'avoided', 'caution'])
+    .nullish()
+    .describe('Why my own ratings or avoided grapes rule the wine out. Its band is then `stretch`'),
   averageStars: z.number().nullable().describe('Null under three raters'),
   ratingCount: count,
 });

@@ -1,21 +1,32 @@
 import { idParams } from '#core/schemas/common.js';
-import { offering, provider, wine } from '../responses/catalog.js';
+import { createMatches } from '#core/taste/matches.js';
+import { wine } from '../responses/catalog.js';
+import { scoredOffering, scoredWinery } from '../responses/taste.js';
 import { found } from '../lib/errors.js';
+import { readTaster } from '../lib/recommendations/taster.js';
+
+function withMatch(offering, match) {
+  if (!match) return offering;
+  const { score, band, reason, tasters } = match;
+  return { ...offering, score, band, reason, pours: tasters[0].pours.map((pour) => pour.wine.id) };
+}
 
 export default [
   {
     method: 'get',
     path: '/wineries/:id',
-    summary: 'A winery, with the wines that it pours and what it offers',
-    access: 'anyone',
+    summary: 'A winery, its wines and its tastings, with scores for a caller who has a taste profile',
+    access: 'optional',
     params: idParams,
-    response: { winery: provider, wines: wine.array(), offerings: offering.array() },
-    handle({ catalog: { current: catalog } }, { params: { id } }) {
+    response: { winery: scoredWinery, wines: wine.array(), offerings: scoredOffering.array() },
+    async handle({ db, catalog: { current: catalog } }, { user, params: { id } }) {
       const provider = catalog.providerById.get(id);
+      const winery = found(provider?.type === 'winery' ? provider : undefined, 'winery');
+      const { forWinery, forTasting } = createMatches(catalog, [await readTaster(db, user)]);
       return {
-        winery: found(provider?.type === 'winery' ? provider : undefined, 'winery'),
+        winery: { ...winery, ...forWinery(winery) },
         wines: catalog.winesOf(id),
-        offerings: catalog.offeringsOf(id),
+        offerings: catalog.offeringsOf(id).map((offering) => withMatch(offering, forTasting(offering))),
       };
     },
   },

@@ -62,7 +62,13 @@ test('an edit changes only its own fields, also when two arrive at once', async 
     person.patch('/taste-profile', { body: null }),
   ]);
   const { userId, updatedAt, ...profile } = await profileOf(person);
-  assert.deepEqual(profile, { ...OAKY, oak: 2, body: null, byStyle: { red: { tannin: 5 } } });
+  assert.deepEqual(profile, {
+    ...OAKY,
+    oak: 2,
+    body: null,
+    byStyle: { red: { tannin: 5 } },
+    avoidedVarietals: [],
+  });
 });
 
 test('a style’s own sliders change its scores until a profile without them is put', async () => {

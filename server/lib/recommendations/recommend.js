@@ -8,6 +8,8 @@ const KEPT_ALSO_LOVED = 2 * ROW_LENGTH;
 
 const NO_MATCH = { score: null, band: null, reason: null };
 
+const welcome = (leads, { warningOf }) => leads.filter(({ wine }) => !warningOf(wine));
+
 /** The contract's three rows for a taster, who is { profile, ratings }. */
 export function recommend(catalog, { links, tallies }, taster) {
   const matcher = createMatcher(catalog, taster);
@@ -27,7 +29,9 @@ export function recommend(catalog, { links, tallies }, taster) {
     personalized: matcher.personalized,
     wines: wines.map((wine) => wineEntry(wine)),
     wineries: wineries.map(wineryEntry),
-    alsoLoved: alsoLoved(leads, ROW_LENGTH).map(({ wine, becauseOf }) => wineEntry(wine, becauseOf.id)),
+    alsoLoved: alsoLoved(welcome(leads, matcher), ROW_LENGTH).map(({ wine, becauseOf }) =>
+      wineEntry(wine, becauseOf.id),
+    ),
   };
 }
 

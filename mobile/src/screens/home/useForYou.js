@@ -30,7 +30,7 @@ export function useForYou() {
     return {
       ...forYou(catalog, { matcher, group, tallies, affinity }),
       // The second row follows one person's ratings, so a group has none.
-      alsoLoved: group ? [] : currentAlsoLoved(catalog, alsoLoved, matcher.starsByWine),
+      alsoLoved: group ? [] : currentAlsoLoved(catalog, alsoLoved, matcher),
       matches,
       tallies,
     };
