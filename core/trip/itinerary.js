@@ -16,6 +16,9 @@ export function itemOfBooking(booking) {
     start: valleyTime(start),
     title: booking.title,
     place: booking.providerName,
+    providerId: booking.providerId,
+    lat: booking.lat,
+    lng: booking.lng,
     bookingId: booking.id,
     notes: booking.itineraryNotes,
     status: booking.status,
@@ -37,6 +40,9 @@ export function itemOfPlan({ id, userId, date, start, title, place, notes }) {
     start,
     title,
     place,
+    providerId: null,
+    lat: null,
+    lng: null,
     bookingId: null,
     notes,
     status: 'personal',
@@ -54,8 +60,11 @@ export const byStart = (a, b) => compareText(a.startsAt, b.startsAt) || compareT
 /** Whether an item is of today or later, or still running, as a stay may be. */
 export const isAhead = (item, now) => valleyDate(Date.parse(item.endsAt)) >= valleyDate(now);
 
-const laneOf = ({ kind }) => (RUNS_ALONGSIDE.includes(kind) ? kind : 'day');
-const busyFrom = (item) => item.meetsAt ?? item.startsAt;
+export const keepsBusy = ({ kind }) => !RUNS_ALONGSIDE.includes(kind);
+export const hasPosition = ({ lat }) => typeof lat === 'number';
+
+const laneOf = (item) => (keepsBusy(item) ? 'day' : item.kind);
+export const busyFrom = (item) => item.meetsAt ?? item.startsAt;
 const beginsDuring = (a, b) =>
   busyFrom(a) === busyFrom(b) || (busyFrom(a) > busyFrom(b) && busyFrom(a) < b.endsAt);
 

@@ -1,4 +1,5 @@
-// Where the valley's roads run, by their main bends. Good for a sketch map and a first pin, not for driving.
+// Where the valley's roads run, by their main bends. Good for a sketch map, a first pin and a rough
+// driving time, not for directions.
 import { shapes } from './points.js';
 
 const HIGHWAYS = {
@@ -161,6 +162,9 @@ const LOCAL = {
   'Dry Creek Road': `
     38.3200,-122.3300 38.3300,-122.3390 38.3430,-122.3480 38.3500,-122.3620 38.3620,-122.3800
     38.3760,-122.3980 38.3920,-122.4170 38.4060,-122.4330 38.4070,-122.4450 38.4110,-122.4600`,
+  'Browns Valley Road': `
+    38.3000,-122.3015 38.3020,-122.3160 38.3035,-122.3290 38.3060,-122.3400 38.3130,-122.3430
+    38.3195,-122.3440`,
   'Partrick Road': '38.3060,-122.3400 38.3070,-122.3560 38.3120,-122.3730',
   'Old Sonoma Road': `
     38.2880,-122.2990 38.2860,-122.3130 38.2810,-122.3220 38.2700,-122.3300 38.2610,-122.3370
