@@ -86,6 +86,8 @@ export function createMatches(catalog, people) {
       isGroup ? bestOf(visitsAt(winery)) : (alone?.wineryMatch(winery) ?? null),
     ),
     forTasting: (offering) => matchOfVisit(tastingVisit(offering)),
+    /** A tasting's score alone, which needs no other tasting to be scored. */
+    tastingScore: (offering) => tastingVisit(offering)?.score ?? null,
     /** The match of the best of some offerings that seat everyone, and of the cheaper among equals. */
     bestTasting: (offerings) => bestOf(cheapestFirst(offerings).filter(canShare).map(tastingVisit)),
   };
