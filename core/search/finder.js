@@ -13,7 +13,7 @@ export function createFinder(records, textsOf) {
     const words = matchWords(tree, text);
     const wordsFound = new Uint8Array(records.length);
     words.forEach(({ matches }, at) => {
-      for (const indexes of new Set(matches.flatMap(({ lists }) => lists)))
+      for (const { indexes } of matches)
         for (const index of indexes) if (wordsFound[index] === at) wordsFound[index] += 1;
     });
     return records.filter((_, index) => wordsFound[index] === words.length);

@@ -1,14 +1,18 @@
 // Ranks wines by the words read from a label, then lets its year choose among those that fit best.
-import { memoize, sum } from '../collections.js';
-import { buildLexicon, readLabel, shapeOf, MIN_WORD_LENGTH } from './labelWords.js';
-import { bestIndexes, invert, rarity, searchEntries, wordsOf } from './wordIndex.js';
+import { memoize } from '../collections.js';
+import { isLabelOf, isNameALine, wasNameRead } from './labelCheck.js';
+import { COMPANY_WORDS } from './labelPhrases.js';
+import { buildLexicon, MIN_WORD_LENGTH, readLabel, shapeOf } from './labelWords.js';
+import { bestIndexes, rarity, searchEntries } from './ranking.js';
+import { invert } from './words.js';
 
 export const LABEL_RESULTS = 8;
 
 // Partly read words add to a match, but cannot make one alone.
 const MIN_TRUST = 0.7;
 const RUNNER_UP_SHARE = 0.5;
-const PRODUCER_SHARE = 0.6;
+// Places and small print are on every label, so they only tell apart wines that are otherwise level.
+const COMMON_SHARE = 0.1;
 
 const NO_MATCH = { wines: [], sure: false, missingYear: null };
 
@@ -26,34 +30,42 @@ export const labelIndex = memoize((catalog) => {
       indexes: merged,
       weight: rarity(merged.length, entries.length),
       isNumber: /^\d+$/.test(word),
+      isCompanyWord: COMPANY_WORDS.has(word),
     });
   }
   const fullWeights = new Float64Array(entries.length);
   for (const { indexes, weight } of terms.values()) for (const index of indexes) fullWeights[index] += weight;
-  return { entries, fullWeights, lexicon: buildLexicon([...terms.values()]) };
+  const producers = new Set(entries.map(({ wine }) => wine.producer));
+  return { entries, fullWeights, lexicon: buildLexicon([...terms.values()], producers) };
 });
 
-/** Gives the entries that have a well-read word, and for every entry the weight of its words that were read. */
-function weighWines({ entries }, trust) {
-  const read = new Float64Array(entries.length);
-  const isFound = new Uint8Array(entries.length);
+/** The best reading of each term, of which one outside a place or small print beats any inside. */
+function bestReadings(readings) {
+  const ranked = readings
+    .map(({ term, trust, pieces }) => ({ term, trust, isCommon: pieces.every((piece) => piece.isCommon) }))
+    .sort((a, b) => b.isCommon - a.isCommon || a.trust - b.trust);
+  return new Map(ranked.map((reading) => [reading.term, reading])).values();
+}
+
+/**
+ * Gives the wines that have a well-read word, and for every wine the weight of its words that were read: in
+ * `common` those of places and small print, and in `read` the rest.
+ */
+function weighWines(wineCount, readings) {
+  const [read, common] = [new Float64Array(wineCount), new Float64Array(wineCount)];
+  const isFound = new Uint8Array(wineCount);
   const found = [];
-  for (const [{ indexes, weight, isNumber }, certainty] of trust) {
-    const standsAlone = certainty >= MIN_TRUST && !isNumber;
-    for (const index of indexes) {
-      read[index] += weight * certainty;
+  for (const { term, trust, isCommon } of bestReadings(readings)) {
+    const standsAlone = trust >= MIN_TRUST && !isCommon && !term.isNumber && !term.isCompanyWord;
+    const weights = isCommon ? common : read;
+    for (const index of term.indexes) {
+      weights[index] += term.weight * trust;
       if (!standsAlone || isFound[index]) continue;
       isFound[index] = 1;
       found.push(index);
     }
   }
-  return { found, read };
-}
-
-function wasProducerRead({ lexicon }, trust, { producer }) {
-  const terms = wordsOf(producer).flatMap((word) => lexicon.byShape.get(shapeOf(word)) ?? []);
-  const read = sum(terms.map((term) => term.weight * (trust.get(term) ?? 0)));
-  return read > PRODUCER_SHARE * sum(terms.map((term) => term.weight));
+  return { found, read, common };
 }
 
 /** One vintage of each wine: the label's, or else the newest. */
@@ -66,34 +78,43 @@ function oneOfEach(indexes, entries, isOfYear) {
   return [...chosen.values()];
 }
 
+/** Those that pass the test, or all if none does. */
+function prefer(indexes, test) {
+  const passing = indexes.filter(test);
+  return passing.length ? passing : indexes;
+}
+
 /**
- * Gives { wines, sure, missingYear }. `sure` says that the first wine's producer was read and that no other
- * wine fits as well. `missingYear` is the label's year when none of the best-fitting wines has it.
+ * Gives { wines, sure, missingYear }. `sure` says that the label has the first wine's producer and name, and that
+ * it fits no other wine as well. `missingYear` is the label's year when a sure match is not listed in it.
  */
 export function searchLabel(catalog, text, limit = LABEL_RESULTS) {
-  const built = labelIndex(catalog);
-  const { entries, fullWeights, lexicon } = built;
-  const { trust, years } = readLabel(lexicon, text);
-  const { found, read } = weighWines(built, trust);
+  const { entries, fullWeights, lexicon } = labelIndex(catalog);
+  const label = readLabel(lexicon, text);
+  const { found, read, common } = weighWines(entries.length, label.readings);
   if (!found.length) return NO_MATCH;
 
   // A wine whose every word was read beats one that also has words which the label lacks.
-  const scoreOf = (index) => read[index] * (1 + read[index] / fullWeights[index]);
-  const isOfYear = (index) => years.includes(entries[index].wine.vintage);
+  const scoreOf = (index) =>
+    read[index] * (1 + (read[index] + common[index]) / fullWeights[index]) + common[index] * COMMON_SHARE;
+  const wineAt = (index) => entries[index].wine;
+  const isOfYear = (index) => label.years.includes(wineAt(index).vintage);
   const [first] = bestIndexes(found, scoreOf, 1);
   const minScore = scoreOf(first) * RUNNER_UP_SHARE;
   const close = found.filter((index) => scoreOf(index) >= minScore);
-  const fitBest = close.filter((index) => read[index] === read[first]);
-  const ofYear = fitBest.filter(isOfYear);
-  const leaders = bestIndexes(ofYear.length ? ofYear : fitBest, scoreOf, limit);
-  const others = close.filter((index) => read[index] !== read[first]);
-  const runnersUp = bestIndexes(oneOfEach(others, entries, isOfYear), scoreOf, limit);
+  const level = close.filter((index) => read[index] === read[first]);
+  const named = prefer(level, (index) => wasNameRead(label, wineAt(index)));
+  const rivals = bestIndexes(prefer(named, isOfYear), scoreOf, LABEL_RESULTS);
+  const [best] = prefer(rivals, (index) => isNameALine(label, wineAt(index)));
 
-  const { wine, bottling } = entries[leaders[0]];
+  const isBest = (index) => entries[index].bottling === entries[best].bottling;
+  const vintages = bestIndexes(prefer(named.filter(isBest), isOfYear), scoreOf, limit);
+  const others = close.filter((index) => !isBest(index));
+  const runnersUp = bestIndexes(oneOfEach(others, entries, isOfYear), scoreOf, limit);
+  const sure = rivals.every(isBest) && isLabelOf(label, wineAt(best));
   return {
-    wines: [...leaders, ...runnersUp].slice(0, limit).map((index) => entries[index].wine),
-    sure:
-      leaders.every((index) => entries[index].bottling === bottling) && wasProducerRead(built, trust, wine),
-    missingYear: years.length && !ofYear.length ? Math.max(...years) : null,
+    wines: [...vintages, ...runnersUp].slice(0, limit).map(wineAt),
+    sure,
+    missingYear: sure && label.years.length && !isOfYear(best) ? Math.max(...label.years) : null,
   };
 }

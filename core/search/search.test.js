@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { searchLabel } from './label.js';
 import { legibleText } from './labelWords.js';
 import { searchTyped } from './typed.js';
-import { bestIndexes } from './wordIndex.js';
+import { bestIndexes } from './ranking.js';
 
 const ROWS = [
   ['ridge-18', 'Ridge', 'Cabernet', 2018],

@@ -48,35 +48,47 @@ function synonymsOf(text) {
   return varietal ? [varietal.name, ...varietal.aliases] : (STYLE_SYNONYMS.get(text) ?? []);
 }
 
-/** Each word of a text and of its synonyms, alone and run together with the words after it. */
-const termsOf = memoize((text) => {
-  const terms = new Set();
-  for (const words of [text, ...synonymsOf(text)].flatMap(spellingsOf))
-    words.forEach((word, at) => terms.add(word).add(words.slice(at, at + MAX_JOINED_WORDS).join('')));
-  return [...terms];
-});
+/**
+ * Each word of a text and of its synonyms, alone and run together with the words after it, as [term, minTyped].
+ * Words run together add nothing until more than the first has been typed.
+ */
+const termsOf = memoize((text) =>
+  [text, ...synonymsOf(text)].flatMap(spellingsOf).flatMap((words) =>
+    words.flatMap((word, at) => [
+      [word, 1],
+      [words.slice(at, at + MAX_JOINED_WORDS).join(''), word.length + 1],
+    ]),
+  ),
+);
 
-/** A tree from each term to the lists of indexes of the records that have it. */
+/** A tree of the terms in each record's list of texts. */
 export function indexWords(textLists) {
-  // Thousands of records share a town or a grape, so they share one list too.
-  const byText = invert(textLists);
-  const tree = new SearchableMap();
-  for (const [text, indexes] of byText)
-    for (const term of termsOf(text)) tree.fetch(term, () => []).push(indexes);
-  return tree;
+  const terms = new Map();
+  // Thousands of records share a town or a grape, so each text is taken apart once.
+  for (const [text, indexes] of invert(textLists)) {
+    for (const [term, minTyped] of termsOf(text)) {
+      if (!terms.has(term)) terms.set(term, { minTyped, lists: new Set() });
+      const entry = terms.get(term);
+      entry.minTyped = Math.min(entry.minTyped, minTyped);
+      entry.lists.add(indexes);
+    }
+  }
+  return SearchableMap.from(terms);
 }
+
+const indexesOf = memoize(({ lists }) => [].concat(...lists));
 
 /** From each record's keys to each key's records, by their indexes. Blank keys are left out. */
 export function invert(keyLists) {
-  const indexesOf = new Map();
+  const byKey = new Map();
   keyLists.forEach((keys, index) => {
     for (const key of keys) {
-      const indexes = indexesOf.get(key);
-      if (!indexes) key && indexesOf.set(key, [index]);
-      else if (indexes[indexes.length - 1] !== index) indexes.push(index);
+      const indexes = byKey.get(key);
+      if (key && !indexes) byKey.set(key, [index]);
+      else if (key && indexes[indexes.length - 1] !== index) indexes.push(index);
     }
   });
-  return indexesOf;
+  return byKey;
 }
 
 const swapsOf = (word) =>
@@ -85,20 +97,22 @@ const swapsOf = (word) =>
     (_, index) => word.slice(0, index) + word[index + 1] + word[index] + word.slice(index + 2),
   );
 
-const startingWith = (tree, prefix) =>
-  [...tree.atPrefix(prefix)].map(([term, lists]) => ({ term, lists, fit: prefix.length / term.length }));
+const termsAt = (tree, prefix, length = prefix.length) =>
+  [...tree.atPrefix(prefix)]
+    .filter(([, { minTyped }]) => length >= minTyped)
+    .map(([term, entry]) => ({ term, entry, fit: length / term.length }));
 
 function typosOf(tree, typed) {
   const edits = typed.length >= MIN_DOUBLE_TYPO_LENGTH ? 2 : 1;
-  const whole = [...tree.fuzzyGet(typed, edits).values()].map(([lists, apart]) => ({
-    lists,
+  const whole = [...tree.fuzzyGet(typed, edits).values()].map(([entry, apart]) => ({
+    entry,
     fit: 1 / apart,
   }));
-  const swapped = swapsOf(typed).flatMap((swap) => startingWith(tree, swap));
-  const unfinished = startingWith(tree, typed.slice(0, 2))
-    .filter(({ term }) => distance(typed, term.slice(0, typed.length)) === 1)
-    .map(({ term, lists }) => ({ lists, fit: typed.length / term.length }));
-  return [...whole, ...swapped, ...unfinished].map(({ lists, fit }) => ({ lists, fit: fit * TYPO_FIT }));
+  const swapped = swapsOf(typed).flatMap((swap) => termsAt(tree, swap));
+  const unfinished = termsAt(tree, typed.slice(0, 2), typed.length).filter(
+    ({ term }) => distance(typed, term.slice(0, typed.length)) === 1,
+  );
+  return [...whole, ...swapped, ...unfinished].map(({ entry, fit }) => ({ entry, fit: fit * TYPO_FIT }));
 }
 
 /** A grape's name is kept as one word, so that Cabernet Sauvignon and Chenin Blanc are not "sauvignon blanc". */
@@ -113,15 +127,16 @@ function typedWordsOf(text) {
 }
 
 /**
- * Gives { word, matches } for each typed word. A match is { lists, fit }: lists of the indexes of records, and
- * how well their term fits the word, up to 1.
+ * Gives { word, matches } for each typed word. A match is { indexes, fit }: some records, and how well their term
+ * fits the word, up to 1. The best fit comes first.
  */
 export function matchWords(tree, text) {
   return typedWordsOf(text).map((word, at, words) => {
     // "jack" finds PlumpJack after "plump".
     const prefixes = words.slice(0, at + 1).map((_, first) => words.slice(first, at + 1).join(''));
-    const matches = prefixes.flatMap((prefix) => startingWith(tree, prefix));
-    const mayBeTypo = !matches.length && word.length >= MIN_TYPO_LENGTH && !/\d/.test(word);
-    return { word, matches: mayBeTypo ? typosOf(tree, word) : matches };
+    const begun = prefixes.flatMap((prefix) => termsAt(tree, prefix));
+    const mayBeTypo = !begun.length && word.length >= MIN_TYPO_LENGTH && !/\d/.test(word);
+    const terms = (mayBeTypo ? typosOf(tree, word) : begun).sort((a, b) => b.fit - a.fit);
+    return { word, matches: terms.map(({ entry, fit }) => ({ indexes: indexesOf(entry), fit })) };
   });
 }

@@ -1,12 +1,8 @@
-// What typed search and label search share: the wines in one order, and where each word occurs among them.
+// What typed search and label search share: the wines in one order, and how to pick the best of them.
 import { memoize } from '../collections.js';
-import { compareText, fold } from '../text.js';
+import { compareText } from '../text.js';
 import { bottlingOf } from '../wine/vintages.js';
-
-export const wordsOf = (text) => fold(text).split(' ').filter(Boolean);
-
-export const joinSpacedLetters = (text) =>
-  text.replace(/(?<!\S)\S( \S(?!\S)){2,}/g, (letters) => letters.replaceAll(' ', ''));
+import { wordsOf } from './words.js';
 
 export const isYear = (word) => /^(18|19|20)\d\d$/.test(word);
 
@@ -27,19 +23,6 @@ export const searchEntries = memoize(({ wines }) => {
     }))
     .sort((a, b) => compareText(a.bottling, b.bottling) || b.wine.vintage - a.wine.vintage);
 });
-
-/** From each entry's words to each word's entries, by their indexes. */
-export function invert(wordLists) {
-  const indexesOf = new Map();
-  wordLists.forEach((words, index) => {
-    for (const word of words) {
-      const indexes = indexesOf.get(word);
-      if (!indexes) indexesOf.set(word, [index]);
-      else if (indexes.at(-1) !== index) indexes.push(index);
-    }
-  });
-  return indexesOf;
-}
 
 /** The best `limit` indexes, without sorting the rest: "cab" matches a third of the valley. */
 export function bestIndexes(indexes, scoreOf, limit) {
