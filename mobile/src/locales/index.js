@@ -12,6 +12,7 @@ import guide from './en/guide.json';
 import home from './en/home.json';
 import map from './en/map.json';
 import match from './en/match.json';
+import ratings from './en/ratings.json';
 import search from './en/search.json';
 import taste from './en/taste.json';
 import trip from './en/trip.json';
@@ -29,6 +30,7 @@ const en = {
   home,
   map,
   match,
+  ratings,
   search,
   taste,
   trip,

@@ -9,6 +9,7 @@ import catalogConsole from '../screens/console/routes';
 import concierge from '../screens/concierge/routes';
 import explore from '../screens/explore/routes';
 import home from '../screens/home/routes';
+import ratings from '../screens/ratings/routes';
 import search from '../screens/search/routes';
 import taste from '../screens/taste/routes';
 import trip from '../screens/trip/routes';
@@ -22,6 +23,7 @@ export const ROUTES = [
   account,
   taste,
   wine,
+  ratings,
   booking,
   concierge,
   catalogConsole,

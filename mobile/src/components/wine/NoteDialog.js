@@ -5,7 +5,7 @@ import { Button, Dialog, Field, FoldingRow } from '../ui';
 
 /** Edits a rating's note. Only Cancel throws typing away: Back and Escape save it. */
 export function NoteDialog({ title, note, onSave, onClose }) {
-  const { t } = useTranslation('wine');
+  const { t } = useTranslation('ratings');
   const [typed, setTyped] = useState(note);
   const checked = ratingEdit.shape.note.safeParse(typed);
   const counts = { length: typed.trim().length, max: MAX_NOTE_LENGTH };

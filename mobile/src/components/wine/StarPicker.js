@@ -5,7 +5,7 @@ import { STAR_COUNTS } from './Stars';
 
 /** Five stars to tap. `value` is the rating so far, if any. */
 export function StarPicker({ label, value = 0, size = 26, onChange }) {
-  const { t } = useTranslation('wine');
+  const { t } = useTranslation('ratings');
   const [pointedAt, setPointedAt] = useState(null);
   return (
     <Row gap="none" role="radiogroup" aria-label={label}>

@@ -10,7 +10,7 @@ function iconOf(fill) {
 
 /** Stars to read. `value` may be an average, and is drawn to the nearest half. */
 export function Stars({ value, size = 14 }) {
-  const { t } = useTranslation('wine');
+  const { t } = useTranslation('ratings');
   return (
     <Row role="img" accessible aria-label={t('stars.outOfFive', { value })} style={styles.stars}>
       {STAR_COUNTS.map((star) => (

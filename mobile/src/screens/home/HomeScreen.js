@@ -14,7 +14,7 @@ import { useUser } from '../../stores/session';
 import { OpenToday } from '../explore/OpenToday';
 import { PartySwitch } from '../taste/PartySwitch';
 import { SuggestionCard } from '../taste/SuggestionCard';
-import { RatePrompt } from '../trip/RatePrompt';
+import { RatePrompt } from '../ratings/RatePrompt';
 import { Exclusive } from './Exclusive';
 import { Favorites } from './Favorites';
 import { ForYou } from './ForYou';

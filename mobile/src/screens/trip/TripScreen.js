@@ -17,7 +17,7 @@ import { GUTTER, SPACE } from '../../theme';
 import { UnsettledPayments } from '../booking/UnsettledPayments';
 import { ChatButton } from '../concierge/ChatButton';
 import { awaitsCheckIn, FlightLink } from './FlightLink';
-import { RatePrompt } from './RatePrompt';
+import { RatePrompt } from '../ratings/RatePrompt';
 import { useRefreshOnFocus } from '../../data/focus';
 
 const KINDS_TO_ADD = ['winery', 'lodging', 'dining', 'balloon', 'transport', 'other'];

@@ -14,9 +14,9 @@ import { LevelTracks } from '../../components/wine/LevelTracks';
 import { WhyThisMatch } from '../../components/wine/WhyThisMatch';
 import { useMatches } from '../../data/matches';
 import { CatalogRecord } from './CatalogRecord';
-import { MyRating } from './MyRating';
+import { MyRating } from '../ratings/MyRating';
 import { QuizInvitation } from './QuizInvitation';
-import { RefusedRatings } from './RefusedRatings';
+import { RefusedRatings } from '../ratings/RefusedRatings';
 import { WineHeading } from './WineHeading';
 
 function Vintages({ wine, catalog }) {

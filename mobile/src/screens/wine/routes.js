@@ -1,5 +1,4 @@
 import { GuideScreen } from './GuideScreen';
-import { RateTastingScreen } from './RateTastingScreen';
 import { WineryScreen } from './WineryScreen';
 import { WineScreen } from './WineScreen';
 
@@ -7,18 +6,4 @@ export default [
   { name: 'Wine', path: 'wines/:id', title: 'wine:titles.wine', screen: WineScreen },
   { name: 'Winery', path: 'wineries/:id', title: 'wine:titles.winery', screen: WineryScreen },
   { name: 'Guide', path: 'help-me-choose', title: 'wine:titles.guide', screen: GuideScreen, modal: true },
-  {
-    name: 'MyRatings',
-    path: 'ratings',
-    title: 'wine:titles.myRatings',
-    load: () => import('./MyRatingsScreen'),
-    access: 'user',
-  },
-  {
-    name: 'RateTasting',
-    path: 'offerings/:id/rate',
-    title: 'wine:titles.rateTasting',
-    screen: RateTastingScreen,
-    access: 'user',
-  },
 ];

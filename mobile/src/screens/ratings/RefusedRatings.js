@@ -8,7 +8,7 @@ import { rate } from './ratingActions';
 
 /** Each edit that the server refused, with its stars and note, until it is sent again or discarded. */
 export function RefusedRatings({ wineIds }) {
-  const { t } = useTranslation('wine');
+  const { t } = useTranslation('ratings');
   const catalog = useCatalog();
   const refused = useRefusedRatings().filter(({ wineId }) => !wineIds || wineIds.includes(wineId));
   return refused.map((edit) => {

@@ -25,7 +25,7 @@ import { RefusedRatings } from './RefusedRatings';
 const NO_POSITION_KEEPING = { disabled: true };
 
 function Journal({ catalog, ratings }) {
-  const { t } = useTranslation('wine');
+  const { t } = useTranslation('ratings');
   const [typed, setTyped] = useState('');
   const [order, setOrder] = useState('latest');
   const paddingBottom = useBottomClearance();
@@ -90,7 +90,7 @@ function Journal({ catalog, ratings }) {
 }
 
 export default function MyRatingsScreen({ navigation }) {
-  const { t } = useTranslation('wine');
+  const { t } = useTranslation('ratings');
   const catalogQuery = useCatalogQuery();
   const saved = useSavedRatings();
   const ratings = useMyRatings();

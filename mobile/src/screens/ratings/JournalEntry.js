@@ -11,7 +11,7 @@ const WITH_YEAR = { month: 'short', day: 'numeric', year: 'numeric' };
 
 /** One of my ratings. A delisted wine has no page to change it on, so its note is shown whole and it is deleted here. */
 export function JournalEntry({ wine, rating }) {
-  const { t } = useTranslation('wine');
+  const { t } = useTranslation('ratings');
   const details = (
     <>
       <Row wrap>

@@ -16,7 +16,7 @@ import { RefusedRatings } from './RefusedRatings';
 import { WaitingTag } from './WaitingTag';
 
 function Pour({ wine, rating }) {
-  const { t } = useTranslation('wine');
+  const { t } = useTranslation('ratings');
   const styles = useStyles();
   const navigation = useNavigation();
   const [noting, setNoting] = useState(null);
@@ -81,7 +81,7 @@ function Pour({ wine, rating }) {
 
 /** Rates a tasting's wines with one tap each, for someone who is signed in. Nothing if none of them is listed. */
 export function RateWinesCard({ wineIds }) {
-  const { t } = useTranslation('wine');
+  const { t } = useTranslation('ratings');
   const styles = useStyles();
   const catalog = useCatalog();
   const ratings = useMyRatings();

@@ -4,7 +4,7 @@ import { wineTitle } from '#core/catalog/catalog.js';
 import { Button, Card, Row, Stack, Text } from '../../components/ui';
 import { NoteDialog } from '../../components/wine/NoteDialog';
 import { StarPicker } from '../../components/wine/StarPicker';
-import { useMyRatings } from '../../data/ratings';
+import { useMyRatings, useSavedRatings } from '../../data/ratings';
 import { useUser } from '../../stores/session';
 import { RADIUS, SPACE, themedStyles } from '../../theme';
 import { useSignedInAction } from '../account/flow';
@@ -13,16 +13,17 @@ import { WaitingTag } from './WaitingTag';
 
 /** The rating control: one tap gives stars, and a note can follow. */
 export function MyRating({ wine }) {
-  const { t } = useTranslation('wine');
+  const { t } = useTranslation('ratings');
   const styles = useStyles();
   const user = useUser();
-  const signedIn = useSignedInAction();
   const rating = useMyRatings().find(({ wineId }) => wineId === wine.id);
   // The rating as the dialog found it, so that a change from another phone cannot close the dialog mid-sentence.
   const [noting, setNoting] = useState(null);
 
   const change = (edit, message) => rateWithUndo(wine.id, edit, { before: rating, message });
-  const setStars = (stars) => change({ stars }, t('rating.saved', { count: stars }));
+  const setStars = useSignedInAction((stars) => change({ stars }, t('rating.saved', { count: stars })), {
+    ready: useSavedRatings().isFetched,
+  });
   const setNote = (note) => change({ ...(!rating && { stars: noting.stars }), note }, t('note.saved'));
 
   return (
@@ -31,7 +32,7 @@ export function MyRating({ wine }) {
         <Text variant="subheading" level={2} centered>
           {rating ? t(`stars.verdict.${rating.stars}`) : t('rating.prompt')}
         </Text>
-        <StarPicker size={36} label={t('rating.title')} value={rating?.stars} onChange={signedIn(setStars)} />
+        <StarPicker size={36} label={t('rating.title')} value={rating?.stars} onChange={setStars} />
         {!rating && (
           <Text variant="caption" color="softInk" centered>
             {t(user ? 'rating.hint' : 'rating.guestHint')}

@@ -5,7 +5,7 @@ import { haptics } from '../../lib/haptics';
 import { saveRating } from '../../data/ratings';
 import { currentUser } from '../../stores/session';
 
-const t = (key) => i18next.t(`wine:${key}`);
+const t = (key) => i18next.t(`ratings:${key}`);
 const DELETION = { stars: null, note: '' };
 
 /** Changes a wine's stars, note or both; null stars delete. It says nothing unless the device could not keep the edit. */

@@ -4,7 +4,7 @@ import { useRatingQueue } from '../../stores/ratingQueue';
 
 /** Marks a rating that could not be sent yet. One that goes straight through is never marked. */
 export function WaitingTag({ rating, style }) {
-  const { t } = useTranslation('wine');
+  const { t } = useTranslation('ratings');
   const stalled = useRatingQueue((queue) => queue.stalled);
   if (!stalled || !rating?.unsent) return null;
   return <Tag tone="amber" icon="cloud-upload-outline" title={t('rating.waiting')} style={style} />;

@@ -5,7 +5,7 @@ import { joinFacts } from '../../lib/format';
 import { useBookings } from '../../data/trip';
 import { SuggestionCard } from '../taste/SuggestionCard';
 import { MissingRecord } from '../../components/shell/MissingRecord';
-import { CatalogRecord } from './CatalogRecord';
+import { CatalogRecord } from '../wine/CatalogRecord';
 import { RateWinesCard } from './RateWinesCard';
 
 function listedTasting(catalog, id) {
@@ -15,7 +15,7 @@ function listedTasting(catalog, id) {
 
 /** Takes an offering's id. With `?bookingId=`, the wines are those that were booked, whatever became of the offering. */
 export function RateTastingScreen({ route, navigation }) {
-  const { t } = useTranslation('wine');
+  const { t } = useTranslation('ratings');
   const title = t('titles.rateTasting');
   const { id, bookingId } = route.params;
   const bookings = useBookings();
