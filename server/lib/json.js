@@ -3,13 +3,13 @@ import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 
 /** A large response that rarely changes: serialized, hashed and compressed once, then revalidated by ETag. */
-export function cachedJson(value) {
+export function cachedJson(value, cacheControl = 'no-cache') {
   const plain = Buffer.from(JSON.stringify(value));
   const etag = `W/"${hash('sha1', plain, 'base64url')}"`;
   let zipped;
 
   return async (req, res) => {
-    res.set({ ETag: etag, 'Cache-Control': 'no-cache' }).vary('Accept-Encoding');
+    res.set({ ETag: etag, 'Cache-Control': cacheControl }).vary('Accept-Encoding');
     // Not `req.fresh`: browsers add `no-cache` to a request that carries its own If-None-Match.
     if (req.headers['if-none-match'] === etag) res.status(304).end();
     else if (!req.acceptsEncodings('gzip')) res.type('json').end(plain);

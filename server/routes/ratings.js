@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { id } from '#core/schemas/common.js';
 import { noteEdit, ratingEdit, ratingRemoval } from '#core/schemas/rating.js';
 import { ratedWine, rating } from '../responses/ratings.js';
+import { cachedJson } from '../lib/json.js';
 import { listUnratedWines } from '../lib/ratings/privateWines.js';
 import { editRating, listRatings } from '../lib/ratings/ratings.js';
 
@@ -9,13 +10,13 @@ export default [
   {
     method: 'get',
     path: '/ratings',
-    summary: 'My ratings, last edited first, and my private wines that have none',
+    summary: 'My ratings, last edited first, and my private wines that have none, revalidated by ETag',
     access: 'user',
     response: { ratings: rating.array(), unrated: ratedWine.array() },
-    handle: async ({ db }, { user }) => ({
-      ratings: await listRatings(db, user.id),
-      unrated: await listUnratedWines(db, user.id),
-    }),
+    async handle({ db }, { user, req, res }) {
+      const mine = { ratings: await listRatings(db, user.id), unrated: await listUnratedWines(db, user.id) };
+      await cachedJson(mine, 'no-store')(req, res);
+    },
   },
   {
     method: 'post',

@@ -2,31 +2,44 @@
 import { useEffect } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { memoize } from '#core/collections.js';
-import { editTime, isUnsent, currentRatings } from '#core/wine/edits.js';
+import { editTime, isUnsent, withQueue } from '#core/wine/edits.js';
+import { privateWineId } from '#core/wine/privateWine.js';
 import { serverNow } from '../lib/clock';
 import { onReconnect } from '../stores/connection';
 import { enqueue, openQueue, useRatingQueue } from '../stores/ratingQueue';
 import { useSession, useUser } from '../stores/session';
-import { api } from './http';
-import { queryClient, useStoredQuery } from './queryClient';
-import { RATINGS_KEY, sendRatings } from './ratingSender';
+import { useCatalog } from './catalog';
+import { sendRatings } from './ratingSender';
+import { getSavedRatings, NO_RATINGS, useSavedRatings, useSavedRatingsCopy } from './savedRatings';
+
+export { refreshRatings } from './ratingSender';
+export { useSavedRatings };
 
 const RETRY_EVERY_MS = 10_000;
-const NONE = [];
+const OF_A_GUEST = { ...NO_RATINGS, privateWines: [] };
 
-// Every caller gets the same array, so that whatever is derived from it is derived once.
-const overlayOn = memoize((saved) => memoize((edits) => currentRatings(saved, edits)));
+// Every caller gets the same arrays, so that whatever is derived from them is derived once.
+const overlayOn = memoize((saved) =>
+  memoize((edits) => memoize((catalog) => withQueue(saved, edits, catalog))),
+);
 
-/** The query for the server's side alone, which says whether the list is loading or has failed. */
-export const useSavedRatings = () =>
-  useStoredQuery(RATINGS_KEY, async () => (await api.get('/ratings')).ratings);
-
-/** My ratings, latest first: [{ wineId, stars, note, editedAt, unsent? }], the same array until one changes. */
-export function useMyRatings() {
+function useOverlay() {
   const saved = useSavedRatings().data;
   const edits = useRatingQueue((queue) => queue.edits);
-  return useUser() ? overlayOn(saved ?? NONE)(edits) : NONE;
+  const catalog = useCatalog();
+  return useUser() ? overlayOn(saved ?? NO_RATINGS)(edits)(catalog) : OF_A_GUEST;
 }
+
+/** My ratings, last edited first: [{ wineId, wine, stars, note, visit, createdAt, editedAt, unsent? }]. */
+export const useMyRatings = () => useOverlay().ratings;
+
+export const usePrivateWines = () => useOverlay().privateWines;
+
+/** Those of my private wines that have no stars. */
+export const useUnratedWines = () => useOverlay().unrated;
+
+const randomDigit = () => Math.floor(Math.random() * 16).toString(16);
+export const newPrivateWineId = () => privateWineId(Array.from({ length: 24 }, randomDigit).join(''));
 
 export const useUnsentRatingCount = () => useRatingQueue(({ edits }) => edits.filter(isUnsent).length);
 
@@ -34,18 +47,21 @@ export const useUnsentRatingCount = () => useRatingQueue(({ edits }) => edits.fi
 export const useRefusedRatings = () =>
   useRatingQueue(useShallow(({ edits }) => edits.filter((edit) => edit.refusal)));
 
-/** Changes a wine's `stars`, its `note` or both; null stars delete. Resolves to whether the device could keep the edit. */
+/** Queues an edit, as core/wine/edits.js describes it. Resolves to whether the device could keep it. */
 export async function saveRating(wineId, changes) {
-  const known = [...(queryClient.getQueryData(RATINGS_KEY) ?? NONE), ...useRatingQueue.getState().edits];
+  const known = [...(getSavedRatings() ?? NO_RATINGS).ratings, ...useRatingQueue.getState().edits];
   const replaced = known.findLast((rating) => rating.wineId === wineId);
-  const kept = await enqueue({ wineId, ...changes, editedAt: editTime(serverNow(), replaced) });
+  const editedAt = editTime(serverNow(), replaced);
+  // Later edits that are merged into this one must not move the rating's first date.
+  const first = changes.stars && !replaced?.stars && { createdAt: editedAt };
+  const kept = await enqueue({ wineId, ...first, ...changes, editedAt });
   sendRatings();
   return kept;
 }
 
 export function useRatingSync() {
   const token = useSession((session) => session.token);
-  useSavedRatings();
+  useSavedRatingsCopy();
   useEffect(() => {
     if (!token) return undefined;
     sendRatings();

@@ -1,6 +1,7 @@
 // Starting and ending a session. The account is stored on the device, so that a start with no signal is signed in.
 import { useMutation } from '@tanstack/react-query';
 import { z } from 'zod';
+import { eraseSharedFiles } from '../lib/share';
 import { tokenVault } from '../lib/tokenVault';
 import { eraseAccountData, erasePersonalData, readStored, writeStored } from '../stores/device';
 import { addDeviceToken, readDeviceTokens } from '../stores/deviceTokens';
@@ -51,7 +52,7 @@ async function dropSession() {
 export async function eraseSession() {
   const user = currentUser();
   await dropSession();
-  await Promise.all([erasePersonalData(), user && eraseAccountData(user.id)]);
+  await Promise.all([erasePersonalData(), eraseSharedFiles(), user && eraseAccountData(user.id)]);
 }
 
 /** Keeps only the account's id, and what the server has not been sent, for when the same person signs in again. */

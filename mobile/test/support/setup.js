@@ -46,13 +46,18 @@ jest.mock('expo-file-system', () => {
   class File {
     constructor(folder, name) {
       this.name = name;
+      this.uri = name;
       this.exists = files.has(name);
     }
     text = async () => files.get(this.name);
     write = (text) => void files.set(this.name, text);
   }
-  return { File, Paths: {} };
+  class Directory {
+    create() {}
+  }
+  return { Directory, File, Paths: {} };
 });
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 jest.mock('react-native-maps', () => {
   const { useImperativeHandle } = require('react');
