@@ -1,6 +1,7 @@
 // One list of grapes and blends, with other names for each and how it typically tastes in Napa.
 import { ATTRIBUTES } from '../catalog/vocabulary.js';
 import { fold } from '../text.js';
+import { WORLD_TABLE } from './worldVarietals.js';
 
 // Name, usual style, then sweetness, body, acidity, tannin and oak, then other names.
 const TABLE = [
@@ -10,22 +11,22 @@ const TABLE = [
   ['Malbec', 'red', [1, 4, 3, 4, 3]],
   ['Petit Verdot', 'red', [1, 5, 3, 5, 4]],
   ['Red Blend', 'red', [1, 4, 3, 4, 4], 'Meritage', 'Bordeaux Blend', 'Proprietary Red'],
-  ['Pinot Noir', 'red', [1, 2, 4, 2, 3], 'Pinot Nero', 'Spätburgunder'],
+  ['Pinot Noir', 'red', [1, 2, 4, 2, 3], 'Pinot Nero', 'Spätburgunder', 'Blauburgunder'],
   ['Zinfandel', 'red', [2, 4, 3, 3, 3], 'Zin', 'Primitivo'],
   ['Syrah', 'red', [1, 5, 3, 4, 3], 'Shiraz', 'Syrah/Shiraz'],
   ['Petite Sirah', 'red', [1, 5, 3, 5, 3], 'Durif', 'Petite Syrah'],
-  ['Grenache', 'red', [2, 3, 3, 2, 2], 'Garnacha'],
+  ['Grenache', 'red', [2, 3, 3, 2, 2], 'Garnacha', 'Garnatxa', 'Cannonau'],
   ['Mourvèdre', 'red', [1, 4, 3, 4, 2], 'Monastrell', 'Mataro'],
   ['Sangiovese', 'red', [1, 3, 5, 4, 2]],
   ['Barbera', 'red', [1, 3, 5, 2, 2]],
   ['Nebbiolo', 'red', [1, 4, 5, 5, 3]],
-  ['Tempranillo', 'red', [1, 4, 3, 4, 4]],
+  ['Tempranillo', 'red', [1, 4, 3, 4, 4], 'Tinta Roriz', 'Aragonez', 'Tinto Fino'],
   ['Charbono', 'red', [1, 3, 4, 3, 2], 'Bonarda'],
   ['Gamay', 'red', [1, 2, 4, 1, 1], 'Gamay Noir'],
   ['Chardonnay', 'white', [1, 4, 3, 1, 4], 'Chard'],
   ['Sauvignon Blanc', 'white', [1, 2, 5, 1, 1], 'Fumé Blanc', 'Sauv Blanc'],
-  ['Pinot Gris', 'white', [1, 2, 4, 1, 1], 'Pinot Grigio'],
-  ['Pinot Blanc', 'white', [1, 2, 4, 1, 2], 'Pinot Bianco'],
+  ['Pinot Gris', 'white', [1, 2, 4, 1, 1], 'Pinot Grigio', 'Grauburgunder'],
+  ['Pinot Blanc', 'white', [1, 2, 4, 1, 2], 'Pinot Bianco', 'Weissburgunder', 'Weißburgunder'],
   ['Riesling', 'white', [3, 2, 5, 1, 1], 'White Riesling', 'Johannisberg Riesling'],
   ['Gewürztraminer', 'white', [3, 3, 2, 1, 1]],
   ['Chenin Blanc', 'white', [2, 2, 5, 1, 1]],
@@ -34,7 +35,16 @@ const TABLE = [
   ['Roussanne', 'white', [1, 4, 3, 1, 3]],
   ['Albariño', 'white', [1, 2, 5, 1, 1], 'Alvarinho'],
   ['White Blend', 'white', [2, 3, 4, 1, 2], 'Proprietary White'],
-  ['Muscat', 'dessert', [4, 2, 3, 1, 1], 'Moscato', 'Muscat Canelli', 'Muscat/Moscato'],
+  [
+    'Muscat',
+    'dessert',
+    [4, 2, 3, 1, 1],
+    'Moscato',
+    'Muscat Canelli',
+    'Muscat/Moscato',
+    'Moscatel',
+    'Muskateller',
+  ],
   ['Sparkling Blend', 'sparkling', [2, 2, 5, 1, 1], 'Champagne Blend'],
 ];
 
@@ -46,15 +56,21 @@ const SET_BY_STYLE = {
   dessert: { sweetness: 5 },
 };
 
-export const VARIETALS = TABLE.map(([name, style, levels, ...aliases]) => ({
+const fromRow = ([name, style, levels, ...aliases]) => ({
   name,
   style,
   aliases,
   typical: Object.fromEntries(ATTRIBUTES.map((attribute, index) => [attribute, levels[index]])),
-}));
+});
+
+/** Those that are common in Napa, which are few enough to offer as a list. */
+export const VARIETALS = TABLE.map(fromRow);
+export const ALL_VARIETALS = [...VARIETALS, ...WORLD_TABLE.map(fromRow)];
 
 const BY_NAME = new Map(
-  VARIETALS.flatMap((varietal) => [varietal.name, ...varietal.aliases].map((name) => [fold(name), varietal])),
+  ALL_VARIETALS.flatMap((varietal) =>
+    [varietal.name, ...varietal.aliases].map((name) => [fold(name), varietal]),
+  ),
 );
 
 export const findVarietal = (name) => BY_NAME.get(fold(name));
