@@ -1,6 +1,7 @@
 // The catalog as editors see it, with what travelers cannot see included.
 import { wineTitle } from '#core/catalog/catalog.js';
 import { byId, memoize } from '#core/collections.js';
+import { createFinder } from '#core/search/finder.js';
 import { compareText, fold } from '#core/text.js';
 import { found } from '../errors.js';
 import { countAffected } from './bookingsAffected.js';
@@ -15,7 +16,7 @@ const entryOf = (row, parentId, ...searched) => ({
   row,
   parentId,
   key: fold(row.name),
-  text: fold([row.name, ...searched].join(' ')),
+  texts: [row.name, ...searched],
 });
 
 const providerEntry = memoize((provider) => {
@@ -32,6 +33,7 @@ const wineEntry = memoize((wine) => {
     wine.wineryId,
     producer,
     varietal,
+    style,
   );
 });
 
@@ -67,22 +69,23 @@ const ENTRIES = {
   offerings: ({ providers, offerings }) => offeringEntries(providers)(offerings),
 };
 
-async function latestRows({ catalog }, table, isWanted) {
+const finderOf = memoize((entries) => createFinder(entries, ({ texts }) => texts));
+
+async function latestEntries({ catalog }, table) {
   await catalog.refresh();
-  return ENTRIES[table](catalog.records)
-    .filter(isWanted)
-    .map(({ row }) => row);
+  return ENTRIES[table](catalog.records);
 }
 
-/** One page of the records that hold every word of `q`, with how many such records are in each state. */
+const latestRows = async (context, table, isWanted) =>
+  (await latestEntries(context, table)).filter(isWanted).map(({ row }) => row);
+
+/** One page of the records that have every word of `q`, or it as their id, with how many are in each state. */
 export async function findRecords(context, { table }, { q, state, type, page }) {
-  const words = fold(q).split(' ');
-  const matches = await latestRows(
-    context,
-    table,
-    ({ row, text }) =>
-      (!type || row.type === type) && (row.id === q || words.every((word) => text.includes(word))),
-  );
+  const entries = await latestEntries(context, table);
+  const withWords = new Set(finderOf(entries)(q));
+  const matches = entries
+    .filter((entry) => (!type || entry.row.type === type) && (entry.row.id === q || withWords.has(entry)))
+    .map(({ row }) => row);
 
   const counts = {};
   for (const row of matches) counts[row.state] = (counts[row.state] ?? 0) + 1;

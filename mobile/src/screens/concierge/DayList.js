@@ -2,7 +2,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HORIZON_DAYS } from '#core/booking/schedule.js';
-import { groupBy, sum } from '#core/collections.js';
+import { groupBy, memoize, sum } from '#core/collections.js';
+import { createFinder } from '#core/search/finder.js';
 import { compareText, fold } from '#core/text.js';
 import { addDays, valleyDate } from '#core/valley/time.js';
 import { KIND_ICONS } from '../../components/trip/kindIcons';
@@ -17,25 +18,24 @@ const MAX_UNBOOKED_SHOWN = 5;
 
 const sortedByName = (providers) => providers.sort((a, b) => compareText(fold(a.name), fold(b.name)));
 
+const partyFinderOf = memoize((bookings) =>
+  createFinder(bookings, (party) => [party.providerName, party.travellerName, party.reference]),
+);
+const providerFinderOf = memoize(({ providers }) => createFinder(providers, ({ name }) => [name]));
+
 /** The providers that have parties, and once something is typed, those that match it with or without. */
 function findProviders(bookings, catalog, typed) {
-  const wanted = fold(typed).split(' ');
-  const matches = (...texts) => {
-    const words = fold(texts.join(' '));
-    return wanted.every((word) => words.includes(word));
-  };
   const partiesOf = groupBy(bookings, ({ providerId }) => providerId);
-  const booked = [...partiesOf]
-    .map(([id, parties]) => {
-      const [{ providerName: name, providerType: type, phone }] = parties;
-      return { name, type, phone, ...catalog?.providerById.get(id), id, parties };
-    })
-    .filter(({ name, parties }) =>
-      parties.some((party) => matches(name, party.travellerName, party.reference)),
-    );
-  const unbooked = [...((typed.trim() && catalog?.providerById.values()) || [])].filter(
-    ({ id, name }) => !partiesOf.has(id) && matches(name),
-  );
+  const bookedIds = new Set(partyFinderOf(bookings)(typed).map(({ providerId }) => providerId));
+  const listed = catalog && typed.trim() ? providerFinderOf(catalog)(typed) : [];
+  // A provider may have been renamed since its parties booked.
+  for (const { id } of listed) if (partiesOf.has(id)) bookedIds.add(id);
+  const booked = [...bookedIds].map((id) => {
+    const parties = partiesOf.get(id);
+    const [{ providerName: name, providerType: type, phone }] = parties;
+    return { name, type, phone, ...catalog?.providerById.get(id), id, parties };
+  });
+  const unbooked = listed.filter(({ id }) => !partiesOf.has(id));
   return [...sortedByName(booked), ...sortedByName(unbooked).slice(0, MAX_UNBOOKED_SHOWN)];
 }
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { memoize } from '#core/collections.js';
 import { MAX_MESSAGE } from '#core/schemas/concierge.js';
-import { fold } from '#core/text.js';
+import { createFinder } from '#core/search/finder.js';
 import { ChoiceFields } from '../../components/booking/ChoiceFields';
 import { KIND_ICONS } from '../../components/trip/kindIcons';
 import {
@@ -24,19 +24,17 @@ import { useSendMessage } from '../../data/threads';
 
 const MAX_SHOWN = 5;
 
-const entriesOf = memoize((catalog) =>
-  catalog.offerings.map((offering) => {
-    const host = catalog.providerById.get(offering.providerId);
-    const words = fold(joinFacts(offering.title, host.name, host.town, host.type, ...host.amenities));
-    return { offering, host, words };
-  }),
+const finderOf = memoize((catalog) =>
+  createFinder(
+    catalog.offerings.map((offering) => ({ offering, host: catalog.providerById.get(offering.providerId) })),
+    ({ offering, host }) => [offering.title, host.name, host.town, host.type, ...host.amenities],
+  ),
 );
 
 function OfferingFinder({ typed, onType, onPick }) {
   const { t } = useTranslation('concierge');
-  const wanted = fold(typed).split(' ');
   const list = (catalog) => {
-    const found = entriesOf(catalog).filter(({ words }) => wanted.every((word) => words.includes(word)));
+    const found = finderOf(catalog)(typed);
     return (
       <Stack gap="sm">
         {found.slice(0, MAX_SHOWN).map(({ offering, host }) => (
