@@ -5,7 +5,7 @@ const folded = memoize(fold);
 
 /** What the vintages of one wine share, and no other wine has. An Estate Merlot is not an Estate Chardonnay. */
 export const bottlingOf = memoize(({ producer, name, varietal, style }) =>
-  [folded(producer), folded(name), folded(varietal), style].join('\n'),
+  [folded(producer), folded(name), folded(varietal ?? ''), style].join('\n'),
 );
 
 export const isSameBottling = (wine, other) => bottlingOf(wine) === bottlingOf(other);
