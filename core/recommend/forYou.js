@@ -1,12 +1,13 @@
 // "For you": the one ranking that both the server and the app run.
 import { groupBy, memoize } from '../collections.js';
+import { byMatch, suits } from '../taste/bands.js';
 import { compareText } from '../text.js';
 import { NO_AFFINITY } from './affinity.js';
 import { NO_TALLIES, pool, smoothingAmong } from './figures.js';
 import { varied } from './variety.js';
 
 export const ROW_LENGTH = 10;
-const PER_PRODUCER = 2;
+const VARIETY = { count: ROW_LENGTH, perProducer: 2 };
 const NO_SCORE = -1;
 
 const sortedBy = (records, ratingOf) =>
@@ -33,13 +34,7 @@ const tiersOf = (records, scoreOf) =>
     .sort(([a], [b]) => b - a)
     .map(([, tier]) => tier);
 
-function scoringFor(catalog, matcher, group) {
-  if (group) {
-    return {
-      wineScore: (wine) => group.forWine(wine)?.score,
-      wineryScore: (winery) => group.forWinery(winery)?.score,
-    };
-  }
+function scoringFor(catalog, matcher) {
   if (matcher.personalized) return matcher;
 
   // An empty profile has no scores, so its preferred styles come first.
@@ -53,25 +48,47 @@ function scoringFor(catalog, matcher, group) {
   };
 }
 
-/**
- * The wines not yet rated, and the wineries, that best suit a `matcher`'s person, or else the `group` whose
- * { forWine, forWinery } is given. No wine has a warning. Ties go to the higher `affinity`, then to the crowd's `tallies`, then by id.
- */
-export function forYou(catalog, { matcher, group, tallies = NO_TALLIES, affinity = NO_AFFINITY }) {
-  const { wines, wineries } = crowdOrder(catalog)(tallies);
-  const { wineScore, wineryScore } = scoringFor(catalog, matcher, group);
-  const strengths = matcher.personalized && !group ? affinity : NO_AFFINITY;
-  const strengthOf = ({ id }) => strengths.get(id) ?? 0;
-  const isWelcome = (wine) => !matcher.warningOf(wine) && !group?.forWine(wine)?.warning;
+const isOffered = (matcher, wine) => !matcher.starsByWine.has(wine.id) && !matcher.warningOf(wine);
 
-  function* unratedWines() {
+/** The first of some ranked wineries. One whose wines are mostly ruled out only fills a row that is short. */
+function firstWineries(ranked, matcher) {
+  const chosen = new Set();
+  for (const isTaken of [(winery) => !matcher.isUnwelcome(winery), () => true])
+    for (const winery of ranked) if (chosen.size < ROW_LENGTH && isTaken(winery)) chosen.add(winery);
+  return ranked.filter((winery) => chosen.has(winery));
+}
+
+/**
+ * The wines, neither rated nor ruled out, and the wineries that best suit a `matcher`'s person. Ties go to the
+ * higher `affinity`, then to the crowd's `tallies`, then by id.
+ */
+export function forYou(catalog, { matcher, tallies = NO_TALLIES, affinity = NO_AFFINITY }) {
+  const { wines, wineries } = crowdOrder(catalog)(tallies);
+  const { wineScore, wineryScore } = scoringFor(catalog, matcher);
+  const strengths = matcher.personalized ? affinity : NO_AFFINITY;
+  const strengthOf = ({ id }) => strengths.get(id) ?? 0;
+
+  function* offeredWines() {
     for (const tier of tiersOf(wines, wineScore))
-      yield* tier
-        .filter((wine) => !matcher.starsByWine.has(wine.id) && isWelcome(wine))
-        .sort((a, b) => strengthOf(b) - strengthOf(a));
+      yield* tier.filter((wine) => isOffered(matcher, wine)).sort((a, b) => strengthOf(b) - strengthOf(a));
   }
   return {
-    wines: varied(unratedWines(), { count: ROW_LENGTH, perProducer: PER_PRODUCER }),
-    wineries: tiersOf(wineries, wineryScore).flat().slice(0, ROW_LENGTH),
+    wines: varied(offeredWines(), VARIETY),
+    wineries: firstWineries(tiersOf(wineries, wineryScore).flat(), matcher),
+  };
+}
+
+/**
+ * For a group's `matches`: the wineries with the best tastings to share, and only those wines that suit everyone.
+ * `matcher` is that of the person asking. Ties go to the crowd's `tallies`, then by id.
+ */
+export function forUs(catalog, { matches: { forWine, forWinery }, matcher, tallies = NO_TALLIES }) {
+  const { wines, wineries } = crowdOrder(catalog)(tallies);
+  const bestFirst = (records, matchOf) =>
+    records.filter(matchOf).sort((a, b) => byMatch(matchOf(a), matchOf(b)));
+  const shared = wines.filter((wine) => suits(forWine(wine)) && isOffered(matcher, wine));
+  return {
+    wines: varied(bestFirst(shared, forWine), VARIETY),
+    wineries: bestFirst(wineries, forWinery).slice(0, ROW_LENGTH),
   };
 }

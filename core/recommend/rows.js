@@ -24,13 +24,13 @@ export const favorites = (catalog, ratings) =>
     .slice(0, ROW_LENGTH)
     .map(({ wineId, stars }) => ({ wine: catalog.wineById.get(wineId), stars }));
 
-/** Exclusive offerings as { offering, provider, match }, from the best-matching providers first. */
-export const exclusives = (catalog, forWinery) =>
+/** Exclusive offerings as { offering, provider, match }, the best matches first. */
+export const exclusives = (catalog, forTasting) =>
   catalog.offerings
     .filter((offering) => offering.exclusive)
     .map((offering) => {
       const provider = catalog.providerById.get(offering.providerId);
-      return { offering, provider, match: forWinery(provider) };
+      return { offering, provider, match: forTasting(offering) };
     })
     .sort((a, b) => (b.match?.score ?? 0) - (a.match?.score ?? 0))
     .slice(0, ROW_LENGTH);

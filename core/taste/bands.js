@@ -28,6 +28,9 @@ export function bandsAmong(scores, { shares, floors }) {
     const sure = scores.length < MIN_RANKED ? SURE_SCORES[index] : Infinity;
     return Math.max(floors[index], Math.min(sure, scores.length ? cutAt(descending, share) : Infinity));
   });
+  // A score that a whole third of the list shares tells nothing apart, as after one answer, so it is only good.
+  if (scores.length >= MIN_RANKED && descending[Math.floor(scores.length * shares[1])] >= cuts[0])
+    cuts[0] = Infinity;
   return (score) => BANDS[cuts.filter((cut) => score < cut).length];
 }
 

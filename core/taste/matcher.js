@@ -71,21 +71,16 @@ export function createMatcher(catalog, { profile, ratings = [] }) {
       preferredStyle: stylePoints(profile, wine) > 0,
     });
 
-  function wineMatch(wine) {
+  const wineMatch = memoize((wine) => {
     if (!scoredWine(wine)) return null;
     const { score, band, warning } = bandedWine(wine);
     return { score, band, warning, reason: reasonsFor(wine)[0] };
-  }
+  });
 
-  /** How many of the catalog's scored wines come before this one, and how many share its score. */
+  /** How many of the catalog's scored wines rank above this one. */
   function placeOf(wine) {
     const { score } = scoredWine(wine);
-    const count = (test) => wineScores().filter(test).length;
-    return {
-      above: count((other) => other > score),
-      level: count((other) => other === score),
-      total: wineScores().length,
-    };
+    return { above: wineScores().filter((other) => other > score).length, total: wineScores().length };
   }
 
   function wineryScore({ id }) {

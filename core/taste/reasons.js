@@ -5,7 +5,8 @@ import { suits } from './bands.js';
 import { isDisliked, isLiked, tasteOf } from './history.js';
 
 const MIDDLE = 3;
-const MAX_WINES_NAMED = 3;
+const MAX_WINES_NAMED = 2;
+const TRAIT_PHRASINGS = ['traits', 'asked', 'palate'];
 // Nearly every wine is dry, so sweetness is named only where nothing else stands out.
 const TELLING_FIRST = ['body', 'tannin', 'oak', 'acidity', 'sweetness'].map((name) =>
   ATTRIBUTES.indexOf(name),
@@ -14,13 +15,14 @@ const TRAITS = ATTRIBUTES.map((name) =>
   ['low', 'low', 'mid', 'high', 'high'].map((side) => `${name}.${side}`),
 );
 
-/** The attributes on which a wine meets the palate: exact ones first, then the most pronounced. */
+/** The traits that describe both a wine and the palate: exact ones first, then the most pronounced. */
 function sharedTraits(wanted, levels) {
   const gap = (at) => Math.abs(wanted[at] - levels[at]);
   const strength = (at) => Math.abs(levels[at] - MIDDLE);
-  return TELLING_FIRST.filter((at) => wanted[at] && levels[at] && gap(at) <= 1)
+  const traitOf = (some, at) => TRAITS[at][some[at] - 1];
+  return TELLING_FIRST.filter((at) => levels[at] && traitOf(levels, at) === traitOf(wanted, at))
     .sort((a, b) => gap(a) - gap(b) || strength(b) - strength(a))
-    .map((at) => TRAITS[at][levels[at] - 1]);
+    .map((at) => traitOf(levels, at));
 }
 
 const reason = (key, values = {}) => ({ key: `match:reason.${key}`, values });
@@ -33,14 +35,23 @@ function gapReasons(wanted, levels) {
     .map((at) => reason(`${levels[at] > wanted[at] ? 'more' : 'less'}.${ATTRIBUTES[at]}`));
 }
 
-/** Every pair of shared traits, and then each alone. */
+/** Every pair of shared traits, and then each alone, taking the phrasings in turn. `kind` is a chosen style. */
 function traitReasons(traits, kind) {
+  const phrasings = kind ? ['style', ...TRAIT_PHRASINGS] : TRAIT_PHRASINGS;
   const pairs = traits.flatMap((second, index) =>
     traits.slice(0, index).map((first) => ({ first, second, context: 'two' })),
   );
-  return [...pairs, ...traits.map((first) => ({ first }))].map((values) =>
-    kind ? reason('style', { kind, ...values }) : reason('traits', values),
-  );
+  return [...pairs, ...traits.map((first) => ({ first }))].map((values, index) => {
+    const key = phrasings[index % phrasings.length];
+    return reason(key, key === 'style' ? { kind, ...values } : values);
+  });
+}
+
+/** How near a wine is to every answer, if it is known on each and a step away at most. */
+function closenessReasons(wanted, levels) {
+  const gaps = wanted.map((level, at) => level && (levels[at] ? Math.abs(level - levels[at]) : Infinity));
+  const widest = Math.max(...gaps);
+  return widest > 1 ? [] : [reason(widest ? 'close' : 'exact')];
 }
 
 /** Liked wines of this grape and style, unless as many of them were disliked. */
@@ -72,17 +83,26 @@ export function wineReasons(banded, { history, wanted, preferredStyle }) {
   const { levels } = tasteOf(wine);
   const gaps = gapReasons(wanted, levels);
   if (!suits(banded)) return gaps.length ? gaps : [reason('outranked')];
-  const praise = [
+  const traits = traitReasons(sharedTraits(wanted, levels), preferredStyle && wine.style);
+  return [
     ...likedReasons(wine, history),
-    ...traitReasons(sharedTraits(wanted, levels), preferredStyle && wine.style),
+    ...traits.slice(0, 1),
+    ...closenessReasons(wanted, levels),
+    ...traits.slice(1),
+    reason('amongBest'),
   ];
-  return praise.length ? praise : gaps;
 }
 
 export function wineryReason({ suited, total }) {
   if (!suited) return reason('noneSuited');
   return total === 1 ? reason('onlyWineSuits') : reason('suited', { count: suited, total });
 }
+
+/** The wines that suit one person among those that a tasting lists. `match` may be null. */
+export const pourReasons = (match) =>
+  (match?.listed ? match.tasters[0].pours : [])
+    .filter(suits)
+    .map(({ wine }) => reason('pours', { wine: wineTitle(wine) }));
 
 /** How many of a tasting's wines suit one person. */
 export function tastingReason({ wines, tasters: [{ pours, inStyle }] }, matcher) {
@@ -100,8 +120,13 @@ export function groupReason(tasters) {
 
 /** One reason from each list: the first that the row has used least. */
 export function variedReasons(lists) {
-  const used = [];
-  const timesUsed = (each) => used.filter((other) => JSON.stringify(other) === JSON.stringify(each)).length;
-  for (const reasons of lists) used.push([...reasons].sort((a, b) => timesUsed(a) - timesUsed(b))[0]);
-  return used;
+  const uses = new Map();
+  const usesOf = ({ text }) => uses.get(text) ?? 0;
+  return lists.map((reasons) => {
+    const [chosen] = reasons
+      .map((each) => ({ each, text: JSON.stringify(each) }))
+      .sort((a, b) => usesOf(a) - usesOf(b));
+    uses.set(chosen.text, usesOf(chosen) + 1);
+    return chosen.each;
+  });
 }

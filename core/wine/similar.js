@@ -20,11 +20,11 @@ function likeness(taste, other) {
 }
 
 /** Most alike first, one for each producer. Many wines tie, and then the one poured nearest comes first. */
-export function similarWines(catalog, wine) {
+export function similarWines(catalog, wine, isRuledOut = () => false) {
   const home = catalog.providerById.get(wine.wineryId) ?? VALLEY_CENTER;
   const kmTo = ({ wineryId }) => (wineryId ? distanceKm(home, catalog.providerById.get(wineryId)) : FAR_KM);
   const ranked = catalog.wines
-    .filter((other) => other.producer !== wine.producer)
+    .filter((other) => other.producer !== wine.producer && !isRuledOut(other))
     .map((other) => ({ other, points: likeness(tasteOf(wine), tasteOf(other)) }))
     .filter(({ points }) => points >= MIN_LIKENESS)
     .map((entry) => ({ ...entry, km: kmTo(entry.other) }))

@@ -73,14 +73,21 @@ export function plainForYou(catalog, { profile, ratings }, tieBreaks = {}) {
     return { id, poured, score: known.length ? mean(known) : null };
   });
   const scored = [...scores].map(([wine, score]) => ({ id: wine.id, wine, score }));
+  const ranked = wineries.sort(
+    (a, b) => byScore(a, b) || smoothedOf(b.poured) - smoothedOf(a.poured) || byId(a, b),
+  );
+  const isUnwelcome = ({ poured }) =>
+    poured.filter((wine) => plainWarning(profile, rated, wine)).length > poured.length / 2;
+  const chosen = [...ranked.filter((winery) => !isUnwelcome(winery)), ...ranked.filter(isUnwelcome)].slice(
+    0,
+    10,
+  );
   return {
     wines: plainWines(
       scored.filter(({ wine }) => !plainWarning(profile, rated, wine)),
       rated,
       { affinityOf, smoothedOf },
     ),
-    wineries: wineries
-      .sort((a, b) => byScore(a, b) || smoothedOf(b.poured) - smoothedOf(a.poured) || byId(a, b))
-      .slice(0, 10),
+    wineries: ranked.filter((winery) => chosen.includes(winery)),
   };
 }

@@ -1,4 +1,5 @@
 import { affinityOf, alsoLoved, leadsOf } from '#core/recommend/affinity.js';
+import { wineRowMatches } from '#core/recommend/cards.js';
 import { forYou, ROW_LENGTH } from '#core/recommend/forYou.js';
 import { createMatcher } from '#core/taste/matcher.js';
 
@@ -16,9 +17,9 @@ export function recommend(catalog, { links, tallies }, taster) {
   const leads = leadsOf(catalog, links, taster.ratings);
   const { wines, wineries } = forYou(catalog, { matcher, tallies, affinity: affinityOf(leads) });
 
-  const wineEntry = (wine, becauseOf) => {
+  const wineEntry = (wine, match, becauseOf) => {
     const { id, wineryId, producer, name, vintage, varietal, style } = wine;
-    const { score, band, reason } = matcher.wineMatch(wine) ?? NO_MATCH;
+    const { score, band, reason } = match ?? NO_MATCH;
     return { id, wineryId, producer, name, vintage, varietal, style, score, band, reason, becauseOf };
   };
   const wineryEntry = (winery) => {
@@ -27,10 +28,10 @@ export function recommend(catalog, { links, tallies }, taster) {
   };
   return {
     personalized: matcher.personalized,
-    wines: wines.map((wine) => wineEntry(wine)),
+    wines: wineRowMatches(wines, matcher).map((match, index) => wineEntry(wines[index], match)),
     wineries: wineries.map(wineryEntry),
     alsoLoved: alsoLoved(welcome(leads, matcher), ROW_LENGTH).map(({ wine, becauseOf }) =>
-      wineEntry(wine, becauseOf.id),
+      wineEntry(wine, matcher.wineMatch(wine), becauseOf.id),
     ),
   };
 }

@@ -8,7 +8,7 @@ import { bottleOf } from './bottle';
 export const WineArt = memo(function WineArt({ wine, large }) {
   const { dark } = useTheme();
   const { outline, glass, capsule, emblem, paper, ink, stemware } = bottleOf(wine);
-  const color = WINE_COLORS[wine.style];
+  const color = WINE_COLORS[wine.style ?? 'red'];
   const edge = dark ? '#FFFFFF59' : '#1E191340';
   const printed = large && wine.vintage;
   return (

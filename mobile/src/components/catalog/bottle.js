@@ -53,7 +53,7 @@ export function bottleOf(wine) {
   const sparkling = wine.style === 'sparkling';
   return {
     outline: outlineOf(wine),
-    glass: GLASS[wine.style],
+    glass: GLASS[wine.style ?? 'red'],
     capsule: { d: sparkling ? CAGED_CORK : CAPSULE, fill: sparkling ? '#D2AE58' : foil },
     emblem: random.pick(EMBLEMS),
     paper,

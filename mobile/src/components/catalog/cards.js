@@ -67,7 +67,7 @@ export function WineryCard({ winery, match, detail, as = 'row', children, ...pro
   );
 }
 
-export function OfferingCard({ offering, provider, as = 'row', children, ...props }) {
+export function OfferingCard({ offering, provider, match, as = 'row', children, ...props }) {
   const { t } = useTranslation();
   const Layout = LAYOUTS[as];
   return (
@@ -80,6 +80,7 @@ export function OfferingCard({ offering, provider, as = 'row', children, ...prop
     >
       <Text variant="label">{formatPrice(offering)}</Text>
       {offering.exclusive && <Tag tone="amber" icon="sparkles" title={t('exclusive')} />}
+      <MatchLine match={match} />
       {children}
     </Layout>
   );

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatTier, joinFacts } from '../../lib/format';
 import { RADIUS, SPACE, themedStyles, useIsWideScreen } from '../../theme';
 import { ProviderArt } from '../catalog/ProviderArt';
+import { MatchLine } from '../match/MatchLine';
 import { Button, Card, Icon, Row, Stack, Text } from '../ui';
 
 const VALLEY = { id: 'napa valley' };
@@ -25,8 +26,9 @@ export function WaitingBanner() {
   return <Frame />;
 }
 
-export function WineryBanner({ winery, match, isGroup, onPress }) {
+export function WineryBanner({ winery, match, onPress }) {
   const { t } = useTranslation('home');
+  const { isGroup, offering, reason } = match;
   return (
     <Frame provider={winery} onPress={onPress}>
       <Row>
@@ -36,17 +38,22 @@ export function WineryBanner({ winery, match, isGroup, onPress }) {
           </Text>
           <Text variant="heading">{winery.name}</Text>
           <Text variant="caption" color="softInk">
-            {joinFacts(winery.town, formatTier(winery.priceTier), t(match.reason.key, match.reason.values))}
+            {joinFacts(
+              winery.town,
+              formatTier(winery.priceTier),
+              isGroup ? offering?.title : t(reason.key, reason.values),
+            )}
           </Text>
         </Stack>
         <Icon name="chevron-forward" size={18} color="faintInk" />
       </Row>
+      {isGroup && <MatchLine match={match} />}
     </Frame>
   );
 }
 
-/** `step` is what the person must do next to get a profile: 'signIn', 'quiz' or 'resume'. */
-export function InvitationBanner({ step, onAccept }) {
+/** `step` is what the person must do next to get a profile: 'quiz' or 'resume'. `onSignIn` is for a guest. */
+export function InvitationBanner({ step, onAccept, onSignIn }) {
   const { t } = useTranslation('home');
   return (
     <Frame>
@@ -56,7 +63,10 @@ export function InvitationBanner({ step, onAccept }) {
         </Text>
         <Text color="softInk">{t('banner.promise')}</Text>
       </Stack>
-      <Button title={t(`banner.${step}`)} onPress={onAccept} />
+      <Row wrap>
+        <Button title={t(`banner.${step}`)} onPress={onAccept} style={{ flexGrow: 1 }} />
+        {onSignIn && <Button variant="quiet" title={t('banner.signIn')} onPress={onSignIn} />}
+      </Row>
     </Frame>
   );
 }

@@ -1,10 +1,25 @@
 import { useTranslation } from 'react-i18next';
 import { sum } from '#core/collections.js';
+import { LIKED_STARS } from '#core/taste/score.js';
 import { compareLevels, breakdownOf } from '#core/wine/breakdown.js';
 import { MatchLine } from '../match/MatchLine';
-import { Card, Section } from '../ui';
+import { Card, Section, Text } from '../ui';
 import { LevelTracks } from './LevelTracks';
 import { ScoreBreakdown, BreakdownLine } from './ScoreBreakdown';
+
+/** Where a wine stands among my others. */
+function Place({ wine, matcher }) {
+  const { t } = useTranslation('match');
+  const { above, total } = matcher.placeOf(wine);
+  const isLiked = matcher.starsByWine.get(wine.id) >= LIKED_STARS;
+  return (
+    <Text color="softInk">
+      {matcher.warningOf(wine)
+        ? t('place.overruled')
+        : t(isLiked ? 'place.liked' : 'place.usual', { place: t('place.above', { count: above, total }) })}
+    </Text>
+  );
+}
 
 /** My attributes over a wine's, then each term of its score. `matcher` is mine, and gives this wine a score. */
 export function WhyThisMatch({ wine, matcher }) {
@@ -26,6 +41,7 @@ export function WhyThisMatch({ wine, matcher }) {
     <Section title={t('why.title')}>
       <Card>
         <MatchLine match={matcher.wineMatch(wine)} />
+        <Place wine={wine} matcher={matcher} />
         <LevelTracks levels={levels} varietal={wine.varietal} />
         <ScoreBreakdown note={t('breakdown.note')}>
           {lines.map(({ term, hundredths }) => (

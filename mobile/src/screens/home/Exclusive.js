@@ -7,8 +7,8 @@ import { useMatches } from '../../data/matches';
 
 export function Exclusive({ catalog }) {
   const { t } = useTranslation('home');
-  const { forWinery } = useMatches();
-  const entries = useMemo(() => exclusives(catalog, forWinery), [catalog, forWinery]);
+  const { forTasting } = useMatches();
+  const entries = useMemo(() => exclusives(catalog, forTasting), [catalog, forTasting]);
   return (
     <Shelf title={t('exclusive')} subtitle={t('exclusiveAbout')}>
       {entries.map(({ offering, provider }) => (

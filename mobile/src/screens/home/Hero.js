@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { InvitationBanner, WaitingBanner, WineryBanner } from '../../components/home/banners';
 import { Shortcut } from '../../components/home/Shortcut';
 import { Stack } from '../../components/ui';
+import { useTasteProfile } from '../../data/palate';
 import { useHasUnfinishedQuiz } from '../../stores/quizDrafts';
 import { useUser } from '../../stores/session';
 import { useIsCramped, useIsWideScreen } from '../../theme';
@@ -12,25 +13,25 @@ function Banner({ ranking }) {
   const navigation = useNavigation();
   const user = useUser();
   const hasBegun = useHasUnfinishedQuiz();
-  if (!user) return <InvitationBanner step="signIn" onAccept={() => navigation.navigate('SignIn')} />;
-  if (!ranking) return <WaitingBanner />;
-
-  const { wineries, matches } = ranking;
-  if (!matches.personalized)
+  const { data: profile } = useTasteProfile();
+  // A guest's invitation needs no ranking, so it does not wait for one.
+  const isInvited = ranking ? !ranking.matches.personalized : !user && profile === null;
+  if (isInvited)
     return (
       <InvitationBanner
         step={hasBegun ? 'resume' : 'quiz'}
         onAccept={() => navigation.navigate('Onboarding')}
+        onSignIn={user ? undefined : () => navigation.navigate('SignIn')}
       />
     );
-  const match = wineries.length > 0 && matches.forWinery(wineries[0]);
+  const winery = ranking?.wineries[0];
+  const match = winery && ranking.matches.forWinery(winery);
   if (!match) return <WaitingBanner />;
   return (
     <WineryBanner
-      winery={wineries[0]}
+      winery={winery}
       match={match}
-      isGroup={matches.isGroup}
-      onPress={() => navigation.push('Winery', { id: wineries[0].id })}
+      onPress={() => navigation.push('Winery', { id: winery.id })}
     />
   );
 }

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { forYou } from '#core/recommend/forYou.js';
+import { forUs, forYou } from '#core/recommend/forYou.js';
 import { currentAlsoLoved } from '#core/recommend/rows.js';
 import { useCatalogQuery } from '../../data/catalog';
 import { useLearnedForMe, useTallies } from '../../data/crowd';
@@ -26,14 +26,14 @@ export function useForYou() {
   const data = useMemo(() => {
     if (!ready) return undefined;
     const matcher = matches.mine;
-    const group = matches.isGroup ? matches : undefined;
-    return {
-      ...forYou(catalog, { matcher, group, tallies, affinity }),
-      // The second row follows one person's ratings, so a group has none.
-      alsoLoved: group ? [] : currentAlsoLoved(catalog, alsoLoved, matcher),
-      matches,
-      tallies,
-    };
+    // The second row follows one person's ratings, so a group has none.
+    const rows = matches.isGroup
+      ? forUs(catalog, { matches, matcher, tallies })
+      : {
+          ...forYou(catalog, { matcher, tallies, affinity }),
+          alsoLoved: currentAlsoLoved(catalog, alsoLoved, matcher),
+        };
+    return { ...rows, catalog, matches, tallies };
   }, [ready, catalog, matches, tallies, affinity, alsoLoved]);
 
   const { error, refetch } = catalog ? profileQuery : catalogQuery;

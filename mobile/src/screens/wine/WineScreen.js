@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { wineTitle } from '#core/catalog/catalog.js';
+import { wineRowMatches } from '#core/recommend/cards.js';
 import { tastingsPouring } from '#core/wine/tastings.js';
 import { similarWines } from '#core/wine/similar.js';
 import { vintagesOf } from '#core/wine/vintages.js';
@@ -74,7 +75,8 @@ function WinePage({ wine, catalog }) {
   const match = mine.wineMatch(wine);
   const groupMatch = isGroup && forWine(wine);
   const winery = catalog.providerById.get(wine.wineryId);
-  const similar = useMemo(() => similarWines(catalog, wine), [catalog, wine]);
+  const similar = useMemo(() => similarWines(catalog, wine, mine.warningOf), [catalog, wine, mine]);
+  const similarMatches = isGroup ? similar.map(forWine) : wineRowMatches(similar, mine);
   return (
     <Screen title={wineTitle(wine)} cover={<WineArt wine={wine} large />}>
       <WineHeading wine={wine} winery={winery} match={match}>
@@ -95,8 +97,8 @@ function WinePage({ wine, catalog }) {
       {groupMatch && <GroupVerdict match={groupMatch} />}
       <WhereToTaste wine={wine} winery={winery} catalog={catalog} />
       <Shelf title={t('wine.similar')} subtitle={t('wine.similarNote')}>
-        {similar.map((other) => (
-          <WineCard key={other.id} as="shelf" wine={other} match={forWine(other)} />
+        {similar.map((other, index) => (
+          <WineCard key={other.id} as="shelf" wine={other} match={similarMatches[index]} />
         ))}
       </Shelf>
     </Screen>

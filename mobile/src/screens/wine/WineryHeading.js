@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+// On the web this opens a new tab, where Expo's own would leave the app.
+import { Linking } from 'react-native';
 import { dial } from '../../components/shell/dial';
-import { Button, Row, Stack, Text } from '../../components/ui';
+import { Button, Row, Stack, Text, toast } from '../../components/ui';
 import { Figure, FigureStrip } from '../../components/wine/FigureStrip';
 import { formatMoney, formatTier, joinFacts } from '../../lib/format';
 import { useSaveToggle } from './useSaveToggle';
@@ -29,6 +31,19 @@ function Actions({ winery }) {
       />
       {Boolean(winery.phone) && (
         <Button {...action} icon="call-outline" title={t('winery.call')} onPress={() => dial(winery.phone)} />
+      )}
+      {Boolean(winery.website) && (
+        <Button
+          {...action}
+          icon="globe-outline"
+          title={t('match:website.title')}
+          label={t('match:website.open', { name: winery.name })}
+          onPress={() =>
+            Linking.openURL(winery.website).catch(() =>
+              toast(t('match:website.failed', { address: winery.website }), { tone: 'info' }),
+            )
+          }
+        />
       )}
     </Row>
   );
