@@ -54,7 +54,7 @@ test('acceptance check 3: price $ and seated leave only matching wineries, in th
 
   const link = page.url();
   await rowOf(page, /Fog Hollow/).click();
-  await expect(page).toHaveURL('/wineries/fogline');
+  await expect(page).toHaveURL(/\/wineries\/fogline\?/);
   await page.goBack();
   await expect(page).toHaveURL(link);
   await page.reload();
@@ -107,7 +107,7 @@ test('the card opens each time, keeps its pin in view, steps to neighbors, and i
   await button(page, 'Next winery').click();
   await expect(markerOf(page, /Quail Gate/)).toHaveAttribute('aria-pressed', 'true');
   await button(page, 'Details').click();
-  await expect(page).toHaveURL('/wineries/quail');
+  await expect(page).toHaveURL(/\/wineries\/quail\?/);
   await page.goBack();
   await expect(page.getByRole('group', { name: '3 of 4' })).toBeInViewport();
   await button(page, 'Details').press('Escape');
@@ -117,7 +117,7 @@ test('the card opens each time, keeps its pin in view, steps to neighbors, and i
   await page.keyboard.press('Enter');
   await expect(larkspur).toBeFocused();
   await larkspur.getByRole('button', { name: 'Book' }).click();
-  await expect(screenOf(page).getByRole('radio', { name: /10:00 AM/ })).toBeVisible();
+  await expect(screenOf(page).getByRole('radio', { name: /10:00 AM/ })).toBeChecked();
 });
 
 test('a day and a party keep only wineries with room, and say so when that cannot be checked', async ({
@@ -134,7 +134,7 @@ test('a day and a party keep only wineries with room, and say so when that canno
   await expect(button(page, 'Show 3 wineries')).toBeVisible();
   await button(page, 'Increase: Party size').click();
   await button(page, 'Show 1 winery').click();
-  await expect(rowOf(page, /Quail Gate.*12:30 PM · \$/)).toBeVisible();
+  await expect(rowOf(page, /Quail Gate.*\$\d+ per person.*12:30 PM/)).toBeVisible();
 
   await button(page, 'Remove filter: Tomorrow').click();
   await context.setOffline(true);
@@ -205,6 +205,7 @@ test.describe('in a crowd', () => {
     await page.goBack();
     await expect.poll(() => rowNames(page)).toContain(opened);
 
+    await page.mouse.wheel(0, -60);
     await choose(page, 'Name');
     await expect.poll(firstRow).toBe('Hall Room 00');
   });

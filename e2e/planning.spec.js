@@ -23,7 +23,7 @@ test('four with a dog plan from their hotel, and their day and party reach the b
 
   await press(page, 'Day and guests');
   await choose(page, 'Saturday, June 12');
-  for (let party = 1; party < 4; party += 1) await press(page, 'Increase: Party size');
+  for (let party = 2; party < 4; party += 1) await press(page, 'Increase: Party size');
   await press(page, 'Show 3 wineries');
   await press(page, 'Dog friendly');
   await press(page, 'Next day');
@@ -33,7 +33,7 @@ test('four with a dog plan from their hotel, and their day and party reach the b
   await choose(page, 'Millrace Inn');
   await expect(page.getByRole('button', { name: 'From Millrace Inn' })).toBeVisible();
 
-  await rowOf(page, /Fog Hollow.*10 mi.*11:00 AM PT · \$35 per person/).click();
+  await rowOf(page, /Fog Hollow.*10 mi.*\$35 per person.*11:00 AM PT/).click();
   await screenOf(page).getByRole('button', { name: /^Book/ }).last().click();
   await expect(screenOf(page).getByRole('radio', { name: 'Sunday, June 13' })).toBeChecked();
   await expect(screenOf(page).getByRole('group', { name: 'Party size' })).toContainText('4');

@@ -43,3 +43,9 @@ export function scheduledSlots(offering, date) {
 export const dateOfSlot = ({ start }) => valleyDate(Date.parse(start));
 
 export const seatsLeft = (slot) => slot.capacity - slot.booked;
+
+/** Every HH:mm at which an offering starts on some weekday. The app's copy has only these, as `startTimes`. */
+export const startTimesOf = memoize(
+  ({ slotTemplates = [], startTimes }) =>
+    startTimes ?? [...new Set(slotTemplates.flatMap(({ times }) => times))].sort(),
+);

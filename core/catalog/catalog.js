@@ -21,6 +21,12 @@ export function buildCatalog({ fictional = false, providers, wines, offerings })
   };
 }
 
+/** The types that a winery lists, and those of its offerings. */
+export const tastingTypesOf = (catalog, { id, tastingTypes }) =>
+  [...new Set([...tastingTypes, ...catalog.offeringsOf(id).map(({ tastingType }) => tastingType)])].filter(
+    Boolean,
+  );
+
 export const wineTitle = ({ name, vintage }) => (vintage ? `${name} ${vintage}` : name);
 
 /** A wine as it was entered, with no value where one was estimated from its varietal. */

@@ -1,9 +1,10 @@
 // The catalog as the app downloads and keeps it: one column per field, each distinct value written once.
+import { startTimesOf } from '../booking/schedule.js';
 import { buildCatalog } from './catalog.js';
 
 export const PACK_FORMAT = 1;
 
-// The app always asks the server for availability, so schedules stay behind.
+// The app always asks the server for availability, so of a schedule it gets only the times of day.
 const SERVER_ONLY = new Set(['slotTemplates', 'revision']);
 
 function packColumn(cells) {
@@ -37,7 +38,9 @@ export const packCatalog = (catalog) => ({
   fictional: catalog.fictional,
   providers: packTable(catalog.providers),
   wines: packTable(catalog.wines),
-  offerings: packTable(catalog.offerings),
+  offerings: packTable(
+    catalog.offerings.map((offering) => ({ ...offering, startTimes: startTimesOf(offering) })),
+  ),
 });
 
 export const unpackCatalog = (packed) =>

@@ -1,19 +1,23 @@
 // Which wineries pass the explorer's filters. A filter that is not set is undefined or an empty list.
+import { dateOfSlot } from '../booking/schedule.js';
 import { memoize } from '../collections.js';
+import { createFinder } from '../search/finder.js';
 import { BANDS } from '../taste/bands.js';
-import { fold } from '../text.js';
 import { isWithin } from '../valley/distance.js';
-import { firstOpening, fittingOfferings } from './openings.js';
+import { ANY_DAY, isSet, wineryTastingTest } from './tastingFilters.js';
 
-// Each word follows a space, so that a prefix is found with one `includes`.
-const wordsOf = memoize(({ name, town, appellation }) => ` ${fold([name, town, appellation].join(' '))}`);
+const finderOf = memoize((catalog) =>
+  createFinder(catalog.wineries, ({ id, name, town, appellation }) => [
+    name,
+    town,
+    appellation,
+    ...catalog.winesOf(id).flatMap(({ varietal, style }) => [varietal, style]),
+  ]),
+);
 
-const isSet = (value) => (Array.isArray(value) ? value.length > 0 : Boolean(value));
-
-// Each takes the filter's value, the facts and the other filters, and gives a test of one winery.
+// Each takes the filter's value and the facts, and gives a test of one winery.
 const TESTS = {
   priceTier: (tiers) => (winery) => tiers.includes(winery.priceTier),
-  tastingType: (types) => (winery) => types.some((type) => winery.tastingTypes.includes(type)),
   amenity: (amenities) => (winery) => amenities.every((amenity) => winery.amenities.includes(amenity)),
   appellation: (names) => (winery) => names.includes(winery.appellation),
   saved(_, { savedIds }) {
@@ -24,37 +28,27 @@ const TESTS = {
     const bands = BANDS.slice(0, BANDS.indexOf(min) + 1);
     return (winery) => bands.includes(bandFor(winery));
   },
-  q(text) {
-    const prefixes = fold(text)
-      .split(' ')
-      .map((word) => ` ${word}`);
-    return (winery) => prefixes.every((prefix) => wordsOf(winery).includes(prefix));
+  q(text, { catalog }) {
+    const found = new Set(finderOf(catalog)(text));
+    return (winery) => found.has(winery);
   },
-  partySize:
-    (_, { catalog }, filters) =>
-    (winery) =>
-      fittingOfferings(catalog.offeringsOf(winery.id), filters).length > 0,
   maxKm:
     (max, { origin }) =>
     (winery) =>
       isWithin(max, origin, winery),
 };
 
-export const needsAvailability = ({ sameDay, date }) => Boolean(sameDay || date);
-
 /**
- * The wineries that pass, in the order given. `facts` holds what the filters in use need: `catalog`, `origin`,
- * `savedIds`, `bandFor(winery)`, and the chosen day's `openings` by winery.
+ * The wineries that pass, in the order given. `facts` holds what the filters in use need: `origin`, `savedIds`,
+ * `bandFor(winery)`, and those of `tastingTest`.
  */
 export function filterWineries(wineries, filters, facts) {
-  const onADay = needsAvailability(filters);
-  // On a chosen day, type and party size are tested on each opening, so that one offering must meet both.
-  const ofWinery = onADay ? { ...filters, tastingType: undefined, partySize: undefined } : filters;
   const tests = Object.keys(TESTS)
-    .filter((name) => isSet(ofWinery[name]))
-    .map((name) => TESTS[name](filters[name], facts, filters));
-  if (onADay) tests.push((winery) => firstOpening(facts.openings.get(winery.id), filters));
-  return tests.reduce((passing, test) => passing.filter(test), wineries);
+    .filter((name) => isSet(filters[name]))
+    .map((name) => TESTS[name](filters[name], facts));
+  return [...tests, wineryTastingTest(filters, facts)]
+    .filter(Boolean)
+    .reduce((passing, test) => passing.filter(test), wineries);
 }
 
 /** Each thing that can be dropped by itself, as { name, value }: a list gives one for each of its values. */
@@ -69,7 +63,7 @@ export const withoutFilter = (filters, { name, value }) => ({
 });
 
 // One more choice in these lists widens the search, so only dropping the whole list can bring a winery back.
-const ANY_OF = ['priceTier', 'tastingType', 'appellation'];
+const ANY_OF = ['priceTier', 'tastingType', 'appellation', 'varietal', 'style', 'timeOfDay'];
 
 /** The filter whose removal brings back most wineries, as { dropped, filters, count }, or null if none would. */
 export function bestFilterToDrop(wineries, filters, facts) {
@@ -82,4 +76,23 @@ export function bestFilterToDrop(wineries, filters, facts) {
     return { dropped, filters: rest, count: filterWineries(wineries, rest, facts).length };
   });
   return options.reduce((best, option) => (option.count > (best?.count ?? 0) ? option : best), null);
+}
+
+const openingsOn = (date, openings) =>
+  new Map([...openings].map(([id, all]) => [id, all.filter((opening) => dateOfSlot(opening) === date)]));
+
+/**
+ * As many of the filters as one winery passes, the day and the party before the rest. `facts` also has `today`, and
+ * its `openings` may span several days; without any, the day is taken on trust.
+ */
+export function filtersThatShow(winery, filters, facts) {
+  const { sameDay, date, partySize, ...rest } = filters;
+  const openings = facts.openings && openingsOn(sameDay ? facts.today : date, facts.openings);
+  const shows = (some) =>
+    filterWineries([winery], openings ? some : { ...some, ...ANY_DAY }, { ...facts, openings }).length > 0;
+  const day = facts.catalog.offeringsOf(winery.id).length ? { sameDay, date } : {};
+  return [{ partySize }, day, ...Object.entries(rest).map(([name, value]) => ({ [name]: value }))].reduce(
+    (kept, next) => (shows({ ...kept, ...next }) ? { ...kept, ...next } : kept),
+    {},
+  );
 }

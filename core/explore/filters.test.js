@@ -38,7 +38,9 @@ const WINERIES = [
   }),
   winery('c', 'Bare Acre', { lat: 38.45 }),
 ];
+const catalogOf = (providers) => buildCatalog({ providers, wines: [], offerings: [] });
 const FACTS = {
+  catalog: catalogOf(WINERIES),
   origin: VALLEY_CENTER,
   savedIds: ['c'],
   bandFor: ({ id }) => ({ a: 'good', b: 'top' })[id] ?? null,

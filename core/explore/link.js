@@ -1,10 +1,11 @@
 // The explorer's state as a link holds it. A part that cannot be read is ignored, and the rest still applies.
 import { z } from 'zod';
-import { latitude, longitude, queryFlag, queryNumber } from '../schemas/common.js';
+import { clockTime, latitude, longitude, queryFlag, queryNumber } from '../schemas/common.js';
 import { FILTER_FIELDS } from '../schemas/explore.js';
 import { BANDS } from '../taste/bands.js';
 import { clampZoom } from './camera.js';
 import { SORTS } from './order.js';
+import { isSet } from './tastingFilters.js';
 
 const FILTERS = { ...FILTER_FIELDS, band: z.enum(BANDS), saved: queryFlag };
 
@@ -19,6 +20,8 @@ const VIEW = {
   sort: z.enum(SORTS),
   inArea: queryFlag,
   winery: z.string(),
+  tasting: z.string(),
+  time: clockTime,
   at: camera,
 };
 
@@ -42,6 +45,6 @@ export const writeParams = (values) =>
   Object.fromEntries(
     Object.entries(values).map(([name, value]) => [
       name,
-      (value && (WRITERS[name] ?? String)(value)) || undefined,
+      isSet(value) ? (WRITERS[name] ?? String)(value) : undefined,
     ]),
   );

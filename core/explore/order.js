@@ -25,3 +25,10 @@ export function sortWineries(wineries, sort, facts) {
 }
 
 export const nearestFirst = (wineries, origin) => sortWineries(wineries, 'distance', { origin });
+
+/** By the price of each winery's offer. Those with none keep their order, last. */
+export const cheapestOfferFirst = (wineries, offerFor) =>
+  wineries
+    .map((winery) => ({ winery, price: offerFor(winery)?.price ?? LAST }))
+    .sort((a, b) => a.price - b.price)
+    .map(({ winery }) => winery);

@@ -17,7 +17,7 @@ export default [
   {
     method: 'get',
     path: '/availability',
-    summary: "Each winery offering's first free times on a date (by default today), and the room at each",
+    summary: "Each winery offering's free times on a date (by default today), and the room at each",
     access: 'anyone',
     query: z.object({ sameDay: FILTER_FIELDS.sameDay, date: FILTER_FIELDS.date }).partial(),
     response: { openings: opening.array() },
@@ -29,14 +29,15 @@ export default [
   {
     method: 'get',
     path: '/availability/:id',
-    summary: "One winery's first free times over the next 14 days, and the room at each",
+    summary: "One winery's free times over 14 days from a date (by default today), and the room at each",
     access: 'anyone',
     params: idParams,
+    query: z.object({ date: FILTER_FIELDS.date }).partial(),
     response: { openings: opening.array() },
-    async handle(context, { params }) {
+    async handle(context, { params, query }) {
       const catalog = context.catalog.current;
       const winery = found(catalog.providerById.get(params.id), 'winery');
-      return { openings: await comingOpenings(context, catalog, winery) };
+      return { openings: await comingOpenings(context, catalog, winery, query.date) };
     },
   },
 ];

@@ -2,18 +2,6 @@ import { wineriesQuery } from '#core/schemas/explore.js';
 import { winerySummary } from '../responses/catalog.js';
 import { findWineries } from '../lib/explore/wineries.js';
 
-const summaryOf = ({ id, name, lat, lng, town, appellation, priceTier, tastingTypes, amenities }) => ({
-  id,
-  name,
-  lat,
-  lng,
-  town,
-  appellation,
-  priceTier,
-  tastingTypes,
-  amenities,
-});
-
 export default [
   {
     method: 'get',
@@ -22,6 +10,6 @@ export default [
     access: 'anyone',
     query: wineriesQuery,
     response: { wineries: winerySummary.array() },
-    handle: async (context, { query }) => ({ wineries: (await findWineries(context, query)).map(summaryOf) }),
+    handle: async (context, { query }) => ({ wineries: await findWineries(context, query) }),
   },
 ];

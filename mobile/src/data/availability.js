@@ -1,33 +1,43 @@
 // Availability, which is always asked of the server.
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { useCallback } from 'react';
-import { needsAvailability } from '#core/explore/filters.js';
-import { openingsByWinery } from '#core/explore/openings.js';
+import { openingsByOffering } from '#core/explore/openings.js';
+import { needsAvailability } from '#core/explore/tastingFilters.js';
 import { MINUTE } from '#core/valley/time.js';
 import { api, path } from './http';
 import { refresh } from './queryClient';
 
 const AVAILABILITY_KEY = ['availability'];
 
-function useOpeningsAt(catalog, url, params, enabled) {
+const byOffering = ({ openings }) => openingsByOffering(openings);
+
+/** { openings, failed, retrying, retry }. `openings` are by offering, and undefined until they have arrived. */
+function useOpeningsAt(url, params, enabled) {
   const focused = useIsFocused();
-  return useQuery({
+  const { data, errorUpdateCount, isFetching, refetch } = useQuery({
     queryKey: [...AVAILABILITY_KEY, url, params],
     queryFn: () => api.get(url, params),
-    select: useCallback(({ openings }) => openingsByWinery(openings, catalog), [catalog]),
-    enabled: enabled && focused && Boolean(catalog),
+    select: byOffering,
+    enabled: enabled && focused,
     refetchInterval: MINUTE,
   });
+  // A query forgets its error each time it tries again, but it has failed until it answers.
+  const failed = enabled && !data && errorUpdateCount > 0;
+  return {
+    openings: enabled ? data : undefined,
+    failed,
+    retrying: failed && isFetching,
+    retry: () => refetch(),
+  };
 }
 
-/** A query of every winery's openings on the day that the filters name. With no day it asks nothing. */
-export const useDayOpenings = (catalog, { sameDay, date }) =>
-  useOpeningsAt(catalog, '/availability', { sameDay, date }, needsAvailability({ sameDay, date }));
+/** Every tasting's openings on the day that the filters name. With no day it asks nothing. */
+export const useDayOpenings = ({ sameDay, date }) =>
+  useOpeningsAt('/availability', { sameDay, date }, needsAvailability({ sameDay, date }));
 
-/** A query of one winery's openings over the coming days. */
-export const useComingOpenings = (catalog, winery, enabled) =>
-  useOpeningsAt(catalog, path`/availability/${winery.id}`, undefined, enabled);
+/** One winery's openings over two weeks from a date or, without one, from today. */
+export const useComingOpenings = (wineryId, date, enabled) =>
+  useOpeningsAt(path`/availability/${wineryId}`, { date }, enabled);
 
 /** A query of an offering's slots for `days` from a date or, without one, over the coming days. */
 export const useSlots = (offeringId, date, days) =>

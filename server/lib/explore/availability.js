@@ -9,21 +9,16 @@ import { toIso, valleyDate } from '#core/valley/time.js';
 import { freeSlots } from '../slots/day.js';
 import { DAYS_AHEAD, listSlots } from '../slots/slots.js';
 
-/** One winery's openings over the coming days, from an hour ahead. */
-export async function comingOpenings(context, catalog, winery) {
-  const span = { date: valleyDate(context.now()), days: DAYS_AHEAD };
+/** One winery's openings over the coming days, from `date` and from an hour ahead. */
+export async function comingOpenings(context, catalog, winery, date = valleyDate(context.now())) {
   const earliest = toIso(context.now() + SAME_DAY_NOTICE);
   const lists = await Promise.all(
-    catalog.offeringsOf(winery.id).map((offering) => listSlots(context, offering, span)),
+    catalog
+      .offeringsOf(winery.id)
+      .map((offering) => listSlots(context, offering, { date, days: DAYS_AHEAD })),
   );
-  return lists
-    .flatMap((slots) =>
-      openingsOf(
-        slots.filter(({ start }) => start >= earliest),
-        catalog,
-      ),
-    )
-    .sort((a, b) => compareText(a.start, b.start));
+  const slots = lists.flat().filter(({ start }) => start >= earliest);
+  return openingsOf(slots, catalog).sort((a, b) => compareText(a.start, b.start));
 }
 
 /** Today's free slots, nearest winery first: those near a position, or without one, all from the valley center. */

@@ -11,18 +11,18 @@ import { useOffline } from '../../stores/connection';
 import { useUser } from '../../stores/session';
 import { useBookings } from '../../data/trip';
 import { useVisit } from '../../stores/visit';
-import { useSignedInAction } from '../account/flow';
+import { useSignIn } from '../account/flow';
 import { CardChooser } from './CardChooser';
 import { SeeTripButton } from './SeeTripButton';
 import { UnsettledPayment, UnsettledPayments } from './UnsettledPayments';
 import { useOrder } from './useOrder';
 import { CatalogRecord } from '../wine/CatalogRecord';
 
-function Footer({ order: { choice, paymentMethodId, failure, isSending, submit }, showCards }) {
+function Footer({ order: { choice, paymentMethodId, failure, isSending, justOpened, submit }, showCards }) {
   const { t } = useTranslation('booking');
   const user = useUser();
   const offline = useOffline();
-  const signedIn = useSignedInAction();
+  const signIn = useSignIn();
   const { offering, slot, fullNight, total, now } = choice;
   const needsCard = user && total > 0 && !paymentMethodId;
   const action =
@@ -35,7 +35,7 @@ function Footer({ order: { choice, paymentMethodId, failure, isSending, submit }
 
   const proceed = () => {
     choice.change({ slotId: slot.id });
-    signedIn(submit)();
+    (user ? submit : signIn)();
   };
   return (
     <>
@@ -44,7 +44,7 @@ function Footer({ order: { choice, paymentMethodId, failure, isSending, submit }
       <Button
         title={t(action, { total: formatMoney(total), day: fullNight && formatDate(fullNight) })}
         busy={isSending}
-        disabled={offline || !slot || Boolean(fullNight)}
+        disabled={offline || justOpened || !slot || Boolean(fullNight)}
         onPress={needsCard ? showCards : proceed}
       />
     </>

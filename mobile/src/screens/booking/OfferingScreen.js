@@ -1,3 +1,4 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { isStay } from '#core/booking/terms.js';
 import { WineCard, WineryCard } from '../../components/catalog/cards';
@@ -9,6 +10,8 @@ import { formatDuration, formatPrice, joinFacts } from '../../lib/format';
 import { useOffline } from '../../stores/connection';
 import { useMatches } from '../../data/matches';
 import { CatalogRecord } from '../wine/CatalogRecord';
+import { OfferBar } from './OfferBar';
+import { useOffers } from './useOffers';
 
 function Facts({ offering }) {
   const { t } = useTranslation('booking');
@@ -32,12 +35,15 @@ function Facts({ offering }) {
   );
 }
 
-function Host({ provider, matches }) {
+function Host({ provider, offering, matches }) {
   const { t } = useTranslation('booking');
+  const navigation = useNavigation();
+  const { params } = useRoute();
+  const openWinery = () => navigation.push('Winery', { ...params, id: provider.id, tasting: offering.id });
   return (
     <Section title={t('host')}>
       {provider.type === 'winery' ? (
-        <WineryCard winery={provider} match={matches.forWinery(provider)} />
+        <WineryCard winery={provider} match={matches.forWinery(provider)} onPress={openWinery} />
       ) : (
         <Card>
           <Stack gap="none">
@@ -54,18 +60,28 @@ function Host({ provider, matches }) {
   );
 }
 
+function TastingFooter({ catalog, winery, offering }) {
+  const offers = useOffers(catalog, winery, { ...useRoute().params, tasting: offering.id });
+  return <OfferBar offer={offers.offerOf(offering)} offers={offers} />;
+}
+
 export function OfferingScreen({ navigation, route: { params } }) {
   const { t } = useTranslation('booking');
   const offline = useOffline();
   const matches = useMatches();
-  const footer = (
-    <Button title={t('book')} disabled={offline} onPress={() => navigation.push('Book', { id: params.id })} />
-  );
+  const book = () => navigation.push('Book', { id: params.id });
 
   return (
     <CatalogRecord title={t('titles.offering')} find={(catalog) => catalog.offeringById.get(params.id)}>
-      {(offering, { providerById, wineById }) => {
+      {(offering, catalog) => {
+        const { providerById, wineById } = catalog;
         const provider = providerById.get(offering.providerId);
+        const footer =
+          provider.type === 'winery' ? (
+            <TastingFooter catalog={catalog} winery={provider} offering={offering} />
+          ) : (
+            <Button title={t('book')} disabled={offline} onPress={book} />
+          );
         return (
           <Screen title={offering.title} cover={<ProviderArt provider={provider} />} footer={footer}>
             <Stack gap="sm">
@@ -92,7 +108,7 @@ export function OfferingScreen({ navigation, route: { params } }) {
                 ))}
               </Section>
             )}
-            <Host provider={provider} matches={matches} />
+            <Host {...{ provider, offering, matches }} />
             {offering.balloon && <SafetySheet balloon={offering.balloon} operator={provider.name} />}
           </Screen>
         );

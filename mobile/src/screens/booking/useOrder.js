@@ -1,9 +1,11 @@
 // The booking form, and the call that books it.
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { bookingOrder, partySize } from '#core/schemas/booking.js';
-import { isoDate } from '#core/schemas/common.js';
+import { readBooking } from '#core/explore/carry.js';
+import { bookingOrder } from '#core/schemas/booking.js';
+import { valleyDate } from '#core/valley/time.js';
+import { serverNow } from '../../lib/clock';
 import { useVisit } from '../../stores/visit';
 import { useChosenCardId } from '../../data/cards';
 import { useChoice } from './useChoice';
@@ -15,19 +17,28 @@ const notesForm = bookingOrder.pick({ notes: true });
 /** Failures that do not say whether the call booked. */
 const NO_ANSWER = ['unreachable', 'database_unavailable', 'internal'];
 
+// A form that opens with its time chosen has Pay where Book just was, so it sits out the rest of a double tap.
+const DOUBLE_TAP_MS = 800;
+
 /** What the link asks for, or else what was last searched for or booked. */
 function wantedBy(params) {
   const visit = useVisit.getState();
+  const { slotId, date, partySize } = readBooking(params, valleyDate(serverNow()));
   return {
-    slotId: params.slotId,
-    date: isoDate.safeParse(params.date).data ?? visit.date,
-    partySize: partySize.safeParse(Number(params.partySize)).data ?? visit.partySize,
+    slotId: params.slotId ?? slotId,
+    date: date ?? visit.date,
+    partySize: partySize ?? visit.partySize,
   };
 }
 
 export function useOrder(offering, params) {
   const [wanted] = useState(() => wantedBy(params));
   const choice = useChoice(offering, useItinerary().data ?? [], wanted);
+  const [justOpened, setJustOpened] = useState(Boolean(wanted.slotId));
+  useEffect(() => {
+    const timer = setTimeout(() => setJustOpened(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
   const paymentMethodId = useChosenCardId();
   const form = useForm({ resolver: zodResolver(notesForm), defaultValues: { notes: '' } });
   const placing = usePlaceBooking();
@@ -62,6 +73,7 @@ export function useOrder(offering, params) {
     form,
     paymentMethodId,
     submit,
+    justOpened,
     isSending: placing.isPending,
     /** The outcome is not known yet. Without a payment to follow, only `sendAgain` can learn it. */
     isChecking: isUnanswered || (Boolean(paymentId) && !payment?.failure),

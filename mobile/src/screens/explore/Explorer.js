@@ -2,11 +2,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, useWindowDimensions, View } from 'react-native';
-import { cameraOn } from '#core/explore/camera.js';
+import { cameraOn, viewTest } from '#core/explore/camera.js';
 import { TOWN_ZOOM } from '#core/explore/moves.js';
 import { Screen, Segments, useBottomClearance } from '../../components/ui';
 import { isFarFrom, locateDevice } from '../../stores/origin';
 import { GUTTER, RADIUS, SPACE, themedStyles, useIsWideScreen, useTextScale } from '../../theme';
+import { countLine } from './countLine';
 import { FilterBar } from './FilterBar';
 import { MapPane } from './MapPane';
 import { OriginDialog } from './OriginDialog';
@@ -73,20 +74,25 @@ export function Explorer({ catalog }) {
   const showsMap = isWide || link.view !== 'list';
   // A short screen has room for the card and its pin only if the search and the map's buttons step aside.
   const crowded = !isWide && showsMap && Boolean(chosen) && height / textScale < SHORT_SCREEN;
+  const showsList = isWide || !showsMap;
+  const rows =
+    showsList && link.inArea ? results.filter(viewTest(view.scene.camera, view.scene.size)) : results;
+  const controls = !crowded && <FilterBar found={found} onChange={link.change} />;
   const pairing = isWide ? { chosen, lit, onChoose: selection.choose, onHover: setLit } : undefined;
   return (
     <Screen
       wide
       scroll={false}
       title={t('titles.explore')}
-      subtitle={found.checking ? t('availability.checking') : t('count', { count: results.length })}
+      subtitle={countLine(t, found, rows.length)}
       actions={!isWide && <ViewSwitch link={link} />}
     >
       <View style={[styles.fill, isWide && styles.sideBySide]}>
         <View style={isWide ? styles.column : !showsMap && styles.fill}>
-          {!crowded && <FilterBar found={found} onChange={link.change} />}
-          {(isWide || !showsMap) && (
-            <ResultList {...{ found, link, pairing, onChooseOrigin }} scene={view.scene} />
+          {showsList ? (
+            <ResultList {...{ found, rows, link, controls, pairing, onChooseOrigin }} />
+          ) : (
+            controls
           )}
         </View>
         {showsMap && (

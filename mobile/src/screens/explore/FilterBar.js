@@ -24,7 +24,7 @@ function shortcutsFor(t, { filters: { sameDay, date, band, saved, amenity = [] }
     change,
   });
   return [
-    nextDay &&
+    nextDay > today &&
       nextDay <= addDays(today, HORIZON_DAYS) && {
         icon: 'arrow-forward',
         title: t('filters.nextDay'),

@@ -1,34 +1,50 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HORIZON_DAYS } from '#core/booking/schedule.js';
-import { AMENITIES, PRICE_TIERS, TASTING_TYPES } from '#core/catalog/vocabulary.js';
-import { memoize } from '#core/collections.js';
+import { AMENITIES, PRICE_TIERS, TASTING_TYPES, WINE_STYLES } from '#core/catalog/vocabulary.js';
+import { groupBy, memoize } from '#core/collections.js';
+import { isSet, onDay } from '#core/explore/tastingFilters.js';
+import { TIMES_OF_DAY } from '#core/explore/timesOfDay.js';
 import { MAX_GUESTS } from '#core/schemas/explore.js';
 import { BANDS } from '#core/taste/bands.js';
 import { KM_PER_MILE } from '#core/valley/distance.js';
 import { addDays, valleyDate } from '#core/valley/time.js';
-import { ChipGroup, DatePicker, Stack, Stepper, Text } from '../../components/ui';
+import { Button, ChipGroup, DatePicker, Row, Stack, Stepper, Text } from '../../components/ui';
 import { serverNow } from '../../lib/clock';
 import { filterName } from './filterNames';
 import { originName } from './OriginDialog';
 
 const DISTANCES_KM = [2, 5, 10, 20].map((miles) => Number((miles * KM_PER_MILE).toFixed(2)));
+const MAX_PRICES = [40, 60, 80, 100, 150].map((dollars) => dollars * 100);
+const MAX_GRAPES_AT_FIRST = 8;
 const MIN_BANDS = BANDS.slice(0, -1);
 
 const appellationsOf = memoize(({ wineries }) =>
   [...new Set(wineries.map(({ appellation }) => appellation))].filter(Boolean).sort(),
 );
 
-function When({ filters: { sameDay, date, partySize = 1 }, onChange }) {
+/** The wineries' grapes, the most widely made first. */
+const varietalsOf = memoize(({ wines }) =>
+  [
+    ...groupBy(
+      wines.filter(({ wineryId }) => wineryId),
+      ({ varietal }) => varietal,
+    ),
+  ]
+    .sort(([, a], [, b]) => b.length - a.length)
+    .map(([varietal]) => varietal),
+);
+
+function When({ found: { date: day, partySize }, onChange }) {
   const { t } = useTranslation('explore');
   const today = valleyDate(serverNow());
-  const pick = (day) => onChange({ sameDay: day === today, date: day === today ? undefined : day });
-  const day = sameDay ? today : date;
+  const pick = (date) => onChange(onDay(date, today));
   return (
     <>
       <Stack gap="xs">
         <DatePicker
           label={t('filters.when')}
-          value={day ?? null}
+          value={day >= today ? day : null}
           first={today}
           last={addDays(today, HORIZON_DAYS)}
           onChange={pick}
@@ -49,19 +65,26 @@ function When({ filters: { sameDay, date, partySize = 1 }, onChange }) {
         hint={t('filters.partyHint')}
         value={partySize}
         max={MAX_GUESTS}
-        onChange={(size) => onChange({ partySize: size > 1 && size })}
+        onChange={(size) => onChange({ partySize: size })}
       />
     </>
   );
 }
 
-export function FilterFields({ found: { filters, catalog, matches, origin }, onChange }) {
+export function FilterFields({ found, onChange }) {
   const { t } = useTranslation('explore');
+  const { filters, catalog, matches, origin } = found;
+  const [allGrapes, setAllGrapes] = useState(false);
+  const varietals = varietalsOf(catalog);
+  const grapes = allGrapes ? varietals : varietals.slice(0, MAX_GRAPES_AT_FIRST);
+  const hasOfferings = catalog.offerings.length > 0;
 
-  function group(name, values, { multiple = true } = {}) {
+  function group(name, values, { multiple = true, after } = {}) {
     if (!values.length) return null;
+    // A link may bring a value that is not on offer here.
+    const shown = new Set([...values, ...[filters[name]].flat().filter(isSet)]);
     const label = t(`filters.${name}`, { origin: originName(t, origin.source) });
-    const options = values.map((value) => ({ value, title: filterName(t, { name, value }) }));
+    const options = [...shown].map((value) => ({ value, title: filterName(t, { name, value }) }));
     return (
       <Stack gap="xs">
         <Text variant="strong" aria-hidden>
@@ -75,13 +98,29 @@ export function FilterFields({ found: { filters, catalog, matches, origin }, onC
           value={filters[name] ?? (multiple ? [] : undefined)}
           onChange={(value) => onChange({ [name]: value })}
         />
+        {after}
       </Stack>
     );
   }
 
   return (
     <>
-      <When filters={filters} onChange={onChange} />
+      <When found={found} onChange={onChange} />
+      {hasOfferings && group('timeOfDay', TIMES_OF_DAY)}
+      {hasOfferings && group('maxPrice', MAX_PRICES, { multiple: false })}
+      {varietals.length > 0 && group('style', WINE_STYLES)}
+      {group('varietal', grapes, {
+        after: grapes.length < varietals.length && (
+          <Row>
+            <Button
+              compact
+              variant="quiet"
+              title={t('filters.allGrapes', { count: varietals.length })}
+              onPress={() => setAllGrapes(true)}
+            />
+          </Row>
+        ),
+      })}
       {matches.personalized && group('band', MIN_BANDS, { multiple: false })}
       {group('priceTier', PRICE_TIERS)}
       {group('tastingType', TASTING_TYPES)}

@@ -19,6 +19,7 @@ export function FilterSheet({ found, onChange, onClose }) {
   const insets = useSafeAreaInsets();
   const marginHorizontal = Math.max(0, (useWindowDimensions().width - MAX_WIDTH) / 2);
   const count = found.results.length;
+  const isUnknown = found.failed || found.dayHasPassed;
 
   // In the platform's own modal, which lies over the tab bar, holds focus, and closes on Escape or Back.
   return (
@@ -58,7 +59,13 @@ export function FilterSheet({ found, onChange, onClose }) {
               <NoResults slim found={found} onChange={onChange} />
               <Button
                 aria-live="polite"
-                title={found.checking ? t('availability.checking') : t('filters.show', { count })}
+                title={
+                  found.checking
+                    ? t('availability.checking')
+                    : isUnknown
+                      ? t('filters.done')
+                      : t('filters.show', { count })
+                }
                 variant={count ? 'primary' : 'secondary'}
                 onPress={onClose}
               />

@@ -1,29 +1,39 @@
 import { useTranslation } from 'react-i18next';
 import { NO_FILTERS } from '#core/explore/link.js';
+import { ANY_DAY } from '#core/explore/tastingFilters.js';
 import { Banner } from '../../components/explore/Banner';
 import { Button, Placeholder } from '../../components/ui';
+import { formatDate } from '../../lib/format';
 import { joinWords } from '../../lib/words';
 import { filterName } from './filterNames';
 
-function wayOut(t, { catalog, failed, toDrop }) {
-  if (!catalog.wineries.length) return { title: t('none.emptyTitle'), message: t('none.empty') };
-  if (failed) {
-    const filters = { sameDay: undefined, date: undefined };
+/** { icon, title, message, actions }, the best action first. */
+function wayOut(t, { catalog, date, dayHasPassed, failed, retry, retrying, toDrop }, onChange) {
+  const changing = (title, filters) => ({ title, onPress: () => onChange(filters) });
+  const anyDay = changing(t('availability.anyDay'), ANY_DAY);
+  if (!catalog.wineries.length) return { title: t('none.emptyTitle'), message: t('none.empty'), actions: [] };
+  if (dayHasPassed)
     return {
-      title: t('couldNotLoad'),
-      message: t('availability.failed'),
-      action: t('availability.anyDay'),
-      filters,
+      icon: 'calendar-outline',
+      title: t('passed.title'),
+      message: t('passed.message', { day: formatDate(date) }),
+      actions: [changing(t('passed.today'), { ...ANY_DAY, sameDay: true }), anyDay],
     };
-  }
+  if (failed)
+    return {
+      icon: 'cloud-offline-outline',
+      title: t('couldNotLoad'),
+      message: t(retrying ? 'availability.retrying' : 'availability.failed'),
+      actions: [{ title: t('retry'), onPress: retry }, anyDay],
+    };
   const title = t('none.title');
-  if (!toDrop) return { title, message: t('none.several'), action: t('filters.clear'), filters: NO_FILTERS };
+  if (!toDrop)
+    return { title, message: t('none.several'), actions: [changing(t('filters.clear'), NO_FILTERS)] };
   const filter = joinWords(toDrop.dropped.map((dropped) => filterName(t, dropped)));
   return {
     title,
     message: t('none.drop', { filter, count: toDrop.count }),
-    action: t('none.dropAction', { filter }),
-    filters: toDrop.filters,
+    actions: [changing(t('none.dropAction', { filter }), toDrop.filters)],
   };
 }
 
@@ -31,15 +41,18 @@ function wayOut(t, { catalog, failed, toDrop }) {
 export function NoResults({ found, onChange, slim, floating }) {
   const { t } = useTranslation('explore');
   if (found.results.length || found.checking) return null;
-  const { title, message, action, filters } = wayOut(t, found);
-  const icon = found.failed ? 'cloud-offline-outline' : 'wine-outline';
-  const act = () => onChange(filters);
+  const { icon = 'wine-outline', title, message, actions } = wayOut(t, found, onChange);
 
-  if (slim) return <Banner {...{ icon, message, action, floating }} onPress={act} />;
+  // A banner has room for one action. The day's own chip, beside it, searches any day.
+  if (slim)
+    return (
+      <Banner {...{ icon, message, floating }} action={actions[0]?.title} onPress={actions[0]?.onPress} />
+    );
   return (
     <Placeholder icon={icon} title={title} message={message}>
-      {found.failed && <Button title={t('retry')} onPress={found.retry} />}
-      {action && <Button variant={found.failed ? 'secondary' : 'primary'} title={action} onPress={act} />}
+      {actions.map((action, index) => (
+        <Button key={action.title} variant={index ? 'secondary' : 'primary'} {...action} />
+      ))}
     </Placeholder>
   );
 }

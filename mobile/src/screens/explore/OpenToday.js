@@ -2,55 +2,78 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { filterWineries } from '#core/explore/filters.js';
+import { wineryParams } from '#core/explore/carry.js';
 import { nearestFirst } from '#core/explore/order.js';
+import { searchWineries } from '#core/explore/results.js';
 import { distanceKm } from '#core/valley/distance.js';
-import { addDays, valleyDate } from '#core/valley/time.js';
+import { addDays } from '#core/valley/time.js';
+import { formatOfferTime } from '../../components/booking/OfferTimes';
 import { WineryCard } from '../../components/catalog/cards';
 import { Banner } from '../../components/explore/Banner';
-import { Button, Section, ShelfRow, Skeleton, Tag } from '../../components/ui';
-import { serverNow } from '../../lib/clock';
-import { formatMiles, formatTime } from '../../lib/format';
+import { Button, Section, ShelfRow, Skeleton, Tag, Text } from '../../components/ui';
+import { formatMiles, formatPrice, joinFacts } from '../../lib/format';
+import { useToday } from '../../lib/useToday';
 import { useCatalog } from '../../data/catalog';
 import { useOffline } from '../../stores/connection';
-import { useMatches } from '../../data/matches';
 import { useOrigin } from '../../stores/origin';
 import { OriginBanner } from './OriginBanner';
 import { OriginDialog, originName } from './OriginDialog';
+import { useFilterFacts } from './useFilterFacts';
 import { useDayOpenings } from '../../data/availability';
 
 const MAX_SHOWN = 10;
 const TODAY = { sameDay: true };
 
+function OpenCard({ winery, found, km }) {
+  const navigation = useNavigation();
+  const offer = found.offerFor(winery);
+  return (
+    <WineryCard
+      as="shelf"
+      winery={winery}
+      match={found.matchFor(winery)}
+      caption={joinFacts(winery.town, formatMiles(km))}
+      onPress={() => navigation.push('Winery', wineryParams(winery, offer))}
+    >
+      <Text variant="caption" numberOfLines={2}>
+        {joinFacts(formatPrice(offer.offering), offer.offering.title)}
+      </Text>
+      <Tag tone="success" icon="time-outline" title={formatOfferTime(offer)} />
+    </WineryCard>
+  );
+}
+
 export function OpenToday() {
   const { t } = useTranslation('explore');
   const navigation = useNavigation();
   const catalog = useCatalog();
-  const matches = useMatches();
   const origin = useOrigin();
   const offline = useOffline();
   const [choosing, setChoosing] = useState(false);
-  const { data: openings, error, refetch } = useDayOpenings(catalog, TODAY);
-  const { position, nearbyKm: maxKm } = origin;
+  const today = useToday();
+  const known = useFilterFacts(catalog);
+  const { openings, failed, retry } = useDayOpenings(TODAY);
+  const maxKm = origin.nearbyKm;
 
-  const open = useMemo(() => {
-    if (!openings) return null;
-    const facts = { origin: position, openings };
-    return nearestFirst(filterWineries(catalog.wineries, { ...TODAY, maxKm }, facts), position);
-  }, [catalog, openings, position, maxKm]);
+  const found = useMemo(() => {
+    if (!catalog || !openings) return null;
+    const search = { filters: { ...TODAY, maxKm }, sort: 'distance', chosen: { date: today } };
+    return searchWineries(nearestFirst(catalog.wineries, known.origin), search, { ...known, openings });
+  }, [catalog, openings, known, maxKm, today]);
+  const open = found?.results;
 
   const explore = (params) =>
     navigation.navigate('Tabs', { screen: 'Explore', params: { sort: 'distance', view: 'list', ...params } });
 
   function body() {
-    if (offline || error) {
+    if (offline || failed) {
       const message = t(offline ? 'today.offline' : 'availability.failed');
-      return <Banner icon="time-outline" message={message} action={t('retry')} onPress={() => refetch()} />;
+      return <Banner icon="time-outline" message={message} action={t('retry')} onPress={retry} />;
     }
     if (!open) return <Skeleton shape="shelf" />;
     if (origin.problem === 'far') return null;
     if (!open.length) {
-      const seeTomorrow = () => explore({ date: addDays(valleyDate(serverNow()), 1) });
+      const seeTomorrow = () => explore({ date: addDays(today, 1) });
       return (
         <Banner
           icon="moon-outline"
@@ -63,15 +86,7 @@ export function OpenToday() {
     return (
       <ShelfRow>
         {open.slice(0, MAX_SHOWN).map((winery) => (
-          <WineryCard
-            key={winery.id}
-            as="shelf"
-            winery={winery}
-            match={matches.forWinery(winery)}
-            detail={formatMiles(distanceKm(position, winery))}
-          >
-            <Tag tone="success" icon="time-outline" title={formatTime(openings.get(winery.id)[0].start)} />
-          </WineryCard>
+          <OpenCard key={winery.id} winery={winery} found={found} km={distanceKm(origin.position, winery)} />
         ))}
       </ShelfRow>
     );
@@ -81,14 +96,14 @@ export function OpenToday() {
   return (
     <Section
       title={t('today.title')}
-      subtitle={t('today.subtitle', { origin: originName(t, origin.source) })}
+      subtitle={t('today.subtitle', { count: known.usualParty, origin: originName(t, origin.source) })}
       action={
         open?.length > 0 && (
           <Button compact variant="quiet" title={t('seeAll')} label={t('today.seeAll')} onPress={seeAll} />
         )
       }
     >
-      <OriginBanner origin={origin} onChoose={() => setChoosing(true)} />
+      <OriginBanner changeable origin={origin} onChoose={() => setChoosing(true)} />
       {body()}
       <OriginDialog visible={choosing} origin={origin} onClose={() => setChoosing(false)} />
     </Section>

@@ -1,37 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { firstOpening, fittingOfferings } from '#core/explore/openings.js';
+import { offerParams, wineryParams } from '#core/explore/carry.js';
 import { distanceKm } from '#core/valley/distance.js';
-import { valleyDate } from '#core/valley/time.js';
+import { offerWhen } from '../../components/booking/OfferTimes';
 import { ProviderArt } from '../../components/catalog/ProviderArt';
 import { Sheet } from '../../components/explore/Sheet';
 import { StopTag } from '../../components/explore/StopTag';
 import { MatchLine } from '../../components/match/MatchLine';
 import { Button, Icon, IconButton, Row, Stack, Text } from '../../components/ui';
-import { formatMiles, formatMoment, formatPrice, formatTier, joinFacts } from '../../lib/format';
+import { formatMiles, formatPrice, formatTier, joinFacts } from '../../lib/format';
 import { usePanel } from '../../lib/panel';
 import { useOffline } from '../../stores/connection';
 import { RADIUS, SPACE, themedStyles, useIsCramped } from '../../theme';
-import { useComingOpenings } from '../../data/availability';
+import { useOffers } from '../booking/useOffers';
 import { SaveButton } from './SaveButton';
 
 const MAX_WIDTH = 420;
 
-/** The first time that suits the filters, the offering to book, and what to say of them. */
-function useNextTasting({ catalog, filters, openings }, winery) {
-  const { t } = useTranslation('explore');
-  const offerings = catalog.offeringsOf(winery.id);
-  const coming = useComingOpenings(catalog, winery, !openings && offerings.length > 0);
-  const known = openings ?? coming.data;
-  const opening = firstOpening(known?.get(winery.id), filters);
-  const offering = opening?.offering ?? fittingOfferings(offerings, filters)[0] ?? offerings[0];
-
-  if (opening)
-    return { opening, offering, words: t('preview.nextFree', { moment: formatMoment(opening.start) }) };
-  if (!offering) return { words: t('preview.noTastings') };
-  if (known) return { offering, words: t('preview.noneFree') };
-  return { offering, words: t(coming.error ? 'availability.failed' : 'availability.checking') };
+/** The pin's offer. With no day chosen, the same tasting is given its next free time. */
+function usePinOffer({ catalog, offerFor, date }, winery) {
+  const pinned = offerFor(winery);
+  const coming = useOffers(catalog, winery, pinned ? offerParams(pinned) : {}, Boolean(pinned) && !date);
+  return { ...coming, pinned, offer: date || !pinned ? pinned : coming.offerOf(pinned.offering) };
 }
 
 function Preview({ found, selection: { chosen: winery, at, total, step }, onClose }) {
@@ -41,17 +32,12 @@ function Preview({ found, selection: { chosen: winery, at, total, step }, onClos
   const offline = useOffline();
   const cramped = useIsCramped();
   const panel = usePanel(onClose);
-  const { matches, origin, stops, filters } = found;
-  const { opening, offering, words } = useNextTasting(found, winery);
-  const match = matches.forWinery(winery);
+  const { catalog, origin, stops } = found;
+  const { pinned, offer, book, ...times } = usePinOffer(found, winery);
+  const match = found.matchFor(winery);
   const km = distanceKm(origin.position, winery);
-
-  const book = () =>
-    navigation.push('Book', {
-      id: offering.id,
-      date: opening && valleyDate(Date.parse(opening.start)),
-      partySize: filters.partySize,
-    });
+  const isFree = Boolean(offer?.time);
+  const whyNone = catalog.offeringsOf(winery.id).length ? 'preview.noneMatching' : 'preview.noTastings';
 
   return (
     <Stack ref={panel} tabIndex={-1} role="group" aria-label={winery.name} gap="sm" style={styles.preview}>
@@ -81,18 +67,25 @@ function Preview({ found, selection: { chosen: winery, at, total, step }, onClos
         </View>
       </Row>
       {stops.has(winery.id) && <StopTag booking={stops.get(winery.id)[0]} />}
-      <Row style={[styles.slot, opening && styles.free]}>
-        <Icon name="time-outline" size={18} color={opening ? 'successInk' : 'softInk'} />
+      <Row style={[styles.slot, isFree && styles.free]}>
+        <Icon name="time-outline" size={18} color={isFree ? 'successInk' : 'softInk'} />
         <Stack grow gap="none">
-          <Text variant="label" color={opening ? 'successInk' : 'softInk'}>
-            {words}
+          <Text variant="label" color={isFree ? 'successInk' : 'softInk'}>
+            {offer ? offerWhen(t, offer, times) : t(whyNone)}
           </Text>
-          {offering && (
-            <Text variant="caption" color="softInk" numberOfLines={1}>
-              {joinFacts(formatPrice(offering), offering.title)}
+          {offer && (
+            <Text variant="caption" color="softInk" numberOfLines={2}>
+              {joinFacts(
+                formatPrice(offer.offering),
+                offer.offering.title,
+                t('common:guests', { count: offer.partySize }),
+              )}
             </Text>
           )}
         </Stack>
+        {times.failed && !offline && (
+          <IconButton icon="refresh" size={20} label={t('retry')} onPress={times.retry} />
+        )}
       </Row>
       <Row wrap={cramped}>
         {total > 1 && (
@@ -117,9 +110,9 @@ function Preview({ found, selection: { chosen: winery, at, total, step }, onClos
           grow
           variant="secondary"
           title={t('preview.details')}
-          onPress={() => navigation.push('Winery', { id: winery.id })}
+          onPress={() => navigation.push('Winery', wineryParams(winery, pinned))}
         />
-        {offering && <Button compact grow title={t('book')} disabled={offline} onPress={book} />}
+        {offer && <Button compact grow title={t('book')} disabled={offline} onPress={() => book(offer)} />}
       </Row>
     </Stack>
   );

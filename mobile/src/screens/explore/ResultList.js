@@ -1,18 +1,17 @@
 import { FlashList } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { viewTest } from '#core/explore/camera.js';
-import { firstOpening } from '#core/explore/openings.js';
+import { Animated, View } from 'react-native';
 import { SORTS } from '#core/explore/order.js';
 import { distanceKm } from '#core/valley/distance.js';
 import { Banner } from '../../components/explore/Banner';
 import { Button, Chip, Row, Segments, Stack, useBottomClearance } from '../../components/ui';
-import { GUTTER, SPACE } from '../../theme';
+import { GUTTER, SPACE, themedStyles } from '../../theme';
 import { NoResults } from './NoResults';
 import { OriginBanner } from './OriginBanner';
 import { originName } from './OriginDialog';
 import { ResultRow } from './ResultRow';
+import { useFolding } from './useFolding';
 import { useScrollMemory } from './useScrollMemory';
 import { useRevealedRow } from './useRevealedRow';
 
@@ -21,6 +20,7 @@ const FOLLOW_THE_ORDER = { disabled: true };
 
 function Whereabouts({ origin, link, onChooseOrigin }) {
   const { t } = useTranslation('explore');
+  const styles = useStyles();
   return (
     <Stack gap="xs" style={styles.whereabouts}>
       <OriginBanner origin={origin} onChoose={onChooseOrigin} />
@@ -45,15 +45,17 @@ function Whereabouts({ origin, link, onChooseOrigin }) {
   );
 }
 
-/** Beside the map, `pairing` is { chosen, lit, onChoose, onHover }. */
-export function ResultList({ found, link, scene, pairing, onChooseOrigin }) {
+/** `rows` are the results to list, and `controls` lie above them. Beside the map, `pairing` is { chosen, lit, onChoose, onHover }. */
+export function ResultList({ found, rows, link, controls, pairing, onChooseOrigin }) {
   const { t } = useTranslation('explore');
+  const styles = useStyles();
   const list = useRef();
-  const { onScroll, onLayout } = useScrollMemory(list);
+  const memory = useScrollMemory(list);
+  // Beside the map, the controls serve it too, so they stay.
+  const folding = useFolding(!pairing);
   const paddingBottom = useBottomClearance();
-  const { results, sort, filters, origin, matches, openings, stops } = found;
+  const { results, sort, filters, origin, matches, stops } = found;
   const sorts = SORTS.filter((value) => value !== 'match' || matches.personalized);
-  const rows = link.inArea ? results.filter(viewTest(scene.camera, scene.size)) : results;
 
   useEffect(() => {
     list.current.scrollToOffset({ offset: 0, animated: false });
@@ -70,9 +72,9 @@ export function ResultList({ found, link, scene, pairing, onChooseOrigin }) {
   const rowOf = ({ item: winery }) => (
     <ResultRow
       winery={winery}
-      match={matches.forWinery(winery)}
+      match={found.matchFor(winery)}
       km={distanceKm(origin.position, winery)}
-      opening={firstOpening(openings?.get(winery.id), filters)}
+      offer={found.offerFor(winery)}
       booking={stops.get(winery.id)?.[0]}
       highlighted={winery === chosen || pairing?.lit.includes(winery)}
       onChoose={pairing?.onChoose}
@@ -81,46 +83,61 @@ export function ResultList({ found, link, scene, pairing, onChooseOrigin }) {
   );
 
   return (
-    <View role="group" aria-label={t('list.label')} onLayout={onLayout} style={styles.fill}>
-      <Segments
-        label={t('list.sort')}
-        options={sorts.map((value) => ({ value, title: t(`list.sorts.${value}`) }))}
-        value={sort}
-        style={styles.sorts}
-        onChange={(value) => link.change({ sort: value })}
-      />
+    <View onLayout={memory.onLayout} style={styles.frame}>
+      <Animated.View
+        {...folding.props}
+        style={[styles.controls, pairing && styles.pinned, folding.props.style]}
+      >
+        {controls}
+        <Segments
+          label={t('list.sort')}
+          options={sorts.map((value) => ({ value, title: t(`list.sorts.${value}`) }))}
+          value={sort}
+          style={styles.sorts}
+          onChange={(value) => link.change({ sort: value })}
+        />
+      </Animated.View>
 
-      <FlashList
-        ref={list}
-        data={rows}
-        onScroll={onScroll}
-        keyExtractor={({ id }) => id}
-        renderItem={rowOf}
-        maintainVisibleContentPosition={FOLLOW_THE_ORDER}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={{ ...styles.gutter, paddingBottom }}
-        ListHeaderComponent={<Whereabouts {...{ origin, link, onChooseOrigin }} />}
-        ListEmptyComponent={
-          results.length ? (
-            <Banner
-              icon="map-outline"
-              message={t('none.inView')}
-              action={t('none.showAll')}
-              onPress={() => link.change({ inArea: false })}
-            />
-          ) : (
-            <NoResults found={found} onChange={link.change} />
-          )
-        }
-      />
+      <View role="group" aria-label={t('list.label')} style={styles.fill}>
+        <FlashList
+          ref={list}
+          data={rows}
+          onScroll={(event) => {
+            memory.onScroll();
+            folding.onScroll(event);
+          }}
+          keyExtractor={({ id }) => id}
+          renderItem={rowOf}
+          maintainVisibleContentPosition={FOLLOW_THE_ORDER}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          contentContainerStyle={{ ...styles.gutter, paddingBottom }}
+          ListHeaderComponent={<Whereabouts {...{ origin, link, onChooseOrigin }} />}
+          ListHeaderComponentStyle={{ paddingTop: pairing ? 0 : folding.height }}
+          ListEmptyComponent={
+            results.length ? (
+              <Banner
+                icon="map-outline"
+                message={t('map:none.inView')}
+                action={t('map:none.showAll')}
+                onPress={() => link.change({ inArea: false })}
+              />
+            ) : (
+              <NoResults found={found} onChange={link.change} />
+            )
+          }
+        />
+      </View>
     </View>
   );
 }
 
-const styles = {
+const useStyles = themedStyles(({ colors }) => ({
   fill: { flex: 1 },
+  frame: { flex: 1, overflow: 'hidden' },
+  controls: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1, backgroundColor: colors.page },
+  pinned: { position: 'relative' },
   gutter: { paddingHorizontal: GUTTER },
   sorts: { marginHorizontal: GUTTER, marginBottom: SPACE.sm },
   whereabouts: { paddingBottom: SPACE.xs },
-};
+}));

@@ -1,52 +1,88 @@
+import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { WineryCard } from '../../components/catalog/cards';
+import { wineryParams } from '#core/explore/carry.js';
+import { OfferTimes } from '../../components/booking/OfferTimes';
 import { StopTag } from '../../components/explore/StopTag';
-import { Tag } from '../../components/ui';
-import { formatMiles, formatPrice, formatTime, joinFacts } from '../../lib/format';
-import { SPACE, TARGET } from '../../theme';
+import { MatchLine } from '../../components/match/MatchLine';
+import { Card, FoldingRow, Stack, Text } from '../../components/ui';
+import { formatMiles, formatPrice, formatTier, joinFacts } from '../../lib/format';
+import { SPACE, TARGET, themedStyles } from '../../theme';
 import { SaveButton } from './SaveButton';
+
+function Offer({ offer }) {
+  const { t } = useTranslation('explore');
+  const styles = useStyles();
+  const { offering, partySize } = offer;
+  return (
+    <Stack gap="xs" style={styles.offer}>
+      <FoldingRow style={styles.tasting}>
+        <Stack grow gap="none">
+          <Text variant="label">{offering.title}</Text>
+        </Stack>
+        <Text variant="label" tabular>
+          {formatPrice(offering)}
+        </Text>
+      </FoldingRow>
+      {offering.maxParty < partySize ? (
+        <Text variant="caption" color="softInk">
+          {t('offer.tooSmall', { count: offering.maxParty })}
+        </Text>
+      ) : (
+        <OfferTimes offer={offer} />
+      )}
+    </Stack>
+  );
+}
 
 /** With `onChoose` and `onHover` it stands beside the map, and shows its pin instead of opening. */
 export const ResultRow = memo(function ResultRow({
   winery,
   km,
-  opening,
+  match,
+  offer,
   booking,
+  highlighted,
   onChoose,
   onHover,
-  ...card
 }) {
-  const paired = onChoose && {
-    onPress: () => onChoose(winery),
-    onHoverIn: () => onHover([winery]),
-    onHoverOut: () => onHover([]),
-  };
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const handlers = onChoose
+    ? {
+        onPress: () => onChoose(winery),
+        onHoverIn: () => onHover([winery]),
+        onHoverOut: () => onHover([]),
+      }
+    : { onPress: () => navigation.push('Winery', wineryParams(winery, offer)) };
   return (
     <View style={styles.row}>
-      <WineryCard
-        winery={winery}
-        detail={formatMiles(km)}
-        end={<View style={styles.roomToSave} />}
-        {...card}
-        {...paired}
-      >
+      <Card highlighted={highlighted} contentStyle={styles.card} {...handlers}>
+        <Stack gap="none" style={styles.names}>
+          <Text variant="strong">{winery.name}</Text>
+          <Text variant="caption" color="softInk">
+            {joinFacts(
+              winery.town ?? winery.appellation,
+              !offer && formatTier(winery.priceTier),
+              formatMiles(km),
+            )}
+          </Text>
+        </Stack>
+        <MatchLine match={match} />
         {booking && <StopTag booking={booking} />}
-        {opening && (
-          <Tag
-            tone="success"
-            icon="time-outline"
-            title={joinFacts(formatTime(opening.start), formatPrice(opening.offering))}
-          />
-        )}
-      </WineryCard>
+        {offer && <Offer offer={offer} />}
+      </Card>
       <SaveButton winery={winery} style={styles.save} />
     </View>
   );
 });
 
-const styles = {
-  row: { paddingBottom: 10 },
-  roomToSave: { width: TARGET - SPACE.xl },
-  save: { position: 'absolute', top: SPACE.xs, right: SPACE.xs },
-};
+const useStyles = themedStyles(({ colors }) => ({
+  row: { paddingBottom: SPACE.sm },
+  card: { paddingVertical: 10, paddingHorizontal: SPACE.md + 2, gap: SPACE.xs },
+  names: { paddingRight: TARGET - SPACE.sm },
+  offer: { marginTop: 2, paddingTop: 6, borderTopWidth: 1, borderColor: colors.hairline },
+  tasting: { alignItems: 'flex-start' },
+  save: { position: 'absolute', top: 2, right: SPACE.xs },
+}));

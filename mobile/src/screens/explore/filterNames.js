@@ -1,4 +1,4 @@
-import { formatDay, formatMiles, formatTier } from '../../lib/format';
+import { formatDay, formatMiles, formatMoney, formatTier } from '../../lib/format';
 
 const NAMES = {
   q: (t, text) => t('explore:filters.q', { text }),
@@ -7,6 +7,11 @@ const NAMES = {
   partySize: (t, count) => t('common:guests', { count }),
   priceTier: (t, tier) => formatTier(tier),
   tastingType: (t, type) => t(`common:tastingType.${type}`),
+  varietal: (t, name) => name,
+  style: (t, style) => t(`common:style.${style}`),
+  maxPrice: (t, cents) =>
+    cents ? t('explore:filters.upTo', { price: formatMoney(cents) }) : t('common:price.free'),
+  timeOfDay: (t, part) => t(`explore:filters.timesOfDay.${part}`),
   amenity: (t, amenity) => t(`common:amenity.${amenity}`),
   maxKm: (t, km) => t('explore:filters.within', { distance: formatMiles(km) }),
   appellation: (t, name) => name,

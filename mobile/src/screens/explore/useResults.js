@@ -1,19 +1,22 @@
 // The one result set behind the list and the map.
 import { useMemo } from 'react';
-import { bestFilterToDrop, filterWineries, needsAvailability } from '#core/explore/filters.js';
+import { bestFilterToDrop } from '#core/explore/filters.js';
 import { sortWineries } from '#core/explore/order.js';
-import { useMatches } from '../../data/matches';
-import { useOrigin } from '../../stores/origin';
-import { useSavedWineryIds } from '../../data/savedWineries';
-import { useStops } from '../../data/trip';
+import { searchWineries } from '#core/explore/results.js';
+import { ANY_DAY, needsAvailability } from '#core/explore/tastingFilters.js';
 import { useDayOpenings } from '../../data/availability';
+import { useMatches } from '../../data/matches';
+import { useStops } from '../../data/trip';
+import { useOrigin } from '../../stores/origin';
+import { useFilterFacts } from './useFilterFacts';
 
 export function useResults(catalog, link) {
   const matches = useMatches();
   const origin = useOrigin();
-  const savedIds = useSavedWineryIds();
   const stops = useStops();
+  const known = useFilterFacts(catalog);
   const { personalized } = matches;
+  const { today, tasting, time } = link;
 
   // A shared link can ask for matches of someone who has no palate yet.
   const sort = personalized
@@ -26,49 +29,47 @@ export function useResults(catalog, link) {
     [personalized, link.filters],
   );
 
-  const day = useDayOpenings(catalog, filters);
-  const openings = needsAvailability(filters) ? day.data : undefined;
+  const date = filters.sameDay ? today : filters.date;
+  const dayHasPassed = date < today;
+  const { openings, failed, retrying, retry } = useDayOpenings(dayHasPassed ? ANY_DAY : filters);
   const waiting = needsAvailability(filters) && !openings;
+  const facts = useMemo(() => ({ ...known, openings }), [known, openings]);
+  // Until the day's availability arrives the other filters apply, so the map does not blink empty.
+  const applied = useMemo(() => (waiting ? { ...filters, ...ANY_DAY } : filters), [waiting, filters]);
 
-  const taste = useMemo(
-    () => ({
-      scoreFor: (winery) => matches.forWinery(winery)?.score ?? null,
-      bandFor: (winery) => matches.forWinery(winery)?.band ?? null,
-    }),
-    [matches],
+  const sorted = useMemo(() => sortWineries(catalog.wineries, sort, known), [catalog, sort, known]);
+  const blocked = failed || dayHasPassed;
+  const found = useMemo(
+    () =>
+      searchWineries(
+        blocked ? [] : sorted,
+        { filters: applied, sort, chosen: { date, tasting, time } },
+        facts,
+      ),
+    [blocked, sorted, applied, sort, date, tasting, time, facts],
   );
-  const sorted = useMemo(
-    () => sortWineries(catalog.wineries, sort, { ...taste, origin: origin.position }),
-    [catalog, sort, taste, origin.position],
+  const isEmpty = !found.results.length && !waiting;
+  const toDrop = useMemo(
+    () => (isEmpty ? bestFilterToDrop(sorted, applied, facts) : null),
+    [isEmpty, sorted, applied, facts],
   );
-
-  const failed = waiting && Boolean(day.error);
-  const { results, toDrop } = useMemo(() => {
-    if (failed) return { results: [] };
-    const facts = { ...taste, catalog, origin: origin.position, savedIds, openings };
-    // Until the day's availability arrives the other filters apply, so the map does not blink empty.
-    const known = waiting ? { ...filters, sameDay: undefined, date: undefined } : filters;
-    const passing = filterWineries(sorted, known, facts);
-    return {
-      results: passing,
-      toDrop: passing.length || waiting ? null : bestFilterToDrop(sorted, known, facts),
-    };
-  }, [failed, taste, catalog, origin.position, savedIds, openings, waiting, filters, sorted]);
 
   return {
+    ...found,
     catalog,
     matches,
     origin,
-    savedIds,
+    savedIds: known.savedIds,
     stops,
     filters,
     sort,
-    results,
     toDrop,
-    openings,
-    bandFor: taste.bandFor,
-    checking: waiting && !failed,
+    date,
+    partySize: filters.partySize ?? known.usualParty,
+    checking: waiting && !blocked,
+    dayHasPassed,
     failed,
-    retry: () => day.refetch(),
+    retrying,
+    retry,
   };
 }

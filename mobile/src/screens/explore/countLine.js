@@ -1,0 +1,14 @@
+import { formatDay, joinFacts } from '../../lib/format';
+
+/** The heading's second line: how many wineries are shown, and for which day and party. */
+export function countLine(t, { results, date, partySize, checking, failed, dayHasPassed }, shown) {
+  if (checking) return t('availability.checking');
+  if (failed) return t('availability.unknown');
+  if (dayHasPassed) return t('passed.title');
+  const count = results.length;
+  return joinFacts(
+    shown < count ? t('countInArea', { shown, count }) : t('count', { count }),
+    date && formatDay(date),
+    date && t('common:guests', { count: partySize }),
+  );
+}
