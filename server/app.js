@@ -4,7 +4,7 @@ import express from 'express';
 import { apiRouter } from './api.js';
 import { notFound } from './lib/errors.js';
 import { reportErrors } from './middleware/errors.js';
-import { limitRequests, limitSignIns } from './middleware/limits.js';
+import { limitDayPlans, limitRequests, limitSignIns } from './middleware/limits.js';
 import { apiHeaders, pageHeaders } from './middleware/security.js';
 import { webApp } from './middleware/webApp.js';
 
@@ -21,7 +21,8 @@ export function buildApp(context) {
   const api = express.Router().use(apiHeaders(config));
   if (config.corsOrigins.length)
     api.use(cors({ origin: config.corsOrigins, exposedHeaders: ['ETag', 'Server-Time'] }));
-  if (config.rateLimited) api.use(limitRequests(config)).use('/auth', limitSignIns());
+  if (config.rateLimited)
+    api.use(limitRequests(config)).use('/auth', limitSignIns()).use('/day-plans', limitDayPlans());
   app.use('/api', api.use(apiRouter(context), nothingHere));
   app.use(pageHeaders(config), webApp(config), nothingHere);
   app.use(reportErrors(log));

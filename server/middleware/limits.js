@@ -5,6 +5,7 @@ import { ApiError } from '../lib/errors.js';
 
 const SIGN_IN_WINDOW = 10 * MINUTE;
 const SIGN_IN_CALLS = 200;
+const MAX_DAY_PLANS_A_MINUTE = 60;
 
 const limiter = (windowMs, limit, more) =>
   rateLimit({
@@ -21,6 +22,8 @@ const limiter = (windowMs, limit, more) =>
   });
 
 export const limitRequests = (config) => limiter(MINUTE, config.requestsPerMinute);
+// A plan costs as much as hundreds of other requests.
+export const limitDayPlans = () => limiter(MINUTE, MAX_DAY_PLANS_A_MINUTE);
 // Signing out is exempt, so that others on a shared address cannot prevent it.
 export const limitSignIns = () =>
   limiter(SIGN_IN_WINDOW, SIGN_IN_CALLS, { skip: ({ path }) => path === '/sign-out' });

@@ -1,4 +1,4 @@
-// Every winery's free slots on one valley date. The database is asked each time; what is kept is only
+// Every winery's, or every restaurant's, free slots on one valley date. The database is asked each time; what is kept is only
 // the work of laying its answer over the schedules, until that answer or the catalog changes.
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { LRUCache } from 'lru-cache';
@@ -22,32 +22,37 @@ const storedBetween = (db, from, until) =>
     .execute();
 
 const byStart = (a, b) => compareText(a.start, b.start);
-const isTasting = (offering) => offering?.providerType === 'winery';
+const isOfType = (providerType) => (offering) => offering?.providerType === providerType;
 
 const freeSlotsOf = (offering, date, rows) =>
   slotsOfDay(offering, date, rows.map(storedSlotOf))
     .filter((slot) => hasSeats(slot))
     .map(publicSlot);
 
-const daysOf = memoize(
-  (catalog) =>
-    new LRUCache({
-      max: MAX_DAYS_KEPT,
-      maxSize: MAX_SLOTS_KEPT,
-      sizeCalculation: ({ unbooked }) => unbooked.length + 1,
-      memoMethod(date) {
-        const offerings = catalog.offerings.filter(isTasting);
-        return { unbooked: offerings.flatMap((offering) => freeSlotsOf(offering, date, [])).sort(byStart) };
-      },
-    }),
+const daysOf = memoize((catalog) =>
+  memoize(
+    (providerType) =>
+      new LRUCache({
+        max: MAX_DAYS_KEPT,
+        maxSize: MAX_SLOTS_KEPT,
+        sizeCalculation: ({ unbooked }) => unbooked.length + 1,
+        memoMethod(date) {
+          const offerings = catalog.offerings.filter(isOfType(providerType));
+          return {
+            providerType,
+            unbooked: offerings.flatMap((offering) => freeSlotsOf(offering, date, [])).sort(byStart),
+          };
+        },
+      }),
+  ),
 );
 
-function overlay({ unbooked }, date, rows, catalog) {
+function overlay({ providerType, unbooked }, date, rows, catalog) {
   const stored = groupBy(
     rows.map((row) => ({ ...row, ...parseSlotId(row.id) })),
     ({ offeringId }) => offeringId,
   );
-  const touched = [...stored.keys()].map((id) => catalog.offeringById.get(id)).filter(isTasting);
+  const touched = [...stored.keys()].map((id) => catalog.offeringById.get(id)).filter(isOfType(providerType));
   return [
     ...unbooked.filter(({ offeringId }) => !stored.has(offeringId)),
     ...touched.flatMap((offering) => freeSlotsOf(offering, date, stored.get(offering.id))),
@@ -74,10 +79,14 @@ async function refreshSoon(db, catalog, day, date) {
  * The free slots still to come on `date`, or with `sameDay` those at least an hour away today, earliest first.
  * While nothing changes it is the same list, so what is derived from it can be kept with `memoize`.
  */
-export async function freeSlots({ db, now }, catalog, { sameDay, date = valleyDate(now()) }) {
+export async function freeSlots(
+  { db, now },
+  catalog,
+  { sameDay, date = valleyDate(now()), providerType = 'winery' },
+) {
   if (!isWithinHorizon(date, now()) || (sameDay && date !== valleyDate(now()))) return NO_SLOTS;
 
-  const day = daysOf(catalog).memo(date);
+  const day = daysOf(catalog)(providerType).memo(date);
   await (day.nextRead ??= refreshSoon(db, catalog, day, date));
 
   const earliest = toIso(now() + (sameDay ? SAME_DAY_NOTICE : 1));

@@ -40,6 +40,10 @@ async function browse({ me }, round) {
   await me.post('/taste-profile/dismissals', { attributes: ['oak'] });
   await me.patch(`/ratings/${wines[0].id}`, { note: 'Lovelier' });
   await me.put(`/saved-wineries/${winery.id}`);
+  const day = { date: addDays(valleyDate(Date.now()), 1), partySize: 2, start: winery, lunch: true };
+  const [{ stops }] = (await me.post('/day-plans', day)).plans;
+  const [replace, ...locked] = stops.map(({ slotId }) => slotId);
+  await me.post('/day-plans', { ...day, replace, locked });
   const { companion } = await me.post('/companions', { name: 'Companion', profile: PALATE });
   await me.patch(`/companions/${companion.id}`, { coming: false });
   for (const path of ['/saved-wineries', '/companions']) await me.get(path);
