@@ -73,6 +73,7 @@ test('a wine that I disliked or passed over is never offered, whatever it scores
 test('a thin catalog is made up from other styles, says when a pairing is poor, and may have nothing', () => {
   const thin = catalogOf([
     wineOf('gamay', 'Gamay'),
+    wineOf('tart', 'Syrah', { sweetness: 2, acidity: 5, oak: 1 }),
     wineOf('chardonnay', 'Chardonnay'),
     wineOf('sweet', 'Muscat'),
   ]);
@@ -80,12 +81,12 @@ test('a thin catalog is made up from other styles, says when a pairing is poor, 
   assert.deepEqual(
     picks.map(({ wine, pairing }) => [wine.id, pairing]),
     [
-      ['gamay', 'nearest'],
+      ['tart', 'nearest'],
       ['chardonnay', 'classic'],
     ],
   );
   assert.equal(more, false);
-  assert.deepEqual(stylesFor(thin, 'seafood'), ['white', 'red']);
+  assert.deepEqual(stylesFor(thin, 'seafood'), ['red']);
   assert.deepEqual(picked(STEAK, {}, catalogOf([])), []);
 });
 

@@ -1,19 +1,79 @@
 // What "Help me choose" knows about pairing. To add a food or an occasion, add a line here and its words in guide.json.
 
-// A kind of wine: its style, its ideal sweetness, body, acidity, tannin and oak, and its classic grapes.
-const kind = (style, levels, ...classics) => ({ style, levels, classics });
+// A kind of wine: its style, its ideal sweetness, body, acidity, tannin and oak, the levels that its words promise
+// (each as lowest and highest), and its classic grapes.
+const kind = (style, levels, promised, ...classics) => ({ style, levels, promised, classics });
 
-const BOLD_RED = kind('red', [1, 5, 3, 5, 4], 'Cabernet Sauvignon', 'Malbec', 'Petite Sirah', 'Syrah');
-const PLUSH_RED = kind('red', [1, 4, 3, 3, 4], 'Merlot', 'Red Blend', 'Zinfandel', 'Tempranillo');
-const BRIGHT_RED = kind('red', [1, 3, 5, 3, 2], 'Sangiovese', 'Barbera', 'Charbono', 'Cabernet Franc');
-const SILKY_RED = kind('red', [1, 2, 4, 2, 2], 'Pinot Noir', 'Gamay', 'Grenache');
-const JUICY_RED = kind('red', [2, 3, 3, 2, 2], 'Grenache', 'Zinfandel', 'Gamay');
-const CRISP_WHITE = kind('white', [1, 2, 5, 1, 1], 'Sauvignon Blanc', 'Albariño', 'Pinot Gris');
-const RICH_WHITE = kind('white', [1, 4, 3, 1, 4], 'Chardonnay', 'Roussanne', 'Viognier');
-const OFF_DRY_WHITE = kind('white', [3, 2, 4, 1, 1], 'Riesling', 'Gewürztraminer', 'Chenin Blanc');
-const DRY_ROSE = kind('rosé', [1, 2, 4, 1, 1], 'Grenache', 'Pinot Noir');
-const BRUT = kind('sparkling', [1, 2, 5, 1, 1], 'Sparkling Blend', 'Chardonnay', 'Pinot Noir');
-const SWEET = kind('dessert', [5, 4, 3, 1, 2], 'Sémillon', 'Muscat', 'Riesling');
+const [LOW, HIGH, UP_TO_MIDDLE, FROM_MIDDLE] = [
+  [1, 2],
+  [4, 5],
+  [1, 3],
+  [3, 5],
+];
+
+const BOLD_RED = kind(
+  'red',
+  [1, 5, 3, 5, 4],
+  { body: HIGH, tannin: HIGH },
+  'Cabernet Sauvignon',
+  'Malbec',
+  'Petite Sirah',
+  'Syrah',
+);
+const PLUSH_RED = kind(
+  'red',
+  [1, 4, 3, 3, 4],
+  { body: FROM_MIDDLE, tannin: UP_TO_MIDDLE },
+  'Merlot',
+  'Red Blend',
+  'Zinfandel',
+  'Tempranillo',
+);
+const BRIGHT_RED = kind(
+  'red',
+  [1, 3, 5, 3, 2],
+  { acidity: HIGH },
+  'Sangiovese',
+  'Barbera',
+  'Charbono',
+  'Cabernet Franc',
+);
+const SILKY_RED = kind(
+  'red',
+  [1, 2, 4, 2, 2],
+  { body: UP_TO_MIDDLE, tannin: LOW },
+  'Pinot Noir',
+  'Gamay',
+  'Grenache',
+);
+const JUICY_RED = kind('red', [2, 3, 3, 2, 2], { tannin: UP_TO_MIDDLE }, 'Grenache', 'Zinfandel', 'Gamay');
+const CRISP_WHITE = kind(
+  'white',
+  [1, 2, 5, 1, 1],
+  { acidity: HIGH },
+  'Sauvignon Blanc',
+  'Albariño',
+  'Pinot Gris',
+);
+const RICH_WHITE = kind(
+  'white',
+  [1, 4, 3, 1, 4],
+  { body: HIGH, oak: FROM_MIDDLE },
+  'Chardonnay',
+  'Roussanne',
+  'Viognier',
+);
+const OFF_DRY_WHITE = kind(
+  'white',
+  [3, 2, 4, 1, 1],
+  { sweetness: [3, 4] },
+  'Riesling',
+  'Gewürztraminer',
+  'Chenin Blanc',
+);
+const DRY_ROSE = kind('rosé', [1, 2, 4, 1, 1], { sweetness: LOW }, 'Grenache', 'Pinot Noir');
+const BRUT = kind('sparkling', [1, 2, 5, 1, 1], {}, 'Sparkling Blend', 'Chardonnay', 'Pinot Noir');
+const SWEET = kind('dessert', [5, 4, 3, 1, 2], { sweetness: HIGH }, 'Sémillon', 'Muscat', 'Riesling');
 
 // Each lists at most one kind of each style, the best first.
 export const FOODS = {
@@ -51,13 +111,13 @@ export const HOUSEHOLD_NAMES = [
   'Sparkling Blend',
 ];
 
-/** In units of the match score. The style asked for comes first, then a sound pairing, then the rest together. */
+/** In units of the match score. The style asked for comes first, then a sound pairing, the mood, and the rest. */
 export const WEIGHTS = {
-  askedStyle: 100,
-  soundPairing: 30,
+  askedStyle: 400,
+  soundPairing: 100,
+  mood: 30,
   pairing: 2,
   palate: { familiar: 1, adventurous: 0.5 },
-  mood: 2,
   poured: 1,
   classic: 0.5,
   rankInList: -0.4,

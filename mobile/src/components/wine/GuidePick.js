@@ -16,7 +16,7 @@ export function GuidePick({ pick: { wine, pairing, mood, tasting }, purpose, ban
     wines: t(`taste:plural.${wine.style}`),
     purpose: t(`purposes.${purpose}.phrase`),
   };
-  const reason = [t(`pairing.${pairing}`, words), mood && t(`reason.${mood}`, words)];
+  const reason = [t(`pairing.${pairing}`, words), t(`reason.${mood}`, words)];
   return (
     <Card flush role="group" aria-label={wineTitle(wine)}>
       <Tap pressedScale={0.985} onPress={onWine} style={[styles.wine, useIsCramped() && styles.stacked]}>
@@ -31,7 +31,7 @@ export function GuidePick({ pick: { wine, pairing, mood, tasting }, purpose, ban
             </Text>
           </Stack>
           <MatchLine match={band && { band }} />
-          <Text>{reason.filter(Boolean).join(' ')}</Text>
+          <Text>{reason.join(' ')}</Text>
         </Stack>
       </Tap>
       {place ? (

@@ -1,32 +1,39 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { chooseWines } from '#core/guide/choose.js';
+import { chooseWines, stillHold } from '#core/guide/choose.js';
 import { Button, Notice, Placeholder, Stack } from '../../components/ui';
 import { GuidePick } from '../../components/wine/GuidePick';
 import { useMatches } from '../../data/matches';
 import { useMyRatings } from '../../data/ratings';
 
-/** The wines that a set of answers leads to. They hold still, so that rating one does not whisk it away. */
+/** The wines that a set of answers leads to. They hold still when one is rated, unless that makes it wrong. */
 export function GuidePicks({ catalog, answers, onTurn }) {
   const { t } = useTranslation('guide');
   const navigation = useNavigation();
   const ratings = useMyRatings();
-  const { wineScore: scoreOf, bandedWine } = useMatches().mine;
-  const choose = (passed) => ({ ...chooseWines(catalog, answers, { ratings, scoreOf, passed }), passed });
+  const { wineScore: scoreOf, warningOf: isRuledOut, bandedWine } = useMatches().mine;
+  const person = { ratings, scoreOf, isRuledOut };
+  const choose = (passed) => ({ ...chooseWines(catalog, answers, { ...person, passed }), passed });
   const [{ picks, more, passed }, setChoice] = useState(() => choose([]));
+  if (!stillHold(catalog, picks, person)) setChoice(choose(passed));
   if (!picks.length) return <Placeholder icon="wine-outline" title={t('none')} message={t('noneHint')} />;
 
-  const { purpose, style } = answers;
+  const { purpose, style, mood } = answers;
+  const words = { wines: t(`taste:plural.${style ?? 'any'}`), purpose: t(`purposes.${purpose}.phrase`) };
+  const shortfall = [
+    picks.some(({ fitsMood }) => !fitsMood) && t(`otherMood.${mood}`, words),
+    style && picks.some(({ wine }) => wine.style !== style) && t('otherStyles', words),
+  ]
+    .filter(Boolean)
+    .join(' ');
   const showOthers = () => {
     setChoice(choose([...passed, ...picks.map(({ wine }) => wine.id)]));
     onTurn();
   };
   return (
     <Stack>
-      {style && picks.some(({ wine }) => wine.style !== style) && (
-        <Notice tone="neutral" message={t('otherStyles', { wines: t(`taste:plural.${style}`) })} />
-      )}
+      {Boolean(shortfall) && <Notice tone="neutral" message={shortfall} />}
       {picks.map((pick) => {
         const { wine, tasting } = pick;
         const place = catalog.providerById.get(tasting?.providerId ?? wine.wineryId);

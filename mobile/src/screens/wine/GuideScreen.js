@@ -1,26 +1,33 @@
 // "Help me choose": food or occasion, style, familiar or adventurous, then three wines.
+import { usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { stylesFor } from '#core/guide/choose.js';
-import { Chip, Loaded, Row, Screen, Stack, Text } from '../../components/ui';
+import { Chip, IconButton, Loaded, Row, Screen, Stack, Text } from '../../components/ui';
 import { useCatalogQuery } from '../../data/catalog';
 import { GuidePicks } from './GuidePicks';
 import { MoodQuestion, PurposeQuestion, StyleQuestion } from './GuideQuestions';
 
-function Guide({ catalog, onTurn }) {
-  const { t } = useTranslation('guide');
+/** The answers so far, the question being asked, and the one that Back returns to. */
+function useGuide(catalog, onTurn) {
   const [answers, setAnswers] = useState({});
-  const { purpose, style, mood } = answers;
-  const styles = purpose ? stylesFor(catalog, purpose) : [];
+  const styles = answers.purpose ? stylesFor(catalog, answers.purpose) : [];
   // Where only one style goes, there is nothing to ask.
-  const questions = purpose && styles.length < 2 ? ['purpose', 'mood'] : ['purpose', 'style', 'mood'];
+  const questions = answers.purpose && styles.length < 2 ? ['purpose', 'mood'] : ['purpose', 'style', 'mood'];
   const asking = questions.find((question) => answers[question] === undefined);
+  const previous = asking ? questions[questions.indexOf(asking) - 1] : questions.at(-1);
 
   const answer = (question, value) => {
     // Another food calls for other styles.
     setAnswers({ ...answers, ...(question === 'purpose' && { style: undefined }), [question]: value });
     onTurn();
   };
+  return { answers, styles, questions, asking, previous, answer };
+}
+
+function Guide({ catalog, guide: { answers, styles, questions, asking, answer }, onTurn }) {
+  const { t } = useTranslation('guide');
+  const { purpose, style, mood } = answers;
   const onAnswer = (value) => answer(asking, value);
   const given = {
     purpose: purpose && t(`purposes.${purpose}.title`),
@@ -65,13 +72,27 @@ function Guide({ catalog, onTurn }) {
   );
 }
 
-export function GuideScreen() {
+export function GuideScreen({ navigation }) {
   const { t } = useTranslation('guide');
+  const query = useCatalogQuery();
   const page = useRef(null);
   const toTop = () => page.current.scrollTo({ y: 0, animated: false });
+  const guide = useGuide(query.data, toTop);
+  const canStepBack = Boolean(guide.previous);
+
+  // The header's Back, Android's and the browser's each take back one answer.
+  usePreventRemove(canStepBack, ({ data: { action } }) =>
+    action.type === 'GO_BACK' ? guide.answer(guide.previous, undefined) : navigation.dispatch(action),
+  );
+
   return (
-    <Screen modal title={t('wine:titles.guide')} scrollProps={{ ref: page }}>
-      <Loaded query={useCatalogQuery()}>{(catalog) => <Guide catalog={catalog} onTurn={toTop} />}</Loaded>
+    <Screen
+      modal={!canStepBack}
+      title={t('wine:titles.guide')}
+      actions={canStepBack && <IconButton icon="close" label={t('close')} onPress={() => navigation.pop()} />}
+      scrollProps={{ ref: page }}
+    >
+      <Loaded query={query}>{(catalog) => <Guide catalog={catalog} guide={guide} onTurn={toTop} />}</Loaded>
     </Screen>
   );
 }
