@@ -36,14 +36,28 @@ function inferredLevel({ attribute, from, liked, chances }) {
   return from === null || (meanLevels(liked)[attribute] - from) * (level - from) > 0 ? level : null;
 }
 
-function changeTo(to, minCertainty, { attribute, from, liked, chances }) {
+/** Nearest to `level` first, from both sides of it, so that the first two already span it. */
+function nearestFirst(wines, attribute, level) {
+  const sorted = [...wines].sort(
+    (a, b) => stepsBetween(a[attribute], level) - stepsBetween(b[attribute], level),
+  );
+  const across = sorted.find((wine) => (wine[attribute] - level) * (sorted[0][attribute] - level) < 0);
+  return across ? [...new Set([sorted[0], across, ...sorted])] : sorted;
+}
+
+function changeTo(to, minCertainty, facts) {
+  const { attribute, from, liked, chances } = facts;
   if (to === null) return null;
   const supports = (level) => stepsBetween(level, to) <= (from === null ? 1 : stepsBetween(level, from));
-  const wineIds = idsOf(liked.filter((wine) => supports(wine[attribute])));
+  const evidence = liked.filter((wine) => supports(wine[attribute]));
   const certainty = sum(LEVELS.filter(supports).map((level) => chances[level - 1]));
-  return wineIds.length >= MIN_EVIDENCE && certainty >= minCertainty
-    ? { attribute, from, to, wineIds, certainty }
-    : null;
+  if (evidence.length < MIN_EVIDENCE || certainty < minCertainty) return null;
+
+  // A level outside the range of its own evidence would read as nonsense, however likely it is.
+  const levels = evidence.map((wine) => wine[attribute]);
+  const within = Math.min(Math.max(to, Math.min(...levels)), Math.max(...levels));
+  if (within !== to) return changeTo(within, minCertainty, facts);
+  return { attribute, from, to, wineIds: idsOf(nearestFirst(evidence, attribute, to)), certainty };
 }
 
 function changeOf(profile, allRated, attribute, chances) {

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { EVEN_WORLD, mixedRaters, simulate } from '../../bench/palate/simulation.js';
+import { EVEN_WORLD, mixedRaters, simulate, worldOf } from '../../bench/palate/simulation.js';
+import { ratedCatalog } from '../../bench/support/ratedCatalog.js';
 import { WINE_STYLES } from '../catalog/vocabulary.js';
 import { byAttribute } from './palate.js';
 import { suggestChanges } from './suggestions.js';
@@ -50,7 +51,22 @@ test('the latest ratings decide, however many came before', () => {
   assert.deepEqual(changesFor({ ...CRISP, oak: 5 }, history), [['oak', 1]]);
 });
 
-test('every suggestion is a real change, toward liked wines that it names', () => {
+test('people who rate by a hidden palate are never offered a level outside its evidence', () => {
+  let offered = 0;
+  function suggest({ profile, rated }) {
+    const result = suggestChanges({ profile, rated });
+    for (const { attribute, to, wineIds } of result.suggestions) {
+      const levels = wineIds.map((id) => rated[id].wine[attribute]);
+      assert.ok(Math.min(...levels) <= to && to <= Math.max(...levels), `${to} is outside ${levels}`);
+      offered += 1;
+    }
+    return result;
+  }
+  simulate({ world: worldOf(ratedCatalog(300).wines), rater: mixedRaters(0.75), people: 150, suggest });
+  assert.ok(offered > 150, `only ${offered} suggestions`);
+});
+
+test('every suggestion is a real change, within the range of the liked wines that it names first', () => {
   const level = fc.option(fc.integer({ min: 1, max: 5 }), { freq: 10 });
   const levels = fc.record(
     byAttribute(() => level),
@@ -71,6 +87,12 @@ test('every suggestion is a real change, toward liked wines that it names', () =
       assert.equal(from, said[attribute]);
       assert.ok(Number.isInteger(to) && to >= 1 && to <= 5 && to !== from);
       assert.ok(wineIds.length >= 2);
+      const isWhole = Object.values(said).every((answer) => answer === null);
+      const first = wineIds
+        .slice(0, isWhole ? undefined : 2)
+        .map((id) => rated[id].wine[attribute])
+        .filter(Boolean);
+      assert.ok(Math.min(...first) <= to && to <= Math.max(...first), `${to} is outside ${first}`);
       for (const { wine, stars } of wineIds.map((id) => rated[id])) {
         assert.ok(stars >= 4);
         if (from !== null) assert.equal(Math.sign(wine[attribute] - from), Math.sign(to - from));

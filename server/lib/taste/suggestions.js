@@ -1,16 +1,13 @@
-import { likedWines, ratedWinesOf } from '#core/taste/palate.js';
+import { likedWines } from '#core/taste/palate.js';
 import { suggestChanges } from '#core/taste/suggestions.js';
 import { insertAll, takeOffered } from '../../db/queries.js';
 import { listRatings } from '../ratings/ratings.js';
 import { readProfile } from './profiles.js';
 
-const readRatedWines = async ({ db, catalog }, userId) =>
-  ratedWinesOf(catalog.current, await listRatings(db, userId));
-
 export async function readSuggestions(context, userId) {
   const [profile, rated, dismissals] = await Promise.all([
     readProfile(context.db, userId),
-    readRatedWines(context, userId),
+    listRatings(context.db, userId),
     context.db.selectFrom('tasteDismissals').selectAll().where('userId', '=', userId).execute(),
   ]);
   const dismissed = Object.fromEntries(
@@ -21,7 +18,7 @@ export async function readSuggestions(context, userId) {
 
 /** Notes the wines that were liked at the time, so that only later ones count as new evidence. */
 export async function dismissSuggestions(context, userId, attributes) {
-  const wineIds = JSON.stringify(likedWines(await readRatedWines(context, userId)).map(({ id }) => id));
+  const wineIds = JSON.stringify(likedWines(await listRatings(context.db, userId)).map(({ id }) => id));
   const rows = [...new Set(attributes)].map((attribute) => ({ userId, attribute, wineIds }));
   await insertAll(context.db, 'tasteDismissals', rows, (insert) =>
     insert.onConflict((conflict) =>

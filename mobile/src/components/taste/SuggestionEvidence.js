@@ -1,46 +1,38 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { wineTitle } from '#core/catalog/catalog.js';
-import { joinWords } from '../../lib/words';
-import { RADIUS, themedStyles } from '../../theme';
-import { WineArt } from '../catalog/WineArt';
-import { FoldingRow, Row, Stack, Text } from '../ui';
+import { joinFacts } from '../../lib/format';
+import { WineCard } from '../catalog/cards';
+import { Button, Row, Stack } from '../ui';
+import { levelName } from './wording';
 
-const MAX_NAMED = 3;
+const FIRST_SHOWN = 2;
 
-/** The wines behind a suggestion, as a fan of bottles and their names. */
-export function SuggestionEvidence({ wines }) {
+/** The wines behind a suggestion, each a link, with its producer and its level of the `attribute` in question. */
+export function SuggestionEvidence({ wines, attribute }) {
   const { t } = useTranslation('taste');
-  const styles = useStyles();
-  const named = wines.slice(0, MAX_NAMED);
-  const more = wines.length - named.length;
+  const [showsAll, setShowsAll] = useState(false);
+  const shown = showsAll ? wines : wines.slice(0, FIRST_SHOWN);
+  const more = wines.length - shown.length;
   return (
-    <FoldingRow gap="lg">
-      <Row gap="none">
-        {named.map((wine) => (
-          <View key={wine.id} style={styles.bottle}>
-            <WineArt wine={wine} />
-          </View>
-        ))}
-      </Row>
-      <Stack grow>
-        <Text variant="caption" color="softInk">
-          {joinWords([...named.map(wineTitle), ...(more ? [t('suggestion.more', { count: more })] : [])])}
-        </Text>
-      </Stack>
-    </FoldingRow>
+    <Stack gap="sm">
+      {shown.map((wine) => (
+        <WineCard
+          key={wine.id}
+          wine={wine}
+          caption={joinFacts(wine.producer, attribute && levelName(attribute, wine[attribute]))}
+        />
+      ))}
+      {more > 0 && (
+        <Row>
+          <Button
+            compact
+            variant="quiet"
+            icon="chevron-down"
+            title={t('suggestion.more', { count: more })}
+            onPress={() => setShowsAll(true)}
+          />
+        </Row>
+      )}
+    </Stack>
   );
 }
-
-const useStyles = themedStyles(({ colors }) => ({
-  bottle: {
-    width: 44,
-    height: 44,
-    marginRight: -10,
-    overflow: 'hidden',
-    borderRadius: RADIUS.pill,
-    borderWidth: 2,
-    borderColor: colors.card,
-    backgroundColor: colors.card,
-  },
-}));

@@ -3,7 +3,6 @@ import { PalateSummary } from '../../components/taste/PalateSummary';
 import { SuggestionEvidence } from '../../components/taste/SuggestionEvidence';
 import { levelName } from '../../components/taste/wording';
 import { Button, Card, Failure, Notice, Row, Stack, Text } from '../../components/ui';
-import { useCatalog } from '../../data/catalog';
 import { useOffline } from '../../stores/connection';
 import { useSuggestion } from './useSuggestion';
 
@@ -48,16 +47,14 @@ function Taken({ taken, pending, error, act, close }) {
 /** Asks whether my profile should follow my ratings. Nothing when they agree. */
 export function SuggestionCard() {
   const { t } = useTranslation('taste');
-  const catalog = useCatalog();
   const offline = useOffline();
   const suggestion = useSuggestion();
   const { offer, taken, act, pending, error } = suggestion;
   if (taken) return <Taken {...suggestion} />;
-  if (!offer || !catalog) return null;
+  if (!offer) return null;
 
-  const { isWhole, changes, edit } = offer;
+  const { isWhole, changes, edit, wines } = offer;
   const [change] = changes;
-  const wines = change.wineIds.flatMap((id) => catalog.wineById.get(id) ?? []);
   const button = (action) => ({
     busy: pending === action,
     disabled: offline || Boolean(pending),
@@ -75,7 +72,7 @@ export function SuggestionCard() {
         </Text>
       </Stack>
       {isWhole && <PalateSummary profile={edit} />}
-      <SuggestionEvidence wines={wines} />
+      <SuggestionEvidence wines={wines} attribute={!isWhole && change.attribute} />
       <Failure error={error} />
       <Row wrap>
         <Button

@@ -1,10 +1,11 @@
 import { useState } from 'react';
-import { LIKED_STARS } from '#core/taste/score.js';
+import { likedWines, ratedWinesOf } from '#core/taste/palate.js';
+import { useCatalog } from '../../data/catalog';
 import { useAnswerSuggestion, useSuggestions, useTasteProfile } from '../../data/palate';
 import { useMyRatings } from '../../data/ratings';
 
 /** The strongest suggestion, or the whole profile on offer, with the edits that take and reverse it. */
-function offerOf({ suggestions, styles }, profile) {
+function offerOf({ suggestions, styles }, profile, likedById) {
   const isWhole = Boolean(styles);
   const changes = isWhole ? suggestions : suggestions.slice(0, 1);
   // Until it is fetched again, an answer may be about a profile that has since changed.
@@ -14,6 +15,7 @@ function offerOf({ suggestions, styles }, profile) {
   return {
     isWhole,
     changes,
+    wines: changes[0].wineIds.map((id) => likedById.get(id)),
     edit: { ...levels('to'), ...(isWhole && { styles }) },
     reversal: { ...levels('from'), ...(isWhole && { styles: profile?.styles ?? [] }) },
   };
@@ -22,15 +24,18 @@ function offerOf({ suggestions, styles }, profile) {
 /** What my ratings suggest (`offer`), or what I just accepted and may still undo (`taken`). */
 export function useSuggestion() {
   const profile = useTasteProfile().data;
+  const catalog = useCatalog();
   const ratings = useMyRatings();
   const { data } = useSuggestions({ enabled: ratings.length > 0 });
   const { mutate, isPending, variables, error } = useAnswerSuggestion();
   const [accepted, setAccepted] = useState(null);
 
+  const liked = catalog && data ? likedWines(ratedWinesOf(catalog, ratings)) : [];
+  const likedById = new Map(liked.map((wine) => [wine.id, wine]));
   // A rating that is still on its way may already have taken a wine out of the evidence.
-  const isLiked = (id) => ratings.some(({ wineId, stars }) => wineId === id && stars >= LIKED_STARS);
+  const isLiked = (id) => likedById.has(id);
   const isCurrent = profile !== undefined && data?.suggestions.every(({ wineIds }) => wineIds.every(isLiked));
-  const offer = isCurrent ? offerOf(data, profile) : null;
+  const offer = isCurrent ? offerOf(data, profile, likedById) : null;
   // Once the level has been changed some other way, there is nothing left to undo.
   const taken = accepted?.changes.every(({ attribute, to }) => profile?.[attribute] === to) ? accepted : null;
 
