@@ -19,6 +19,9 @@ test('acceptance check 1: a newcomer signs in, takes the quiz and gets "For you"
   await signInByCode(page, server, { email: 'newcomer@example.com', year: '2002', name: 'Sam' });
   for (let question = 1; question <= 5; question += 1) {
     await expect(screenOf(page).getByText(`Question ${question} of 6`)).toBeVisible();
+    await screenOf(page)
+      .getByRole('slider')
+      .fill(String([1, 4, 4, 4, 4][question - 1]));
     await button(page, 'Next').click();
   }
   await page.getByRole('checkbox', { name: /^Red/ }).click();

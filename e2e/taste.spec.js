@@ -45,8 +45,7 @@ test('the quiz works by keyboard and touch, previews a match, and resumes after 
   const preview = screen.getByRole('group', { name: 'Best match so far' });
   await openAs(page, person, '/quiz');
 
-  // These two tie on sweetness, the only answer so far.
-  await expect(preview).toContainText(/Zinfandel|Rosé of Grenache/);
+  await expect(preview).toContainText('No match yet');
   await screen.getByRole('slider', { name: 'Sweetness' }).press('Home');
   await expect(screen.getByRole('slider')).toHaveAttribute('aria-valuetext', 'Bone dry, 1 of 5');
   await expectAccessible(page);
@@ -140,7 +139,10 @@ test('a suggestion can be accepted, undone and dismissed, and returns only with 
   await openAs(page, person);
 
   await expect(card).toContainText('You loved 4 wines with no oak. Change oak to “Unoaked”?');
-  await expect(card).toContainText('Steel Tank');
+  await button(card, 'Show 2 more').click();
+  await button(card, /Steel Tank 1.*Unoaked/).click();
+  await expect(page).toHaveURL(/wines\/crisp-1/);
+  await button(screen, 'Back').click();
   await expectAccessible(page);
   await button(card, 'Change to “Unoaked”').click();
   await expect(screen.getByText('Oak is now “Unoaked”')).toBeVisible();

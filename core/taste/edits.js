@@ -16,7 +16,10 @@ export function editedProfile(profile, changes) {
 const hasSameLevels = (a, b) =>
   ATTRIBUTES.every((attribute) => (a?.[attribute] ?? null) === (b?.[attribute] ?? null));
 
+const avoidedBy = ({ avoidedVarietals = [] }) => [...avoidedVarietals].sort().join('\n');
+
 export const isSameProfile = (a, b) =>
+  avoidedBy(a) === avoidedBy(b) &&
   hasSameLevels(a, b) &&
   WINE_STYLES.every(
     (style) =>

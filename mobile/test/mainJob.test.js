@@ -10,6 +10,7 @@ test('the quiz leads to Home, with matches', async () => {
   await openApp('/quiz', await server.signIn());
   for (let question = 1; question <= 5; question += 1) {
     await screen.findByText(`Question ${question} of 6`);
+    if (question === 2) fireEvent(screen.getByLabelText('Body'), 'valueChange', 5);
     await press('Next');
     // The buttons ignore what could be the second half of a double tap.
     await waitFor(() =>

@@ -62,12 +62,13 @@ export async function moveProfileToAccount() {
   else await refresh(PROFILE_KEY);
 }
 
-/** { inAccount, onDevice } when each has a profile and they differ; otherwise null. */
+/** { inAccount, onDevice } when each has a profile and they differ; otherwise null, or undefined until that is known. */
 export function useProfileConflict() {
-  const inAccount = useAccountProfile().data;
+  const { data: inAccount, isLoading } = useAccountProfile();
   const onDevice = useDeviceProfile(({ profile }) => profile);
-  const differ = useUser() && onDevice && !isBlank(inAccount) && !isSameProfile(inAccount, onDevice);
-  return differ ? { inAccount, onDevice } : null;
+  if (!useUser() || !onDevice) return null;
+  if (isLoading) return undefined;
+  return isBlank(inAccount) || isSameProfile(inAccount, onDevice) ? null : { inAccount, onDevice };
 }
 
 /** Takes the device's profile. */

@@ -16,6 +16,13 @@ const FRUITS = [
   { rind: '#7FB23B', flesh: '#F0F5CF', pips: 5 },
   { rind: '#EDC91F', flesh: '#FAE96F', segments: 8 },
 ];
+const SWEETS = [
+  { drink: '#7B1E3A', cubes: 0 },
+  { drink: '#F1DF9A', cubes: 0 },
+  { drink: '#F0A04B', cubes: 1 },
+  { drink: '#E8728A', cubes: 2 },
+  { drink: '#A8551C', cubes: 4 },
+];
 const CUBES = [
   [127, 85],
   [143, 85],
@@ -39,14 +46,18 @@ function Cup({ drink }) {
   );
 }
 
-const Coffee = ({ level }) => (
-  <>
-    <Cup drink="#4A2A17" />
-    {CUBES.slice(0, level - 1).map(([x, y]) => (
-      <Rect key={`${x} ${y}`} x={x - 4} y={y + 5} width={14} height={14} rx={3} fill={CHINA} />
-    ))}
-  </>
-);
+function Wineglass({ level }) {
+  const { drink, cubes } = SWEETS[level - 1];
+  return (
+    <>
+      <Path d="M49 42c-2 22 10 34 25 34s27-12 25-34Z" fill={drink} stroke="none" />
+      <Path d="M55 14c-14 38-2 62 19 62s33-24 19-62ZM74 76v28M56 105h36" fill="none" />
+      {CUBES.slice(0, cubes).map(([x, y]) => (
+        <Rect key={`${x} ${y}`} x={x - 24} y={y + 5} width={14} height={14} rx={3} fill={CHINA} />
+      ))}
+    </>
+  );
+}
 
 const Tea = ({ level }) => (
   <>
@@ -104,7 +115,7 @@ const Barrel = ({ level }) => (
   </>
 );
 
-const SCENES = { sweetness: Coffee, body: Milk, acidity: Fruit, tannin: Tea, oak: Barrel };
+const SCENES = { sweetness: Wineglass, body: Milk, acidity: Fruit, tannin: Tea, oak: Barrel };
 
 export function LevelArt({ attribute, level, height }) {
   const Scene = SCENES[attribute];

@@ -3,15 +3,15 @@ import { Stack, Text } from '../ui';
 import { LevelArt } from './LevelArt';
 import { LevelSlider } from './LevelSlider';
 
-/** The answer to one question as a picture, in everyday words, and as a slider. */
-export function LevelQuestion({ attribute, value, onChange, artHeight }) {
+/** The answer to one question as a picture, in everyday words, and as a slider. `prompt` stands in for no answer. */
+export function LevelQuestion({ attribute, value, prompt, onChange, artHeight }) {
   const { t } = useTranslation('taste');
   return (
     <Stack gap="sm">
       <Stack gap="sm" style={styles.answer}>
         <LevelArt attribute={attribute} level={value} height={artHeight} />
         <Text variant="heading" color={value === null ? 'softInk' : 'ink'} centered>
-          {t(value === null ? 'leftOut' : `${attribute}.likes.${value}`)}
+          {value === null ? prompt : t(`${attribute}.likes.${value}`)}
         </Text>
       </Stack>
       <LevelSlider attribute={attribute} value={value} onChange={onChange} />

@@ -14,6 +14,13 @@ export function SignInInvitation({ about }) {
       message={t('invitation.message', { context: about })}
     >
       <Button title={t('signIn')} onPress={signIn} style={{ minWidth: 200 }} />
+      {about === 'Profile' && (
+        <Button
+          variant="secondary"
+          title={t('profile.palate')}
+          onPress={() => navigation.navigate('Palate')}
+        />
+      )}
     </Placeholder>
   );
 }

@@ -5,15 +5,15 @@ import { BestMatch } from '../../components/taste/BestMatch';
 import { LevelQuestion } from '../../components/taste/LevelQuestion';
 import { StyleChoice } from '../../components/taste/StyleChoice';
 import { Button, Chip, Dialog, Failure, FoldingRow, toast } from '../../components/ui';
-import { useCatalog } from '../../data/catalog';
 import { useAccountOffline } from '../../data/deviceData';
 import { useEditProfile } from '../../data/palate';
 import { changedFields } from '#core/collections.js';
+import { useWinesForMe } from './useWinesForMe';
 
 /** Asks one of the quiz's questions again. */
 export function AnswerDialog({ question, profile, onClose }) {
   const { t } = useTranslation('taste');
-  const catalog = useCatalog();
+  const wines = useWinesForMe();
   const offline = useAccountOffline();
   const edit = useEditProfile();
   const [answer, setAnswer] = useState(profile[question]);
@@ -47,7 +47,13 @@ export function AnswerDialog({ question, profile, onClose }) {
         <StyleChoice value={answer} onChange={setAnswer} />
       ) : (
         <>
-          <LevelQuestion attribute={question} value={answer} onChange={setAnswer} artHeight={96} />
+          <LevelQuestion
+            attribute={question}
+            value={answer}
+            prompt={t('leftOut')}
+            onChange={setAnswer}
+            artHeight={96}
+          />
           <Chip
             title={t('notSure')}
             selected={answer === null}
@@ -56,7 +62,7 @@ export function AnswerDialog({ question, profile, onClose }) {
           />
         </>
       )}
-      <BestMatch title={t('preview.edit')} profile={{ ...profile, ...change }} wines={catalog?.wines} />
+      <BestMatch title={t('preview.edit')} profile={{ ...profile, ...change }} wines={wines} />
     </Dialog>
   );
 }

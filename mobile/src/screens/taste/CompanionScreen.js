@@ -22,6 +22,7 @@ import {
   toast,
 } from '../../components/ui';
 import { haptics } from '../../lib/haptics';
+import { useCatalog } from '../../data/catalog';
 import { useAddCompanion, useCompanions, useCompanionsQuery, useEditCompanion } from '../../data/companions';
 import { dropQuizDraft, useQuizDrafts } from '../../stores/quizDrafts';
 import { Quiz } from './Quiz';
@@ -71,6 +72,7 @@ function CompanionQuiz({ companion, others, onSaved }) {
   const whose = companion?.id ?? 'newcomer';
   const quiz = useQuiz(whose, companion?.profile);
   const name = quiz.name ?? companion?.name ?? '';
+  const catalog = useCatalog();
   const [naming, setNaming] = useState(true);
   const offline = useAccountOffline();
   const [add, edit] = [useAddCompanion(), useEditCompanion()];
@@ -101,6 +103,7 @@ function CompanionQuiz({ companion, others, onSaved }) {
   return (
     <Quiz
       quiz={{ ...quiz, back: quiz.back ?? (() => setNaming(true)) }}
+      wines={catalog?.wines}
       title={t('companions.quizTitle', { name })}
       notice={
         isBlank ? <Notice tone="amber" message={t('companions.needsAnswer')} /> : <Failure error={error} />

@@ -29,6 +29,7 @@ import {
 import { useTasteProfile } from '../../data/palate';
 import { useAccountOffline } from '../../data/deviceData';
 import { dropQuizDraft } from '../../stores/quizDrafts';
+import { useUser } from '../../stores/session';
 
 function CompanionCard({ companion: { id, name, profile, coming }, onEdit }) {
   const { t } = useTranslation('taste');
@@ -85,6 +86,7 @@ export function CompanionsScreen({ route, navigation }) {
   const query = useCompanionsQuery();
   const companions = useCompanions();
   const profile = useTasteProfile().data;
+  const user = useUser();
   const hasCompany = companions.some(({ coming }) => coming);
   const isFull = companions.length >= MAX_COMPANIONS;
 
@@ -150,7 +152,7 @@ export function CompanionsScreen({ route, navigation }) {
         </Stack>
       )}
       <Text variant="caption" color="softInk" centered>
-        {t('companions.privacy')}
+        {t(user ? 'companions.privacy' : 'companions.onDevice')}
       </Text>
     </Screen>
   );

@@ -5,17 +5,21 @@ import { haptics } from '../../lib/haptics';
 import { useAccountOffline } from '../../data/deviceData';
 import { useEditProfile, useTasteProfile } from '../../data/palate';
 import { dropQuizDraft, useQuizDrafts } from '../../stores/quizDrafts';
+import { useUser } from '../../stores/session';
 import { useFinishFlow } from '../account/flow';
 import { Quiz } from './Quiz';
 import { useQuiz } from './useQuiz';
+import { useWinesForMe } from './useWinesForMe';
 
-export function OnboardingScreen() {
+export function OnboardingScreen({ navigation, route }) {
   const { t } = useTranslation('taste');
   const leave = useFinishFlow();
   const offline = useAccountOffline();
   const hydrated = useQuizDrafts((store) => store.hydrated);
   const { data: profile, isLoading } = useTasteProfile();
   const quiz = useQuiz('me', profile);
+  const user = useUser();
+  const wines = useWinesForMe();
   const edit = useEditProfile();
 
   function onSuccess() {
@@ -32,13 +36,25 @@ export function OnboardingScreen() {
       </Screen>
     );
 
+  const warning = offline ? 'quiz.offline' : isEmptyProfile(quiz.answers) && !edit.error && 'quiz.unanswered';
   return (
     <Quiz
       quiz={quiz}
+      wines={wines}
+      shortcuts={
+        !user && (
+          <Button
+            compact
+            variant="quiet"
+            title={t('quiz.signIn')}
+            onPress={() => navigation.replace('SignIn', route.params)}
+          />
+        )
+      }
       title={t('titles.onboarding')}
       onLeave={leave}
       actions={<Button compact variant="quiet" title={t('quiz.skip')} onPress={leave} />}
-      notice={offline ? <Notice tone="amber" message={t('quiz.offline')} /> : <Failure error={edit.error} />}
+      notice={warning ? <Notice tone="amber" message={t(warning)} /> : <Failure error={edit.error} />}
       finish={{
         title: t('quiz.finish'),
         busy: edit.isPending,

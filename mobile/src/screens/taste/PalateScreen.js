@@ -1,20 +1,24 @@
 import { useTranslation } from 'react-i18next';
 import { likedWines, meanLevels, scoredBy, ratedWinesOf } from '#core/taste/palate.js';
 import { isEmptyProfile } from '#core/taste/score.js';
-import { Button, Loaded, Placeholder, RowCard, Screen, Stack } from '../../components/ui';
+import { Button, Loaded, Placeholder, RowCard, Screen, Section, Stack } from '../../components/ui';
 import { useCatalog } from '../../data/catalog';
 import { useCompanions, useCompanionsQuery } from '../../data/companions';
-import { useTasteProfile } from '../../data/palate';
+import { useProfileConflict, useTasteProfile } from '../../data/palate';
 import { useHasUnfinishedQuiz } from '../../stores/quizDrafts';
 import { useMyRatings } from '../../data/ratings';
 import { useIsWideScreen } from '../../theme';
+import { AvoidedGrapes } from './AvoidedGrapes';
+import { PalateChoice } from './PalateChoice';
 import { Answers, StyleSliders, Varietals } from './PalateSections';
 import { Portrait } from './Portrait';
 import { SuggestionCard } from './SuggestionCard';
+import { useWinesForMe } from './useWinesForMe';
 
 function Palate({ profile, quizButton, companionsLink }) {
   const { t } = useTranslation('taste');
   const catalog = useCatalog();
+  const wines = useWinesForMe();
   const ratings = useMyRatings();
   const isWide = useIsWideScreen();
   const loved = catalog ? likedWines(ratedWinesOf(catalog, ratings)) : [];
@@ -38,7 +42,8 @@ function Palate({ profile, quizButton, companionsLink }) {
         )}
       </Stack>
       <Stack gap="xl" grow={sideBySide}>
-        {!isEmpty && catalog && <Varietals profile={profile} wines={catalog.wines} />}
+        {!isEmpty && <Varietals profile={profile} wines={wines} />}
+        <AvoidedGrapes profile={profile} />
         {!isEmpty && <StyleSliders profile={profile} />}
         <RowCard icon="people-outline" title={t('titles.companions')} {...companionsLink} />
       </Stack>
@@ -49,6 +54,7 @@ function Palate({ profile, quizButton, companionsLink }) {
 export function PalateScreen({ navigation }) {
   const { t } = useTranslation('taste');
   const query = useTasteProfile();
+  const conflict = useProfileConflict();
   const isUnfinished = useHasUnfinishedQuiz();
   const count = useCompanions().length;
   const hasLoaded = Boolean(useCompanionsQuery().data);
@@ -64,6 +70,11 @@ export function PalateScreen({ navigation }) {
 
   return (
     <Screen wide={useIsWideScreen() && !isEmpty} title={t('titles.palate')}>
+      {conflict && (
+        <Section title={t('choice.title')} subtitle={t('choice.message')}>
+          <PalateChoice conflict={conflict} />
+        </Section>
+      )}
       <Loaded query={query}>
         {(profile) => <Palate profile={profile} quizButton={quizButton} companionsLink={companionsLink} />}
       </Loaded>

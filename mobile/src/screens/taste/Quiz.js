@@ -10,7 +10,6 @@ import { PalateSummary } from '../../components/taste/PalateSummary';
 import { StepProgress } from '../../components/taste/StepProgress';
 import { StyleChoice } from '../../components/taste/StyleChoice';
 import { Button, FoldingRow, Row, Screen, Stack, Text } from '../../components/ui';
-import { useCatalog } from '../../data/catalog';
 import { SPACE } from '../../theme';
 import { QUESTIONS } from './useQuiz';
 
@@ -38,10 +37,12 @@ function useHardwareBack(goBack) {
   }, [goBack]);
 }
 
-/** `quiz` is from `useQuiz`; `finish` is the last button's props, and `notice` stands above that button. */
-export function Quiz({ quiz, title, actions, onLeave, finish, notice }) {
+/**
+ * `quiz` is from `useQuiz`; `finish` is the last button's props, and `notice` stands above that button.
+ * The best of `wines` is previewed. `shortcuts` are other ways to a palate, offered under the first question.
+ */
+export function Quiz({ quiz, wines, title, actions, onLeave, finish, notice, shortcuts }) {
   const { t } = useTranslation('taste');
-  const catalog = useCatalog();
   const isTall = useWindowDimensions().height >= TALL_WINDOW;
   const { step, question, answers } = quiz;
   const isLast = question === 'styles';
@@ -105,13 +106,15 @@ export function Quiz({ quiz, title, actions, onLeave, finish, notice }) {
               <LevelQuestion
                 attribute={question}
                 value={answers[question]}
+                prompt={t('quiz.prompt')}
                 onChange={quiz.answer}
                 artHeight={isTall ? 156 : 84}
               />
             )}
           </Stack>
         </Arriving>
-        <BestMatch title={t('preview.title')} profile={quiz.soFar} wines={catalog?.wines} />
+        <BestMatch title={t('preview.title')} profile={quiz.soFar} wines={wines} />
+        {step === 0 && shortcuts}
       </Stack>
     </Screen>
   );

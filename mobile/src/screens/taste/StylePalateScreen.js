@@ -9,9 +9,9 @@ import { BestMatch } from '../../components/taste/BestMatch';
 import { LevelSlider } from '../../components/taste/LevelSlider';
 import { levelName } from '../../components/taste/wording';
 import { Button, ChipGroup, Failure, Loaded, Row, Screen, Stack, Text, toast } from '../../components/ui';
-import { useCatalog } from '../../data/catalog';
 import { useAccountOffline } from '../../data/deviceData';
 import { useEditProfile, useTasteProfile } from '../../data/palate';
+import { useWinesForMe } from './useWinesForMe';
 
 function OwnSlider({ attribute, value, usual, onChange }) {
   const { t } = useTranslation('taste');
@@ -37,11 +37,11 @@ function OwnSlider({ attribute, value, usual, onChange }) {
 
 function StyleEditor({ style, profile, onDone }) {
   const { t } = useTranslation('taste');
-  const catalog = useCatalog();
+  const forMe = useWinesForMe();
   const offline = useAccountOffline();
   const edit = useEditProfile();
   const [own, setOwn] = useState(profile.byStyle[style] ?? {});
-  const wines = useMemo(() => catalog?.wines.filter((wine) => wine.style === style) ?? [], [catalog, style]);
+  const wines = useMemo(() => forMe.filter((wine) => wine.style === style), [forMe, style]);
   const favorites = useMemo(() => favoritesOf(wines), [wines]);
   const names = { wines: t(`plural.${style}`) };
   const withOwn = (levels) => ({ ...profile, byStyle: { ...profile.byStyle, [style]: levels } });

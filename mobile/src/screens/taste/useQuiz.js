@@ -1,7 +1,6 @@
 import { useMemo } from 'react';
 import { ATTRIBUTES } from '#core/catalog/vocabulary.js';
-import { BLANK_PROFILE, byAttribute, MIDDLE_LEVEL } from '#core/taste/palate.js';
-import { isEmptyProfile } from '#core/taste/score.js';
+import { BLANK_PROFILE, byAttribute } from '#core/taste/palate.js';
 import { changedFields } from '#core/collections.js';
 import { dropQuizDraft, saveQuizDraft, useQuizDrafts } from '../../stores/quizDrafts';
 
@@ -9,13 +8,7 @@ export const QUESTIONS = [...ATTRIBUTES, 'styles'];
 
 const answersOf = (profile) => Object.fromEntries(QUESTIONS.map((question) => [question, profile[question]]));
 
-function freshDraft(base) {
-  return {
-    step: 0,
-    base,
-    answers: { ...base, ...(isEmptyProfile(base) && byAttribute(() => MIDDLE_LEVEL)) },
-  };
-}
+const freshDraft = (base) => ({ step: 0, base, answers: base });
 
 // Whatever has changed in the saved profile since the draft was written is newer than the draft's answer.
 const rebased = (draft, base) => ({
