@@ -8,9 +8,6 @@ const t = (key, values) => i18next.t(`taste:${key}`, values);
 /** What a slider's stop is called; null is "Not sure". */
 export const levelName = (attribute, level) => t(level === null ? 'notSure' : `${attribute}.stops.${level}`);
 
-/** The heading over what one of a group would drink. My own `name` is null. */
-export const forWhom = (name) => t(name === null ? 'group.forYou' : 'group.forName', { name });
-
 /** "Bone-dry, full-bodied reds with firm tannin and no oak." */
 function sentenceOf(profile) {
   const phrases = (...attributes) =>

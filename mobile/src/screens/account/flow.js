@@ -33,7 +33,6 @@ export function useSignedInAction(action, { ready = true } = {}) {
     if (user && args) carryOut(args);
   }, [focused, user, ready]);
 
-  if (!action) return (given) => (user ? given : signIn);
   return (...args) => {
     waiting.current = user ? null : args;
     return user ? action(...args) : signIn();
