@@ -3,7 +3,7 @@ import { button } from './support/button.js';
 import { expect, openAs, screenOf, test } from './support/fixtures.js';
 import { signInByCode } from './support/signIn.js';
 
-const NAMES = ['account', 'queries', 'companions', 'shortlist', 'origin', 'quiz-drafts'].map(
+const NAMES = ['account', 'queries', 'companions', 'shortlist', 'origin', 'quiz-drafts', 'palate'].map(
   (name) => `personal:${name}`,
 );
 const WRONG_SHAPE = JSON.stringify({
