@@ -10,3 +10,6 @@ export const toCsv = (columns, rows) =>
     escapeFormulae: FORMULA,
     newline: '\n',
   });
+
+/** A cell that `toCsv` wrote, as it was before. */
+export const unescapeCell = (cell) => (cell.startsWith("'") && FORMULA.test(cell) ? cell.slice(1) : cell);

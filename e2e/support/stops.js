@@ -38,6 +38,7 @@ export const TOURS = {
     { route: 'wineries/:id', id: 'long', shows: 'Wines poured', taps: [/score adds up/] },
     { route: 'ratings', shows: 'stars on average' },
     { route: 'offerings/:id/rate', id: 'long-tasting', shows: '1 of 3 rated' },
+    { route: 'import', shows: 'Bring your wine history' },
     { route: 'passkeys', shows: 'Not used yet', taps: [/^Remove the passkey/] },
     { route: 'wineries/:id', id: 'larkspur', offline: true, shows: 'Offline' },
     { route: 'wines/:id', id: 'quail-zin', offline: true, shows: 'Offline', taps: [/^4 stars/] },

@@ -7,10 +7,11 @@ const keys = new Map();
  * Posts a new record under an Idempotency-Key. Calls are repeats of one create if they come from the same `form`,
  * which is a `useId()`; or, without one, if they have the same body and none has succeeded yet.
  */
-export async function create(url, body, form) {
+export async function create(url, body, form, options) {
   const name = `${url} ${form ?? JSON.stringify(body)}`;
   if (!keys.has(name)) keys.set(name, `${Date.now()}-${Math.random()}`);
-  const response = await api.post(url, body, { headers: { 'Idempotency-Key': keys.get(name) } });
+  const headers = { ...options?.headers, 'Idempotency-Key': keys.get(name) };
+  const response = await api.post(url, body, { ...options, headers });
   if (!form) keys.delete(name);
   return response;
 }

@@ -9,6 +9,7 @@ import catalogConsole from './en/console.json';
 import errors from './en/errors.json';
 import explore from './en/explore.json';
 import guide from './en/guide.json';
+import history from './en/history.json';
 import home from './en/home.json';
 import map from './en/map.json';
 import match from './en/match.json';
@@ -27,6 +28,7 @@ const en = {
   errors,
   explore,
   guide,
+  history,
   home,
   map,
   match,

@@ -8,6 +8,7 @@ import booking from '../screens/booking/routes';
 import catalogConsole from '../screens/console/routes';
 import concierge from '../screens/concierge/routes';
 import explore from '../screens/explore/routes';
+import history from '../screens/history/routes';
 import home from '../screens/home/routes';
 import ratings from '../screens/ratings/routes';
 import search from '../screens/search/routes';
@@ -24,6 +25,7 @@ export const ROUTES = [
   taste,
   wine,
   ratings,
+  history,
   booking,
   concierge,
   catalogConsole,

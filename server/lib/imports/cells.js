@@ -36,7 +36,8 @@ export const dollars = (cell, table) =>
 
 export const priceTier = (cell) => (/^\$+$/.test(cell) ? cell.length : count(cell));
 
-export const vintage = (cell) => (/^(n\.?v\.?|non.?vintage)$/i.test(cell) ? null : count(cell));
+// Vivino writes U.V. for an unknown vintage, and CellarTracker 1001 for none.
+export const vintage = (cell) => (/^([nu]\.? ?v\.?|non.?vintage|1001)$/i.test(cell) ? null : count(cell));
 
 export function yesOrNo(cell) {
   const word = cell.toLowerCase();

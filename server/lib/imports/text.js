@@ -12,9 +12,11 @@ async function readBytes(file) {
   throw new OperatorError(`${file} is over the limit of ${MAX_MEGABYTES} MB. Split it into smaller files.`);
 }
 
-/** A UTF-8 file's text, with `\n` for every kind of line ending. */
-export async function readText(file) {
-  const text = new TextDecoder().decode(await readBytes(file)).replace(/\r\n?/g, '\n');
+export const readText = async (file) => decodeText(await readBytes(file));
+
+/** UTF-8 bytes as text, with `\n` for every kind of line ending. */
+export function decodeText(bytes) {
+  const text = new TextDecoder().decode(bytes).replace(/\r\n?/g, '\n');
   // The decoder puts U+FFFD for each byte that it cannot read; neither database stores NUL.
   const unreadable = text.search(/[\uFFFD\0]/);
   if (unreadable < 0) return text;

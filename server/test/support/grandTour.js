@@ -7,6 +7,7 @@ import { newId } from '../../lib/ids.js';
 import { softwarePasskey } from './authenticator.js';
 import { signInThrough } from './cli.js';
 import { apiClient } from './client.js';
+import { uploadHistory, vivinoCsv } from './history.js';
 
 const PHOTO = new Blob([readFileSync(new URL('../../../e2e/labels/ridge.jpg', import.meta.url))]);
 const PALATE = { sweetness: 1, body: 4, acidity: 3, tannin: 4, oak: 3, styles: ['red'] };
@@ -24,7 +25,7 @@ function insisting(url, token) {
   return { ...Object.fromEntries(calls), token };
 }
 
-async function browse({ me }, round) {
+async function browse({ url, me }, round) {
   for (const path of ['/health', '/catalog', '/crowd', '/appellations', '/availability?sameDay'])
     await me.get(path);
   const { wineries } = await me.get('/wineries?priceTier=3&amenity=dog friendly');
@@ -53,6 +54,8 @@ async function browse({ me }, round) {
   const ownWine = `/private-wines/private-${newId()}`;
   await me.put(ownWine, { producer: 'Domaine Perdu', name: 'Vieilles Vignes', varietal: 'Gamay' });
   await me.delete(ownWine);
+  const { body } = await uploadHistory(url, me, vivinoCsv([['Cascina Alta', 'Barolo', 2016, '4.2']]));
+  await me.delete(`/rating-imports/${body.importId}`);
 }
 
 async function freeSlots(me, offerings) {
