@@ -1,10 +1,12 @@
 import { bookingOrder, cancellation, confirmation, staffExplanation } from '#core/schemas/booking.js';
 import { idParams } from '#core/schemas/common.js';
+import { ratedWine } from '../responses/ratings.js';
 import { booking } from '../responses/trip.js';
 import { cancelBooking } from '../lib/bookings/endings.js';
 import { placeBooking } from '../lib/bookings/place.js';
 import { listBookings, readOwnBooking } from '../lib/bookings/read.js';
 import { confirmRequest, declineRequest } from '../lib/bookings/requests.js';
+import { withWines } from '../lib/bookings/wines.js';
 import { found } from '../lib/errors.js';
 
 export default [
@@ -27,8 +29,10 @@ export default [
     path: '/bookings',
     summary: 'My bookings, earliest first',
     access: 'user',
-    response: { bookings: booking.array() },
-    handle: async (context, { user }) => ({ bookings: await listBookings(context, user.id) }),
+    response: { bookings: booking.extend({ wines: ratedWine.array() }).array() },
+    handle: async (context, { user }) => ({
+      bookings: await withWines(context.db, await listBookings(context, user.id)),
+    }),
   },
   {
     method: 'get',

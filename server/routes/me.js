@@ -1,12 +1,17 @@
 import { z } from 'zod';
 import { accountEdit } from '#core/schemas/account.js';
 import { deviceToken, user } from '../responses/account.js';
-import { cents } from '../responses/common.js';
+import { cents, instant } from '../responses/common.js';
+import { rating } from '../responses/ratings.js';
 import { booking } from '../responses/trip.js';
 import { deleteAccount } from '../lib/accounts/deletion.js';
 import { deviceTokenOf } from '../lib/accounts/devices.js';
+import { exportAccount, PERSONAL_ROWS } from '../lib/accounts/export.js';
 import { updateUser } from '../lib/accounts/users.js';
 import { deletionPreview } from '../lib/bookings/account.js';
+
+const storedRow = z.looseObject({});
+const STORED_LISTS = [...Object.keys(PERSONAL_ROWS).filter((table) => table !== 'users'), 'deletedRatings'];
 
 export default [
   {
@@ -28,6 +33,19 @@ export default [
     body: accountEdit,
     response: { user },
     handle: async ({ db }, { user, body }) => ({ user: await updateUser(db, user.id, body) }),
+  },
+  {
+    method: 'get',
+    path: '/me/export',
+    summary: 'Everything stored about me, but for what could be used to sign in or pay as me',
+    access: 'user',
+    response: {
+      exportedAt: instant,
+      user: storedRow,
+      ...Object.fromEntries(STORED_LISTS.map((name) => [name, storedRow.array()])),
+      ratings: rating.array(),
+    },
+    handle: (context, { user }) => exportAccount(context, user),
   },
   {
     method: 'get',

@@ -1,13 +1,16 @@
 // A booking keeps the place, wines and flight details that it was made under, until an editor updates it.
 import { isDeepStrictEqual } from 'node:util';
 import { ACTIVE_STATUSES, STATUS } from '#core/booking/states.js';
+import { byId } from '#core/collections.js';
 import { toIso } from '#core/valley/time.js';
 import { oweChangeNotice } from './notices.js';
 import { lockBookings } from './rows.js';
+import { archivedAmong } from './wines.js';
 
 const UPCOMING = [STATUS.ATTEMPT, ...ACTIVE_STATUSES];
 
-const presentDetails = (offering, provider) => ({
+// An archived wine is no longer poured, but stays with a booking that already has it.
+const presentDetails = (offering, provider, archived, bookedIds = []) => ({
   providerId: provider.id,
   providerType: provider.type,
   providerName: provider.name,
@@ -16,13 +19,13 @@ const presentDetails = (offering, provider) => ({
   lat: provider.lat,
   lng: provider.lng,
   phone: provider.phone,
-  wineIds: offering.wineIds,
+  wineIds: offering.wineIds.filter((id) => !archived.has(id) || bookedIds.includes(id)),
   balloon: offering.balloon,
 });
 
 /** The columns in which a new booking keeps its details. */
-export const detailsOf = (offering, provider) => ({
-  details: JSON.stringify(presentDetails(offering, provider)),
+export const detailsOf = async (db, offering, provider) => ({
+  details: JSON.stringify(presentDetails(offering, provider, await archivedAmong(db, offering.wineIds))),
 });
 
 // The order of the wines is no change.
@@ -34,19 +37,25 @@ function differences(booking, present) {
   return Object.keys({ ...before, ...after }).filter((name) => !isDeepStrictEqual(before[name], after[name]));
 }
 
-/** Each offering's details by its id, and the upcoming bookings that differ from them. */
+/** What gives the details that a booking should now have, and the upcoming bookings that differ from those. */
 async function findOutdated({ now }, db, offerings, provider) {
-  const present = new Map(offerings.map((offering) => [offering.id, presentDetails(offering, provider)]));
-  if (present.size === 0) return { present, outdated: [] };
+  if (offerings.length === 0) return { outdated: [] };
+  const offeringById = byId(offerings);
+  const archived = await archivedAmong(
+    db,
+    offerings.flatMap(({ wineIds }) => wineIds),
+  );
+  const presentFor = ({ offeringId, details }) =>
+    presentDetails(offeringById.get(offeringId), provider, archived, JSON.parse(details).wineIds);
   const bookings = await db
     .selectFrom('bookings')
     .select(['id', 'offeringId', 'details'])
-    .where('offeringId', 'in', [...present.keys()])
+    .where('offeringId', 'in', [...offeringById.keys()])
     .where('status', 'in', UPCOMING)
     .where('end', '>', toIso(now()))
     .execute();
-  const outdated = bookings.filter((booking) => differences(booking, present.get(booking.offeringId)).length);
-  return { present, outdated };
+  const outdated = bookings.filter((booking) => differences(booking, presentFor(booking)).length);
+  return { presentFor, outdated };
 }
 
 /** How many upcoming bookings of a provider's `offerings` were made under other details than these. */
@@ -55,13 +64,13 @@ export const countOutdatedBookings = async (context, db, offerings, provider) =>
 
 /** Gives those bookings these details, and owes their travelers the news. Gives how many there were. */
 export async function updateOutdatedBookings(context, tx, offerings, provider) {
-  const { present, outdated } = await findOutdated(context, tx, offerings, provider);
+  const { presentFor, outdated } = await findOutdated(context, tx, offerings, provider);
   let updated = 0;
   for (const booking of await lockBookings(
     tx,
     outdated.map(({ id }) => id),
   )) {
-    const details = present.get(booking.offeringId);
+    const details = presentFor(booking);
     const changed = differences(booking, details);
     // It may have been canceled or updated before its lock was had.
     if (!UPCOMING.includes(booking.status) || changed.length === 0) continue;

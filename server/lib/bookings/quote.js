@@ -82,7 +82,7 @@ export async function quoteBooking({ db, now }, { slotId, partySize, nights = 1 
       partySize,
       amount,
       cancelDeadline: cancelDeadlineOf(offering, slot.start),
-      ...detailsOf(offering, provider),
+      ...(await detailsOf(db, offering, provider)),
     },
   };
 }

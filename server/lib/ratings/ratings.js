@@ -29,6 +29,13 @@ const catalogWine = (row) => ({
   private: false,
 });
 
+/** Wines of the catalog, archived or not, as a rating carries them. */
+export async function readWines(db, ids) {
+  if (!ids.length) return [];
+  const wines = db.selectFrom('wines').select(['id as wineId', ...WINE_COLUMNS]);
+  return (await wines.where('id', 'in', ids).execute()).map(catalogWine);
+}
+
 /** These `fields` of a person's ratings, each with its wine: of all, or of the one for `wineId`. */
 async function readRatings(db, userId, fields, wineId) {
   const rated = (table) =>

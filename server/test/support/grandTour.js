@@ -53,6 +53,7 @@ async function browse({ url, me }, round) {
   await me.delete(`/ratings/${wines[0].id}`);
   const ownWine = `/private-wines/private-${newId()}`;
   await me.put(ownWine, { producer: 'Domaine Perdu', name: 'Vieilles Vignes', varietal: 'Gamay' });
+  await me.get('/me/export');
   await me.delete(ownWine);
   const { body } = await uploadHistory(url, me, vivinoCsv([['Cascina Alta', 'Barolo', 2016, '4.2']]));
   await me.delete(`/rating-imports/${body.importId}`);
