@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { isEmptyProfile } from '#core/taste/score.js';
-import { Button, Failure, Notice, Screen, Skeleton, toast } from '../../components/ui';
+import { Button, Failure, Notice, Screen, Skeleton, Stack, toast } from '../../components/ui';
 import { haptics } from '../../lib/haptics';
 import { useAccountOffline } from '../../data/deviceData';
 import { useEditProfile, useTasteProfile } from '../../data/palate';
 import { dropQuizDraft, useQuizDrafts } from '../../stores/quizDrafts';
 import { useUser } from '../../stores/session';
 import { useFinishFlow } from '../account/flow';
+import { HistoryLink } from '../history/HistoryLink';
 import { Quiz } from './Quiz';
 import { useQuiz } from './useQuiz';
 import { useWinesForMe } from './useWinesForMe';
@@ -42,14 +43,17 @@ export function OnboardingScreen({ navigation, route }) {
       quiz={quiz}
       wines={wines}
       shortcuts={
-        !user && (
-          <Button
-            compact
-            variant="quiet"
-            title={t('quiz.signIn')}
-            onPress={() => navigation.replace('SignIn', route.params)}
-          />
-        )
+        <Stack gap="none">
+          <HistoryLink compact />
+          {!user && (
+            <Button
+              compact
+              variant="quiet"
+              title={t('quiz.signIn')}
+              onPress={() => navigation.replace('SignIn', route.params)}
+            />
+          )}
+        </Stack>
       }
       title={t('titles.onboarding')}
       onLeave={leave}
