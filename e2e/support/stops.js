@@ -22,6 +22,8 @@ export const TOURS = {
       shows: 'Check your email',
     },
     { route: 'passkey', query: '?code_challenge=c', shows: 'Continue only if' },
+    { route: 'quiz', shows: 'Tap or slide to answer' },
+    { route: 'palate', shows: 'No palate yet' },
     { route: 'help-me-choose', shows: 'With food', taps: ['Cheese', /Any style/, /Familiar/] },
     { route: 'services', shows: 'Sunrise Flight' },
     { route: '*', id: 'nowhere', shows: 'There is nothing here' },
