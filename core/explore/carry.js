@@ -33,10 +33,11 @@ export function readBooking(params, today) {
  * were `carried` to the page and its `offer`. A filter that would hide the winery is left out.
  */
 export function mapParams(winery, { carried, offer, search, today }, facts) {
+  const searchedParty = search.filters?.partySize ?? facts.usualParty;
   const filters = {
     ...search.filters,
     ...(carried.date && onDay(offer?.date ?? carried.date, today)),
-    ...(carried.partySize && carried.partySize !== facts.usualParty && { partySize: carried.partySize }),
+    ...(carried.partySize && carried.partySize !== searchedParty && { partySize: carried.partySize }),
   };
   return writeParams({
     ...filtersThatShow(winery, filters, { ...facts, today }),

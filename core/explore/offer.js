@@ -2,12 +2,13 @@
 import { dateOfSlot, startTimesOf } from '../booking/schedule.js';
 import { WINE_STYLES } from '../catalog/vocabulary.js';
 import { memoize } from '../collections.js';
+import { BANDS, byMatch } from '../taste/bands.js';
 import { findVarietal } from '../taste/varietals.js';
 import { compareText, fold } from '../text.js';
 import { openingTest, pricePerPerson, tastingTest } from './tastingFilters.js';
 import { isInTimesOfDay, timeOfStart } from './timesOfDay.js';
 
-const NO_SCORE = -1;
+const NO_MATCH = { band: BANDS.at(-1), score: -1 };
 
 // Someone who types a grape or a style would rather be offered a tasting that pours it.
 const poursNamedBy = (text = '') => ({
@@ -44,14 +45,14 @@ export function offerOf(offering, { partySize, timeOfDay, date, time }, openings
  * The offers of some tastings, with the one to book first: the `tasting` already chosen, then those with room on the
  * wanted day, then on a later one; among equals the best match, and then the cheapest.
  */
-function rankOffers(offerings, wanted, { openings, tastingScore }) {
+function rankOffers(offerings, wanted, { openings, matches }) {
   const isChosen = ({ id }) => id === wanted.tasting;
   const rankOf = ({ offering, time, date }) => {
     if (isChosen(offering)) return 0;
     if (openings && time) return !wanted.date || date === wanted.date ? 1 : 2;
     return offering.maxParty >= wanted.partySize ? 3 : 4;
   };
-  const scoreOf = ({ offering }) => tastingScore?.(offering) ?? NO_SCORE;
+  const matchOf = ({ offering }) => matches.forTasting(offering) ?? NO_MATCH;
   return offerings
     .map((offering) =>
       offerOf(offering, isChosen(offering) ? wanted : { ...wanted, time: undefined }, openings),
@@ -59,7 +60,7 @@ function rankOffers(offerings, wanted, { openings, tastingScore }) {
     .sort(
       (a, b) =>
         rankOf(a) - rankOf(b) ||
-        scoreOf(b) - scoreOf(a) ||
+        byMatch(matchOf(a), matchOf(b)) ||
         a.price - b.price ||
         compareText(a.offering.id, b.offering.id),
     );
@@ -67,7 +68,7 @@ function rankOffers(offerings, wanted, { openings, tastingScore }) {
 
 /**
  * A function from a winery to its offer under the filters, or to null if no tasting passes them. `facts` are those of
- * `tastingTest`, with `tastingScore(offering)`. `chosen` may name the `date`, and a `tasting` and `time` to keep.
+ * `tastingTest`, with `matches`. `chosen` may name the `date`, and a `tasting` and `time` to keep.
  */
 export function createOfferPicker(filters, facts, chosen) {
   const { partySize = facts.usualParty, timeOfDay } = filters;

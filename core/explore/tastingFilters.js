@@ -4,7 +4,7 @@ import { totalOf } from '../booking/terms.js';
 import { memoize } from '../collections.js';
 import { findVarietal } from '../taste/varietals.js';
 import { fold } from '../text.js';
-import { winesWithIds } from '../wine/tastings.js';
+import { winesPoured } from '../wine/tastings.js';
 import { isInTimesOfDay, timeOfStart } from './timesOfDay.js';
 
 export const isSet = (value) => (Array.isArray(value) ? value.length > 0 : value === 0 || Boolean(value));
@@ -27,14 +27,10 @@ const poursOf = (wines) => ({
   styles: wines.map(({ style }) => style),
 });
 
-// Offerings that list no wines, and wineries that list no offerings, pour the winery's wines.
+// A winery that lists no offerings is asked about itself.
 const poursIn = memoize((catalog) =>
   memoize((record) =>
-    poursOf(
-      record.wineIds?.length
-        ? winesWithIds(catalog, record.wineIds)
-        : catalog.winesOf(record.providerId ?? record.id),
-    ),
+    poursOf(record.providerId ? winesPoured(catalog, record).wines : catalog.winesOf(record.id)),
   ),
 );
 

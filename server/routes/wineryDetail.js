@@ -1,3 +1,4 @@
+import { tastingTypesOf } from '#core/catalog/catalog.js';
 import { idParams } from '#core/schemas/common.js';
 import { createMatches } from '#core/taste/matches.js';
 import { wine } from '../responses/catalog.js';
@@ -24,7 +25,7 @@ export default [
       const winery = found(provider?.type === 'winery' ? provider : undefined, 'winery');
       const { forWinery, forTasting } = createMatches(catalog, [await readTaster(db, user)]);
       return {
-        winery: { ...winery, ...forWinery(winery) },
+        winery: { ...winery, tastingTypes: tastingTypesOf(catalog, winery), ...forWinery(winery) },
         wines: catalog.winesOf(id),
         offerings: catalog.offeringsOf(id).map((offering) => withMatch(offering, forTasting(offering))),
       };

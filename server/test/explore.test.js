@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { slotIdOf } from '#core/booking/schedule.js';
 import { editCatalog, saveAppellations } from '../lib/catalog/write.js';
-import { anOffering, aWinery } from './support/factories.js';
+import { anOffering, aWine, aWinery } from './support/factories.js';
 import { serverFor } from './support/server.js';
 
 // The small valley's slots today, Friday 11 June: 10:00 and 14:00, and at Fog Hollow 11:00 and 16:00.
@@ -36,6 +36,18 @@ test('GET /wineries gives every match, by name or from a position', async (t) =>
     'lat=38.58&lng=-122.58': 'bare,quail,larkspur,fogline',
     'lat=38.58&lng=-122.58&maxKm=15': 'bare,quail',
     'maxKm=5': 'larkspur',
+    'q=pinot noir': 'fogline',
+    'q=saint helena': 'quail',
+    'q=larkspurbench': 'larkspur',
+    'q=zinfandle': 'quail',
+    'varietal=fume blanc,Zin': 'fogline,quail',
+    'varietal=Nebbiolo': '',
+    'style=rose': 'quail',
+    'style=white,rosé&varietal=Pinot Noir': 'fogline',
+    'maxPrice=3500': 'fogline,quail',
+    'maxPrice=0': 'quail',
+    'timeOfDay=evening': 'fogline',
+    'timeOfDay=afternoon&date=2027-06-12': 'larkspur,quail',
   };
   for (const [query, ids] of Object.entries(cases)) assert.equal(await wineryIds(server, query), ids, query);
 
@@ -60,6 +72,9 @@ test('bad input names its field', async (t) => {
     '/wineries?priceTier=5': 'priceTier.0',
     '/wineries?amenity=moat': 'amenity.0',
     '/wineries?date=2027-02-30': 'date',
+    '/wineries?style=orange': 'style.0',
+    '/wineries?maxPrice=-1': 'maxPrice',
+    '/wineries?timeOfDay=dusk': 'timeOfDay.0',
     '/wineries?partySize=0': 'partySize',
     '/wineries?lat=38': 'lng',
     '/wineries?lat=91&lng=0': 'lat',
@@ -93,6 +108,35 @@ test('on a day, one and the same offering must have the type and room for the pa
 
   for (const day of ['date=2027-06-10', 'date=2031-01-01', 'sameDay&date=2027-06-12'])
     assert.equal(await wineryIds(server, day), '');
+});
+
+test('one and the same tasting must meet the filters on type, price and what is poured', async (t) => {
+  const server = await serverFor(t);
+  await server.addToCatalog({
+    providers: [
+      aWinery({ id: 'porch', tastingTypes: [] }),
+      aWinery({ id: 'walk-in', tastingTypes: ['tour'] }),
+    ],
+    wines: ['porch', 'walk-in'].map((wineryId) => aWine({ wineryId, varietal: 'Barbera' })),
+    offerings: [anOffering({ providerId: 'porch', price: 24000, priceUnit: 'party' })],
+  });
+  const cases = {
+    'varietal=Merlot&maxPrice=8500': 'larkspur',
+    'varietal=Merlot&tastingType=tour': '',
+    'tastingType=tour&maxPrice=8500': '',
+    // The porch lists no type and its tasting no wines; the other winery has nothing to book.
+    'varietal=Barbera': 'porch,walk-in',
+    'varietal=Barbera&tastingType=seated': 'porch',
+    'varietal=Barbera&tastingType=tour': 'walk-in',
+    'q=porch&tastingType=seated': 'porch',
+    'varietal=Barbera&maxPrice=6000&partySize=4': 'porch',
+    'varietal=Barbera&maxPrice=6000&partySize=3': '',
+  };
+  for (const [query, ids] of Object.entries(cases)) assert.equal(await wineryIds(server, query), ids, query);
+
+  const [listed] = (await server.guest.get('/wineries?q=porch')).body.wineries;
+  const { winery } = (await server.guest.get('/wineries/porch')).body;
+  assert.deepEqual([listed.tastingTypes, winery.tastingTypes], [['seated'], ['seated']]);
 });
 
 test("same-day runs from exactly an hour ahead to the end of the valley's day", async (t) => {

@@ -22,8 +22,8 @@ function Glasses({ wines }) {
   );
 }
 
-/** One of `tastingsAt`: an offering with what it pours, its price and its own Book button. */
-export function TastingCard({ offering, wines, match, best, offline, onOpen, onBook }) {
+/** One of `tastingsAt`: an offering with what it pours, its price and its own Book button. Children follow the price. */
+export function TastingCard({ offering, wines, match, best, offline, onOpen, onBook, children }) {
   const { t } = useTranslation('wine');
   const styles = useStyles();
   const { title, tastingType, durationMin, maxParty, description, exclusive, instantBook } = offering;
@@ -65,6 +65,7 @@ export function TastingCard({ offering, wines, match, best, offline, onOpen, onB
           <Text variant="caption" color="softInk">
             {t(instantBook ? 'tasting.instant' : 'tasting.onRequest')}
           </Text>
+          {children}
         </Stack>
         <Button
           compact

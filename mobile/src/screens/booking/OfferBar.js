@@ -5,11 +5,20 @@ import { formatPrice, joinFacts } from '../../lib/format';
 import { useOffline } from '../../stores/connection';
 import { BAR_FONT_SCALE } from '../../theme';
 
+export function OfferWhen({ offer, offers }) {
+  const { t } = useTranslation();
+  return (
+    <Text variant="caption" color={offer.time ? 'successInk' : 'softInk'}>
+      {offerWhen(t, offer, offers)}
+    </Text>
+  );
+}
+
 /** A page's footer: the offer that its Book button opens. `offers` comes from `useOffers`. */
 export function OfferBar({ offer, offers }) {
   const { t } = useTranslation();
   const offline = useOffline();
-  const { offering, partySize, time } = offer;
+  const { offering, partySize } = offer;
   return (
     <MaxFontScale value={BAR_FONT_SCALE}>
       <Row gap="md" role="group" aria-label={t('explore:offer.label')}>
@@ -20,9 +29,7 @@ export function OfferBar({ offer, offers }) {
           <Text variant="caption" color="softInk">
             {joinFacts(formatPrice(offering), t('guests', { count: partySize }))}
           </Text>
-          <Text variant="caption" color={time ? 'successInk' : 'softInk'}>
-            {offerWhen(t, offer, offers)}
-          </Text>
+          <OfferWhen offer={offer} offers={offers} />
         </Stack>
         <Button title={t('book')} disabled={offline} onPress={() => offers.book(offer)} style={styles.book} />
       </Row>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { isStay } from '#core/booking/terms.js';
 import { WineCard, WineryCard } from '../../components/catalog/cards';
 import { ProviderArt } from '../../components/catalog/ProviderArt';
+import { TastingMatch } from '../../components/match/TastingMatch';
 import { FlightGuidance, SafetySheet } from '../../components/trip/flight';
 import { Button, Card, Fact, Row, Screen, Section, Stack, Tag, Text } from '../../components/ui';
 import { Amenities } from '../../components/wine/Amenities';
@@ -76,6 +77,7 @@ export function OfferingScreen({ navigation, route: { params } }) {
       {(offering, catalog) => {
         const { providerById, wineById } = catalog;
         const provider = providerById.get(offering.providerId);
+        const match = provider.type === 'winery' && matches.forTasting(offering);
         const footer =
           provider.type === 'winery' ? (
             <TastingFooter catalog={catalog} winery={provider} offering={offering} />
@@ -98,6 +100,11 @@ export function OfferingScreen({ navigation, route: { params } }) {
               {Boolean(offering.description) && <Text>{offering.description}</Text>}
             </Stack>
             <Stack>
+              {match && (
+                <Card>
+                  <TastingMatch match={match} />
+                </Card>
+              )}
               <Facts offering={offering} />
               <FlightGuidance balloon={offering.balloon} />
             </Stack>

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { wineryParams } from '#core/explore/carry.js';
+import { writeParams } from '#core/explore/link.js';
 import { nearestFirst } from '#core/explore/order.js';
 import { searchWineries } from '#core/explore/results.js';
 import { distanceKm } from '#core/valley/distance.js';
@@ -16,6 +17,7 @@ import { useToday } from '../../lib/useToday';
 import { useCatalog } from '../../data/catalog';
 import { useOffline } from '../../stores/connection';
 import { useOrigin } from '../../stores/origin';
+import { useVisit } from '../../stores/visit';
 import { OriginBanner } from './OriginBanner';
 import { OriginDialog, originName } from './OriginDialog';
 import { useFilterFacts } from './useFilterFacts';
@@ -53,17 +55,21 @@ export function OpenToday() {
   const today = useToday();
   const known = useFilterFacts(catalog);
   const { openings, failed, retry } = useDayOpenings(TODAY);
+  const partySize = useVisit((visit) => visit.partySize);
   const maxKm = origin.nearbyKm;
 
   const found = useMemo(() => {
     if (!catalog || !openings) return null;
-    const search = { filters: { ...TODAY, maxKm }, sort: 'distance', chosen: { date: today } };
+    const search = { filters: { ...TODAY, maxKm, partySize }, sort: 'distance', chosen: { date: today } };
     return searchWineries(nearestFirst(catalog.wineries, known.origin), search, { ...known, openings });
-  }, [catalog, openings, known, maxKm, today]);
+  }, [catalog, openings, known, maxKm, partySize, today]);
   const open = found?.results;
 
   const explore = (params) =>
-    navigation.navigate('Tabs', { screen: 'Explore', params: { sort: 'distance', view: 'list', ...params } });
+    navigation.navigate('Tabs', {
+      screen: 'Explore',
+      params: writeParams({ sort: 'distance', view: 'list', partySize, ...params }),
+    });
 
   function body() {
     if (offline || failed) {
@@ -92,11 +98,14 @@ export function OpenToday() {
     );
   }
 
-  const seeAll = () => explore({ sameDay: 'true', maxKm: maxKm && String(maxKm) });
+  const seeAll = () => explore({ sameDay: true, maxKm });
   return (
     <Section
       title={t('today.title')}
-      subtitle={t('today.subtitle', { count: known.usualParty, origin: originName(t, origin.source) })}
+      subtitle={t('today.subtitle', {
+        count: partySize ?? known.usualParty,
+        origin: originName(t, origin.source),
+      })}
       action={
         open?.length > 0 && (
           <Button compact variant="quiet" title={t('seeAll')} label={t('today.seeAll')} onPress={seeAll} />

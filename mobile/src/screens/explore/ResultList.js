@@ -69,18 +69,22 @@ export function ResultList({ found, rows, link, controls, pairing, onChooseOrigi
     [chosen?.id, sort, found.checking].join(),
   );
 
-  const rowOf = ({ item: winery }) => (
-    <ResultRow
-      winery={winery}
-      match={found.matchFor(winery)}
-      km={distanceKm(origin.position, winery)}
-      offer={found.offerFor(winery)}
-      booking={stops.get(winery.id)?.[0]}
-      highlighted={winery === chosen || pairing?.lit.includes(winery)}
-      onChoose={pairing?.onChoose}
-      onHover={pairing?.onHover}
-    />
-  );
+  function rowOf({ item: winery }) {
+    const offer = found.offerFor(winery);
+    return (
+      <ResultRow
+        winery={winery}
+        offer={offer}
+        match={found.matchFor(winery)}
+        tastingMatch={offer && matches.forTasting(offer.offering)}
+        km={distanceKm(origin.position, winery)}
+        booking={stops.get(winery.id)?.[0]}
+        highlighted={winery === chosen || pairing?.lit.includes(winery)}
+        onChoose={pairing?.onChoose}
+        onHover={pairing?.onHover}
+      />
+    );
+  }
 
   return (
     <View onLayout={memory.onLayout} style={styles.frame}>

@@ -5,10 +5,10 @@ import { View } from 'react-native';
 import { wineryParams } from '#core/explore/carry.js';
 import { OfferTimes } from '../../components/booking/OfferTimes';
 import { StopTag } from '../../components/explore/StopTag';
-import { MatchLine } from '../../components/match/MatchLine';
 import { Card, FoldingRow, Stack, Text } from '../../components/ui';
 import { formatMiles, formatPrice, formatTier, joinFacts } from '../../lib/format';
 import { SPACE, TARGET, themedStyles } from '../../theme';
+import { RowMatch } from './RowMatch';
 import { SaveButton } from './SaveButton';
 
 function Offer({ offer }) {
@@ -41,6 +41,7 @@ export const ResultRow = memo(function ResultRow({
   winery,
   km,
   match,
+  tastingMatch,
   offer,
   booking,
   highlighted,
@@ -69,7 +70,7 @@ export const ResultRow = memo(function ResultRow({
             )}
           </Text>
         </Stack>
-        <MatchLine match={match} />
+        <RowMatch match={match} tastingMatch={tastingMatch} />
         {booking && <StopTag booking={booking} />}
         {offer && <Offer offer={offer} />}
       </Card>

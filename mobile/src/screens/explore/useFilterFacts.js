@@ -28,7 +28,6 @@ export function useFilterFacts(catalog) {
       usualParty,
       scoreFor: (winery) => matches.forWinery(winery)?.score ?? null,
       bandFor: (winery) => matches.forWinery(winery)?.band ?? null,
-      tastingScore: (offering) => matches.forTasting(offering)?.score,
     }),
     [catalog, position, savedIds, usualParty, matches],
   );

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 // On the web this opens a new tab, where Expo's own would leave the app.
 import { Linking } from 'react-native';
@@ -6,11 +5,11 @@ import { dial } from '../../components/shell/dial';
 import { Button, Row, Stack, Text, toast } from '../../components/ui';
 import { Figure, FigureStrip } from '../../components/wine/FigureStrip';
 import { formatMoney, formatTier, joinFacts } from '../../lib/format';
+import { isMapAvailable } from '../../lib/map/available';
 import { useSaveToggle } from './useSaveToggle';
 
-function Actions({ winery }) {
+function Actions({ winery, onShowOnMap }) {
   const { t } = useTranslation('wine');
-  const navigation = useNavigation();
   const { saved, ...toggle } = useSaveToggle(winery);
   const action = { compact: true, variant: 'secondary', style: styles.action };
   return (
@@ -22,13 +21,15 @@ function Actions({ winery }) {
         label={t(saved ? 'winery.unsave' : 'winery.save')}
         {...toggle}
       />
-      <Button
-        {...action}
-        icon="map-outline"
-        title={t('winery.map')}
-        label={t('winery.showOnMap')}
-        onPress={() => navigation.popTo('Tabs', { screen: 'Explore', params: { winery: winery.id } })}
-      />
+      {isMapAvailable() && (
+        <Button
+          {...action}
+          icon="map-outline"
+          title={t('winery.map')}
+          label={t('winery.showOnMap')}
+          onPress={onShowOnMap}
+        />
+      )}
       {Boolean(winery.phone) && (
         <Button {...action} icon="call-outline" title={t('winery.call')} onPress={() => dial(winery.phone)} />
       )}
@@ -50,7 +51,7 @@ function Actions({ winery }) {
 }
 
 /** Where the winery is, its figures, and what can be done with it. A figure that is unknown is left out. */
-export function WineryHeading({ winery, wines, offerings }) {
+export function WineryHeading({ winery, wines, offerings, onShowOnMap }) {
   const { t } = useTranslation('wine');
   const place = joinFacts(winery.town, winery.appellation !== winery.town && winery.appellation);
   const minPrice = Math.min(...offerings.map(({ price }) => price));
@@ -85,7 +86,7 @@ export function WineryHeading({ winery, wines, offerings }) {
           ))}
         </FigureStrip>
       )}
-      <Actions winery={winery} />
+      <Actions winery={winery} onShowOnMap={onShowOnMap} />
     </Stack>
   );
 }

@@ -1,26 +1,26 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { tastingTypesOf } from '#core/catalog/catalog.js';
 import { tastingsAt, inOrderOfMatch } from '#core/wine/tastings.js';
 import { WineCard } from '../../components/catalog/cards';
 import { GroupPours } from '../../components/taste/GroupPours';
-import { Button, MaxFontScale, Notice, Row, Screen, Section, Stack, Tag, Text } from '../../components/ui';
+import { Button, Notice, Row, Screen, Section, Stack, Tag, Text } from '../../components/ui';
 import { Amenities } from '../../components/wine/Amenities';
 import { PhotoCover } from '../../components/wine/PhotoCover';
 import { TastingCard } from '../../components/wine/TastingCard';
 import { WineryMatch } from '../../components/wine/WineryMatch';
-import { formatPrice, joinFacts } from '../../lib/format';
+import { joinFacts } from '../../lib/format';
 import { useOffline } from '../../stores/connection';
 import { useMatches } from '../../data/matches';
-import { BAR_FONT_SCALE } from '../../theme';
-import { useVisit } from '../../stores/visit';
+import { OfferBar, OfferWhen } from '../booking/OfferBar';
+import { useOffers } from '../booking/useOffers';
 import { CatalogRecord } from './CatalogRecord';
 import { QuizInvitation } from './QuizInvitation';
 import { WineryHeading } from './WineryHeading';
 
 const WINES_AT_FIRST = 6;
 
-function About({ winery: { description, tastingTypes, isPartner } }) {
+function About({ winery: { description, isPartner }, tastingTypes }) {
   const { t } = useTranslation('wine');
   if (!description && !tastingTypes.length && !isPartner) return null;
   return (
@@ -65,58 +65,46 @@ function WineList({ ranked, matches: { personalized, isGroup } }) {
   );
 }
 
-function BookingBar({ offering, disabled, onBook }) {
+function WineryPage({ winery, catalog, params }) {
   const { t } = useTranslation('wine');
-  return (
-    <MaxFontScale value={BAR_FONT_SCALE}>
-      <Row gap="md">
-        <Stack grow gap="none">
-          <Text variant="strong">{formatPrice(offering)}</Text>
-          <Text variant="caption" color="softInk" numberOfLines={1}>
-            {offering.title}
-          </Text>
-        </Stack>
-        <Button title={t('book')} disabled={disabled} onPress={onBook} style={styles.book} />
-      </Row>
-    </MaxFontScale>
-  );
-}
-
-function WineryPage({ winery, catalog }) {
-  const { t } = useTranslation('wine');
-  const navigation = useNavigation();
   const offline = useOffline();
   const matches = useMatches();
   const wines = catalog.winesOf(winery.id);
   const ranked = inOrderOfMatch(wines, matches.forWine);
-  const match = matches.forWinery(winery);
   const tastings = tastingsAt(catalog, winery, matches);
-  const open =
-    (screen, { id }) =>
-    () =>
-      navigation.push(screen, { id });
-  const { partySize = 1 } = useVisit();
-  const first = (tastings.find(({ offering }) => offering.maxParty >= partySize) ?? tastings[0])?.offering;
+  const offers = useOffers(catalog, winery, params);
+  const [first] = offers.offers;
+  const match = matches.isGroup && first ? matches.forTasting(first.offering) : matches.forWinery(winery);
   return (
     <Screen
       title={winery.name}
       cover={<PhotoCover provider={winery} />}
-      footer={first && <BookingBar offering={first} disabled={offline} onBook={open('Book', first)} />}
+      footer={first && <OfferBar offer={first} offers={offers} />}
     >
-      <WineryHeading winery={winery} wines={wines} offerings={catalog.offeringsOf(winery.id)} />
+      <WineryHeading
+        winery={winery}
+        wines={wines}
+        offerings={catalog.offeringsOf(winery.id)}
+        onShowOnMap={offers.showOnMap}
+      />
       {match &&
         (match.isGroup ? <GroupPours match={match} /> : <WineryMatch match={match} ranked={ranked} />)}
-      <About winery={winery} />
+      <About winery={winery} tastingTypes={tastingTypesOf(catalog, winery)} />
       <Section title={t('winery.tastings')}>
-        {tastings.map((tasting) => (
-          <TastingCard
-            key={tasting.offering.id}
-            {...tasting}
-            offline={offline}
-            onOpen={open('Offering', tasting.offering)}
-            onBook={open('Book', tasting.offering)}
-          />
-        ))}
+        {tastings.map((tasting) => {
+          const offer = offers.offerOf(tasting.offering);
+          return (
+            <TastingCard
+              key={tasting.offering.id}
+              {...tasting}
+              offline={offline}
+              onOpen={() => offers.openTasting(offer)}
+              onBook={() => offers.book(offer)}
+            >
+              <OfferWhen offer={offer} offers={offers} />
+            </TastingCard>
+          );
+        })}
         {!first && (
           <Notice
             tone="neutral"
@@ -151,9 +139,9 @@ export function WineryScreen({ route }) {
   const find = (catalog) => catalog.wineries.find(({ id }) => id === route.params.id);
   return (
     <CatalogRecord title={t('titles.winery')} find={find}>
-      {(winery, catalog) => <WineryPage key={winery.id} winery={winery} catalog={catalog} />}
+      {(winery, catalog) => (
+        <WineryPage key={winery.id} winery={winery} catalog={catalog} params={route.params} />
+      )}
     </CatalogRecord>
   );
 }
-
-const styles = { book: { minWidth: 132 } };
