@@ -10,7 +10,7 @@ const levels = Object.fromEntries(ATTRIBUTES.map((attribute) => [attribute, leve
 const style = fc.constantFrom(...WINE_STYLES);
 const stars = fc.integer({ min: 1, max: 5 });
 
-const profile = fc
+export const profile = fc
   .record({
     ...levels,
     styles: fc.subarray(WINE_STYLES),
