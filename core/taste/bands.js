@@ -31,7 +31,7 @@ export function bandsAmong(scores, { shares, floors }) {
   // A score that a whole third of the list shares tells nothing apart, as after one answer, so it is only good.
   if (scores.length >= MIN_RANKED && descending[Math.floor(scores.length * shares[1])] >= cuts[0])
     cuts[0] = Infinity;
-  return (score) => BANDS[cuts.filter((cut) => score < cut).length];
+  return (score) => BANDS.find((band, index) => score >= cuts[index]) ?? 'stretch';
 }
 
 export const worseBand = (a, b) => (BANDS.indexOf(a) > BANDS.indexOf(b) ? a : b);

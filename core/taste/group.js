@@ -15,20 +15,20 @@ const scoreOf = (points) => Math.max(points, 0) / POINTS_PER_SCORE;
 const bestFirst = (a, b) => suits(b) - suits(a) || b.points - a.points;
 
 /**
- * One taster among some wines, as { id, name, score, band, pours, inStyle }; null if none has a score. `pours` are
+ * One taster among some wines, as { id, name, styles, score, band, pours, inStyle }; null if none has a score. `pours` are
  * their best wine and any others that suit them, within their chosen styles if there are any, and never one with a
  * warning. `band` is that of the best, and no better than fair outside their styles.
  */
 export function visitOf({ id, name, matcher }, wines) {
   const scored = wines.map(matcher.bandedWine).filter(Boolean).sort(bestFirst);
   if (!scored.length) return null;
+  const { styles } = matcher.profile;
   const welcome = scored.filter(({ warning }) => !warning);
   if (!welcome.length) {
     const score = scoreOf(scored[0].points - NOTHING_WELCOME_PENALTY);
-    return { id, name, score, band: 'stretch', pours: [], inStyle: false };
+    return { id, name, styles, score, band: 'stretch', pours: [], inStyle: false };
   }
 
-  const { styles } = matcher.profile;
   const chosen = styles.length ? welcome.filter(({ wine }) => styles.includes(wine.style)) : welcome;
   const inStyle = chosen.length > 0;
   const [best, ...others] = inStyle ? chosen : welcome;
@@ -39,6 +39,7 @@ export function visitOf({ id, name, matcher }, wines) {
   return {
     id,
     name,
+    styles,
     score: scoreOf(best.points - stepDown * NEXT_WINE_WEIGHT - (inStyle ? 0 : OFF_STYLE_PENALTY)),
     band: inStyle ? best.band : worseBand(best.band, 'fair'),
     pours: [best, ...others.filter(suits)],

@@ -5,6 +5,7 @@ import { ratedWinesOf } from './palate.js';
 import { DISLIKED_STARS, levelsOf, LIKED_STARS } from './score.js';
 import { findVarietal } from './varietals.js';
 
+const NEUTRAL_STARS = 3;
 const MIN_DISLIKED_ALIKE = 3;
 const MIN_DISLIKED_SHARE = 3 / 4;
 
@@ -41,7 +42,6 @@ export function historyOf(catalog, { profile, ratings = [] }) {
       .map(([kind]) => kind),
   );
   function drawsCaution(wine) {
-    if (!doubtedKinds.has(tasteOf(wine).kind)) return false;
     const alike = ratedAlike(wine);
     const disliked = alike.filter(isDisliked).length;
     return disliked >= MIN_DISLIKED_ALIKE && disliked >= alike.length * MIN_DISLIKED_SHARE;
@@ -49,10 +49,11 @@ export function historyOf(catalog, { profile, ratings = [] }) {
 
   /** 'disliked' or 'avoided', which read "Not for you"; 'caution'; or null. A wine that they liked draws no caution. */
   function warningOf(wine) {
-    const stars = starsByWine.get(wine.id);
-    if (isDisliked({ stars })) return 'disliked';
-    if (avoided.has(tasteOf(wine).varietal)) return 'avoided';
-    return !isLiked({ stars }) && drawsCaution(wine) ? 'caution' : null;
+    const stars = starsByWine.get(wine.id) ?? NEUTRAL_STARS;
+    const { varietal, kind } = tasteOf(wine);
+    if (stars <= DISLIKED_STARS) return 'disliked';
+    if (avoided.has(varietal)) return 'avoided';
+    return stars < LIKED_STARS && doubtedKinds.has(kind) && drawsCaution(wine) ? 'caution' : null;
   }
 
   return {

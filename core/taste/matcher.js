@@ -1,12 +1,13 @@
 // Scores one person's palate and ratings against a catalog, and bands each score among their others.
 import { lazy, memoize, sum } from '../collections.js';
 import { bandsAmong, betterBand, suits, WINE_SCALE, WINERY_SCALE, worseBand } from './bands.js';
-import { historyOf, isLiked, tasteOf } from './history.js';
+import { historyOf, tasteOf } from './history.js';
 import { wineReasons, wineryReason } from './reasons.js';
 import {
   dislikePoints,
   fitOfLevels,
   isEmptyProfile,
+  LIKED_STARS,
   POINTS_PER_SCORE,
   stylePoints,
   varietalPoints,
@@ -35,33 +36,35 @@ export function createMatcher(catalog, { profile, ratings = [] }) {
     };
   }
 
-  const scoredWine = memoize((wine) => {
+  function scoreWine(wine) {
     const terms = termsOf(wine);
     if (!terms) return null;
     const points = terms.fit + terms.style + terms.varietal + terms.dislike;
     return { wine, points, score: points / POINTS_PER_SCORE, warning: warningOf(wine) };
-  });
-  const scoredAmong = (wines) => wines.map(scoredWine).filter(Boolean);
-
-  // What cannot be praised counts as last, and so leaves its place to something that can.
-  const wineScores = lazy(() =>
-    scoredAmong(catalog.wines).map(({ score, warning }) => (warning ? 0 : score)),
-  );
-  const wineBands = lazy(() => bandsAmong(wineScores(), WINE_SCALE));
-
-  function bandOfWine({ wine, score, warning }) {
-    if (warning) return 'stretch';
-    const band = wineBands()(score);
-    return isLiked({ stars: starsByWine.get(wine.id) }) ? betterBand(band, 'good') : band;
   }
 
-  /** A wine's { wine, points, score, band, warning }, without the cost of a reason. */
-  const bandedWine = memoize((wine) => {
-    const scored = scoredWine(wine);
-    if (!scored) return null;
-    const { points, score, warning } = scored;
-    return { wine, points, score, warning, band: bandOfWine(scored) };
+  /** Each of the catalog's wines that has a score, banded among the rest. */
+  const listed = lazy(() => {
+    const scored = catalog.wines.map(scoreWine).filter(Boolean);
+    // What cannot be praised counts as last, and so leaves its place to something that can.
+    const scores = scored.map(({ score, warning }) => (warning ? 0 : score));
+    const bandOf = bandsAmong(scores, WINE_SCALE);
+    return { scores, bandOf, byWine: new Map(scored.map((each) => [each.wine, withBand(each, bandOf)])) };
   });
+
+  function withBand({ wine, points, score, warning }, bandOf) {
+    const lowest = starsByWine.get(wine.id) >= LIKED_STARS ? 'good' : 'stretch';
+    return { wine, points, score, warning, band: warning ? 'stretch' : betterBand(bandOf(score), lowest) };
+  }
+
+  /** Any wine's { wine, points, score, warning, band }, without the cost of a reason; null when it has no score. */
+  function bandedWine(wine) {
+    const { byWine, bandOf } = listed();
+    const known = byWine.get(wine);
+    if (known) return known;
+    const scored = scoreWine(wine);
+    return scored && withBand(scored, bandOf);
+  }
 
   /** Everything true that can be said for a wine's match, the most telling first. */
   const reasonsFor = (wine) =>
@@ -72,19 +75,19 @@ export function createMatcher(catalog, { profile, ratings = [] }) {
     });
 
   const wineMatch = memoize((wine) => {
-    if (!scoredWine(wine)) return null;
+    if (!bandedWine(wine)) return null;
     const { score, band, warning } = bandedWine(wine);
     return { score, band, warning, reason: reasonsFor(wine)[0] };
   });
 
   /** How many of the catalog's scored wines rank above this one. */
   function placeOf(wine) {
-    const { score } = scoredWine(wine);
-    return { above: wineScores().filter((other) => other > score).length, total: wineScores().length };
+    const [{ score }, { scores }] = [bandedWine(wine), listed()];
+    return { above: scores.filter((other) => other > score).length, total: scores.length };
   }
 
   function wineryScore({ id }) {
-    const scored = scoredAmong(catalog.winesOf(id));
+    const scored = catalog.winesOf(id).map(bandedWine).filter(Boolean);
     return scored.length
       ? sum(scored.map(({ points }) => points)) / (scored.length * POINTS_PER_SCORE)
       : null;
@@ -128,7 +131,7 @@ export function createMatcher(catalog, { profile, ratings = [] }) {
     warningOf,
     isUnwelcome,
     termsOf,
-    wineScore: (wine) => scoredWine(wine)?.score ?? null,
+    wineScore: (wine) => bandedWine(wine)?.score ?? null,
     wineryScore,
     bandedWine,
     placeOf,

@@ -67,7 +67,7 @@ function likedReasons(wine, history) {
     ...alike
       .sort((a, b) => b.stars - a.stars)
       .slice(0, MAX_WINES_NAMED)
-      .map((rated) => reason('like', { producer: rated.wine.producer, wine: wineTitle(rated.wine) })),
+      .map((rated) => reason('like', { producer: rated.wine.producer })),
   ];
 }
 

@@ -35,8 +35,8 @@ test('similar wines share the style, come one to a cellar, and tie by distance',
 
 test('a wine with no attributes is similar only to its own grape', () => {
   const wines = [
-    wineOf('a', 'Saperavi', { style: 'red' }),
-    wineOf('b', 'saperavi', { style: 'red' }),
+    wineOf('a', 'Foxglove', { style: 'red' }),
+    wineOf('b', 'foxglove', { style: 'red' }),
     wineOf('c', 'Merlot'),
   ];
   assert.deepEqual(idsOf(similarWines(catalogOf(wines), wines[0])), ['b']);

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { memoize } from '#core/collections.js';
 import { count, text } from '../responses/common.js';
-import { listStars } from '../lib/ratings/ratings.js';
 import { learnedFor } from '../lib/recommendations/recommend.js';
+import { readTaster } from '../lib/recommendations/taster.js';
 import { cachedJson } from '../lib/json.js';
 
 const talliesResponse = memoize((tallies) => cachedJson({ tallies: [...tallies] }));
@@ -27,8 +27,7 @@ export default [
       alsoLoved: z.array(z.object({ id: text, becauseOf: text })),
     },
     async handle({ db, catalog, crowd }, { user }) {
-      const ratings = await listStars(db, user.id);
-      return learnedFor(catalog.current, crowd.current, ratings);
+      return learnedFor(catalog.current, crowd.current, await readTaster(db, user));
     },
   },
 ];

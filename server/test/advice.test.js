@@ -20,7 +20,7 @@ const BUTTERY = palate([2, 4, 2, 1, 5], 'white');
 const demo = buildCatalog(generateValley());
 const several = (count, make) => Array.from({ length: count }, (_, index) => make(index));
 
-test('on the demo, very different palates each get about twenty Top wineries, and ten different reasons', () => {
+test('on the demo, very different palates each get about twenty Top wineries, and varied reasons', () => {
   const cabernets = demo.wines.filter(({ varietal }) => varietal === 'Cabernet Sauvignon').slice(0, 4);
   const people = [
     { profile: BOLD },
@@ -104,12 +104,14 @@ test('private wines count for the varietal bonus and for cautions, even with not
   const { score } = await wine('steel');
   const rate = async (digit, stars, label) => {
     const wineId = privateWineId(String(digit).repeat(24));
-    const { status } = await person.post('/ratings', {
-      wineId,
-      stars,
-      wine: { producer: 'Home', name: `Lot ${digit}`, ...label },
+    const unknown = { vintage: null, varietal: null, style: null };
+    await person.put(`/private-wines/${wineId}`, {
+      producer: 'Home',
+      name: `Lot ${digit}`,
+      ...unknown,
+      ...label,
     });
-    assert.ok(status < 300);
+    assert.ok((await person.post('/ratings', { wineId, stars })).status < 300);
   };
   await rate(0, 5, {});
   await rate(1, 5, { varietal: 'chard', style: 'sparkling' });

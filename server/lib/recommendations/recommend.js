@@ -37,13 +37,15 @@ export function recommend(catalog, { links, tallies }, taster) {
 }
 
 /** One person's share of what was learned, with which their device ranks as the server would. */
-export function learnedFor(catalog, { links }, ratings) {
-  const leads = leadsOf(catalog, links, ratings);
+export function learnedFor(catalog, { links }, taster) {
+  const leads = leadsOf(catalog, links, taster.ratings);
   return {
     affinity: [...affinityOf(leads.slice(0, KEPT_AFFINITIES))],
-    alsoLoved: alsoLoved(leads, KEPT_ALSO_LOVED).map(({ wine, becauseOf }) => ({
-      id: wine.id,
-      becauseOf: becauseOf.id,
-    })),
+    alsoLoved: alsoLoved(welcome(leads, createMatcher(catalog, taster)), KEPT_ALSO_LOVED).map(
+      ({ wine, becauseOf }) => ({
+        id: wine.id,
+        becauseOf: becauseOf.id,
+      }),
+    ),
   };
 }

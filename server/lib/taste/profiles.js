@@ -1,5 +1,5 @@
+import { editedProfile } from '#core/taste/edits.js';
 import { BLANK_PROFILE } from '#core/taste/palate.js';
-import { isEmptyProfile } from '#core/taste/score.js';
 import { findVarietal } from '#core/taste/varietals.js';
 import { toIso } from '#core/valley/time.js';
 
@@ -16,9 +16,7 @@ const toRow = ({ styles, byStyle, avoidedVarietals, ...fields }) => ({
     ...new Set(avoidedVarietals.map((name) => findVarietal(name)?.name ?? name)),
   ]),
   styles: JSON.stringify([...new Set(styles)]),
-  byStyle: JSON.stringify(
-    Object.fromEntries(Object.entries(byStyle).filter(([, own]) => !isEmptyProfile(own))),
-  ),
+  byStyle: JSON.stringify(byStyle),
 });
 
 /** A person's taste profile, or null before they have saved one. */
@@ -48,16 +46,9 @@ const changeProfile = ({ db, now }, userId, change) =>
 
 /** Replaces a profile. The grapes to avoid are no answer of the quiz, so they stay unless they are given. */
 export const saveProfile = (context, userId, profile) =>
-  changeProfile(context, userId, ({ avoidedVarietals }) => ({
-    ...BLANK_PROFILE,
-    avoidedVarietals,
-    ...profile,
-  }));
+  changeProfile(context, userId, ({ avoidedVarietals }) =>
+    editedProfile({ ...BLANK_PROFILE, avoidedVarietals }, profile),
+  );
 
-/** Changes the given fields, and within `byStyle` the given styles. A style with no levels loses its own sliders. */
 export const editProfile = (context, userId, changes) =>
-  changeProfile(context, userId, (stored) => ({
-    ...stored,
-    ...changes,
-    byStyle: { ...stored.byStyle, ...changes.byStyle },
-  }));
+  changeProfile(context, userId, (stored) => editedProfile(stored, changes));

@@ -18,8 +18,12 @@ export const kindOf = ({ varietal, style }) =>
   findVarietal(varietal)?.style === style ? varietal : t(`kind.${style}`, { varietal });
 
 /** What one taster would be poured at a tasting. */
-export function poursInWords({ pours, inStyle }) {
+export function poursInWords({ pours, inStyle, styles }) {
   if (!pours.length) return t('group.noPours');
+  if (!inStyle) {
+    const plurals = styles.map((style) => i18next.t(`taste:plural.${style}`));
+    return t('group.offStyle', { styles: plurals.join(t('group.either')) });
+  }
   const kinds = [...new Set(pours.map(({ wine }) => kindOf(wine)))].slice(0, MAX_KINDS_NAMED);
-  return inStyle ? joinWords(kinds) : t('group.offStyle');
+  return joinWords(kinds);
 }

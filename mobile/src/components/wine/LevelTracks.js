@@ -33,7 +33,7 @@ function Track({ level, wanted, gap, estimated }) {
 }
 
 function Level({ attribute, compared, ...levels }) {
-  const { t } = useTranslation('wine');
+  const { t } = useTranslation('match');
   const styles = useStyles();
   const scale = useTextScale();
   const cramped = useIsCramped();
@@ -81,7 +81,7 @@ function Key({ mark, title }) {
 
 /** `levels` comes from `compareLevels`. */
 export function LevelTracks({ levels, varietal }) {
-  const { t } = useTranslation('wine');
+  const { t } = useTranslation('match');
   const styles = useStyles();
   const compared = levels.some(({ wanted }) => wanted !== null);
   return (

@@ -25,7 +25,7 @@ export function BreakdownLine({ name, detail, value, total }) {
 
 /** Children are its lines. */
 export function ScoreBreakdown({ note, children }) {
-  const { t } = useTranslation('wine');
+  const { t } = useTranslation('match');
   const styles = useStyles();
   const [open, setOpen] = useState(false);
   return (

@@ -23,7 +23,7 @@ function Place({ wine, matcher }) {
 
 /** My attributes over a wine's, then each term of its score. `matcher` is mine, and gives this wine a score. */
 export function WhyThisMatch({ wine, matcher }) {
-  const { t } = useTranslation('wine');
+  const { t } = useTranslation('match');
   const levels = compareLevels(wine, matcher.profile);
   const gaps = levels.map(({ gap }) => gap).filter((gap) => gap !== null);
   const { lines, total } = breakdownOf(matcher.termsOf(wine));

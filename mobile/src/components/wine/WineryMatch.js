@@ -9,7 +9,7 @@ import { ScoreBreakdown, BreakdownLine } from './ScoreBreakdown';
 
 /** How much of a winery's list suits me, and the mean that is its score. `ranked` is [{ wine, match }], best first. */
 export function WineryMatch({ match: { score, band }, ranked }) {
-  const { t } = useTranslation('wine');
+  const { t } = useTranslation('match');
   const colors = useColors();
   const scored = ranked.filter((entry) => entry.match);
   const suited = scored.filter((entry) => suits(entry.match)).length;

@@ -61,7 +61,7 @@ export function WineHeading({ wine, winery, match, children }) {
           <Figure
             mark={<BandMark band={match.band} warning={match.warning} size={15} />}
             color={colors.band[match.band]}
-            value={match.warning ? t(`match:warning.${match.warning}`) : t(`band.${match.band}`)}
+            value={match.warning ? t(`match:warning.${match.warning}`) : t(`match:shortBand.${match.band}`)}
             caption={t('wine.forYou')}
             worded
           />

@@ -11,7 +11,8 @@ import { useSaveToggle } from './useSaveToggle';
 function Actions({ winery, onShowOnMap }) {
   const { t } = useTranslation('wine');
   const { saved, ...toggle } = useSaveToggle(winery);
-  const action = { compact: true, variant: 'secondary', style: styles.action };
+  const style = winery.phone && winery.website ? styles.oneOfFour : styles.action;
+  const action = { compact: true, variant: 'secondary', style };
   return (
     <Row wrap>
       <Button
@@ -91,4 +92,4 @@ export function WineryHeading({ winery, wines, offerings, onShowOnMap }) {
   );
 }
 
-const styles = { action: { flexGrow: 1, minWidth: 96 } };
+const styles = { action: { flexGrow: 1, minWidth: 96 }, oneOfFour: { flexGrow: 1, flexBasis: 140 } };
