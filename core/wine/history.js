@@ -5,7 +5,7 @@ export const MAX_HISTORY_ROWS = 10_000;
 /** Why a row makes no rating. */
 export const SKIP_CODES = ['unreadable', 'repeated', 'already_rated', 'not_rated'];
 /** What a rating that is imported has lost. */
-export const WARNING_CODES = ['note_shortened', 'date_unclear'];
+export const WARNING_CODES = ['note_shortened', 'date_unclear', 'visit_unclear'];
 
 const MIDDLE_STARS = 3;
 

@@ -179,7 +179,7 @@ test('a half goes toward three stars', () => {
 });
 
 test('each spelling of no vintage, semicolons and decimal commas are read', () => {
-  const rows = ['NV', 'N.V.', 'U.V.', '1001', ''].map((vintage) => ['A', 'B', vintage, '3,6']);
+  const rows = ['NV', 'N.V.', 'U.V.', '1001', '1.001', ''].map((vintage) => ['A', 'B', vintage, '3,6']);
   assert.deepEqual(
     read(rows, { delimiter: ';' }).ratings.map(({ wine, stars }) => [wine.vintage, stars]),
     rows.map(() => [null, 4]),
@@ -194,6 +194,8 @@ test('a date is read as its column shows, and one that could be either is report
   assert.deepEqual(datesOf('1/2/2024 7:05 PM', '3/14/24'), ['2024-01-02T19:05', '2024-03-14T20:00']);
   assert.deepEqual(datesOf('01.02.2024 07:05', '14.03.2024'), ['2024-02-01T07:05', '2024-03-14T20:00']);
   assert.deepEqual(datesOf('1/2/2024', 'soon', '2024-02-30'), Array(3).fill('date_unclear'));
+  const [serial] = readHistory(Buffer.from('producer,name,stars,visitDate\nA,B,4,46187')).ratings;
+  assert.equal(serial.warnings[0].code, 'visit_unclear');
 });
 
 test('a long note is shortened and reported, and any other comes back from our export as it was', () => {

@@ -94,6 +94,8 @@ function readRating(cells, stars, readDate) {
   const isLong = wholeNote.length > MAX_NOTE_LENGTH;
   const createdAt = readDate(cells.ratedAt) ?? undefined;
   const date = readDate(cells.visitDate)?.slice(0, 10);
+  const place = { wineryId: cells.visitWineryId, wineryName: cells.visitWinery };
+  const visited = visit.safeParse({ ...place, date }).data;
   return {
     wine: readLabel(cells),
     givenId: cells.wineId,
@@ -101,13 +103,18 @@ function readRating(cells, stars, readDate) {
     stars,
     note: isLong ? `${wholeNote.slice(0, MAX_NOTE_LENGTH - 1).replace(/\p{Cs}$/u, '')}…` : wholeNote,
     createdAt,
-    visit: visit.safeParse({ wineryId: cells.visitWineryId, wineryName: cells.visitWinery, date }).data,
+    visit: visited,
     warnings: [
       isLong && { code: 'note_shortened', why: `the note was cut to ${MAX_NOTE_LENGTH} characters` },
       !createdAt &&
         !NO_VALUE.test(cells.ratedAt) && {
           code: 'date_unclear',
           why: `the date ${quoted(cells.ratedAt)} is not clear, so today's is used; write it as YYYY-MM-DD`,
+        },
+      !visited &&
+        (cells.visitDate || cells.visitWinery) && {
+          code: 'visit_unclear',
+          why: 'the visit lacks a clear date, winery or winery id, and is left out',
         },
     ].filter(Boolean),
   };

@@ -37,7 +37,13 @@ export const dollars = (cell, table) =>
 export const priceTier = (cell) => (/^\$+$/.test(cell) ? cell.length : count(cell));
 
 // Vivino writes U.V. for an unknown vintage, and CellarTracker 1001 for none.
-export const vintage = (cell) => (/^([nu]\.? ?v\.?|non.?vintage|1001)$/i.test(cell) ? null : count(cell));
+const NO_VINTAGE = /^([nu]\.? ?v\.?|non.?vintage|1001)$/i;
+
+export function vintage(cell) {
+  // A spreadsheet may write a year as 2,019.
+  const year = cell.replace(/^([12])[.,\s](\d{3})$/, '$1$2');
+  return NO_VINTAGE.test(year) ? null : count(year);
+}
 
 export function yesOrNo(cell) {
   const word = cell.toLowerCase();
