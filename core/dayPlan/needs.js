@@ -41,11 +41,11 @@ function inPlaceOf(slotId, settled) {
     (!stop.slot || settled.every(({ earliest }) => earliest < start === earliest < stop.earliest));
 }
 
-/** The most promising first: those worth most, less the drive from somewhere that the day goes anyway. */
+/** The most promising first: those worth most, less the drive to and from somewhere that the day goes anyway. */
 function inOrderOfPromise(stops, places) {
   const detourTo = memoize((access) => Math.min(...places.map((place) => minutesFrom(place, access))));
   return stops
-    .map((stop) => ({ stop, promise: stop.worth - (stop.access ? detourTo(stop.access) : 0) }))
+    .map((stop) => ({ stop, promise: stop.worth - (stop.access ? 2 * detourTo(stop.access) : 0) }))
     .sort((a, b) => b.promise - a.promise)
     .map(({ stop }) => stop);
 }

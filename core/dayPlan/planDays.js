@@ -12,7 +12,7 @@ import { bestDay } from './search.js';
 const MAX_PLANS = 3;
 const MAX_ALTERNATIVES = 6;
 // The search is exact among this many of the most promising stops that start in each hour.
-const MAX_CHOICES_AN_HOUR = 60;
+const MAX_CHOICES_AN_HOUR = 30;
 const TASTINGS_BETWEEN_PAUSES = 100;
 
 /** Without a palate, a tasting is scored by the crowd's stars, and by whether it pours a preferred style. */

@@ -1,6 +1,6 @@
 // Finds the day that is worth most, by branch and bound. It builds days stop by stop, and gives up on one as soon
 // as even its best possible ending could not beat the best day so far.
-import { memoize, sum } from '../collections.js';
+import { lazy, memoize, sum } from '../collections.js';
 import { minutesFrom, SPARE_MINUTES } from '../valley/driving.js';
 import { areAlike, REPEAT_PENALTY, waitPenalty } from './worth.js';
 
@@ -36,26 +36,31 @@ function goOn({ from, until }, point, stop) {
 }
 
 /**
- * What is still to do, given how many of each need are left. It is { tasks, mostWorth, deadline, endings }, and a task
- * is { choices, rest }: doing one of the choices leaves `rest()` to do.
+ * What is still to do, as { tasks, mostWorth, deadline, endings }. A task is { choices, rest }: doing one of its
+ * choices leaves `rest()` to do. A choice is { stop, home }, with the drive from there back to the start.
  */
-function todoLists(planned, needs) {
-  const bestFirst = needs.map(({ choices }) => [...choices].sort((a, b) => b.worth - a.worth));
+function todoList({ origin, planned }, needs) {
+  const choicesAmong = (stops) =>
+    stops
+      .map((stop) => ({ stop, home: stop.access ? minutesFrom(stop.access, origin.access) : 0 }))
+      .sort((a, b) => b.stop.worth - b.home - (a.stop.worth - a.home));
+  const choicesByNeed = needs.map(({ choices }) => choicesAmong(choices));
+  const most = (choices, field) => Math.max(...choices.map(({ stop }) => stop[field]));
+
+  // `key` lists how many of each need are left. The itinerary is one more need, whose only choice is its next stop.
   const todoFor = memoize((key) => {
     const counts = key.split(',').map(Number);
-    // The itinerary is one more need, whose only choice is its next stop.
-    const choicesOf = (need) => bestFirst[need] ?? [planned.at(-counts[need])];
     const tasks = [...counts.keys()]
       .filter((need) => counts[need] > 0)
       .map((need) => ({
         count: counts[need],
-        choices: choicesOf(need),
-        rest: () => todoFor(counts.map((count, at) => count - Number(at === need)).join()),
+        choices: choicesByNeed[need] ?? choicesAmong([planned.at(-counts[need])]),
+        rest: lazy(() => todoFor(counts.map((count, at) => count - Number(at === need)).join())),
       }));
     return {
       tasks,
-      mostWorth: sum(tasks.map(({ count, choices }) => count * (choices[0]?.worth ?? -Infinity))),
-      deadline: Math.min(...tasks.map(({ choices }) => Math.max(...choices.map(({ latest }) => latest)))),
+      mostWorth: sum(tasks.map(({ count, choices }) => count * most(choices, 'worth'))),
+      deadline: Math.min(...tasks.map(({ choices }) => most(choices, 'latest'))),
       endings: new Map(),
     };
   });
@@ -66,27 +71,29 @@ const isAdded = ({ item }) => !item;
 const isSameProvider = (stop, other) =>
   isAdded(stop) && stop.providerId && stop.providerId === other.providerId;
 
-/** The best day as { points, worth }, or null if there is none. Its arguments are those of `outlineDay`. */
-export function bestDay({ origin, from, until, planned }, needs) {
-  const hours = { from, until };
+/** The best day as { points, worth }, or null if there is none. It meets `needs` within an `outline` from `outlineDay`. */
+export function bestDay(outline, needs) {
+  const { origin } = outline;
 
   /** Calls `visit` with each next point that might lead to more than `floor()`, and what would be left to do. */
   function forEachNext(point, todo, floor, visit) {
     if (point.addedSince && point.freeAt > todo.deadline) return;
     for (const task of todo.tasks) {
       const rest = task.rest();
-      for (const stop of task.choices) {
-        if (stop.worth + rest.mostWorth <= floor()) break;
+      for (const { stop, home } of task.choices) {
+        // No way home by other stops is shorter than the direct one.
+        const atMostAfter = rest.mostWorth - home;
+        if (stop.worth + atMostAfter <= floor()) break;
         if (isAdded(stop) && (stop.latest < point.freeAt || isSameProvider(stop, point))) continue;
-        const next = goOn(hours, point, stop);
-        if (next && next.gain + rest.mostWorth > floor()) visit(next, rest);
+        const next = goOn(outline, point, stop);
+        if (next && next.gain + atMostAfter > floor()) visit(next, rest);
       }
     }
   }
 
-  /** The most that the rest of a day could add, if it might return to a winery and repeats cost nothing. */
+  /** The most that the rest of a day could add, the drive home included, if repeats were allowed and cost nothing. */
   function bestEnding(point, todo) {
-    if (!todo.tasks.length) return 0;
+    if (!todo.tasks.length) return -minutesFrom(point.access, origin.access);
     if (todo.endings.has(point.stop)) return todo.endings.get(point.stop);
     let most = -Infinity;
     forEachNext(
@@ -105,7 +112,7 @@ export function bestDay({ origin, from, until, planned }, needs) {
 
   function extend(points, worth, todo) {
     if (!todo.tasks.length) {
-      best = { points: points.slice(1), worth };
+      best = { points: points.slice(1), worth: worth + bestEnding(points.at(-1), todo) };
       return;
     }
     tried += 1;
@@ -138,6 +145,6 @@ export function bestDay({ origin, from, until, planned }, needs) {
     providerId: null,
     addedSince: false,
   };
-  extend([atOrigin], 0, todoLists(planned, needs));
+  extend([atOrigin], 0, todoList(outline, needs));
   return best.points && best;
 }

@@ -5,9 +5,9 @@ import { tasteOf } from '../taste/matcher.js';
 import { winesPoured } from '../wine/tastings.js';
 
 /** The rate of exchange: a match that is 0.1 better, at one stop, is worth a tenth of this much more driving. */
-export const MINUTES_PER_MATCH_POINT = 150;
+export const MINUTES_PER_MATCH_POINT = 80;
 
-export const SAVED_WINERY_BONUS = 40;
+export const SAVED_WINERY_BONUS = 30;
 /** How much a table is preferred to a free hour. */
 export const TABLE_BONUS = 30;
 /** For a tasting that pours nearly the same grapes as an earlier one. */

@@ -144,7 +144,7 @@ export function everyDay(catalog, slots, wishes, booking) {
       lunches === Number(Boolean(lunch)) &&
       wishes.include.every((id) => day.some((stop) => stop.place?.id === id)) &&
       (!booking || day.some(({ isBooked }) => isBooked));
-    if (isWhole) days.set(day.map(({ id }) => id).join(), worth);
+    if (isWhole) days.set(day.map(({ id }) => id).join(), worth - driveMinutes(place, wishes.start));
 
     const end = day.at(-1)?.end ?? 0;
     const waiting = (ready, start) =>
