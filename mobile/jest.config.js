@@ -11,6 +11,7 @@ const TRANSFORMED = [
   'standard-navigation',
   'supercluster',
   'kdbush',
+  'cheap-ruler',
   'react-error-boundary',
 ];
 

@@ -21,10 +21,17 @@ export function firstDayOf(items, now) {
 /** What is planned to begin on a date. */
 export const plannedOn = (items, date) => items.filter((item) => item.date === date && !isCalledOff(item));
 
-/** The itinerary item that booking an offering at `start` would make. */
-export function itemIfBooked(offering, start, nights) {
+/** The itinerary item that booking an offering at `start` would make. Its `provider` gives it a position. */
+export function itemIfBooked(offering, start, nights, provider) {
   const first = Date.parse(start);
   const lastStart = valleyInstant(addDays(valleyDate(first), (nights ?? 1) - 1), valleyTime(first));
   const end = endOf(offering, toIso(lastStart));
-  return itemOfBooking({ ...offering, start, end, nights: isStay(offering) ? (nights ?? 1) : null });
+  return itemOfBooking({
+    ...offering,
+    lat: provider?.lat,
+    lng: provider?.lng,
+    start,
+    end,
+    nights: isStay(offering) ? (nights ?? 1) : null,
+  });
 }

@@ -1,28 +1,34 @@
 import { useTranslation } from 'react-i18next';
 import { HORIZON_DAYS, seatsLeft } from '#core/booking/schedule.js';
 import { isStay, MAX_NIGHTS } from '#core/booking/terms.js';
-import { overlapsOf } from '#core/trip/itinerary.js';
 import { itemIfBooked, plannedOn } from '#core/trip/planning.js';
 import { addDays, valleyDate } from '#core/valley/time.js';
-import { formatDate, formatDay, formatTime, joinFacts } from '../../lib/format';
-import { nameOfItem } from '../trip/wording';
+import { useCatalog } from '../../data/catalog';
+import { formatDate, formatDay, formatTime } from '../../lib/format';
+import { Clashes, clashesOf } from '../trip/Clashes';
+import { lineOfItem } from '../trip/wording';
 import { Button, ChipGroup, DatePicker, Loaded, Notice, Stack, Stepper, Text } from '../ui';
 
-const clashesAt = ({ offering, nights, items }, slot) =>
-  overlapsOf(itemIfBooked(offering, slot.start, nights), items);
+function useClashesAt({ offering, nights, items }) {
+  const provider = useCatalog()?.providerById.get(offering.providerId);
+  return (slot) => clashesOf(itemIfBooked(offering, slot.start, nights, provider), items);
+}
 
 /** One day's times. Those without room for the party are shown, and cannot be chosen. */
 function Times({ slots, choice }) {
   const { t } = useTranslation('booking');
   const { offering, date, hasRoom, nextOpenDay, change } = choice;
+  const clashesAt = useClashesAt(choice);
   const whyNone = offering.closedDates.includes(date) ? 'dayClosed' : 'noSlots';
   const optionOf = (slot) => {
     const time = formatTime(slot.start);
     const option = { value: slot.id, title: time };
     if (!hasRoom(slot))
       return { ...option, disabled: true, title: t('slotShort', { time, count: seatsLeft(slot) }) };
-    if (!clashesAt(choice, slot).length) return option;
-    return { ...option, icon: 'warning-outline', label: t('slotClashes', { time }) };
+    const clashes = clashesAt(slot);
+    if (!clashes) return option;
+    const label = t(clashes.overlaps.length ? 'slotClashes' : 'trip:drive.slot', { time });
+    return { ...option, icon: 'warning-outline', label };
   };
   return (
     <>
@@ -57,22 +63,12 @@ function FullNight({ choice: { offering, fullNight } }) {
   return <Notice tone="amber" icon="calendar-outline" message={t(key, { day: formatDate(fullNight) })} />;
 }
 
-const lineOf = (item) => joinFacts(formatTime(item.startsAt), nameOfItem(item));
-
-/** Warns of the itinerary items that a booking would run into, if there are any. */
-export function Clashes({ items }) {
-  const { t } = useTranslation('booking');
-  if (!items.length) return null;
-  return (
-    <Notice tone="amber" icon="warning-outline" title={t('clash')} message={items.map(lineOf).join('\n')} />
-  );
-}
-
 /** What the chosen time runs into, or else what the day already holds. */
 function OtherPlans({ choice }) {
   const { t } = useTranslation('booking');
-  const clashes = choice.slot ? clashesAt(choice, choice.slot) : [];
-  if (clashes.length) return <Clashes items={clashes} />;
+  const clashesAt = useClashesAt(choice);
+  const clashes = choice.slot && clashesAt(choice.slot);
+  if (clashes) return <Clashes clashes={clashes} />;
   const planned = plannedOn(choice.items, choice.date);
   if (!planned.length) return null;
   return (
@@ -82,7 +78,7 @@ function OtherPlans({ choice }) {
       </Text>
       {planned.map((item) => (
         <Text key={item.id} variant="caption" color="softInk">
-          {lineOf(item)}
+          {lineOfItem(item)}
         </Text>
       ))}
     </Stack>

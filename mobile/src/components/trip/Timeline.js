@@ -1,16 +1,21 @@
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isCalledOff, isRequest } from '#core/booking/states.js';
 import { groupBy } from '#core/collections.js';
 import { dayRows } from '#core/trip/days.js';
+import { drivesAmong } from '#core/trip/drives.js';
 import { overlapsOf } from '#core/trip/itinerary.js';
 import { MINUTE } from '#core/valley/time.js';
 import { formatDate, formatDay, formatDuration, formatTime, joinFacts } from '../../lib/format';
 import { RADIUS, SPACE, themedStyles } from '../../theme';
 import { Card, Icon, Row, Section, Stack, Tag, Text } from '../ui';
+import { Drive } from './Drive';
 import { nameOfItem } from './wording';
 import { KIND_ICONS } from './kindIcons';
 import { StatusTag } from './StatusTag';
+
+const STOP_SIZE = 34;
 
 function timeOf({ item, part, at, night, nights }, t) {
   if (part !== 'whole') return t(`timeline.${part}`, { time: formatTime(at), night, nights });
@@ -82,6 +87,22 @@ function Entry({ row, items, isLast, onPress }) {
   );
 }
 
+function DriveEntry({ drive, above }) {
+  const styles = useStyles();
+  if (!drive) return null;
+  return (
+    <Row gap="md" style={styles.entry}>
+      <View style={styles.rail}>
+        <Icon name="car-outline" size={17} color="softInk" />
+        <View style={styles.line} />
+      </View>
+      <View style={[styles.card, !drive.problem && styles.driveText]}>
+        <Drive drive={drive} isFromAbove={drive.from === above} />
+      </View>
+    </Row>
+  );
+}
+
 function nameOfDay(date) {
   const full = formatDate(date, { weekday: 'long', month: 'long', day: 'numeric' });
   const near = formatDay(date);
@@ -90,19 +111,22 @@ function nameOfDay(date) {
 
 /** Itinerary items, given in order, day by day; or only some `rows` of them. With `onOpen`, each is a button. */
 export function Timeline({ items, rows = dayRows(items), onOpen }) {
+  const driveTo = new Map(drivesAmong(rows.map(({ item }) => item)).map((drive) => [drive.to, drive]));
   return (
     <Stack gap="lg">
       {[...groupBy(rows, (row) => row.date)].map(([date, ofDay]) => (
         <Section key={date} minor {...nameOfDay(date)}>
           <View>
-            {ofDay.map((row) => (
-              <Entry
-                key={row.item.id}
-                row={row}
-                items={items}
-                isLast={row === ofDay.at(-1)}
-                onPress={onOpen && (() => onOpen(row.item))}
-              />
+            {ofDay.map((row, index) => (
+              <Fragment key={row.item.id}>
+                <DriveEntry drive={driveTo.get(row.item)} above={ofDay[index - 1]?.item} />
+                <Entry
+                  row={row}
+                  items={items}
+                  isLast={row === ofDay.at(-1)}
+                  onPress={onOpen && (() => onOpen(row.item))}
+                />
+              </Fragment>
             ))}
           </View>
         </Section>
@@ -113,10 +137,10 @@ export function Timeline({ items, rows = dayRows(items), onOpen }) {
 
 const useStyles = themedStyles(({ colors }) => ({
   entry: { alignItems: 'stretch' },
-  rail: { alignItems: 'center', paddingTop: SPACE.sm },
+  rail: { width: STOP_SIZE, alignItems: 'center', paddingTop: SPACE.sm },
   stop: {
-    width: 34,
-    height: 34,
+    width: STOP_SIZE,
+    height: STOP_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.pill,
@@ -127,6 +151,7 @@ const useStyles = themedStyles(({ colors }) => ({
   stopOff: { borderColor: colors.line, backgroundColor: colors.inset },
   line: { flex: 1, width: 2, marginBottom: -SPACE.sm, backgroundColor: colors.line },
   card: { flex: 1, minWidth: 0, marginBottom: SPACE.md },
+  driveText: { paddingTop: SPACE.sm, paddingBottom: SPACE.sm },
   content: { gap: SPACE.xs, padding: SPACE.md },
   cardOff: { backgroundColor: colors.page, boxShadow: 'none' },
   top: { rowGap: SPACE.xs },

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { parseSlotId } from '#core/booking/schedule.js';
-import { overlapsOf } from '#core/trip/itinerary.js';
 import { itemIfBooked } from '#core/trip/planning.js';
-import { Clashes } from '../../components/booking/ChoiceFields';
+import { Clashes, clashesOf } from '../../components/trip/Clashes';
 import { RefundTerms } from '../../components/booking/Terms';
 import { WhenFacts } from '../../components/trip/BookingSummary';
 import {
@@ -90,8 +89,10 @@ export function Proposal({ message, items, answerable }) {
   const now = useNow();
   const { proposalAmount: amount, proposalObstacle: obstacle, proposalBookingId: bookingId } = message;
   const { start, offeringId } = parseSlotId(message.proposalSlotId);
-  const offering = useCatalog()?.offeringById.get(offeringId);
-  const item = offering && itemIfBooked(offering, start, message.proposalNights);
+  const catalog = useCatalog();
+  const offering = catalog?.offeringById.get(offeringId);
+  const provider = catalog?.providerById.get(offering?.providerId);
+  const item = offering && itemIfBooked(offering, start, message.proposalNights, provider);
   const isPaying = obstacle === 'payment_pending';
   const state = obstacle && !isPaying ? 'lapsed' : message.proposalState;
   const isOpen = state === 'open' && !obstacle;
@@ -123,7 +124,7 @@ export function Proposal({ message, items, answerable }) {
       {obstacle && !(isPaying && answerable) && (
         <Notice tone="neutral" message={t('proposal.obstacle', { context: obstacle })} />
       )}
-      {isOpen && item && <Clashes items={overlapsOf(item, items)} />}
+      {isOpen && item && <Clashes clashes={clashesOf(item, items)} />}
       {isOpen && answerable && <Answer message={message} />}
       {isOpen && item && amount > 0 && <RefundTerms offering={offering} start={start} now={now} />}
       {(isOpen || state === 'lapsed') && !answerable && <Withdrawal message={message} />}

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { isCalledOff, isCompleted } from '#core/booking/states.js';
+import { isActive, isCalledOff, isCompleted } from '#core/booking/states.js';
 import { isFlight } from '#core/trip/balloon.js';
 import { winesWithIds } from '#core/wine/tastings.js';
 import { ProviderArt } from '../../components/catalog/ProviderArt';
 import { dial } from '../../components/shell/dial';
 import { BookingFacts, BookingOutcome } from '../../components/trip/BookingSummary';
+import { Directions } from '../../components/trip/Directions';
 import { StatusTag } from '../../components/trip/StatusTag';
 import { RowCard, Screen, Stack, Text } from '../../components/ui';
 import { useCatalog } from '../../data/catalog';
@@ -42,6 +43,7 @@ function BookingPage({ booking, navigation }) {
         <BookingOutcome booking={booking} />
         {isFlight(booking) && !isCalledOff(booking) && <FlightLink booking={booking} />}
         <BookingFacts booking={booking} wines={wines} />
+        {isActive(booking) && providerType !== 'transport' && <Directions booking={booking} />}
         {isCompleted(booking) && wines.length > 0 && (
           <RowCard
             icon="star-outline"
