@@ -1,5 +1,6 @@
 import { vivinoCsv } from '../server/test/support/history.js';
-import { expect, expectAccessible, openAs, screenOf, test } from './support/fixtures.js';
+import { expect, expectAccessible, screenOf, test } from './support/fixtures.js';
+import { signInByCode } from './support/signIn.js';
 
 const WHITE = { 'Wine type': 'White Wine', Region: 'Sancerre', Country: 'France' };
 const HISTORY = vivinoCsv([
@@ -16,15 +17,19 @@ async function choose(page, content) {
   ).setFiles({ name: 'full_wine_list.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });
 }
 
-test('a history is previewed, imported, undone, imported again, and gives a palate', async ({
+test('from the quiz, a guest signs in, previews a history, imports it, undoes that, and takes its palate', async ({
   page,
   server,
 }) => {
-  const me = await server.signIn();
-  const ratingCount = async () => (await me.get('/ratings')).body.ratings.length;
   const screen = screenOf(page);
   const press = (name) => screen.getByRole('button', { name }).click();
-  await openAs(page, me, '/import');
+  const email = 'collector@example.com';
+  await page.goto('/quiz');
+  await press('Import ratings');
+  await signInByCode(page, server, { email, name: 'Sam' });
+  await expect(screen.getByText('Bring your wine history')).toBeVisible();
+  const me = await server.signIn({ email });
+  const ratingCount = async () => (await me.get('/ratings')).body.ratings.length;
 
   await choose(page, 'name,price\nBread,3');
   await expect(screen.getByRole('alert')).toContainText('no "Winery"');
@@ -49,6 +54,7 @@ test('a history is previewed, imported, undone, imported again, and gives a pala
   await expectAccessible(page);
   await press('Use this palate');
   await expect(page.getByText('Your palate is saved')).toBeVisible();
+  await expect(page.getByRole('tab', { name: 'Home' })).toHaveAttribute('aria-selected', 'true');
   expect((await me.get('/taste-profile')).body.profile).toMatchObject({
     tannin: 5,
     styles: ['red', 'white'],

@@ -1,11 +1,15 @@
 // Importing a wine history from a file, and undoing that.
 import { useMutation } from '@tanstack/react-query';
+import { ATTRIBUTES, WINE_STYLES } from '#core/catalog/vocabulary.js';
 import { create, remove } from './edits';
-import { path } from './http';
+import { api, path } from './http';
+import { useEditProfile } from './palate';
 import { refreshRatings } from './ratings';
 import { sendRatings } from './ratingSender';
 
 const UPLOAD_TIMEOUT_MS = 60_000;
+// An edit leaves alone the styles that it does not name, and these must not keep their old sliders.
+const NO_OWN_SLIDERS = Object.fromEntries(WINE_STYLES.map((style) => [style, null]));
 
 async function upload({ picked: { file, uri, name }, dryRun, onProgress }) {
   // Ratings still in the queue go first, so that the server knows to leave those wines alone.
@@ -39,3 +43,15 @@ async function undoImport(importId) {
 /** Takes an import's id, and gives how many ratings were removed. */
 export const useUndoImport = ({ onSuccess }) =>
   useMutation({ mutationFn: undoImport, onSuccess, onSettled: () => refreshRatings() });
+
+/** Takes the palate that my ratings show, and makes it mine. */
+export function useAcceptPalate() {
+  const edit = useEditProfile();
+  return useMutation({
+    async mutationFn(profile) {
+      // Or the very ratings that gave this palate could suggest changing it a moment later.
+      await api.post('/taste-profile/dismissals', { attributes: ATTRIBUTES });
+      await edit.mutateAsync({ ...profile, byStyle: { ...NO_OWN_SLIDERS, ...profile.byStyle } });
+    },
+  });
+}

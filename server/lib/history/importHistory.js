@@ -45,8 +45,8 @@ async function plan(db, { catalog, userId, file, importId }) {
   for (const [wineId, rows] of groupBy(file.ratings, findWine)) {
     const latest = latestOf(rows);
     for (const row of rows) {
-      if (rated.has(wineId)) skip(row, 'already_rated', 'is already rated, and that rating stays');
-      else if (row !== latest) skip(row, 'repeated', `is rated again on line ${latest.line}, which is used`);
+      if (rated.has(wineId)) skip(row, 'already_rated', 'the wine is already rated, and that rating stays');
+      else if (row !== latest) skip(row, 'repeated', `the rating on line ${latest.line} is used`);
       else ratings.push({ ...row, wineId });
     }
   }

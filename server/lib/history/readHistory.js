@@ -141,7 +141,7 @@ export function readHistory(bytes) {
       if (fault) refuse(`the row ${fault}`);
       const stars = readCell('rating', cells.stars, readStars);
       if (stars) ratings.push({ line, title, ...readRating(cells, stars, readDate) });
-      else skipped.push({ line, title, code: 'not_rated', why: 'has no rating of yours' });
+      else skipped.push({ line, title, code: 'not_rated', why: 'the row has no rating of yours' });
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       skipped.push({ line, title, code: 'unreadable', why: error.cause });

@@ -7,47 +7,27 @@ import { isEmptyProfile } from '#core/taste/score.js';
 import { MIN_LOVED, shownPalate } from '#core/taste/shownPalate.js';
 import { PalateSummary } from '../../components/taste/PalateSummary';
 import { SuggestionEvidence } from '../../components/taste/SuggestionEvidence';
-import {
-  Button,
-  Card,
-  Failure,
-  Loaded,
-  Placeholder,
-  Screen,
-  Section,
-  Stack,
-  Text,
-  toast,
-} from '../../components/ui';
-import { useEditProfile, useTasteProfile } from '../../data/palate';
+import { Button, Card, Failure, Loaded, Placeholder, Screen, Section, toast } from '../../components/ui';
+import { useAcceptPalate } from '../../data/history';
+import { useTasteProfile } from '../../data/palate';
 import { useMyRatings, useSavedRatings } from '../../data/ratings';
 import { joinWords } from '../../lib/words';
 import { useOffline } from '../../stores/connection';
 import { dropQuizDraft } from '../../stores/quizDrafts';
 import { Portrait } from '../taste/Portrait';
 
-// An edit leaves alone the styles that it does not name, and these must not keep their old sliders.
-const NO_OWN_SLIDERS = Object.fromEntries(WINE_STYLES.map((style) => [style, null]));
-
 function Evidence({ wines }) {
   const { t } = useTranslation('history');
   const styles = WINE_STYLES.filter((each) => wines.some((wine) => wine.style === each));
   const grapes = favoritesOf(wines.filter(({ varietal }) => varietal)).map(({ varietal }) => varietal);
+  const title = t('palate.loved', {
+    count: wines.length,
+    styles: joinWords(styles.map((each) => t(`taste:plural.${each}`))),
+  });
   return (
-    <Card>
-      <Stack gap="none">
-        <Text variant="strong">
-          {t('palate.loved', {
-            count: wines.length,
-            styles: joinWords(styles.map((each) => t(`taste:plural.${each}`))),
-          })}
-        </Text>
-        <Text variant="caption" color="softInk">
-          {t('palate.grapes', { grapes: joinWords(grapes) })}
-        </Text>
-      </Stack>
+    <Section minor title={title} subtitle={t('palate.grapes', { grapes: joinWords(grapes) })}>
       <SuggestionEvidence wines={wines} />
-    </Card>
+    </Section>
   );
 }
 
@@ -60,7 +40,7 @@ export function PalateOffer({ onBack, children }) {
   const ratings = useMyRatings();
   const shown = useMemo(() => shownPalate(ratings), [ratings]);
   const current = useTasteProfile().data;
-  const edit = useEditProfile();
+  const edit = useAcceptPalate();
   const hasPalate = !isEmptyProfile(current);
 
   function onSuccess() {
@@ -68,11 +48,7 @@ export function PalateOffer({ onBack, children }) {
     navigation.popTo('Tabs', { screen: 'Home' });
     dropQuizDraft('me');
   }
-  const accept = () =>
-    edit.mutate(
-      { ...shown.profile, byStyle: { ...NO_OWN_SLIDERS, ...shown.profile.byStyle } },
-      { onSuccess },
-    );
+  const accept = () => edit.mutate(shown.profile, { onSuccess });
   const leave = () => (navigation.canGoBack() ? navigation.goBack() : navigation.navigate('Tabs'));
 
   const footer = shown ? (
@@ -99,7 +75,7 @@ export function PalateOffer({ onBack, children }) {
         {() =>
           shown ? (
             <>
-              <Portrait profile={shown.profile} loved={shown.loved} />
+              <Portrait profile={shown.profile} loved={shown.loved} saidLabel={t('palate.legend')} />
               <Section title={t('palate.evidence')} subtitle={t('palate.estimated')}>
                 {shown.evidence.map((evidence) => (
                   <Evidence key={evidence.style} wines={evidence.wines} />
