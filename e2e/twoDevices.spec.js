@@ -128,9 +128,10 @@ test("a guest's saved winery, and what version 1 kept on the device, reach the a
   const screen = screenOf(other);
   await other.goto('/wineries/larkspur');
   await button(screen, 'Save this winery').click();
-  await moveTo(other, '/companions');
+  await moveTo(other, '/profile');
   await button(screen, 'Sign in').click();
   await signInByCode(other, server, { email: EMAIL });
+  await button(screen, 'Companions').click();
   await expect(screen.getByRole('group', { name: 'Samira' })).toBeVisible();
   await moveTo(other, '/explore?view=list&saved=true');
   await expect(screen.getByRole('checkbox', { name: /^Save /, checked: true })).toHaveCount(2);

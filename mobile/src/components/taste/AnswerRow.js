@@ -59,10 +59,10 @@ export function LevelRow({ attribute, said, shown, ...row }) {
 }
 
 /** The key to the chart and to the scales. */
-export function Legend({ lovedCount }) {
+export function Legend({ lovedCount, saidLabel }) {
   const { t } = useTranslation('taste');
   const styles = useStyles();
-  const entries = { said: t('palate.said'), shown: t('palate.shown', { count: lovedCount }) };
+  const entries = { said: saidLabel ?? t('palate.said'), shown: t('palate.shown', { count: lovedCount }) };
   return (
     <Row wrap gap="lg" style={styles.legend}>
       {Object.entries(entries).map(([mark, meaning]) => (

@@ -8,7 +8,7 @@ import { levelName, palateSentences } from '../../components/taste/wording';
 import { Card, ChipGroup, Stack, Text } from '../../components/ui';
 
 /** A palate in words and as a shape, under that of the wines `loved`. A style with its own sliders has its own shape. */
-export function Portrait({ profile, loved }) {
+export function Portrait({ profile, loved, saidLabel }) {
   const { t } = useTranslation('taste');
   const [picked, setPicked] = useState(null);
   const ownStyles = WINE_STYLES.filter((style) => hasOwnSliders(profile, style));
@@ -55,7 +55,7 @@ export function Portrait({ profile, loved }) {
         label={t('palate.chart', { levels: spoken.join(' ') })}
       />
       {wines.length > 0 ? (
-        <Legend lovedCount={wines.length} />
+        <Legend lovedCount={wines.length} saidLabel={saidLabel} />
       ) : (
         <Text variant="caption" color="softInk" centered>
           {t('palate.noneShown')}

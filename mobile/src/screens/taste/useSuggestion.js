@@ -1,8 +1,8 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { likedWines, ratedWinesOf } from '#core/taste/palate.js';
 import { useCatalog } from '../../data/catalog';
 import { useAnswerSuggestion, useSuggestions, useTasteProfile } from '../../data/palate';
-import { useMyRatings } from '../../data/ratings';
+import { useMyRatings, useSavedRatings } from '../../data/ratings';
 
 /** The strongest suggestion, or the whole profile on offer, with the edits that take and reverse it. */
 function offerOf({ suggestions, styles }, profile, likedById) {
@@ -35,6 +35,14 @@ export function useSuggestion() {
   // A rating that is still on its way may already have taken a wine out of the evidence.
   const isLiked = (id) => likedById.has(id);
   const isCurrent = profile !== undefined && data?.suggestions.every(({ wineIds }) => wineIds.every(isLiked));
+
+  // Or the evidence may have been rated on another device, and not have been fetched here yet.
+  const { refetch } = useSavedRatings();
+  const isBehind = isCurrent === false && profile !== undefined;
+  useEffect(() => {
+    if (isBehind) refetch();
+  }, [isBehind, data, refetch]);
+
   const offer = isCurrent ? offerOf(data, profile, likedById) : null;
   // Once the level has been changed some other way, there is nothing left to undo.
   const taken = accepted?.changes.every(({ attribute, to }) => profile?.[attribute] === to) ? accepted : null;
