@@ -58,7 +58,7 @@ test('each finished tasting asks once for its wines to be rated, on whichever de
   await traveller.book(slotAt('larkspur-tasting', '2027-06-11', '10:00'));
   await traveller.book(slotAt('fogline-tasting', '2027-06-11', '16:00'));
   await traveller.book(slotAt('quail-bar', '2027-06-12', '10:00'));
-  server.clock.set('2027-06-11T20:00:00-07:00');
+  server.clock.set('2027-06-12T08:00:00-07:00');
   await server.runJobs();
   const prompt = (device) => screenOf(device).getByRole('heading', { name: /^How was/ });
   const asked = async () =>

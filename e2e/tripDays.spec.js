@@ -99,7 +99,7 @@ test('an archived winery’s tasting is still rated, and a plan’s error goes w
 }) => {
   const traveller = await aPayer(server);
   await traveller.book(slotAt('fogline-tasting', '2027-06-11', '16:00'));
-  server.clock.set('2027-06-11T20:00:00-07:00');
+  server.clock.set('2027-06-12T08:00:00-07:00');
   await server.runJobs();
   const editor = await server.signIn({ role: 'editor' });
   expect((await editor.post('/console/providers/fogline/archive', { revision: 1 })).status).toBe(200);

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { findVarietal } from '../taste/varietals.js';
 import { PRIVATE_WINE_ID } from '../wine/privateWine.js';
 import { wineEdit } from './catalog.js';
 import { id, instant, isoDate, requiredText, text } from './common.js';
@@ -32,6 +33,27 @@ export const wineLabel = z.object({
   varietal: varietal.nullable(),
   style: style.nullable(),
 });
+
+export const MAX_LABEL_LENGTH = name.maxLength;
+
+const NO_VINTAGE = /^(n\.?v\.?)?$/i;
+
+/** A label as it is typed. A style that was not chosen is the grape's usual one. */
+export const wineLabelForm = wineLabel
+  .extend({
+    vintage: z
+      .string()
+      .transform((typed) => (NO_VINTAGE.test(typed.trim()) ? null : Number(typed)))
+      .pipe(wineLabel.shape.vintage),
+    varietal: z
+      .string()
+      .transform((typed) => typed.trim() || null)
+      .pipe(wineLabel.shape.varietal),
+  })
+  .transform((label) => ({
+    ...label,
+    style: label.style ?? findVarietal(label.varietal ?? '')?.style ?? null,
+  }));
 
 export const privateWineEdit = wineLabel.partial().extend({ editedAt: instant.optional() });
 

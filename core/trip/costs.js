@@ -4,7 +4,7 @@ import { sum } from '../collections.js';
 import { compareText } from '../text.js';
 import { addDays, valleyDate } from '../valley/time.js';
 
-const MAX_GAP_DAYS = 7;
+export const MAX_GAP_DAYS = 7;
 
 const dateOf = (instant) => valleyDate(Date.parse(instant));
 

@@ -4,7 +4,6 @@ import { createMatches } from '../taste/matches.js';
 import { BLANK_PROFILE } from '../taste/palate.js';
 import { catalogOf, wineOf } from './test/catalogs.js';
 import { tastingsAt, inOrderOfMatch, tastingsPouring } from './tastings.js';
-import { journalOf, searchJournal } from './journal.js';
 import { similarWines } from './similar.js';
 import { vintagesOf } from './vintages.js';
 
@@ -70,30 +69,5 @@ test('the tasting that scores best leads, the cheaper on a tie, and none does if
   assert.deepEqual(
     inOrderOfMatch(wines, ({ id }) => matches[id]).map(({ wine }) => wine.id),
     ['meh', 'like', 'love'],
-  );
-});
-
-test('my ratings are found by the start of any word, accents aside, and a delisted wine keeps its note', () => {
-  const catalog = catalogOf([
-    wineOf('g', 'Gewürztraminer', { producer: 'Stag’s Run' }),
-    wineOf('c', 'Chardonnay'),
-  ]);
-  const journal = journalOf(catalog, [
-    { wineId: 'g', stars: 5, note: 'Lychee', editedAt: '2027-01-01' },
-    { wineId: 'gone', stars: 3, note: 'Anniversary', editedAt: '2027-01-03' },
-    { wineId: 'c', stars: 1, note: '', editedAt: '2027-01-02' },
-  ]);
-  const found = (typed, order = 'latest') =>
-    searchJournal(journal, { typed, order })
-      .map(({ rating }) => rating.wineId)
-      .join();
-
-  assert.deepEqual(
-    ['stags gewurz', 'LYCH', 'anniv', 'white 2021', 'donnay', ''].map((typed) => found(typed)),
-    ['g', 'g', 'gone', 'c,g', '', 'gone,c,g'],
-  );
-  assert.deepEqual(
-    ['highest', 'lowest', 'name'].map((order) => found('', order)),
-    ['g,gone,c', 'c,gone,g', 'c,g,gone'],
   );
 });

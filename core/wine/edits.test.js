@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { toIso } from '../valley/time.js';
-import { editTime, isRefusedForGood, mergePerWine, currentRatings } from './edits.js';
+import { editTime, isRefusedForGood, mergePerWine, currentRatings, withQueue } from './edits.js';
+import { privateWine, privateWineId } from './privateWine.js';
 
 const edit = (wineId, stars, at, fields) => ({ wineId, stars, note: '', editedAt: toIso(at), ...fields });
 const starsOf = (ratings) => Object.fromEntries(ratings.map(({ wineId, stars }) => [wineId, stars]));
@@ -75,4 +76,30 @@ test('no signal, an ended session, a rate limit or a server fault is never a ref
     [undefined, 400, 401, 404, 408, 413, 429, 500, 503].filter(isRefusedForGood),
     [400, 404, 413],
   );
+});
+
+test('a private wine is made, corrected, rated and removed in the queue alone, and a rating keeps its first date', () => {
+  const wineId = privateWineId('a'.repeat(24));
+  const label = { producer: 'Perdu', name: 'Clos', varietal: 'Gamay' };
+  const steps = [
+    { label },
+    { stars: 3, createdAt: toIso(1) },
+    { label: { varietal: 'Syrah' } },
+    { stars: 5 },
+  ];
+  const after = (count, ...more) => {
+    const queue = [...steps.slice(0, count), ...more].map((step, at) => ({
+      wineId,
+      editedAt: toIso(at),
+      ...step,
+    }));
+    return withQueue({ ratings: [], unrated: [] }, mergePerWine(queue));
+  };
+  assert.deepEqual(after(1).unrated, [privateWine(wineId, label)]);
+  const { ratings, unrated } = after(4);
+  assert.deepEqual(
+    [unrated, ratings.map(({ wine, stars, createdAt }) => [wine.name, wine.body, stars, createdAt])],
+    [[], [['Clos', 5, 5, toIso(1)]]],
+  );
+  assert.deepEqual(after(4, { label: null, stars: null }), { ratings: [], privateWines: [], unrated: [] });
 });

@@ -1,6 +1,7 @@
 // A wine that the catalog does not list, which only the person who added it sees.
 import { ATTRIBUTES } from '../catalog/vocabulary.js';
 import { completeWine } from '../taste/varietals.js';
+import { fold } from '../text.js';
 
 /** What a person can tell of a wine from its label. The last three may be null. */
 export const LABEL_FIELDS = ['producer', 'name', 'vintage', 'varietal', 'style'];
@@ -13,6 +14,9 @@ export const privateWineId = (digits) => `private-${digits}`;
 
 export const labelOf = (wine) =>
   Object.fromEntries(LABEL_FIELDS.map((field) => [field, wine[field] ?? null]));
+
+const identityOf = ({ producer, name, vintage }) => `${fold(producer)}|${fold(name)}|${vintage}`;
+export const isSameLabel = (a, b) => identityOf(a) === identityOf(b);
 
 const UNKNOWN_TASTE = {
   ...Object.fromEntries(ATTRIBUTES.map((attribute) => [attribute, null])),

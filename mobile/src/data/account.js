@@ -8,6 +8,10 @@ const DELETION_KEY = ['deletion'];
 export const useEditAccount = (options) =>
   useMutation({ mutationFn: async (edit) => setUser((await api.patch('/me', edit)).user), ...options });
 
+/** Fetches everything stored about me. */
+export const useAccountExport = (options) =>
+  useMutation({ mutationFn: () => api.get('/me/export'), ...options });
+
 /** What deleting my account would cancel and refund. */
 export const useDeletionPreview = () =>
   useQuery({ queryKey: DELETION_KEY, queryFn: () => api.get('/me/deletion'), staleTime: 0 });

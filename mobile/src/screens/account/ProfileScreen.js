@@ -1,8 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { valleyDate } from '#core/valley/time.js';
 import { Identity } from '../../components/account/Identity';
 import { Menu } from '../../components/account/Menu';
-import { Button, ConfirmDialog, Dialog, Failure, FormField, Screen } from '../../components/ui';
+import { offerFile } from '../../components/shell/share';
+import { Button, ConfirmDialog, Dialog, Failure, FormField, Screen, toast } from '../../components/ui';
+import { useAccountExport } from '../../data/account';
 import { useMyRatings, useSavedRatings, useUnsentRatingCount } from '../../data/ratings';
 import { useUser } from '../../stores/session';
 import { useNameForm } from './useNameForm';
@@ -22,6 +25,25 @@ function RenameDialog({ onClose }) {
   );
 }
 
+function useExportRow() {
+  const { t } = useTranslation('ratings');
+  const { mutate, isPending } = useAccountExport({
+    onSuccess: (stored) =>
+      offerFile({
+        name: `my-data-${valleyDate(Date.parse(stored.exportedAt))}.json`,
+        type: 'application/json',
+        text: JSON.stringify(stored, null, 2),
+      }),
+    onError: ({ message }) => toast(message, { tone: 'danger' }),
+  });
+  return {
+    icon: 'share-outline',
+    title: t('myData.title'),
+    caption: t(isPending ? 'myData.preparing' : 'myData.caption'),
+    onPress: () => isPending || mutate(),
+  };
+}
+
 export function ProfileScreen({ navigation }) {
   const { t } = useTranslation('account');
   const user = useUser();
@@ -29,6 +51,7 @@ export function ProfileScreen({ navigation }) {
   const savedRatings = useSavedRatings();
   const hasDeviceData = useHasDeviceData();
   const unsent = useUnsentRatingCount();
+  const exportRow = useExportRow();
   const [dialog, setDialog] = useState(null);
   const close = () => setDialog(null);
 
@@ -73,6 +96,7 @@ export function ProfileScreen({ navigation }) {
         title={t('profile.account')}
         rows={[
           link('Passkeys', 'finger-print', t('titles.passkeys'), t('profile.passkeysCaption')),
+          exportRow,
           link('DeleteAccount', 'trash-outline', t('titles.deleteAccount')),
         ]}
       />

@@ -14,6 +14,7 @@ import { useUser } from '../../stores/session';
 import { OpenToday } from '../explore/OpenToday';
 import { PartySwitch } from '../taste/PartySwitch';
 import { SuggestionCard } from '../taste/SuggestionCard';
+import { AtTheTable } from '../ratings/AtTheTable';
 import { RatePrompt } from '../ratings/RatePrompt';
 import { Exclusive } from './Exclusive';
 import { Favorites } from './Favorites';
@@ -77,6 +78,9 @@ export function HomeScreen() {
   useFocusEffect(refreshStaleCrowd);
   return (
     <Greeted>
+      <Contained>
+        <AtTheTable />
+      </Contained>
       <Contained>
         <PartySwitch named />
       </Contained>

@@ -1,43 +1,33 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { valleyDate } from '#core/valley/time.js';
 import { WineCard } from '../../components/catalog/cards';
-import { IconButton, Row, RowCard, Text } from '../../components/ui';
+import { Row, Text } from '../../components/ui';
 import { Stars } from '../../components/wine/Stars';
-import { formatDate } from '../../lib/format';
-import { deleteRating } from './ratingActions';
+import { formatDate, joinFacts } from '../../lib/format';
 import { WaitingTag } from './WaitingTag';
 
 const WITH_YEAR = { month: 'short', day: 'numeric', year: 'numeric' };
 
-/** One of my ratings. A delisted wine has no page to change it on, so its note is shown whole and it is deleted here. */
-export function JournalEntry({ wine, rating }) {
+/** One of my wines, with its rating if it has one. */
+export const JournalEntry = memo(function JournalEntry({ wine, rating, date, isListed }) {
   const { t } = useTranslation('ratings');
-  const details = (
-    <>
-      <Row wrap>
-        <Stars value={rating.stars} />
-        <Text variant="caption" color="faintInk">
-          {formatDate(valleyDate(Date.parse(rating.editedAt)), WITH_YEAR)}
+  const standing = !isListed && t(wine.private ? 'own.private' : 'own.archived');
+  return (
+    <WineCard wine={wine}>
+      <Row wrap style={styles.facts}>
+        {rating && <Stars value={rating.stars} />}
+        <Text variant="caption" color="faintInk" style={styles.caption}>
+          {joinFacts(date && formatDate(date, WITH_YEAR), standing)}
         </Text>
       </Row>
-      {Boolean(rating.note) && (
-        <Text color="softInk" numberOfLines={wine ? 3 : undefined}>
+      {Boolean(rating?.note) && (
+        <Text color="softInk" numberOfLines={3}>
           {rating.note}
         </Text>
       )}
       <WaitingTag rating={rating} />
-    </>
+    </WineCard>
   );
-  if (wine) return <WineCard wine={wine}>{details}</WineCard>;
-  return (
-    <RowCard
-      icon="archive-outline"
-      title={t('journal.delisted')}
-      end={
-        <IconButton icon="trash-outline" label={t('rating.delete')} onPress={() => deleteRating(rating)} />
-      }
-    >
-      {details}
-    </RowCard>
-  );
-}
+});
+
+const styles = { facts: { rowGap: 0 }, caption: { flexShrink: 1 } };

@@ -20,7 +20,7 @@ export function MyRating({ wine }) {
   // The rating as the dialog found it, so that a change from another phone cannot close the dialog mid-sentence.
   const [noting, setNoting] = useState(null);
 
-  const change = (edit, message) => rateWithUndo(wine.id, edit, { before: rating, message });
+  const change = (edit, message) => rateWithUndo(wine, edit, { before: rating, message });
   const setStars = useSignedInAction((stars) => change({ stars }, t('rating.saved', { count: stars })), {
     ready: useSavedRatings().isFetched,
   });

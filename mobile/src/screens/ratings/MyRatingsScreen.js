@@ -1,11 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { sum } from '#core/collections.js';
-import { JOURNAL_ORDERS, journalOf, searchJournal } from '#core/wine/journal.js';
+import { JOURNAL_ORDERS, journalOf, journalRows } from '#core/wine/journal.js';
 import {
   Button,
+  Failure,
   Field,
   IconButton,
   Loaded,
@@ -13,25 +12,26 @@ import {
   Screen,
   Segments,
   Stack,
-  useBottomClearance,
 } from '../../components/ui';
 import { useCatalogQuery } from '../../data/catalog';
-import { useMyRatings, useRefusedRatings, useSavedRatings } from '../../data/ratings';
+import { useMyRatings, useRefusedRatings, useSavedRatings, useUnratedWines } from '../../data/ratings';
+import { useBookings } from '../../data/trip';
 import { GUTTER, SPACE } from '../../theme';
-import { JournalEntry } from './JournalEntry';
+import { HistoryLink } from '../history/HistoryLink';
+import { JournalList } from './JournalList';
+import { JournalMenu } from './JournalMenu';
 import { RefusedRatings } from './RefusedRatings';
 
-// A new order starts from its top, and a row that moves must not drag the list along.
-const NO_POSITION_KEEPING = { disabled: true };
+const NONE = [];
 
-function Journal({ catalog, ratings }) {
+function Journal({ ratings, unrated, failure }) {
   const { t } = useTranslation('ratings');
   const [typed, setTyped] = useState('');
   const [order, setOrder] = useState('latest');
-  const paddingBottom = useBottomClearance();
-  const hasRefusals = useRefusedRatings().length > 0;
-  const journal = useMemo(() => journalOf(catalog, ratings), [catalog, ratings]);
-  const entries = useMemo(() => searchJournal(journal, { typed, order }), [journal, typed, order]);
+  const hasNotices = useRefusedRatings().length > 0 || failure;
+  const bookings = useBookings().data ?? NONE;
+  const find = useMemo(() => journalOf({ ratings, unrated, bookings }), [ratings, unrated, bookings]);
+  const rows = useMemo(() => journalRows(find, { typed, order }), [find, typed, order]);
   return (
     <>
       <Stack gap="sm" style={styles.controls}>
@@ -63,27 +63,17 @@ function Journal({ catalog, ratings }) {
           onChange={setOrder}
         />
       </Stack>
-      <FlashList
+      <JournalList
+        // A new order or search starts from its top.
         key={`${order} ${typed}`}
-        data={entries}
-        keyExtractor={({ rating }) => rating.wineId}
-        renderItem={({ item }) => (
-          <View style={styles.entry}>
-            <JournalEntry wine={item.wine} rating={item.rating} />
-          </View>
-        )}
-        ListHeaderComponent={
-          <Stack style={hasRefusals && styles.entry}>
+        rows={rows}
+        footer={!typed && <HistoryLink compact />}
+        header={
+          <Stack style={hasNotices && styles.notices}>
+            <Failure error={failure} />
             <RefusedRatings />
           </Stack>
         }
-        ListEmptyComponent={
-          <Placeholder icon="search" title={t('journal.noMatch')} message={t('journal.noMatchHint')} />
-        }
-        maintainVisibleContentPosition={NO_POSITION_KEEPING}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={{ paddingBottom }}
       />
     </>
   );
@@ -94,25 +84,30 @@ export default function MyRatingsScreen({ navigation }) {
   const catalogQuery = useCatalogQuery();
   const saved = useSavedRatings();
   const ratings = useMyRatings();
-  const title = t('titles.myRatings');
+  const unrated = useUnratedWines();
+  const screen = { title: t('titles.myRatings'), actions: <JournalMenu /> };
   const count = ratings.length;
+  const hasAny = count + unrated.length > 0;
 
-  if (count && catalogQuery.data) {
+  if (hasAny && catalogQuery.data) {
     const average = sum(ratings.map(({ stars }) => stars)) / count;
     return (
-      <Screen title={title} subtitle={t('journal.summary', { count, average })} scroll={false}>
-        <Journal catalog={catalogQuery.data} ratings={ratings} />
+      <Screen {...screen} subtitle={count > 0 && t('journal.summary', { count, average })} scroll={false}>
+        <Journal ratings={ratings} unrated={unrated} failure={!saved.data && saved.error} />
       </Screen>
     );
   }
   return (
-    <Screen title={title}>
+    <Screen {...screen}>
       <RefusedRatings />
-      <Loaded query={count ? catalogQuery : saved}>
+      <Loaded query={hasAny ? catalogQuery : saved}>
         {() => (
-          <Placeholder icon="star-outline" title={t('journal.none')} message={t('journal.noneHint')}>
-            <Button title={t('findWine')} onPress={() => navigation.popTo('Tabs', { screen: 'Search' })} />
-          </Placeholder>
+          <>
+            <Placeholder icon="star-outline" title={t('journal.none')} message={t('journal.noneHint')}>
+              <Button title={t('findWine')} onPress={() => navigation.popTo('Tabs', { screen: 'Search' })} />
+            </Placeholder>
+            <HistoryLink />
+          </>
         )}
       </Loaded>
     </Screen>
@@ -120,7 +115,7 @@ export default function MyRatingsScreen({ navigation }) {
 }
 
 const styles = {
-  controls: { paddingHorizontal: GUTTER, paddingTop: SPACE.sm, paddingBottom: SPACE.md },
+  controls: { paddingHorizontal: GUTTER, paddingTop: SPACE.sm, paddingBottom: SPACE.sm },
   clear: { marginRight: -SPACE.md },
-  entry: { paddingHorizontal: GUTTER, paddingBottom: SPACE.sm + 2 },
+  notices: { paddingHorizontal: GUTTER, paddingBottom: SPACE.sm },
 };

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { tastingToRate } from '#core/trip/ratePrompt.js';
-import { winesWithIds } from '#core/wine/tastings.js';
+import { bookedWines } from '#core/trip/table.js';
 import { Button, Card, FoldingRow, IconTile, Stack, Text } from '../../components/ui';
 import { useNow } from '../../lib/clock';
 import { useCatalog } from '../../data/catalog';
@@ -33,9 +33,7 @@ export function RatePrompt() {
           <Text variant="subheading" level={2}>
             {t('prompt.title', { winery: booking.providerName })}
           </Text>
-          <Text color="softInk">
-            {t('prompt.message', { count: winesWithIds(catalog, booking.wineIds).length })}
-          </Text>
+          <Text color="softInk">{t('prompt.message', { count: bookedWines(catalog, booking).length })}</Text>
         </Stack>
       </FoldingRow>
       <FoldingRow>

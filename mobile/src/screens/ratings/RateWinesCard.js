@@ -2,111 +2,93 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { wineTitle } from '#core/catalog/catalog.js';
-import { winesWithIds } from '#core/wine/tastings.js';
-import { WineArt } from '../../components/catalog/WineArt';
-import { Card, IconButton, Row, Stack, Tap, Text } from '../../components/ui';
-import { NoteDialog } from '../../components/wine/NoteDialog';
-import { StarPicker } from '../../components/wine/StarPicker';
-import { useCatalog } from '../../data/catalog';
-import { useMyRatings } from '../../data/ratings';
-import { RADIUS, SPACE, themedStyles, useIsCramped } from '../../theme';
-import { deleteRating, rate } from './ratingActions';
+import { compareText, fold } from '#core/text.js';
+import { visitKey } from '#core/wine/visits.js';
+import { Button, Card, Row, Stack, Text } from '../../components/ui';
+import { useMatches } from '../../data/matches';
+import { useMyRatings, useUnratedWines } from '../../data/ratings';
+import { RADIUS, SPACE, themedStyles } from '../../theme';
+import { Pour } from './Pour';
 import { RefusedRatings } from './RefusedRatings';
-import { WaitingTag } from './WaitingTag';
 
-function Pour({ wine, rating }) {
+const WINES_AT_FIRST = 8;
+
+/** My private wines that belong on this table: those rated at this visit, and this winery's that have no stars yet. */
+function useAddedWines(visit) {
+  const ratedHere = useMyRatings()
+    .filter((rating) => rating.wine.private && rating.visit && visitKey(rating.visit) === visitKey(visit))
+    .map(({ wine }) => wine);
+  const unrated = useUnratedWines().filter(({ producer }) => fold(producer) === fold(visit.wineryName));
+  return [...ratedHere, ...unrated].sort((a, b) => compareText(a.name, b.name) || compareText(a.id, b.id));
+}
+
+function Progress({ pours }) {
   const { t } = useTranslation('ratings');
   const styles = useStyles();
-  const navigation = useNavigation();
-  const [noting, setNoting] = useState(null);
-  const named = { wine: wineTitle(wine) };
+  const progress = { rated: pours.filter(({ rating }) => rating).length, total: pours.length };
   return (
-    <Stack gap="xs" style={styles.pour}>
-      <Tap
-        role="link"
-        pressedScale={0.985}
-        onPress={() => navigation.push('Wine', { id: wine.id })}
-        style={styles.name}
-      >
-        {!useIsCramped() && (
-          <View style={styles.picture}>
-            <WineArt wine={wine} />
-          </View>
-        )}
-        <Stack grow gap="none">
-          <Text variant="strong">{named.wine}</Text>
-          <Text variant="caption" color="softInk" numberOfLines={2}>
-            {rating?.note || wine.varietal}
-          </Text>
-        </Stack>
-      </Tap>
-      <Row spread wrap gap="none" style={styles.controls}>
-        <StarPicker
-          label={t('rateWines.rate', named)}
-          value={rating?.stars}
-          onChange={(stars) => rate(wine.id, { stars })}
-        />
-        {rating && (
-          <Row gap="none">
-            <IconButton
-              icon="create-outline"
-              size={20}
-              color="softInk"
-              label={t('rateWines.note', named)}
-              onPress={() => setNoting(rating)}
-            />
-            <IconButton
-              icon="trash-outline"
-              size={20}
-              color="softInk"
-              label={t('rateWines.delete', named)}
-              onPress={() => deleteRating(rating)}
-            />
-          </Row>
-        )}
+    <Stack gap="sm">
+      <Text variant="label" color="softInk" aria-live="polite">
+        {t(progress.rated === progress.total ? 'rateWines.complete' : 'rateWines.progress', progress)}
+      </Text>
+      <Row gap="xs" aria-hidden>
+        {pours.map(({ wine, rating }) => (
+          <View key={wine.id} style={[styles.step, rating && styles.stepDone]} />
+        ))}
       </Row>
-      <WaitingTag rating={rating} />
-      {noting && (
-        <NoteDialog
-          title={named.wine}
-          note={noting.note}
-          onSave={(note) => rate(wine.id, { ...(!rating && { stars: noting.stars }), note })}
-          onClose={() => setNoting(null)}
-        />
-      )}
     </Stack>
   );
 }
 
-/** Rates a tasting's wines with one tap each, for someone who is signed in. Nothing if none of them is listed. */
-export function RateWinesCard({ wineIds }) {
+/** Rates the wines of a `visit` with one tap each. `listed` says that they are a tasting's own, and not a whole cellar. */
+export function RateWinesCard({ wines, listed, visit, heading }) {
   const { t } = useTranslation('ratings');
   const styles = useStyles();
-  const catalog = useCatalog();
+  const navigation = useNavigation();
   const ratings = useMyRatings();
-  const wines = catalog ? winesWithIds(catalog, wineIds) : [];
-  if (!wines.length) return null;
-
-  const pours = wines.map((wine) => ({ wine, rating: ratings.find(({ wineId }) => wineId === wine.id) }));
-  const progress = { rated: pours.filter(({ rating }) => rating).length, total: wines.length };
+  const { forWine } = useMatches();
+  const [whole, setWhole] = useState(false);
+  const shown = listed || whole ? wines : wines.slice(0, WINES_AT_FIRST);
+  const pours = [...shown, ...useAddedWines(visit)].map((wine) => ({
+    wine,
+    match: forWine(wine),
+    rating: ratings.find(({ wineId }) => wineId === wine.id),
+  }));
   return (
     <Stack>
-      <RefusedRatings wineIds={wineIds} />
+      <RefusedRatings wineIds={pours.map(({ wine }) => wine.id)} />
       <Card flush>
-        <Stack gap="sm" style={styles.head}>
-          <Text variant="label" color="softInk" aria-live="polite">
-            {t(progress.rated === progress.total ? 'rateWines.complete' : 'rateWines.progress', progress)}
-          </Text>
-          <Row gap="xs" aria-hidden>
-            {pours.map(({ wine, rating }) => (
-              <View key={wine.id} style={[styles.step, rating && styles.stepDone]} />
-            ))}
-          </Row>
+        <Stack style={styles.head}>
+          {heading}
+          {listed ? (
+            <Progress pours={pours} />
+          ) : (
+            <Text variant="label" color="softInk">
+              {t(wines.length ? 'rateWines.wholeCellar' : 'rateWines.noWines')}
+            </Text>
+          )}
         </Stack>
         {pours.map((pour) => (
-          <Pour key={pour.wine.id} {...pour} />
+          <Pour key={pour.wine.id} {...pour} visit={visit} />
         ))}
+        <Stack gap="none" style={styles.foot}>
+          {shown.length < wines.length && (
+            <Button
+              compact
+              variant="quiet"
+              icon="chevron-down"
+              title={t('rateWines.showAll', { total: wines.length })}
+              onPress={() => setWhole(true)}
+            />
+          )}
+          <Button
+            compact
+            variant="quiet"
+            icon="add"
+            title={t('rateWines.add')}
+            onPress={() => navigation.navigate('KeepWine', { producer: visit.wineryName, then: 'back' })}
+          />
+        </Stack>
       </Card>
     </Stack>
   );
@@ -116,14 +98,5 @@ const useStyles = themedStyles(({ colors }) => ({
   head: { padding: SPACE.lg },
   step: { flex: 1, height: 4, borderRadius: RADIUS.pill, backgroundColor: colors.line },
   stepDone: { backgroundColor: colors.amber },
-  pour: {
-    paddingHorizontal: SPACE.lg,
-    paddingTop: SPACE.md,
-    paddingBottom: SPACE.sm,
-    borderTopWidth: 1,
-    borderColor: colors.hairline,
-  },
-  name: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
-  picture: { width: 44, height: 44, borderRadius: RADIUS.thumb, overflow: 'hidden' },
-  controls: { marginHorizontal: -SPACE.sm },
+  foot: { padding: SPACE.xs, borderTopWidth: 1, borderColor: colors.hairline },
 }));

@@ -1,29 +1,47 @@
 // Rating with feedback: a haptic tick, a toast and Undo.
 import i18next from 'i18next';
+import { labelOf } from '#core/wine/privateWine.js';
 import { toast } from '../../components/ui';
 import { haptics } from '../../lib/haptics';
 import { saveRating } from '../../data/ratings';
 import { currentUser } from '../../stores/session';
 
 const t = (key) => i18next.t(`ratings:${key}`);
-const DELETION = { stars: null, note: '' };
+const DELETION = { stars: null, note: '', visit: null };
 
-/** Changes a wine's stars, note or both; null stars delete. It says nothing unless the device could not keep the edit. */
-export async function rate(wineId, changes) {
-  if (!(await saveRating(wineId, changes))) toast(t('rating.notKept'), { tone: 'danger' });
+/** Queues `changes` to a wine's rating or label. It says nothing unless the device could not keep them. */
+export async function rate(wine, changes) {
+  if (!(await saveRating(wine.id, { ...changes, wine }))) toast(t('rating.notKept'), { tone: 'danger' });
 }
 
-/** The same, followed by `message` and an offer to put back the fields that it changed in the rating `before`. */
-export function rateWithUndo(wineId, changes, { before, message }) {
+function rateAndOfferUndo(wine, changes, reversal, message) {
   const rater = currentUser()?.id;
-  const reversal = before
-    ? Object.fromEntries(Object.keys(changes).map((field) => [field, before[field]]))
-    : DELETION;
-  const undo = () => currentUser()?.id === rater && rate(wineId, reversal);
+  const undo = () => currentUser()?.id === rater && rate(wine, reversal);
   haptics.success();
   toast(message, { action: { title: i18next.t('undo'), onPress: undo } });
-  rate(wineId, changes);
+  rate(wine, changes);
 }
 
+/** What gives the rating `before` its first date back, and its own values of the fields that `changes` has. */
+const reversalOf = (changes, before) =>
+  before
+    ? {
+        ...Object.fromEntries(Object.keys(changes).map((field) => [field, before[field]])),
+        createdAt: before.createdAt,
+      }
+    : DELETION;
+
+export const rateWithUndo = (wine, changes, { before, message }) =>
+  rateAndOfferUndo(wine, changes, reversalOf(changes, before), message);
+
 export const deleteRating = (rating) =>
-  rateWithUndo(rating.wineId, DELETION, { before: rating, message: t('rating.deleted') });
+  rateWithUndo(rating.wine, DELETION, { before: rating, message: t('rating.deleted') });
+
+/** Removes a private wine, with its `rating` if it has one. */
+export const removeWine = (wine, rating) =>
+  rateAndOfferUndo(
+    wine,
+    { ...DELETION, label: null },
+    { ...reversalOf(DELETION, rating), label: labelOf(wine) },
+    t('own.removed'),
+  );

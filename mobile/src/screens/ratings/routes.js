@@ -1,4 +1,6 @@
+import { KeepWineScreen } from './KeepWineScreen';
 import { RateTastingScreen } from './RateTastingScreen';
+import { WalkInScreen } from './WalkInScreen';
 
 export default [
   {
@@ -14,5 +16,18 @@ export default [
     title: 'ratings:titles.rateTasting',
     screen: RateTastingScreen,
     access: 'user',
+  },
+  {
+    name: 'WalkIn',
+    path: 'wineries/:id/rate',
+    title: 'ratings:titles.walkIn',
+    screen: WalkInScreen,
+  },
+  {
+    name: 'KeepWine',
+    path: 'keep-wine',
+    title: 'ratings:titles.keepWine',
+    screen: KeepWineScreen,
+    modal: true,
   },
 ];

@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { isActive, isCalledOff, isCompleted } from '#core/booking/states.js';
+import { isActive, isCalledOff } from '#core/booking/states.js';
 import { isFlight } from '#core/trip/balloon.js';
-import { winesWithIds } from '#core/wine/tastings.js';
+import { bookedWines, hasBegun } from '#core/trip/table.js';
 import { ProviderArt } from '../../components/catalog/ProviderArt';
 import { dial } from '../../components/shell/dial';
 import { BookingFacts, BookingOutcome } from '../../components/trip/BookingSummary';
 import { Directions } from '../../components/trip/Directions';
 import { StatusTag } from '../../components/trip/StatusTag';
 import { RowCard, Screen, Stack, Text } from '../../components/ui';
+import { useNow } from '../../lib/clock';
 import { useCatalog } from '../../data/catalog';
 import { useBookings } from '../../data/trip';
 import { MissingRecord } from '../../components/shell/MissingRecord';
@@ -18,10 +19,11 @@ import { useRefreshOnFocus } from '../../data/focus';
 function BookingPage({ booking, navigation }) {
   const { t } = useTranslation('trip');
   const catalog = useCatalog();
+  const now = useNow();
   const { id, offeringId, providerId, providerType, providerName, phone } = booking;
   // A booking outlives its place in the catalog.
   const isListed = catalog?.offeringById.has(offeringId);
-  const wines = catalog ? winesWithIds(catalog, booking.wineIds) : [];
+  const wines = catalog ? bookedWines(catalog, booking) : [];
   const provider = catalog?.providerById.get(providerId) ?? {
     id: providerId,
     type: providerType,
@@ -44,7 +46,7 @@ function BookingPage({ booking, navigation }) {
         {isFlight(booking) && !isCalledOff(booking) && <FlightLink booking={booking} />}
         <BookingFacts booking={booking} wines={wines} />
         {isActive(booking) && providerType !== 'transport' && <Directions booking={booking} />}
-        {isCompleted(booking) && wines.length > 0 && (
+        {hasBegun(booking, now) && (wines.length > 0 || providerType === 'winery') && (
           <RowCard
             icon="star-outline"
             title={t('prompt.rate')}

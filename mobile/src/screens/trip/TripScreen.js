@@ -17,6 +17,7 @@ import { GUTTER, SPACE } from '../../theme';
 import { UnsettledPayments } from '../booking/UnsettledPayments';
 import { ChatButton } from '../concierge/ChatButton';
 import { awaitsCheckIn, FlightLink } from './FlightLink';
+import { AtTheTable } from '../ratings/AtTheTable';
 import { RatePrompt } from '../ratings/RatePrompt';
 import { useRefreshOnFocus } from '../../data/focus';
 
@@ -118,6 +119,7 @@ export function TripScreen({ navigation }) {
         </>
       }
     >
+      <AtTheTable />
       <BookMore navigation={navigation} />
       <UnsettledPayments />
       {bookings

@@ -14,6 +14,7 @@ import { useOffline } from '../../stores/connection';
 import { useMatches } from '../../data/matches';
 import { OfferBar, OfferWhen } from '../booking/OfferBar';
 import { useOffers } from '../booking/useOffers';
+import { WalkInButton } from '../ratings/WalkInButton';
 import { CatalogRecord } from './CatalogRecord';
 import { QuizInvitation } from './QuizInvitation';
 import { WineryHeading } from './WineryHeading';
@@ -89,6 +90,7 @@ function WineryPage({ winery, catalog, params }) {
       />
       {match &&
         (match.isGroup ? <GroupPours match={match} /> : <WineryMatch match={match} ranked={ranked} />)}
+      <WalkInButton winery={winery} />
       <About winery={winery} tastingTypes={tastingTypesOf(catalog, winery)} />
       <Section title={t('winery.tastings')}>
         {tastings.map((tasting) => {
