@@ -12,6 +12,7 @@ const OFF_STYLE_PENALTY = POINTS_PER_SCORE;
 const NOTHING_WELCOME_PENALTY = 2 * POINTS_PER_SCORE;
 
 const scoreOf = (points) => Math.max(points, 0) / POINTS_PER_SCORE;
+const offStyleBand = (best) => (suits(best) ? 'fair' : 'stretch');
 const bestFirst = (a, b) => suits(b) - suits(a) || b.points - a.points;
 
 /**
@@ -41,7 +42,7 @@ export function visitOf({ id, name, matcher }, wines) {
     name,
     styles,
     score: scoreOf(best.points - stepDown * NEXT_WINE_WEIGHT - (inStyle ? 0 : OFF_STYLE_PENALTY)),
-    band: inStyle ? best.band : worseBand(best.band, 'fair'),
+    band: inStyle ? best.band : offStyleBand(best),
     pours: [best, ...others.filter(suits)],
     inStyle,
   };

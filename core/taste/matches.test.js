@@ -164,11 +164,12 @@ test('a row repeats a reason only when a card has no other, and names only wines
       wineries,
       createMatches(catalog, [me]),
     ).entries()) {
-      if (!match?.reason.values.wine) continue;
+      if (!match?.reason.key.endsWith('.pours')) continue;
+      const { varietal, kind } = match.reason.values;
       const listed = catalog.offeringsOf(wineries[index].id).flatMap(({ wineIds }) => wineIds);
       const named = listed
         .map((id) => catalog.wineById.get(id))
-        .filter(({ name }) => name === match.reason.values.wine);
+        .filter((wine) => wine.varietal === varietal && wine.style === kind);
       assert.ok(named.map(matcher.wineMatch).some(suits));
     }
   });

@@ -1,8 +1,8 @@
 // The reasons for a match, each as { key, values } for the app to put into words.
 import { ATTRIBUTES } from '../catalog/vocabulary.js';
-import { wineTitle } from '../catalog/catalog.js';
 import { suits } from './bands.js';
 import { isDisliked, isLiked, tasteOf } from './history.js';
+import { findVarietal } from './varietals.js';
 
 const MIDDLE = 3;
 const MAX_WINES_NAMED = 2;
@@ -98,11 +98,17 @@ export function wineryReason({ suited, total }) {
   return total === 1 ? reason('onlyWineSuits') : reason('suited', { count: suited, total });
 }
 
-/** The wines that suit one person among those that a tasting lists. `match` may be null. */
-export const pourReasons = (match) =>
-  (match?.listed ? match.tasters[0].pours : [])
-    .filter(suits)
-    .map(({ wine }) => reason('pours', { wine: wineTitle(wine) }));
+/** Whether the grape alone tells what a wine is: not so for a rosé of Pinot Noir. */
+export const hasUsualStyle = ({ varietal, style }) => findVarietal(varietal)?.style === style;
+
+/** What suits one person among the wines that a tasting lists. `match` may be null. */
+export function pourReasons(match) {
+  if (!match?.listed) return [];
+  return match.tasters[0].pours.filter(suits).map(({ wine: { varietal, style } }) => {
+    const context = hasUsualStyle({ varietal, style }) ? undefined : 'styled';
+    return reason('pours', { tasting: match.offering.title, varietal, kind: style, context });
+  });
+}
 
 /** How many of a tasting's wines suit one person. */
 export function tastingReason({ wines, tasters: [{ pours, inStyle }] }, matcher) {

@@ -1,6 +1,6 @@
 // A match in words.
 import i18next from 'i18next';
-import { findVarietal } from '#core/taste/varietals.js';
+import { hasUsualStyle } from '#core/taste/reasons.js';
 import { joinWords } from '../../lib/words';
 
 const MAX_KINDS_NAMED = 2;
@@ -14,8 +14,8 @@ export const verdictName = ({ band, warning }) => t(warning ? `warning.${warning
 export const tasterName = ({ name }) => name ?? t('group.you');
 
 /** A wine's grape, with its style where the grape alone would mislead: "Pinot Noir rosé". */
-export const kindOf = ({ varietal, style }) =>
-  findVarietal(varietal)?.style === style ? varietal : t(`kind.${style}`, { varietal });
+const kindOf = ({ varietal, style }) =>
+  hasUsualStyle({ varietal, style }) ? varietal : t(`kind.${style}`, { varietal });
 
 /** What one taster would be poured at a tasting. */
 export function poursInWords({ pours, inStyle, styles }) {
