@@ -59,7 +59,10 @@ test('a winery puts my wines and my flight first, and cannot be booked offline',
   server,
 }) => {
   const reserve = { id: 'fogline-reds', providerId: 'fogline', title: 'Pinot Hour', price: 9000 };
-  await server.addToCatalog({ offerings: [anOffering({ ...reserve, wineIds: ['fogline-pinot'] })] });
+  await server.addToCatalog({
+    wines: [aWine({ id: 'guest-gamay', varietal: 'Gamay' })],
+    offerings: [anOffering({ ...reserve, wineIds: ['fogline-pinot', 'guest-gamay'] })],
+  });
   const me = await server.signIn();
   await me.put('/taste-profile', { sweetness: 1, body: 2, acidity: 4, tannin: 1, oak: 2, styles: ['red'] });
   await openAs(page, me, '/wineries/fogline');

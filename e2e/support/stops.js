@@ -33,6 +33,7 @@ export const TOURS = {
     { route: 'search', typed: { 'Search wines': 'gewurz' }, shows: 'Late Harvest' },
     { route: 'quiz', shows: 'Question 1 of 6' },
     { route: 'palate', shows: 'Grapes that fit you', taps: [/^Tannin/, 'Cancel', /^Preferred styles/] },
+    { route: 'palate', shows: 'Grapes to avoid', taps: [/^You avoid/] },
     { route: 'palate/:id', id: 'white', shows: 'Start from a favorite' },
     { route: 'companions', shows: 'Maximiliana', taps: [/^Remove/] },
     { route: 'companion/:id?', id: 'companion', shows: 'Hand over the phone' },
