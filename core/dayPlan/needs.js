@@ -2,11 +2,11 @@
 // "two of these tastings", "one of this winery's tastings" or "one of these lunches".
 import { parseSlotId } from '../booking/schedule.js';
 import { isCalledOff } from '../booking/states.js';
-import { MAX_NIGHTS } from '../booking/terms.js';
 import { groupBy, memoize } from '../collections.js';
 import { MAX_TASTINGS } from '../schemas/dayPlan.js';
+import { tripsOf } from '../trip/costs.js';
 import { accessOf, minutesFrom, SPARE_MINUTES } from '../valley/driving.js';
-import { DAY, MINUTE } from '../valley/time.js';
+import { MINUTE, toIso, valleyInstant } from '../valley/time.js';
 import {
   bookableStops,
   endOf,
@@ -21,12 +21,16 @@ const isTasting = ({ kind }) => kind === 'tasting';
 const isTable = ({ kind }) => kind === 'lunch';
 const oneOf = (choices) => ({ count: 1, choices });
 
-/** Bookings this close to the day belong to the same trip. */
-const wineriesOfTrip = (items, date) =>
-  items
-    .filter((item) => item.kind === 'winery' && !isCalledOff(item))
-    .filter((item) => Math.abs(Date.parse(item.date) - Date.parse(date)) <= MAX_NIGHTS * DAY)
-    .map(({ providerId }) => providerId);
+/** The wineries that are booked in the trip that a date would belong to. */
+function wineriesOfTrip(items, date) {
+  const midnight = toIso(valleyInstant(date));
+  const day = { start: midnight, end: midnight };
+  const booked = items
+    .filter((item) => item.bookingId && !isCalledOff(item))
+    .map(({ startsAt, endsAt, kind, providerId }) => ({ start: startsAt, end: endsAt, kind, providerId }));
+  const trip = tripsOf([day, ...booked]).find(({ bookings }) => bookings.includes(day));
+  return trip.bookings.filter(({ kind }) => kind === 'winery').map(({ providerId }) => providerId);
+}
 
 function fitsBeside(stop, other) {
   const gap = Math.max(other.earliest - endOf(stop), stop.earliest - endOf(other));

@@ -11,13 +11,14 @@ const dateOf = (instant) => valleyDate(Date.parse(instant));
 /** What was charged, less what has been or will be refunded. */
 const spentOn = ({ paymentId, amount, refundAmount }) => (paymentId ? amount - refundAmount : 0);
 
-function tripsOf(bookings) {
+/** Runs of bookings, each with a `start` and an `end`, as [{ bookings, lastDate }]. */
+export function tripsOf(bookings) {
   const trips = [];
   for (const booking of [...bookings].sort((a, b) => compareText(a.start, b.start))) {
     if (!trips.length || dateOf(booking.start) > addDays(trips.at(-1).lastDate, MAX_GAP_DAYS))
-      trips.push({ lastDate: '', spent: 0 });
+      trips.push({ bookings: [], lastDate: '' });
     const trip = trips.at(-1);
-    trip.spent += spentOn(booking);
+    trip.bookings.push(booking);
     if (dateOf(booking.end) > trip.lastDate) trip.lastDate = dateOf(booking.end);
   }
   return trips;
@@ -28,7 +29,7 @@ export function tripCosts(bookings, now) {
   const counted = bookings.filter((booking) => !isCalledOff(booking) || spentOn(booking) > 0);
   const [paid = 0, ...later] = tripsOf(counted)
     .filter(({ lastDate }) => lastDate >= valleyDate(now))
-    .map(({ spent }) => spent);
+    .map((trip) => sum(trip.bookings.map(spentOn)));
   const requests = bookings.filter(isRequest);
   return { paid, paidLater: sum(later), requested: sum(requests.map(({ amount }) => amount)) };
 }

@@ -1,5 +1,5 @@
 // Driving times between { lat, lng } positions, along the drawn roads. They are estimates, and err on the long side.
-import { memoize } from '../collections.js';
+import { lazy, memoize } from '../collections.js';
 import { buildNetwork, pathAlong } from './network.js';
 
 /** A stop counts as reached only with this long to spare. */
@@ -12,8 +12,7 @@ const LANE_MINUTES_PER_KM = 3;
 const UNDRAWN_MINUTES_PER_KM = 1.4;
 
 // Built on first use, so that it costs nothing while the app starts.
-let built;
-const network = () => (built ??= buildNetwork());
+const network = lazy(buildNetwork);
 
 /** How a position is reached from the roads. Whoever times many drives keeps these, for `minutesFrom`. */
 export const accessOf = memoize(({ lat, lng }) => {
@@ -40,6 +39,12 @@ export function minutesFrom(from, to) {
 
 /** Whole minutes from door to door. */
 export const driveMinutes = (from, to) => minutesFrom(accessOf(from), accessOf(to));
+
+/** Functions that, between them, find and keep the time between every two junctions. */
+export function routeSearches() {
+  const { junctions, minutesBetween } = network();
+  return junctions.flatMap((from) => junctions.slice(from).map((to) => () => minutesBetween(from, to)));
+}
 
 function pathOnRoads(from, to) {
   const [{ exit, entry, minutes }] = from.exits

@@ -98,6 +98,7 @@ export function buildNetwork() {
   }
 
   return {
+    junctions: [...junctions.keys()],
     /** The nearest point of any road, with `exits`: the junction on each side of it, and the minutes to there. */
     nearestRoad(position) {
       const point = toPoint(position);

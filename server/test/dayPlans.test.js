@@ -122,6 +122,7 @@ test('the day goes around bookings and personal plans, and later days skip its w
   const nextDay = { date: '2027-06-20' };
   assert.ok((await ask(demo.guest, nextDay)).plans.flatMap(wineriesOf).includes(booking.providerId));
   assert.ok(!(await ask(me, nextDay)).plans.flatMap(wineriesOf).includes(booking.providerId));
+  assert.equal((await ask(me, { date: '2027-07-17', include: [booking.providerId] })).plans.length, 3);
   assert.equal((await ask(me, { ...nextDay, include: [booking.providerId] })).reasonCode, 'include');
 });
 
