@@ -1,8 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
 import STORED_BY_V1 from '../../fixtures/v1/device.json';
 import { http } from '../src/data/http';
+import { queryClient } from '../src/data/queryClient';
 import { accountKey } from '../src/stores/device';
 import { loseSignal, openApp, withStandIn } from './support/app';
 
@@ -10,6 +13,7 @@ const server = withStandIn();
 const FLIGHT = '/offerings/fogline-tasting/rate';
 const working = {
   setItem: AsyncStorage.setItem.getMockImplementation(),
+  getItem: AsyncStorage.getItem.getMockImplementation(),
   multiGet: AsyncStorage.multiGet.getMockImplementation(),
 };
 
@@ -130,4 +134,51 @@ test('a winery leads to a wine, which is rated and noted, and the guide leads to
   for (const answer of ['A quiet evening', 'Red', 'Familiar'])
     fireEvent.press(await screen.findByText(answer));
   expect(screen.getByText(/You rated this very wine highly/)).toBeOnTheScreen();
+});
+
+test('a wine is kept and rated with no signal, and both exports reach the share sheet', async () => {
+  const me = await server.signIn();
+  const sharedText = () => new File(null, shareAsync.mock.lastCall[0]).text();
+  const app = await openApp('/ratings', me);
+  await screen.findByText('No ratings yet');
+  const regainSignal = loseSignal();
+  fireEvent.press(screen.getByLabelText('Keep a wine that is not listed'));
+  fireEvent.changeText(await screen.findByLabelText('Producer'), 'Domaine Perdu');
+  fireEvent.changeText(screen.getByLabelText('Wine name'), 'Vieilles Vignes');
+  fireEvent.press(screen.getByText('Pinot Noir'));
+  fireEvent.press(screen.getByText('Keep this wine'));
+  fireEvent.press(await screen.findByRole('radio', { name: '4 stars' }));
+  await screen.findByText('Waiting to be sent');
+  fireEvent.press(screen.getByLabelText('Back'));
+  fireEvent.press(await screen.findByLabelText('Import and export'));
+  fireEvent.press(await screen.findByText('Export ratings'));
+  expect(shareAsync.mock.lastCall[1].mimeType).toBe('text/csv');
+  expect(await sharedText()).toContain('Domaine Perdu,Vieilles Vignes,,Pinot Noir,red,4,');
+
+  regainSignal();
+  await expectOnServer(me, 1);
+  app.unmount();
+  await openApp('/profile', me);
+  fireEvent.press(await screen.findByText('Export my data'));
+  await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(2));
+  expect(JSON.parse(await sharedText()).ratings).toMatchObject([{ stars: 4, wine: { private: true } }]);
+});
+
+test('the ratings that version 1 cached are read with no signal', async () => {
+  const me = await server.signIn();
+  const app = await openApp(FLIGHT, me);
+  await screen.findByText('0 of 3 rated');
+  app.unmount();
+  queryClient.clear();
+  const editedAt = '2027-06-10T20:00:00.000Z';
+  const data = [{ wineId: 'fogline-pinot', stars: 4, note: 'From before', createdAt: editedAt, editedAt }];
+  const state = { data, dataUpdatedAt: 1, status: 'success' };
+  const queries = [{ queryKey: ['ratings'], queryHash: '["ratings"]', state, meta: { kept: true } }];
+  const cache = { buster: '', timestamp: Date.now(), clientState: { mutations: [], queries } };
+  AsyncStorage.getItem.mockImplementation(async (key) =>
+    key === 'personal:queries' ? JSON.stringify(cache) : working.getItem(key),
+  );
+  loseSignal();
+  await openApp('/ratings', me);
+  expect(await screen.findByText('From before')).toBeOnTheScreen();
 });

@@ -33,7 +33,7 @@ export function MyRating({ wine }) {
           {rating ? t(`stars.verdict.${rating.stars}`) : t('rating.prompt')}
         </Text>
         <StarPicker size={36} label={t('rating.title')} value={rating?.stars} onChange={setStars} />
-        {!rating && (
+        {!rating && wine.body !== null && (
           <Text variant="caption" color="softInk" centered>
             {t(user ? 'rating.hint' : 'rating.guestHint')}
           </Text>
