@@ -85,6 +85,7 @@ export function bestDay(outline, needs) {
         const atMostAfter = rest.mostWorth - home;
         if (stop.worth + atMostAfter <= floor()) break;
         if (isAdded(stop) && (stop.latest < point.freeAt || isSameProvider(stop, point))) continue;
+        if (stop.worth + (rest.endings.get(stop) ?? Infinity) <= floor()) continue;
         const next = goOn(outline, point, stop);
         if (next && next.gain + atMostAfter > floor()) visit(next, rest);
       }
