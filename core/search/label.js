@@ -1,6 +1,6 @@
 // Ranks wines by the words read from a label, then lets its year choose among those that fit best.
 import { memoize } from '../collections.js';
-import { isLabelOf, isNameALine, wasNameRead } from './labelCheck.js';
+import { isLabelOf, isNameALine, producerRuns, wasNameRead } from './labelCheck.js';
 import { COMPANY_WORDS } from './labelPhrases.js';
 import { buildLexicon, MIN_WORD_LENGTH, readLabel, shapeOf } from './labelWords.js';
 import { bestIndexes, rarity, searchEntries } from './ranking.js';
@@ -117,4 +117,11 @@ export function searchLabel(catalog, text, limit = LABEL_RESULTS) {
     sure,
     missingYear: sure && label.years.length && !isOfYear(best) ? Math.max(...label.years) : null,
   };
+}
+
+/** The listed producer whose name a label has, if any. */
+export function producerOn(catalog, text) {
+  const label = readLabel(labelIndex(catalog).lexicon, text);
+  return searchLabel(catalog, text).wines.find(({ producer }) => producerRuns(label, producer).length)
+    ?.producer;
 }

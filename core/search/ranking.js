@@ -18,7 +18,7 @@ export const searchEntries = memoize(({ wines }) => {
   return wines
     .map((wine) => ({
       wine,
-      words: [wine.producer, wine.name, wine.varietal].flatMap((text) => wordsIn(text)),
+      words: [wine.producer, wine.name, wine.varietal].flatMap((text) => wordsIn(text ?? '')),
       bottling: bottlingOf(wine),
     }))
     .sort((a, b) => compareText(a.bottling, b.bottling) || b.wine.vintage - a.wine.vintage);

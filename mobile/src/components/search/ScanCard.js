@@ -1,49 +1,100 @@
 import { Image } from 'expo-image';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { legibleText } from '#core/search/labelWords.js';
+import { MAX_LABEL } from '#core/schemas/search.js';
+import { legibleLines, legibleText } from '#core/search/labelWords.js';
 import { RADIUS, SPACE, themedStyles } from '../../theme';
-import { Card, IconButton, Stack, Text } from '../ui';
+import { Button, Card, Field, IconButton, Row, Stack, Text } from '../ui';
 
-/** The photo of a label, with the progress of its reading and then the words that were read. */
-export function ScanCard({ scan: { stage, uri, progress, text }, onDismiss }) {
+function Progress({ stage, progress }) {
   const { t } = useTranslation('search');
   const styles = useStyles();
   const percent = Math.round(progress * 100);
   return (
-    <Card contentStyle={styles.card}>
-      <Image source={{ uri }} accessibilityLabel={t('scan.photo')} style={styles.photo} />
-      <Stack grow gap="xs" aria-live="polite">
-        <Text variant="eyebrow" color="softInk">
-          {t(`scan.${stage}`)}
+    <>
+      <View role="progressbar" aria-label={t(`scan.${stage}`)} aria-valuenow={percent} style={styles.track}>
+        <View style={[styles.filled, { width: `${Math.max(percent, 6)}%` }]} />
+      </View>
+      {stage === 'preparing' && (
+        <Text variant="caption" color="softInk">
+          {t('scan.firstTime')}
         </Text>
-        {stage === 'read' ? (
-          <Text variant="label" numberOfLines={4}>
-            {legibleText(text) || t('scan.nothingRead')}
+      )}
+    </>
+  );
+}
+
+function Correction({ text, onCorrect }) {
+  const { t } = useTranslation('search');
+  const [draft, setDraft] = useState(null);
+  if (draft === null) {
+    return (
+      <Button
+        compact
+        variant="secondary"
+        icon="create-outline"
+        title={t('scan.correct')}
+        onPress={() => setDraft(legibleLines(text).join('\n'))}
+      />
+    );
+  }
+  return (
+    <>
+      <Field
+        multiline
+        autoFocus
+        label={t('scan.words')}
+        hint={t('scan.wordsHint')}
+        value={draft}
+        onChangeText={(words) => {
+          setDraft(words);
+          onCorrect(words);
+        }}
+        maxLength={MAX_LABEL}
+        autoCorrect={false}
+      />
+      <Button compact variant="secondary" title={t('scan.done')} onPress={() => setDraft(null)} />
+    </>
+  );
+}
+
+/** The photo of a label, with the progress of its reading and then the words that were read, to be corrected. */
+export function ScanCard({ scan: { stage, uri, progress, text }, onCorrect, onDismiss }) {
+  const { t } = useTranslation('search');
+  const styles = useStyles();
+  return (
+    <Card contentStyle={styles.card}>
+      <Row gap="md">
+        <Image source={{ uri }} accessibilityLabel={t('scan.photo')} style={styles.photo} />
+        <Stack grow gap="xs" aria-live="polite">
+          <Text variant="eyebrow" color="softInk">
+            {t(`scan.${stage}`)}
           </Text>
-        ) : (
-          <View
-            role="progressbar"
-            aria-label={t(`scan.${stage}`)}
-            aria-valuenow={percent}
-            style={styles.track}
-          >
-            <View style={[styles.filled, { width: `${Math.max(percent, 6)}%` }]} />
-          </View>
-        )}
-        {stage === 'preparing' && (
-          <Text variant="caption" color="softInk">
-            {t('scan.firstTime')}
-          </Text>
-        )}
-      </Stack>
-      <IconButton icon="close" color="softInk" label={t('scan.dismiss')} onPress={onDismiss} />
+          {stage === 'read' ? (
+            <Text variant="label" numberOfLines={4}>
+              {legibleText(text) || t('scan.nothingRead')}
+            </Text>
+          ) : (
+            <Progress stage={stage} progress={progress} />
+          )}
+        </Stack>
+        <IconButton
+          icon="close"
+          color="softInk"
+          label={t('scan.dismiss')}
+          onPress={onDismiss}
+          style={styles.dismiss}
+        />
+      </Row>
+      {stage === 'read' && <Correction text={text} onCorrect={onCorrect} />}
     </Card>
   );
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  card: { flexDirection: 'row', alignItems: 'center', padding: SPACE.md, paddingRight: SPACE.xs },
+  card: { padding: SPACE.md },
+  dismiss: { marginRight: -SPACE.sm },
   photo: { width: 60, height: 76, borderRadius: RADIUS.thumb, backgroundColor: colors.inset },
   track: { height: 6, marginVertical: SPACE.xs, borderRadius: RADIUS.pill, backgroundColor: colors.pressed },
   filled: { height: 6, borderRadius: RADIUS.pill, backgroundColor: colors.amber },

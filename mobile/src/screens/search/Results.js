@@ -1,14 +1,17 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { memoize } from '#core/collections.js';
+import { createFinder } from '#core/search/finder.js';
 import { searchLabel } from '#core/search/label.js';
-import { searchTyped, TYPED_RESULTS } from '#core/search/typed.js';
+import { searchTyped, TYPED_RESULTS, wineTexts } from '#core/search/typed.js';
 import { isSameBottling } from '#core/wine/vintages.js';
 import { WineCard } from '../../components/catalog/cards';
+import { KeepOffer } from '../../components/search/KeepOffer';
 import { Button, Notice, Placeholder, Row, Section, Stack, Text } from '../../components/ui';
 import { Stars } from '../../components/wine/Stars';
 import { joinFacts } from '../../lib/format';
 import { useMatches } from '../../data/matches';
-import { useMyRatings } from '../../data/ratings';
+import { useMyRatings, usePrivateWines } from '../../data/ratings';
 
 export function WineList({ wines, highlighted }) {
   const { t } = useTranslation('search');
@@ -22,7 +25,7 @@ export function WineList({ wines, highlighted }) {
         key={wine.id}
         wine={wine}
         // The reason for a rated wine is its stars, which follow.
-        match={stars ? { band: match?.band } : match}
+        match={stars && match ? { ...match, reason: null } : match}
         caption={joinFacts(wine.producer, !wine.name.includes(wine.varietal) && wine.varietal)}
         highlighted={highlighted}
       >
@@ -44,6 +47,23 @@ function MissingYear({ year }) {
   return year && <Notice message={t('missingYear', { year })} />;
 }
 
+const MAX_PRIVATE_RESULTS = 5;
+
+const finderOf = memoize((wines) => createFinder(wines, wineTexts));
+const asCatalog = memoize((wines) => ({ wines }));
+
+function PrivateResults({ wines, highlighted }) {
+  const { t } = useTranslation('search');
+  const unshown = wines.length - MAX_PRIVATE_RESULTS;
+  return (
+    wines.length > 0 && (
+      <Section minor title={t('own.title')} subtitle={unshown > 0 && t('own.more', { count: unshown })}>
+        <WineList wines={wines.slice(0, MAX_PRIVATE_RESULTS)} highlighted={highlighted} />
+      </Section>
+    )
+  );
+}
+
 export function TypedResults({ catalog, text }) {
   const { t } = useTranslation('search');
   const [more, setMore] = useState(null);
@@ -52,12 +72,29 @@ export function TypedResults({ catalog, text }) {
     () => searchTyped(catalog, text, limit),
     [catalog, text, limit],
   );
+  const own = finderOf(usePrivateWines())(text);
+  const isListed = total > 0 && !partial && !missingYear;
+  const keep = <KeepOffer catalog={catalog} text={text} />;
+  if (own.length && !isListed)
+    return (
+      <Stack>
+        <PrivateResults wines={own} />
+        {keep}
+      </Stack>
+    );
   if (!total)
-    return <Placeholder icon="search-outline" title={t('typed.none')} message={t('typed.advice')} />;
+    return (
+      <Stack>
+        <Placeholder icon="search-outline" title={t('typed.none')} message={t('typed.advice')} />
+        {keep}
+      </Stack>
+    );
   return (
     <Stack>
+      <PrivateResults wines={own} />
+      {!isListed && keep}
       <Text variant="label" color="softInk" role="status">
-        {t(partial ? 'typed.partial' : 'typed.count', { count: total })}
+        {t(partial ? 'typed.partial' : own.length ? 'typed.listed' : 'typed.count', { count: total })}
       </Text>
       <MissingYear year={missingYear} />
       <WineList wines={wines} />
@@ -68,32 +105,46 @@ export function TypedResults({ catalog, text }) {
           onPress={() => setMore({ text, limit: limit + TYPED_RESULTS })}
         />
       )}
+      {isListed && total <= limit && keep}
     </Stack>
   );
 }
 
+/** A search's sure match in each vintage that it gave, or none. */
+const sureWinesOf = ({ wines, sure }) => wines.filter((wine) => sure && isSameBottling(wine, wines[0]));
+
 /** Names a best match only when the label leaves little doubt, and always shows what else it could be. */
 export function LabelResults({ catalog, text, onRetry }) {
   const { t } = useTranslation('search');
-  const { wines, sure, missingYear } = useMemo(() => searchLabel(catalog, text), [catalog, text]);
-  if (!wines.length) {
-    return (
-      <Placeholder icon="search-outline" title={t('label.none')} message={t('label.advice')}>
-        <Button variant="secondary" icon="camera-outline" title={t('label.again')} onPress={onRetry} />
-      </Placeholder>
-    );
-  }
-  const isBest = (wine) => sure && isSameBottling(wine, wines[0]);
-  const best = wines.filter(isBest);
-  const others = wines.filter((wine) => !isBest(wine));
+  const privateWines = usePrivateWines();
+  const listed = useMemo(() => searchLabel(catalog, text), [catalog, text]);
+  const kept = useMemo(() => searchLabel(asCatalog(privateWines), text), [privateWines, text]);
+  const { wines, sure, missingYear } = listed;
+  const best = sureWinesOf(listed);
+  const own = sureWinesOf(kept);
+  const isKept = kept.sure && !kept.missingYear;
+  const others = wines.filter((wine) => !best.includes(wine));
+  const keep = !isKept && <KeepOffer catalog={catalog} text={text} />;
+  const isListed = sure && !missingYear;
   return (
     <>
-      <MissingYear year={missingYear} />
+      <PrivateResults wines={own} highlighted={isKept && own.length === 1} />
+      {!wines.length && !own.length && (
+        <Placeholder icon="search-outline" title={t('label.none')} message={t('label.advice')}>
+          <Button variant="secondary" icon="camera-outline" title={t('label.again')} onPress={onRetry} />
+        </Placeholder>
+      )}
       {sure && (
-        <Section minor title={t('label.best')} subtitle={best.length > 1 && t('label.pickVintage')}>
-          <WineList wines={best} highlighted={best.length === 1 && !missingYear} />
+        <Section
+          minor
+          title={t('label.best')}
+          subtitle={best.length > 1 && isListed && t('label.pickVintage')}
+        >
+          <MissingYear year={missingYear} />
+          <WineList wines={best} highlighted={best.length === 1 && isListed} />
         </Section>
       )}
+      {!isListed && keep}
       {others.length > 0 && (
         <Section
           minor
@@ -103,6 +154,7 @@ export function LabelResults({ catalog, text, onRetry }) {
           <WineList wines={others} />
         </Section>
       )}
+      {isListed && keep}
     </>
   );
 }

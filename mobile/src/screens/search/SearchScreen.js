@@ -20,7 +20,7 @@ const INDEX_DELAY_MS = 300;
 function RecentlyRated({ catalog }) {
   const { t } = useTranslation('search');
   const wines = useMyRatings()
-    .flatMap((rating) => catalog.wineById.get(rating.wineId) ?? [])
+    .flatMap((rating) => catalog.wineById.get(rating.wineId) ?? rating.wine ?? [])
     .slice(0, RECENT_COUNT);
   return (
     wines.length > 0 && (
@@ -38,7 +38,7 @@ export function SearchScreen() {
   const [typed, setTyped] = useState('');
   const sought = useDeferredValue(typed).trim();
 
-  const { scan, cameraDenied, takePhoto, choosePhoto, dismiss } = useLabelScan((text) => {
+  const { scan, cameraDenied, takePhoto, choosePhoto, correct, dismiss } = useLabelScan((text) => {
     const catalog = getCatalog();
     const matched = catalog && searchLabel(catalog, text).wines.length > 0;
     setTyped(matched ? '' : legibleText(text).slice(0, MAX_TYPED));
@@ -46,6 +46,10 @@ export function SearchScreen() {
   const type = (text) => {
     dismiss();
     setTyped(text);
+  };
+  const correctScan = (text) => {
+    correct(text);
+    setTyped('');
   };
 
   // Built between the screen's opening and the first keystroke, so that neither waits for it.
@@ -113,7 +117,7 @@ export function SearchScreen() {
         {scan?.stage === 'failed' && (
           <Notice tone="danger" title={t('failed.title')} message={t('failed.message')} />
         )}
-        {showsScan && <ScanCard scan={scan} onDismiss={() => type('')} />}
+        {showsScan && <ScanCard scan={scan} onCorrect={correctScan} onDismiss={() => type('')} />}
         {!showsScan && !sought && !cameraDenied && (
           <ScanInvitation onTake={takePhoto} onChoose={choosePhoto} />
         )}

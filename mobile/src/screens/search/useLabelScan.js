@@ -48,6 +48,7 @@ export function useLabelScan(onRead) {
       setCameraDenied(!granted);
       if (granted) await read(ImagePicker.launchCameraAsync);
     },
+    correct: (text) => setScan((current) => ({ ...current, text })),
     dismiss() {
       latest.current += 1;
       setScan(null);
