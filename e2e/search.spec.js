@@ -1,13 +1,16 @@
 import { fileURLToPath } from 'node:url';
+import sharp from 'sharp';
 import { aWine } from '../server/test/support/factories.js';
 import { expect, expectAccessible, openAs, screenOf, test } from './support/fixtures.js';
 
 const READING = { timeout: 30_000 };
 
-async function scan(page, label) {
+const photoOf = (label) => fileURLToPath(new URL(`labels/${label}.jpg`, import.meta.url));
+
+async function scan(page, label, file = photoOf(label)) {
   const chooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: 'Scan a label' }).click();
-  await (await chooser).setFiles(fileURLToPath(new URL(`labels/${label}.jpg`, import.meta.url)));
+  await (await chooser).setFiles(file);
 }
 
 test('acceptance check 7: a photographed label finds its wine, with or without the server', async ({
@@ -43,6 +46,43 @@ test('acceptance check 7: a photographed label finds its wine, with or without t
   await expect
     .poll(async () => (await account.get('/ratings')).body.ratings)
     .toMatchObject([{ wineId: 'ridge-cab', stars: 4 }]);
+});
+
+test('a sideways photo is read upright, and a sibling wine is kept and found again', async ({
+  page,
+  server,
+}) => {
+  const screen = screenOf(page);
+  const best = screen.getByRole('group', { name: 'Best match' });
+  const own = screen.getByRole('group', { name: 'Your private wines' }).getByRole('button');
+  const keep = screen.getByRole('button', { name: /^Keep this wine/ });
+  // The pixels lie on their side, and only the EXIF tag says which way is up.
+  const buffer = await sharp(photoOf('ridge')).rotate(270).withMetadata({ orientation: 6 }).toBuffer();
+  await openAs(page, await server.signIn(), '/search');
+  await scan(page, 'ridge', { name: 'sideways.jpg', mimeType: 'image/jpeg', buffer });
+  await expect(best).toContainText('Cabernet 2019', READING);
+
+  await screen.getByRole('button', { name: 'Correct the words' }).click();
+  const words = screen.getByRole('textbox', { name: 'Words on the label' });
+  await words.fill('RIDGE\nCabernet\n2016');
+  await expect(best).toContainText('No 2016 is listed');
+  await words.fill('RIDGE\nReserve Cabernet\n2016');
+  await expect(screen.getByRole('group', { name: 'Closest wines' })).toContainText('Cabernet 2019');
+  await expect(screen.getByText(/Best match|other vintages/)).toHaveCount(0);
+  await expectAccessible(page);
+
+  await keep.click();
+  await expect(page.getByRole('textbox', { name: 'Producer' })).toHaveValue('Ridge');
+  await expect(page.getByRole('textbox', { name: 'Wine name' })).toHaveValue('Reserve Cabernet');
+  await page.getByRole('button', { name: 'Keep this wine', exact: true }).click();
+  await expect(page).toHaveURL(/wines\/private-/);
+  await page.goBack();
+  await expect(own).toHaveText([/Reserve Cabernet 2016Ridge/]);
+  await expect(keep).toHaveCount(0);
+
+  await screen.getByRole('textbox', { name: 'Search wines' }).fill('ridge resreve');
+  await expect(screen.getByRole('button', { name: 'Correct the words' })).toHaveCount(0);
+  await expect(own).toHaveText([/Reserve Cabernet 2016Ridge/]);
 });
 
 test('a label reader that cannot load says so, and typing still works', async ({ page, context }) => {

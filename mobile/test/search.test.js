@@ -41,6 +41,18 @@ test('acceptance check 7: what ML Kit reads finds the wine', async () => {
   expect(TextRecognition.recognize).toHaveBeenCalledWith('file:///label.jpg');
 });
 
+test('a producer that we do not list gets no other vintages, and its words can be corrected', async () => {
+  jest.spyOn(TextRecognition, 'recognize').mockResolvedValue(recognized('MOONRAKER', 'Cabernet', '2012'));
+  await pressCamera({ granted: true });
+  expect(await screen.findByLabelText('Closest wines')).toBeOnTheScreen();
+  expect(screen.getByText('Keep this wine')).toBeOnTheScreen();
+  expect(screen.queryByText(/other vintages/)).toBeNull();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Correct the words' }));
+  fireEvent.changeText(screen.getByLabelText('Words on the label'), 'RIDGE\nCabernet\n2019');
+  expect(within(await screen.findByLabelText('Best match')).getByText('Cabernet 2019')).toBeOnTheScreen();
+});
+
 test('a denied camera leaves the text field and a link to settings', async () => {
   await pressCamera({ granted: false });
   fireEvent.press(await screen.findByRole('button', { name: 'Open settings' }));

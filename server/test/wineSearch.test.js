@@ -30,3 +30,19 @@ test('over-long, missing and doubled input is refused by name', async (t) => {
     assert.deepEqual([status, body.error.code, body.error.field], [400, 'invalid_input', field]);
   }
 });
+
+test('travelers and editors search by the same word rules', async (t) => {
+  const server = await serverFor(t);
+  const wine = aWine({ id: 'fizz', producer: 'St. Clair & Sons', style: 'sparkling' });
+  await server.addToCatalog({ wines: [wine] });
+  const editor = await server.signIn({ role: 'editor' });
+  for (const q of ['saint clair and sons', 'stclair', 'clair champagne', 'st cliar']) {
+    assert.deepEqual(idsOf(await search(server, { q })), ['fizz'], q);
+    const { body } = await editor.get(`/console/wines?${new URLSearchParams({ q })}`);
+    assert.deepEqual(
+      body.rows.map((row) => row.id),
+      ['fizz'],
+      q,
+    );
+  }
+});
