@@ -1,5 +1,4 @@
-// Wine search as one types. MiniSearch's own search scores and sorts every match, and is many times slower:
-// bench/search.bench.js compares the two.
+// Wine search as one types: the wines that have most of the typed words, the rarest and most complete words first.
 import { memoize, sum } from '../collections.js';
 import { bestIndexes, isYear, rarity, searchEntries } from './ranking.js';
 import { indexWords, matchWords, MAX_TYPED_WORDS } from './words.js';
