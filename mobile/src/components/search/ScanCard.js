@@ -7,6 +7,8 @@ import { legibleLines, legibleText } from '#core/search/labelWords.js';
 import { RADIUS, SPACE, themedStyles } from '../../theme';
 import { Button, Card, Field, IconButton, Row, Stack, Text } from '../ui';
 
+const WORDS_FIELD = { minHeight: 156 };
+
 function Progress({ stage, progress }) {
   const { t } = useTranslation('search');
   const styles = useStyles();
@@ -53,6 +55,7 @@ function Correction({ text, onCorrect }) {
         }}
         maxLength={MAX_LABEL}
         autoCorrect={false}
+        inputStyle={WORDS_FIELD}
       />
       <Button compact variant="secondary" title={t('scan.done')} onPress={() => setDraft(null)} />
     </>

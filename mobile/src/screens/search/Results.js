@@ -74,7 +74,7 @@ export function TypedResults({ catalog, text }) {
   );
   const own = finderOf(usePrivateWines())(text);
   const isListed = total > 0 && !partial && !missingYear;
-  const keep = <KeepOffer catalog={catalog} text={text} />;
+  const keep = <KeepOffer catalog={catalog} text={text} isFound={isListed || own.length > 0} />;
   if (own.length && !isListed)
     return (
       <Stack>
@@ -124,8 +124,8 @@ export function LabelResults({ catalog, text, onRetry }) {
   const own = sureWinesOf(kept);
   const isKept = kept.sure && !kept.missingYear;
   const others = wines.filter((wine) => !best.includes(wine));
-  const keep = !isKept && <KeepOffer catalog={catalog} text={text} />;
   const isListed = sure && !missingYear;
+  const keep = !isKept && <KeepOffer catalog={catalog} text={text} isFound={isListed} />;
   return (
     <>
       <PrivateResults wines={own} highlighted={isKept && own.length === 1} />
