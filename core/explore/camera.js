@@ -35,6 +35,14 @@ export function screenProjector(camera, { width, height }) {
   return ({ x, y }) => ({ x: (x - center.x) * scale + width / 2, y: (y - center.y) * scale + height / 2 });
 }
 
+/** A function from a place on the screen to its position. */
+export function screenUnprojector(camera, { width, height }) {
+  const center = project(camera);
+  const scale = scaleAt(camera.zoom);
+  return ({ x, y }) =>
+    unproject({ x: center.x + (x - width / 2) / scale, y: center.y + (y - height / 2) / scale });
+}
+
 export const isWithin = ({ x, y }, { width, height }, { top = 0, right = 0, bottom = 0, left = 0 } = {}) =>
   x >= left && x <= width - right && y >= top && y <= height - bottom;
 

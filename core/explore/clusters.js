@@ -2,9 +2,10 @@
 // which wineries of each cell are shown. So no index is rebuilt, and a cluster keeps its key as its members come and go.
 import Supercluster from 'supercluster';
 import { memoize } from '../collections.js';
-import { LEVEL_STEP, MAX_ZOOM, project, scaleAt, WORLD_SIZE } from './camera.js';
+import { clamp, LEVEL_STEP, MAX_ZOOM, project, scaleAt, WORLD_SIZE } from './camera.js';
 
-const CELL_RADIUS = 46;
+// From afar, fewer clusters leave room for the callouts between them.
+const cellRadiusAt = (level) => clamp(46 + (13 - level) * 8, 46, 66);
 /** No two groups are nearer than this many points, so every marker can be tapped. */
 export const MIN_GAP = 46;
 
@@ -21,7 +22,11 @@ const pointsOf = memoize((wineries) =>
 
 // An index of one zoom, with the radius scaled to the level: the map then opens without waiting for the others.
 function cellsAt(wineries, level) {
-  const index = new Supercluster({ radius: CELL_RADIUS / 2 ** level, extent: WORLD_SIZE, maxZoom: 0 });
+  const index = new Supercluster({
+    radius: cellRadiusAt(level) / 2 ** level,
+    extent: WORLD_SIZE,
+    maxZoom: 0,
+  });
   const cellByWinery = new Map();
   index.load(pointsOf(wineries));
   index.getClusters(WHOLE_WORLD, 0).forEach((feature, cell) => {
@@ -40,7 +45,9 @@ const cellsOf = memoize((wineries) => {
 
 function occupiedCells(cellByWinery, results) {
   const cells = [];
-  for (const winery of results) {
+  // Indexed, because without a JIT an iterator costs more than the rest of the loop.
+  for (let at = 0; at < results.length; at += 1) {
+    const winery = results[at];
     const { cell, key, x, y } = cellByWinery.get(winery);
     const group = (cells[cell] ??= { key, members: [], x: 0, y: 0 });
     const count = group.members.push(winery);

@@ -1,13 +1,20 @@
 // Finds room for names on the map. A box is { x, y, width, height }, measured from its center.
-const overlap = (a, b) =>
-  Math.abs(a.x - b.x) * 2 < a.width + b.width && Math.abs(a.y - b.y) * 2 < a.height + b.height;
 
-/** A function that claims and returns the first of some boxes that is still free, if any is. */
+/** `isFree` tests a box against those taken. `claim` takes and returns the first free one of some boxes, if any is. */
 export function roomFinder(occupied) {
   const taken = [...occupied];
-  return (choices) => {
-    const free = choices.find((choice) => !taken.some((box) => overlap(choice, box)));
+  function isFree({ x, y, width, height }) {
+    for (let at = 0; at < taken.length; at += 1) {
+      const box = taken[at];
+      if (Math.abs(box.y - y) * 2 < box.height + height && Math.abs(box.x - x) * 2 < box.width + width)
+        return false;
+    }
+    return true;
+  }
+  function claim(choices) {
+    const free = choices.find(isFree);
     if (free) taken.push(free);
     return free;
-  };
+  }
+  return { isFree, claim };
 }

@@ -6,7 +6,7 @@ import { BANDS } from '../taste/bands.js';
 import { VALLEY_CENTER } from '../valley/distance.js';
 import { cameraOf, MIN_ZOOM, LEVEL_STEP, levelOf, MAX_ZOOM, regionOf, scaleAt, viewTest } from './camera.js';
 import { groupWineries, MIN_GAP } from './clusters.js';
-import { markersInView, MAX_MARKERS_ON_A_PHONE } from './markers.js';
+import { layOutMarkers, MAX_MARKERS_ON_A_PHONE } from './markers.js';
 import { cameraForAll, cameraForCluster, cameraForWinery, initialCamera } from './moves.js';
 
 const PHONE = { width: 430, height: 780 };
@@ -33,13 +33,7 @@ const sceneOf = (wineries, camera, results = wineries) => ({
   size: PHONE,
   cover: COVER,
 });
-const markersOf = ({ wineries, results, camera }, chosen) =>
-  markersInView(groupWineries(wineries, results, levelOf(camera.zoom)), {
-    camera,
-    size: PHONE,
-    bandFor,
-    chosen,
-  });
+const markersOf = (scene, chosen) => layOutMarkers(scene, { bandFor, chosen });
 
 const someResults = fc
   .integer({ min: 1, max: 6 })
@@ -72,7 +66,7 @@ test('counts and pins add up to the results, and a cluster shows its best band',
     assert.equal(markers.flatMap(({ members }) => members).length, results.length);
     for (const { members, band } of markers)
       assert.equal(band, BANDS.find((best) => members.some((winery) => bandFor(winery) === best)) ?? null);
-    if (chosen) assert.ok(markers.some(({ winery }) => winery === chosen));
+    if (chosen) assert.ok(markers.some(({ place }) => place === chosen));
   });
 });
 
@@ -123,7 +117,7 @@ test('a name never covers a marker or another name', () => {
 test('a tap on a cluster comes closer and parts its members', () => {
   check(anyCamera, (camera) => {
     const scene = sceneOf(VALLEY, camera);
-    for (const { members } of markersOf(scene).filter(({ winery }) => !winery)) {
+    for (const { members } of markersOf(scene).filter(({ place }) => !place)) {
       const closer = cameraForCluster(scene, members);
       assert.equal(
         groupWineries(VALLEY, members, closer ? levelOf(closer.zoom) : MAX_ZOOM).length > 1,

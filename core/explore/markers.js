@@ -1,47 +1,49 @@
-// What the map draws: the groups in and around the view, as pins and clusters.
+// What the map draws in and around the view: callouts for the places that stand out, and pins and clusters for the rest.
 import { BANDS } from '../taste/bands.js';
-import { isWithin, project, screenProjector, unproject } from './camera.js';
+import { CALLOUT_HEIGHT } from './callouts.js';
+import { clamp, levelOf, project, screenProjector, screenUnprojector, unproject } from './camera.js';
+import { groupWineries } from './clusters.js';
 import { roomFinder } from './labels.js';
+import { DOT_SIZE, placeMarkers } from './placement.js';
+import { BEST_COUNT, firstPassing, shortName } from './standouts.js';
 
 export const MAX_MARKERS_ON_A_PHONE = 100;
+/** Any more in one view stay in their clusters, which wear a heart. */
+export const MAX_SAVED_PINS = 20;
 export const NAME = { width: 112, lineHeight: 13, gap: 16 };
 
 const PHONE_AREA = 440 * 960;
-const BEYOND_THE_EDGE = { top: -160, right: -160, bottom: -160, left: -160 };
+const BEYOND_THE_EDGE = 160;
+// Wide enough to hold every member of a cluster that is just beyond the edge.
+const GROUPING_MARGIN = 340;
 const LETTER_WIDTH = 6.4;
 const PIN_SIZE = 30;
-const CLUSTER_SIZE = 44;
+const CLUSTER_SIZE = 34;
+// A longer name is cut short.
+const CALLOUT = { padding: 22, letter: 6.2, symbol: 16, minLetters: 9, maxLetters: 19, bookedWidth: 92 };
+const NONE = [];
 
 /** A cluster has `counts`, its members in each of BANDS. `band` is the best one, or null when none has a match. */
 function markerOf({ key, members, x, y }, bandFor) {
   if (members.length === 1) {
-    const [winery] = members;
-    const { id, lat, lng } = winery;
-    return { key: `pin:${id}`, members, winery, lat, lng, band: bandFor(winery) };
+    const [place] = members;
+    const { id, lat, lng } = place;
+    return { key: `pin:${id}`, members, place, lat, lng, band: bandFor(place) };
   }
   const counts = BANDS.map(() => 0);
-  for (const winery of members) {
-    const band = bandFor(winery);
+  for (let at = 0; at < members.length; at += 1) {
+    const band = bandFor(members[at]);
     if (band) counts[BANDS.indexOf(band)] += 1;
   }
   const band = BANDS[counts.findIndex(Boolean)] ?? null;
-  return { key: `cluster:${key}`, members, ...unproject({ x, y }), band, counts };
+  const { lat, lng } = unproject({ x, y });
+  return { key: `cluster:${key}`, members, lat, lng, band, counts };
 }
 
-// The chosen winery always has a pin of its own, even where others share its position.
-const setApart = (groups, chosen) =>
-  groups.flatMap((group) => {
-    if (group.members.length === 1 || !group.members.includes(chosen)) return group;
-    return [
-      { ...group, members: group.members.filter((winery) => winery !== chosen) },
-      { members: [chosen], ...project(chosen) },
-    ];
-  });
-
-function nameBoxes({ winery, box: { x, y } }) {
-  const length = winery.name.length * LETTER_WIDTH;
-  const width = Math.min(length, NAME.width);
-  const height = (length > NAME.width ? 2 : 1) * NAME.lineHeight;
+function nameBoxes({ place, price, box: { x, y } }) {
+  const length = shortName(place.name).length * LETTER_WIDTH;
+  const width = Math.min(Math.max(length, PIN_SIZE), NAME.width);
+  const height = ((length > NAME.width ? 2 : 1) + (price ? 1 : 0)) * NAME.lineHeight;
   const away = NAME.gap + height / 2;
   return [
     { side: 'below', x, y: y + away, width, height },
@@ -49,35 +51,152 @@ function nameBoxes({ winery, box: { x, y } }) {
   ];
 }
 
-function nameWhereThereIsRoom(markers, chosen, controls) {
-  const claim = roomFinder([...controls, ...markers.map(({ box }) => box)]);
-  const rank = ({ winery, band }) => (winery === chosen ? -1 : band ? BANDS.indexOf(band) : BANDS.length);
-  const pins = markers.filter(({ winery }) => winery).sort((a, b) => rank(a) - rank(b));
-  for (const pin of pins) pin.nameBox = claim(nameBoxes(pin));
+function nameWhereThereIsRoom(pins, occupied) {
+  const { claim } = roomFinder(occupied);
+  const rank = ({ band, saved }) => (saved ? -1 : band ? BANDS.indexOf(band) : BANDS.length);
+  for (const pin of pins.sort((a, b) => rank(a) - rank(b))) pin.nameBox = claim(nameBoxes(pin));
+}
+
+const squareAt = ({ x, y }, side) => ({ x, y, width: side, height: side });
+const covers = (box, { x, y }) => Math.abs(box.x - x) * 2 < box.width && Math.abs(box.y - y) * 2 < box.height;
+
+/** A test of whether a position is within `margin` points of the view. It compares degrees, which is quick. */
+function areaTest({ toPosition, size }, margin) {
+  const { lat: north, lng: west } = toPosition({ x: -margin, y: -margin });
+  const { lat: south, lng: east } = toPosition({ x: size.width + margin, y: size.height + margin });
+  return ({ lat, lng }) => lat <= north && lat >= south && lng >= west && lng <= east;
+}
+
+/** A test of whether a position is in view and under none of the controls. */
+function sightTest(view) {
+  const isInView = areaTest(view, 0);
+  return (position) => {
+    if (!isInView(position)) return false;
+    const spot = view.toScreen(project(position));
+    return !view.controls.some((control) => covers(control, spot));
+  };
+}
+
+// The limit on markers is filled from just out of view, so that a short drag shows no gap.
+function groupMarkers(groups, max, { toScreen, size }, { bandFor, priceFor }) {
+  const inView = [];
+  const outside = [];
+  for (const group of groups) {
+    const { x, y } = toScreen(group);
+    const beyond = Math.max(-x, -y, x - size.width, y - size.height);
+    if (beyond <= BEYOND_THE_EDGE) (beyond <= 0 ? inView : outside).push(group);
+  }
+  return inView.concat(outside.slice(0, Math.max(0, max - inView.length))).map((group) => {
+    const marker = markerOf(group, bandFor);
+    marker.box = squareAt(toScreen(group), marker.place ? PIN_SIZE : CLUSTER_SIZE);
+    marker.price = marker.place && priceFor(marker.place);
+    return marker;
+  });
+}
+
+// The symbols go under the name, beside the price or the time. With neither, they share the name's line.
+function calloutWidth({ place, price, saved, booked }) {
+  const letters = clamp(
+    shortName(place.name).length,
+    price || booked ? CALLOUT.minLetters : 0,
+    CALLOUT.maxLetters,
+  );
+  const symbols = price || booked ? 0 : 1 + Number(saved);
+  return Math.max(
+    booked ? CALLOUT.bookedWidth : 0,
+    Math.ceil(CALLOUT.padding + letters * CALLOUT.letter + symbols * CALLOUT.symbol),
+  );
+}
+
+/** The marker of a place that is in no cluster. It has no members unless it `isResult`. */
+function loneMarker(place, isResult, { toScreen }, { bandFor, priceFor }) {
+  return {
+    key: `pin:${place.id}`,
+    place,
+    lat: place.lat,
+    lng: place.lng,
+    members: isResult ? [place] : NONE,
+    band: isResult ? bandFor(place) : null,
+    price: isResult ? priceFor(place) : null,
+    box: squareAt(toScreen(project(place)), PIN_SIZE),
+  };
 }
 
 /**
- * The markers to mount. Each has its `box` on the screen, and a pin whose name fits, clear of the
- * boxes of the `controls`, has a `nameBox` too. Those just out of view come along, so that a short drag shows no
- * gap, until the limit is reached.
+ * The markers to mount for a scene, each with its `box` on the screen. One that is not a cluster has a `place`, and
+ * if it stands beside that, a `leaderEnd` to draw a line to. A pin whose name fits has a `nameBox`.
+ *
+ * A `callout` is one of the `booked` places, the `chosen` winery, or one of the ten results in sight that come first
+ * in `ranked`, which are `best`. It is `named`, unless out of sight or out of room, and keeps clear of the `controls`
+ * and of the traveler's position, `here`. A `saved` winery has a pin of its own. `priceFor` gives a price as text.
  */
-export function markersInView(groups, { camera, size, bandFor, chosen, controls = [] }) {
-  const toScreen = screenProjector(camera, size);
-  // One marker is kept for the traveler's own dot.
-  const max = MAX_MARKERS_ON_A_PHONE * Math.max(1, (size.width * size.height) / PHONE_AREA) - 1;
-  const near = groups.filter((group) => isWithin(toScreen(group), size, BEYOND_THE_EDGE));
-  const inView = [];
-  const outside = [];
-  for (const group of chosen ? setApart(near, chosen) : near)
-    (isWithin(toScreen(group), size) ? inView : outside).push(group);
+export function layOutMarkers(
+  { wineries, results, camera, size },
+  {
+    ranked = NONE,
+    booked = NONE,
+    saved = NONE,
+    controls = NONE,
+    chosen,
+    here,
+    bandFor,
+    priceFor = () => null,
+  },
+) {
+  const view = {
+    toScreen: screenProjector(camera, size),
+    toPosition: screenUnprojector(camera, size),
+    size,
+    controls,
+  };
+  const facts = { bandFor, priceFor };
+  const isInSight = sightTest(view);
+  const rest = new Set(results.filter(areaTest(view, GROUPING_MARGIN)));
+  const takeOut = (place) => loneMarker(place, rest.delete(place), view, facts);
 
-  const markers = [...inView, ...outside.slice(0, Math.max(0, max - inView.length))].map((group) => {
-    const marker = markerOf(group, bandFor);
-    const side = marker.winery ? PIN_SIZE : CLUSTER_SIZE;
-    const { x, y } = toScreen(group);
-    marker.box = { x, y, width: side, height: side };
-    return marker;
-  });
-  nameWhereThereIsRoom(markers, chosen, controls);
+  const best = firstPassing(ranked, BEST_COUNT, (winery) => rest.has(winery) && isInSight(winery));
+  const called = new Set(
+    [...best, ...booked, ...(chosen ? [chosen] : [])].filter(areaTest(view, BEYOND_THE_EDGE)),
+  );
+  const callouts = [...called].map(takeOut);
+  const labels = callouts.filter(({ place }) => isInSight(place));
+  for (const marker of callouts) {
+    marker.callout = true;
+    marker.best = best.includes(marker.place);
+    marker.booked = booked.includes(marker.place);
+    marker.saved = saved.includes(marker.place);
+  }
+  for (const marker of labels) marker.box.width = calloutWidth(marker);
+  const hearts = firstPassing(
+    saved,
+    MAX_SAVED_PINS,
+    (winery) => !called.has(winery) && isInSight(winery),
+  ).map(takeOut);
+  for (const marker of hearts) marker.saved = true;
+
+  // A marker that stands beside its place also has a dot there, and the traveler has one.
+  const limit = MAX_MARKERS_ON_A_PHONE * Math.max(1, (size.width * size.height) / PHONE_AREA);
+  const groups = groupWineries(wineries, [...rest], levelOf(camera.zoom));
+  const others = hearts.concat(
+    groupMarkers(groups, limit - 3 * (callouts.length + hearts.length) - 1, view, facts),
+  );
+  const fixed = here ? [...controls, squareAt(view.toScreen(project(here)), PIN_SIZE)] : controls;
+  placeMarkers(labels, others, { controls: fixed, size, rowStart: view.toScreen({ x: 0, y: 0 }).y });
+
+  const markers = callouts.concat(others);
+  for (const marker of markers) {
+    const { box, place, callout } = marker;
+    if (callout) marker.named = box.width > CALLOUT_HEIGHT;
+    if (!box.to) continue;
+    Object.assign(marker, view.toPosition(box));
+    marker.leaderEnd = place && view.toPosition(box.to);
+  }
+  nameWhereThereIsRoom(
+    others.filter(({ place }) => place),
+    fixed.concat(
+      markers.map(({ box }) => box),
+      labels.map(({ box }) => squareAt(box.from ?? box, DOT_SIZE)),
+    ),
+  );
   return markers;
 }

@@ -27,10 +27,13 @@ export function cameraForCluster({ wineries, camera, size, cover }, members) {
   return min && cameraAround(members, size, cover, { min });
 }
 
-/** Brings a winery out of its cluster and into the uncovered part of the view. Null if it is there already. */
-export function cameraForWinery({ wineries, results, camera, size, cover }, winery) {
+/**
+ * Brings a winery into the uncovered part of the view and, unless told to `keepZoom`, clear of its neighbors.
+ * Null if it is there already.
+ */
+export function cameraForWinery({ wineries, results, camera, size, cover }, winery, { keepZoom } = {}) {
   const level = levelOf(camera.zoom);
-  const lone = loneLevel(wineries, results, winery, level, CLOSEST_UNASKED);
+  const lone = keepZoom ? level : loneLevel(wineries, results, winery, level, CLOSEST_UNASKED);
   if (lone > level) return cameraOn(winery, lone, cover);
   return viewTest(camera, size, cover)(winery) ? null : cameraOn(winery, camera.zoom, cover);
 }

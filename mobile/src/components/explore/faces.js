@@ -1,22 +1,17 @@
 // What markers look like, on both maps. Each face is a 44-point square; lettering keeps its size, as on any map.
 import { View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
-import { sum } from '#core/collections.js';
 import { NAME } from '#core/explore/markers.js';
-import { BANDS } from '#core/taste/bands.js';
 import { TARGET, TYPE, useTheme } from '../../theme';
 import { landColors } from '../../theme/mapPalettes';
 import { BAND_SHAPES } from '../match/bandShapes';
 import { Text } from '../ui';
+import { GLASS, HEART } from './symbols';
 
 const MIDDLE = TARGET / 2;
 const CENTER = { cx: MIDDLE, cy: MIDDLE };
-const PIN_SIZE = { top: 29, good: 22, fair: 20, stretch: 19 };
-const RING_WIDTH = 3.5;
-const GLASS = 'M8 6h8c.6 4.3-.8 6.7-3.3 7.1V17H15v1.3H9V17h2.3v-3.9C8.8 12.7 7.4 10.3 8 6Z';
-const TICK = 'M5.5 12.5l2.2-2.2 2.7 2.7 6-6 2.2 2.2-8.2 8.2Z';
-const BED = 'M3 6h2v7h6V8h6a4 4 0 0 1 4 4v6h-2v-3H5v3H3Zm5 2a2 2 0 1 1 0 4 2 2 0 0 1 0-4Z';
-const HEART = 'M12 21C5 16 2 12.5 2 8.5a5.2 5.2 0 0 1 10-2 5.2 5.2 0 0 1 10 2c0 4-3 7.5-10 12.5Z';
+const PIN_SIZE = { top: 25, good: 20, fair: 19, stretch: 18 };
+const RING_WIDTH = 2.5;
 
 /** A 24-point shape at a size and place, with a rim that lifts it off the map. */
 function Glyph({ shape, size, x = MIDDLE, y = MIDDLE, fill, rim }) {
@@ -30,16 +25,6 @@ function Glyph({ shape, size, x = MIDDLE, y = MIDDLE, fill, rim }) {
       {rim && <Path d={shape} stroke={colors.card} fill={colors.card} {...outline(rim)} />}
       <Path d={shape} fill={fill} />
     </G>
-  );
-}
-
-function BookedBadge() {
-  const { colors } = useTheme();
-  return (
-    <>
-      <Circle cx={9} cy={9} r={7.5} fill={colors.infoInk} stroke={colors.card} strokeWidth={1.5} />
-      <Glyph shape={TICK} size={15} x={9} y={9} fill={colors.card} />
-    </>
   );
 }
 
@@ -57,100 +42,82 @@ function Face({ drawing, children }) {
   );
 }
 
-function Name({ name, side, chosen }) {
+function Name({ name, price, side }) {
   const land = landColors(useTheme());
-  const away = MIDDLE + NAME.gap + (chosen ? 6 : 0);
+  const lettering = { allowFontScaling: false, centered: true, style: [styles.name, haloOf(land.floor)] };
   return (
-    <Text
-      numberOfLines={2}
-      allowFontScaling={false}
-      centered
-      color={land.townInk}
-      style={[styles.name, side === 'above' ? { bottom: away } : { top: away }, haloOf(land.floor)]}
-    >
-      {name}
-    </Text>
+    <View style={[styles.caption, { [side === 'above' ? 'bottom' : 'top']: MIDDLE + NAME.gap }]}>
+      <Text numberOfLines={2} color={land.townInk} {...lettering}>
+        {name}
+      </Text>
+      {price && (
+        <Text tabular color={land.placeInk} {...lettering}>
+          {price}
+        </Text>
+      )}
+    </View>
   );
 }
 
-/** A winery: its band's shape and color, larger for a better match, or a plain glass when it has no band. */
-export function PinFace({ band, chosen, lit, saved, booked, name, side }) {
+function PinShape({ band, saved, muted }) {
+  const { colors } = useTheme();
+  const glyph = (size, place) => (
+    <Glyph shape={BAND_SHAPES[band]} size={size} fill={colors.band[band]} rim={3} {...place} />
+  );
+  if (saved)
+    return (
+      <>
+        <Glyph shape={HEART} size={24} fill={muted ? colors.fieldLine : colors.amber} rim={4} />
+        {band && glyph(11, { x: 32, y: 30 })}
+      </>
+    );
+  if (band) return glyph(PIN_SIZE[band]);
+  return (
+    <>
+      <Glyph shape={BAND_SHAPES.fair} size={30} fill={colors.softInk} rim={4} />
+      <Glyph shape={GLASS} size={21} fill={colors.card} />
+    </>
+  );
+}
+
+/**
+ * A winery: its band's shape and color, larger for a better match, or a plain glass when it has no band.
+ * A saved one is a heart, which is `muted` when the filters leave it out.
+ */
+export function PinFace({ chosen, lit, name, price, side, ...look }) {
   const { colors } = useTheme();
   const drawing = (
     <>
       {(chosen || lit) && (
         <Circle {...CENTER} r={20} fill={colors.card} stroke={colors.amber} strokeWidth={chosen ? 3.5 : 2} />
       )}
-      {band ? (
-        <Glyph shape={BAND_SHAPES[band]} size={PIN_SIZE[band]} fill={colors.band[band]} rim={4} />
-      ) : (
-        <>
-          <Glyph shape={BAND_SHAPES.fair} size={34} fill={colors.softInk} rim={4} />
-          <Glyph shape={GLASS} size={24} fill={colors.card} />
-        </>
-      )}
-      {saved && <Glyph shape={HEART} size={13} x={34} y={10} fill={colors.amber} rim={3} />}
-      {booked && <BookedBadge />}
+      <PinShape {...look} />
     </>
   );
-  return <Face drawing={drawing}>{side && <Name name={name} side={side} chosen={chosen} />}</Face>;
+  return <Face drawing={drawing}>{side && <Name name={name} price={price} side={side} />}</Face>;
 }
 
-function BandRing({ counts, count, radius }) {
+/** Several wineries: their count, in a ring that is claret for the share of them that are `suited`. */
+export function ClusterFace({ count, suited, lit, saved }) {
   const { colors } = useTheme();
-  const round = 2 * Math.PI * radius;
-  return BANDS.map((band, index) => {
-    const length = (counts[index] / count) * round;
-    const gap = counts[index] < count ? Math.min(1.5, length / 2) : 0;
-    return (
-      length > 0 && (
-        <Circle
-          key={band}
-          {...CENTER}
-          r={radius}
-          fill="none"
-          stroke={colors.band[band]}
-          strokeOpacity={1 - index * 0.2}
-          strokeWidth={RING_WIDTH}
-          strokeDasharray={[length - gap, round]}
-          transform={`rotate(${(360 * sum(counts.slice(0, index))) / count - 45} ${MIDDLE} ${MIDDLE})`}
-        />
-      )
-    );
-  });
-}
-
-/** Several wineries: their count, a ring divided among their bands, and the best band's shape. */
-export function ClusterFace({ count, counts, band, lit, booked }) {
-  const { colors } = useTheme();
-  const radius = Math.min(20, 14.5 + 2.8 * Math.log10(count));
-  const corner = radius * 0.68;
+  const radius = Math.min(18, 12 + 2.4 * Math.log10(count));
+  const ring = { ...CENTER, r: radius - RING_WIDTH / 2, strokeWidth: RING_WIDTH };
+  const round = 2 * Math.PI * ring.r;
   const drawing = (
     <>
       <Circle {...CENTER} cy={MIDDLE + 1} r={radius + 1} fill={colors.shadow} />
-      <Circle
-        {...CENTER}
-        r={radius}
-        fill={colors.card}
-        stroke={lit ? colors.amber : 'none'}
-        strokeWidth={4}
-      />
-      {band ? (
-        <>
-          <BandRing counts={counts} count={count} radius={radius - 1.5 - RING_WIDTH / 2} />
-          <Glyph
-            shape={BAND_SHAPES[band]}
-            size={13}
-            x={MIDDLE + corner}
-            y={MIDDLE - corner}
-            fill={colors.band[band]}
-            rim={3}
-          />
-        </>
-      ) : (
-        <Circle {...CENTER} r={radius - 2} fill={colors.softInk} />
+      {lit && <Circle {...CENTER} r={radius + 3} fill={colors.amber} />}
+      <Circle {...ring} fill={colors.card} stroke={colors.firmLine} />
+      {suited > 0 && (
+        <Circle
+          {...ring}
+          fill="none"
+          stroke={colors.band.good}
+          strokeDasharray={[(suited / count) * round, round]}
+          transform={`rotate(-90 ${MIDDLE} ${MIDDLE})`}
+        />
       )}
-      {booked && <BookedBadge />}
+      {saved && <Glyph shape={HEART} size={13} x={34} y={10} fill={colors.amber} rim={3} />}
     </>
   );
   return (
@@ -159,7 +126,7 @@ export function ClusterFace({ count, counts, band, lit, booked }) {
         allowFontScaling={false}
         centered
         tabular
-        color={band ? 'ink' : 'card'}
+        color="softInk"
         style={[styles.count, count > 999 && styles.longCount]}
       >
         {count}
@@ -198,36 +165,18 @@ export function NumberedFace({ number, chosen }) {
   );
 }
 
-export function StayFace() {
-  const { colors } = useTheme();
-  const drawing = (
-    <>
-      <Circle {...CENTER} r={14} fill={colors.infoInk} stroke={colors.card} strokeWidth={2.5} />
-      <Glyph shape={BED} size={19} fill={colors.card} />
-    </>
-  );
-  return <Face drawing={drawing} />;
-}
-
 const haloOf = (textShadowColor) => ({ textShadowColor, textShadowRadius: 3 });
 
 const styles = {
   face: { width: TARGET, height: TARGET, pointerEvents: 'none' },
-  name: {
-    position: 'absolute',
-    left: (TARGET - NAME.width) / 2,
-    width: NAME.width,
-    maxWidth: NAME.width,
-    fontFamily: TYPE.label.fontFamily,
-    fontSize: 11,
-    lineHeight: NAME.lineHeight,
-  },
+  caption: { position: 'absolute', left: (TARGET - NAME.width) / 2, width: NAME.width },
+  name: { fontFamily: TYPE.label.fontFamily, fontSize: 11, lineHeight: NAME.lineHeight },
   count: {
     position: 'absolute',
     top: 0,
     width: TARGET,
     fontFamily: TYPE.title.fontFamily,
-    fontSize: 12.5,
+    fontSize: 12,
     lineHeight: TARGET,
   },
   longCount: { fontSize: 10 },

@@ -98,7 +98,7 @@ export const namesAt = (level, outlines) =>
 /** The names that fit wholly in view around the `occupied` boxes. */
 export function placeNames(names, { camera, size, occupied }) {
   const place = screenProjector(camera, size);
-  const claim = roomFinder(occupied);
+  const { claim } = roomFinder(occupied);
   return names.flatMap(({ kind, text, spots }) => {
     const length = text.length * KINDS[kind].letter;
     const boxes = spots.map((spot) => {

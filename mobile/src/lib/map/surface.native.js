@@ -66,6 +66,7 @@ function Spot({ marker, land, onPress }) {
       anchor={{ x: 0.5, y: (above + height / 2) / frame.height }}
       zIndex={layer}
       title={label}
+      description={marker.description}
       draggable={Boolean(onDrop)}
       onDragEnd={({ nativeEvent }) => onDrop(toPosition(nativeEvent.coordinate))}
       onPress={() => onPress(marker)}
@@ -73,7 +74,7 @@ function Spot({ marker, land, onPress }) {
       <View collapsable={false} style={[frame, { alignItems: 'center', paddingTop: above }]}>
         {face}
       </View>
-      {/* Only `title` reaches Google's marker, and so a screen reader. This keeps it from showing in a bubble. */}
+      {/* Only `title` and `description` reach Google's marker, and so a screen reader. This keeps them from showing in a bubble. */}
       <Callout tooltip style={styles.noCallout} />
     </Marker>
   );

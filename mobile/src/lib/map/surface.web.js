@@ -29,6 +29,7 @@ function MarkerButton({ map, marker, onPress, onHover }) {
     <button
       type="button"
       aria-label={marker.label}
+      aria-description={marker.description}
       aria-pressed={marker.chosen}
       onClick={press}
       onFocus={reveal}

@@ -5,6 +5,7 @@ import { Platform, useWindowDimensions, View } from 'react-native';
 import { cameraOn, viewTest } from '#core/explore/camera.js';
 import { TOWN_ZOOM } from '#core/explore/moves.js';
 import { Screen, Segments, useBottomClearance } from '../../components/ui';
+import { isMapAvailable } from '../../lib/map/available';
 import { isFarFrom, locateDevice } from '../../stores/origin';
 import { GUTTER, RADIUS, SPACE, themedStyles, useIsWideScreen, useTextScale } from '../../theme';
 import { countLine } from './countLine';
@@ -21,10 +22,10 @@ import { useSelection } from './useSelection';
 const HAS_GOOGLE_LOGO = Platform.OS !== 'web';
 const EDGE = 24;
 const SHORT_SCREEN = 700;
-const KEY_HEIGHT = 44;
+const KEY_HEIGHT = 56;
 const USUAL_CARD_HEIGHT = 210;
-// A notice may lie across the top, and a chosen pin needs room below it for its name.
-const AROUND_A_CHOSEN_PIN = { top: 84, left: 56, right: 76, aboveCard: 72 };
+// A chosen winery keeps clear of the buttons, with room around it for its label.
+const AROUND_A_CHOSEN_PIN = { top: 48, left: 32, right: 76, aboveCard: 72 };
 
 function ViewSwitch({ link }) {
   const { t } = useTranslation('explore');
@@ -44,7 +45,8 @@ function ViewSwitch({ link }) {
 export function Explorer({ catalog }) {
   const { t } = useTranslation('explore');
   const styles = useStyles();
-  const isWide = useIsWideScreen();
+  const hasMap = isMapAvailable();
+  const isWide = useIsWideScreen() && hasMap;
   const { height } = useWindowDimensions();
   const textScale = useTextScale();
   const dock = useBottomClearance() - SPACE.sm;
@@ -62,21 +64,23 @@ export function Explorer({ catalog }) {
   const { wineries } = catalog;
   const { results, origin, filters } = found;
   const view = useCamera({ wineries, results, link, cover });
-  const { chosen } = selection;
+  const { chosen, pressed } = selection;
   const cardCover = { ...AROUND_A_CHOSEN_PIN, bottom: bottom + cardHeight + AROUND_A_CHOSEN_PIN.aboveCard };
-  useFollowing(view, { chosen, cardCover, filters, linkedCamera: link.at });
+  useFollowing(view, { chosen, pressed, cardCover, filters, linkedCamera: link.at });
 
   const showPlace = (position) =>
     position && !isFarFrom(wineries, position) && view.flyTo(cameraOn(position, TOWN_ZOOM, cover));
   const onChooseOrigin = () => setChoosingOrigin(true);
   const onLocate = origin.device ? () => locateDevice().then(showPlace) : onChooseOrigin;
 
-  const showsMap = isWide || link.view !== 'list';
+  const showsMap = isWide || (hasMap && link.view !== 'list');
   // A short screen has room for the card and its pin only if the search and the map's buttons step aside.
   const crowded = !isWide && showsMap && Boolean(chosen) && height / textScale < SHORT_SCREEN;
   const showsList = isWide || !showsMap;
   const rows =
-    showsList && link.inArea ? results.filter(viewTest(view.scene.camera, view.scene.size)) : results;
+    showsList && hasMap && link.inArea
+      ? results.filter(viewTest(view.scene.camera, view.scene.size))
+      : results;
   const controls = !crowded && <FilterBar found={found} onChange={link.change} />;
   const pairing = isWide ? { chosen, lit, onChoose: selection.choose, onHover: setLit } : undefined;
   return (
@@ -85,7 +89,7 @@ export function Explorer({ catalog }) {
       scroll={false}
       title={t('titles.explore')}
       subtitle={countLine(t, found, rows.length)}
-      actions={!isWide && <ViewSwitch link={link} />}
+      actions={hasMap && !isWide && <ViewSwitch link={link} />}
     >
       <View style={[styles.fill, isWide && styles.sideBySide]}>
         <View style={isWide ? styles.column : !showsMap && styles.fill}>
@@ -100,7 +104,18 @@ export function Explorer({ catalog }) {
             style={[styles.map, isWide && styles.framed, !underDock && { marginBottom: dock - SPACE.sm }]}
           >
             <MapPane
-              {...{ found, link, view, selection, lit, bottom, crowded, onLocate, onChooseOrigin }}
+              {...{
+                found,
+                link,
+                view,
+                selection,
+                lit,
+                bottom,
+                crowded,
+                cardHeight,
+                onLocate,
+                onChooseOrigin,
+              }}
               alone={!isWide}
               onHover={setLit}
               onCardHeight={setCardHeight}

@@ -1,26 +1,38 @@
 import { useTranslation } from 'react-i18next';
-import { viewTest } from '#core/explore/camera.js';
+import { View } from 'react-native';
 import { Banner } from '../../components/explore/Banner';
+import { SPACE } from '../../theme';
 import { NoResults } from './NoResults';
 import { OriginBanner } from './OriginBanner';
 
-/** The most important notice for the map, if any. It leaves out what the list beside it already says. */
-export function MapNotice({ found, scene, alone, onChange, onShowAll, onChooseOrigin }) {
-  const { t } = useTranslation('map');
-  const { results, origin } = found;
-  if (!results.length) return alone && <NoResults slim floating found={found} onChange={onChange} />;
-  if (!results.some(viewTest(scene.camera, scene.size)))
-    return (
-      <Banner
-        floating
-        icon="map-outline"
-        message={t('none.inView')}
-        action={t('none.showAll')}
-        onPress={onShowAll}
-      />
-    );
+/** What the list would say, for a map that has no list beside it. It has a row of its own, so it covers no marker. */
+export function MapNotice({ found, onChange, onChooseOrigin }) {
+  const { results, checking, origin } = found;
+  const isEmpty = !results.length && !checking;
+  if (!isEmpty && (origin.problem ?? 'unasked') === 'unasked') return null;
   return (
-    alone &&
-    origin.problem !== 'unasked' && <OriginBanner floating origin={origin} onChoose={onChooseOrigin} />
+    <View style={styles.row}>
+      {isEmpty ? (
+        <NoResults slim found={found} onChange={onChange} />
+      ) : (
+        <OriginBanner origin={origin} onChoose={onChooseOrigin} />
+      )}
+    </View>
   );
 }
+
+/** Lies over a part of the map that has no results. */
+export function NoneInView({ onShowAll }) {
+  const { t } = useTranslation('map');
+  return (
+    <Banner
+      floating
+      icon="map-outline"
+      message={t('none.inView')}
+      action={t('none.showAll')}
+      onPress={onShowAll}
+    />
+  );
+}
+
+const styles = { row: { padding: SPACE.xs } };

@@ -1,20 +1,21 @@
 // The map with everything that lies over it.
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
-import { clampZoom } from '#core/explore/camera.js';
+import { clampZoom, viewTest } from '#core/explore/camera.js';
 import { cameraForAll, cameraForCluster } from '#core/explore/moves.js';
 import { MapSurface } from '../../components/explore/MapSurface';
 import { ZoomButtons } from '../../components/explore/ZoomButtons';
 import { Button, IconButton, MaxFontScale, Placeholder, Stack } from '../../components/ui';
 import { useAppellations } from '../../data/catalog';
-import { BAR_FONT_SCALE, RADIUS, SPACE, themedStyles } from '../../theme';
-import { PartySwitch } from '../taste/PartySwitch';
+import { BAR_FONT_SCALE, SPACE, themedStyles } from '../../theme';
 import { MapKey } from './MapKey';
-import { MapNotice } from './MapNotice';
+import { MapNotice, NoneInView } from './MapNotice';
 import { PreviewCard } from './PreviewCard';
 import { SameSpotDialog } from './SameSpotDialog';
+import { useControlBoxes } from './useControlBoxes';
 import { useMarkers } from './useMarkers';
 
 function MapFailure({ resetErrorBoundary }) {
@@ -39,6 +40,7 @@ export function MapPane({
   bottom,
   alone,
   crowded,
+  cardHeight,
   onHover,
   onCardHeight,
   onLocate,
@@ -46,27 +48,41 @@ export function MapPane({
 }) {
   const { t } = useTranslation('map');
   const styles = useStyles();
+  const navigation = useNavigation();
   const outlines = useAppellations();
   const [sameSpot, setSameSpot] = useState(null);
   const { scene, destination, flyTo } = view;
   const { camera, size } = scene;
   const { chosen, choose } = selection;
-  const { markers, occupied } = useMarkers(scene, found, { chosen, lit, bottom });
+  const { controls, onTopLayout, ...keyLayouts } = useControlBoxes(size, {
+    bottom,
+    cardHeight: chosen && cardHeight,
+  });
+  const { markers, occupied, basis } = useMarkers(scene, found, { chosen, lit, controls });
+  const noneInView = found.results.length > 0 && !found.results.some(viewTest(camera, size));
 
   const showAll = () => flyTo(cameraForAll(scene, found.results));
+  // A stop or a saved winery that is not among the results has no card.
+  function open({ id }) {
+    const [booking] = found.stops.get(id) ?? [];
+    if (booking) navigation.navigate('BookingDetail', { id: booking.id });
+    else navigation.navigate('Winery', { id });
+  }
   function press(marker) {
     Keyboard.dismiss();
     onHover([]);
-    choose(marker?.winery);
-    if (!marker || marker.winery) return;
+    if (marker?.members.length === 0) return open(marker.place);
+    choose(marker?.place, { pressed: true });
+    if (!marker || marker.place) return;
     const closer = cameraForCluster(scene, marker.members);
     if (closer) flyTo(closer);
     else setSameSpot(marker.members);
   }
 
   return (
-    <View style={styles.pane} onLayout={view.onLayout}>
-      <MaxFontScale value={BAR_FONT_SCALE}>
+    <MaxFontScale value={BAR_FONT_SCALE}>
+      {alone && !crowded && <MapNotice {...{ found, onChooseOrigin }} onChange={link.change} />}
+      <View style={styles.pane} onLayout={view.onLayout}>
         <ErrorBoundary FallbackComponent={MapFailure}>
           {view.measured && (
             <MapSurface
@@ -78,12 +94,13 @@ export function MapPane({
               onMarkerHover={alone ? undefined : (marker) => onHover(marker?.members ?? [])}
             />
           )}
-          <Stack gap="sm" pointerEvents="box-none" style={styles.top}>
-            <MapNotice
-              {...{ found, scene, alone, onChooseOrigin }}
-              onChange={link.change}
-              onShowAll={showAll}
-            />
+          <Stack
+            gap="sm"
+            pointerEvents="box-none"
+            style={[styles.top, noneInView && styles.across]}
+            onLayout={onTopLayout}
+          >
+            {noneInView && <NoneInView onShowAll={showAll} />}
             {!crowded && (
               <Stack gap="sm" style={styles.buttons}>
                 <IconButton
@@ -101,18 +118,7 @@ export function MapPane({
               </Stack>
             )}
           </Stack>
-          {!chosen && (
-            <View pointerEvents="box-none" style={[styles.foot, { bottom }]}>
-              {found.matches.personalized && (
-                <View style={styles.party}>
-                  <PartySwitch />
-                </View>
-              )}
-              <View pointerEvents="box-none" style={styles.key}>
-                <MapKey personalized={found.matches.personalized} />
-              </View>
-            </View>
-          )}
+          {!chosen && <MapKey {...{ found, basis, bottom }} {...keyLayouts} />}
         </ErrorBoundary>
         {chosen && view.measured && (
           <PreviewCard
@@ -123,29 +129,22 @@ export function MapPane({
             onClose={() => choose(null)}
           />
         )}
-      </MaxFontScale>
+      </View>
       {sameSpot && (
         <SameSpotDialog
           wineries={sameSpot}
-          matches={found.matches}
+          matchFor={found.matchFor}
           onChoose={choose}
           onClose={() => setSameSpot(null)}
         />
       )}
-    </View>
+    </MaxFontScale>
   );
 }
 
-const useStyles = themedStyles(({ colors, lift }) => ({
+const useStyles = themedStyles(({ colors }) => ({
   pane: { flex: 1, overflow: 'hidden', backgroundColor: colors.inset },
-  top: { position: 'absolute', top: SPACE.md, left: SPACE.md, right: SPACE.md },
+  top: { position: 'absolute', top: SPACE.md, right: SPACE.md },
+  across: { left: SPACE.md },
   buttons: { alignSelf: 'flex-end' },
-  foot: { position: 'absolute', left: SPACE.md, right: SPACE.md, gap: SPACE.sm },
-  party: {
-    alignSelf: 'flex-start',
-    borderRadius: RADIUS.control,
-    backgroundColor: colors.inset,
-    ...lift.mid,
-  },
-  key: { width: '100%', maxWidth: 420 },
 }));

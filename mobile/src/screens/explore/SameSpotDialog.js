@@ -1,18 +1,24 @@
 import { useTranslation } from 'react-i18next';
+import { sortWineries } from '#core/explore/order.js';
 import { WineryCard } from '../../components/catalog/cards';
 import { Button, Dialog, Stack } from '../../components/ui';
 
-/** Lists the members of a cluster that no zoom can split. */
-export function SameSpotDialog({ wineries, matches, onChoose, onClose }) {
+/** Lists the members of a cluster that no zoom can split, by name. */
+export function SameSpotDialog({ wineries, matchFor, onChoose, onClose }) {
   const { t } = useTranslation('map');
   return (
-    <Dialog visible title={t('sameSpot', { count: wineries.length })} onClose={onClose}>
+    <Dialog
+      visible
+      title={t('sameSpot', { count: wineries.length })}
+      onClose={onClose}
+      footer={<Button variant="secondary" title={t('close')} onPress={onClose} />}
+    >
       <Stack gap="sm">
-        {wineries.map((winery) => (
+        {sortWineries(wineries, 'name').map((winery) => (
           <WineryCard
             key={winery.id}
             winery={winery}
-            match={matches.forWinery(winery)}
+            match={matchFor(winery)}
             onPress={() => {
               onClose();
               onChoose(winery);
@@ -20,7 +26,6 @@ export function SameSpotDialog({ wineries, matches, onChoose, onClose }) {
           />
         ))}
       </Stack>
-      <Button variant="secondary" title={t('close')} onPress={onClose} />
     </Dialog>
   );
 }

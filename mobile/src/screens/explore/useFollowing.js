@@ -5,8 +5,13 @@ import { cameraForAll, cameraForWinery } from '#core/explore/moves.js';
 const TYPING_PAUSE_MS = 400;
 
 /** `cardCover` is what the map's controls and the preview card hide between them. */
-export function useFollowing({ scene, measured, flyTo }, { chosen, cardCover, filters, linkedCamera }) {
-  const reveal = useEffectEvent(() => flyTo(cameraForWinery({ ...scene, cover: cardCover }, chosen)));
+export function useFollowing(
+  { scene, measured, flyTo },
+  { chosen, pressed, cardCover, filters, linkedCamera },
+) {
+  const reveal = useEffectEvent(() =>
+    flyTo(cameraForWinery({ ...scene, cover: cardCover }, chosen, { keepZoom: pressed })),
+  );
   const chosenId = chosen?.id;
   useEffect(
     () => void (measured && chosenId && reveal()),

@@ -1,112 +1,174 @@
 // Gives each of core/explore's markers its drawing and its accessibility label.
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { levelOf } from '#core/explore/camera.js';
-import { groupWineries } from '#core/explore/clusters.js';
-import { markersInView } from '#core/explore/markers.js';
-import { BANDS } from '#core/taste/bands.js';
-import { ClusterFace, HereFace, PinFace, StayFace } from '../../components/explore/faces';
+import { layOutMarkers } from '#core/explore/markers.js';
+import { rankWineries, shortName } from '#core/explore/standouts.js';
+import { valleyDate } from '#core/valley/time.js';
+import { calloutColors, CalloutFace, DOT_FRAME, DotFace } from '../../components/explore/CalloutFace';
+import { ClusterFace, HereFace, PinFace } from '../../components/explore/faces';
+import { useTallies } from '../../data/crowd';
+import { formatDay, formatMoney } from '../../lib/format';
+import { useColors } from '../../theme';
 
-const LAYERS = { landmark: 0, plain: 1, lit: BANDS.length + 2, chosen: BANDS.length + 3 };
+const LAYERS = { here: 0, dot: 1, plain: 2, callout: 3, chosen: 4 };
 
-// Roughly where the buttons and the key lie, for names to keep clear of.
-const controlBoxes = ({ width, height }, bottom) => [
-  { x: width - 30, y: 105, width: 60, height: 210 },
-  { x: 190, y: height - bottom / 2, width: 380, height: bottom + 80 },
-  { x: 90, y: height - bottom - 64, width: 180, height: 56 },
-];
+const spoken = (...parts) => parts.filter(Boolean).join(', ') || undefined;
+const drawn = (Face, look) => ({ face: <Face {...look} />, look: JSON.stringify(look) });
+const priceText = (t, price) => (price ? formatMoney(Math.ceil(price / 100) * 100) : t('price.free'));
 
-const layerOf = (band) => LAYERS.plain + (band ? BANDS.length - BANDS.indexOf(band) : 0);
-const bandName = (t, band) => band && t(`match:band.${band}`);
-const spoken = (...parts) => parts.filter(Boolean).join(', ');
+const whenOf = ({ start }) => formatDay(valleyDate(Date.parse(start)));
+const leaderOf = ({ place, leaderEnd }, color) => leaderEnd && { positions: [place, leaderEnd], color };
 
-function pinMarker(t, { winery, band, nameBox }, { lit, booked, chosen, savedIds }) {
-  const saved = savedIds.includes(winery.id);
+function placeWords(t, { place, band, price, best, booked, members }, { saved, basis }) {
+  return {
+    label: spoken(
+      place.name,
+      band && t(`match:band.${band}`),
+      saved && t('key.saved'),
+      booked && t('stop.pin'),
+    ),
+    description: spoken(
+      best && t(`best.${basis}`),
+      price && !booked && t('perPerson', { price }),
+      !members.length && !booked && t('filteredOut'),
+    ),
+  };
+}
+
+function pinMarker(t, marker, { lit, savedIds, colors }) {
+  const { place, members, band, price, nameBox } = marker;
+  const saved = savedIds.includes(place.id);
   const look = {
     band,
     lit,
     saved,
-    booked,
-    chosen: winery === chosen,
-    name: winery.name,
+    price,
+    muted: !members.length,
+    name: shortName(place.name),
     side: nameBox?.side,
   };
   return {
-    label: spoken(
-      winery.name,
-      bandName(t, band),
-      saved && t('explore:filters.savedOnly'),
-      booked && t('stop.pin'),
-    ),
-    face: <PinFace {...look} />,
-    look: JSON.stringify(look),
-    chosen: look.chosen,
+    ...placeWords(t, marker, { saved }),
+    ...drawn(PinFace, look),
+    chosen: false,
+    leader: leaderOf(marker, colors.softInk),
   };
 }
 
-function clusterMarker(t, { members, band, counts }, { lit, booked }) {
-  const look = { count: members.length, band, counts, lit, booked };
+function calloutMarker(t, marker, { lit, chosen, basis, stops, colors }) {
+  const { place, band, price, best, booked, saved, named, box } = marker;
+  const look = {
+    ...{ band, best, booked, saved, lit },
+    detail: booked ? whenOf(stops.get(place.id)[0]) : price,
+    type: place.type,
+    name: named ? shortName(place.name) : null,
+    chosen: place === chosen,
+    width: box.width,
+  };
+  return {
+    ...placeWords(t, marker, { saved, basis }),
+    ...drawn(CalloutFace, look),
+    chosen: look.chosen,
+    layer: look.chosen ? LAYERS.chosen : LAYERS.callout,
+    frame: { width: box.width, height: box.height },
+    leader: leaderOf(marker, calloutColors(look, colors).line),
+  };
+}
+
+function clusterMarker(t, { members, counts: [top, good] }, { lit, savedIds }) {
+  const saved = savedIds.length > 0 && members.some(({ id }) => savedIds.includes(id));
+  const look = { count: members.length, suited: top + good, lit, saved };
   const town = members[members.length >> 1].town;
   return {
     label: spoken(
       t(town ? 'clusterNear' : 'explore:count', { count: look.count, town }),
-      band && t('clusterBest', { band: bandName(t, band) }),
-      booked && t('stop.cluster'),
+      look.suited && t('clusterSuits', { count: look.suited }),
+      saved && t('clusterSaved'),
     ),
-    face: <ClusterFace {...look} />,
-    look: JSON.stringify(look),
+    ...drawn(ClusterFace, look),
     dissolves: true,
   };
 }
 
-// The traveler's position and their hotel. These markers cannot be pressed.
-function landmarks(t, { catalog, stops, origin: { device } }) {
-  const landmark = (key, { lat, lng }, label, face) => ({
-    key,
-    lat,
-    lng,
-    label,
-    face,
-    layer: LAYERS.landmark,
-    inert: true,
-  });
-  const stays = [...stops.keys()]
-    .map((id) => catalog.providerById.get(id))
-    .filter((place) => place?.type === 'lodging');
-  return [
-    ...stays.map((stay) =>
-      landmark(`stay:${stay.id}`, stay, t('stop.stay', { name: stay.name }), <StayFace />),
-    ),
-    ...(device ? [landmark('here', device, t('here'), <HereFace />)] : []),
-  ];
-}
+const landmark = (key, { lat, lng }, more) => ({ key, lat, lng, inert: true, ...more });
 
-/** `markers` for MapSurface, and the boxes that they, their names and the controls occupy. */
+const dotOf = ({ key, place, leader: { color } }) =>
+  landmark(`dot:${key}`, place, { ...drawn(DotFace, { color }), frame: DOT_FRAME, layer: LAYERS.dot });
+
+/**
+ * `markers` for MapSurface, the boxes that they, their names and the `controls` occupy, and the `basis` on which the
+ * best were picked, if any were.
+ */
 export function useMarkers(
   { wineries, results, camera, size },
-  { catalog, bandFor, savedIds, stops, origin },
-  { chosen, lit, bottom },
+  {
+    catalog,
+    matches: { personalized },
+    matchFor,
+    bandFor,
+    offerFor,
+    savedIds,
+    stops,
+    origin: { position, device },
+  },
+  { chosen, lit, controls },
 ) {
   const { t } = useTranslation('map');
-  const level = levelOf(camera.zoom);
-  const groups = useMemo(() => groupWineries(wineries, results, level), [wineries, results, level]);
-  const controls = useMemo(() => controlBoxes(size, bottom), [size, bottom]);
-  const placed = useMemo(
-    () => markersInView(groups, { camera, size, bandFor, chosen, controls }),
-    [groups, camera, size, bandFor, chosen, controls],
+  const colors = useColors();
+  const { tallies } = useTallies();
+  const { basis, wineries: ranked } = useMemo(
+    () => rankWineries(catalog, { personalized, matchFor, tallies, origin: position }),
+    [catalog, personalized, matchFor, tallies, position],
   );
+  const placed = useMemo(() => {
+    const placesOf = (ids) => [...ids].flatMap((id) => catalog.providerById.get(id) ?? []);
+    function priceFor(winery) {
+      const offer = offerFor(winery);
+      return offer && priceText(t, offer.price);
+    }
+    return layOutMarkers(
+      { wineries, results, camera, size },
+      {
+        ranked,
+        booked: placesOf(stops.keys()),
+        saved: placesOf(savedIds),
+        here: device,
+        chosen,
+        controls,
+        bandFor,
+        priceFor,
+      },
+    );
+  }, [
+    wineries,
+    results,
+    camera,
+    size,
+    ranked,
+    catalog,
+    stops,
+    savedIds,
+    device,
+    chosen,
+    controls,
+    bandFor,
+    offerFor,
+    t,
+  ]);
 
   const markers = placed.map((marker) => {
-    const { members } = marker;
-    const booked = members.some(({ id }) => stops.has(id));
-    const state = { chosen, booked, savedIds, lit: members.includes(lit[0]) };
-    const dressed = (marker.winery ? pinMarker : clusterMarker)(t, marker, state);
-    const layer = dressed.chosen ? LAYERS.chosen : state.lit ? LAYERS.lit : layerOf(marker.band);
-    return { ...marker, ...dressed, layer };
+    const dress = marker.callout ? calloutMarker : marker.place ? pinMarker : clusterMarker;
+    const state = { chosen, savedIds, stops, basis, colors, lit: marker.members.includes(lit[0]) };
+    return { layer: LAYERS.plain, ...marker, ...dress(t, marker, state) };
   });
+  const dots = markers.filter(({ leader }) => leader).map(dotOf);
+  const here = device
+    ? [landmark('here', device, { label: t('here'), face: <HereFace />, layer: LAYERS.here })]
+    : [];
   const boxes = placed.flatMap(({ box, nameBox }) => (nameBox ? [box, nameBox] : [box]));
   return {
-    markers: [...markers, ...landmarks(t, { catalog, stops, origin })],
+    markers: [...markers, ...dots, ...here],
     occupied: [...controls, ...boxes],
+    basis: ranked.length ? basis : null,
   };
 }

@@ -11,6 +11,8 @@ export function useSelection(results, { winery: chosenId, change }) {
     setWalk({ ...next, atId: chosenId, nextId: null });
   }
 
+  const [pressedId, setPressedId] = useState(null);
+
   const chosen = results.find(({ id }) => id === chosenId);
   const start = chosen && (results.find(({ id }) => id === walk.fromId) ?? chosen);
   const route = useMemo(
@@ -25,7 +27,15 @@ export function useSelection(results, { winery: chosenId, change }) {
     total: route.length,
     /** Changes with each new choice, but not with a step. */
     walkNumber: walk.number,
-    choose: useCallback((winery) => change({ winery: winery?.id }), [change]),
+    /** Whether it was chosen by its own marker, which is then in plain view already. */
+    pressed: Boolean(chosen) && chosenId === pressedId,
+    choose: useCallback(
+      (winery, { pressed } = {}) => {
+        setPressedId(pressed && winery?.id);
+        change({ winery: winery?.id });
+      },
+      [change],
+    ),
     step(by) {
       const { id } = route.at((at + by) % route.length);
       setWalk({ ...walk, nextId: id });

@@ -1,0 +1,41 @@
+// Keeps markers from covering each other. Labels choose first, and whatever they cover steps aside.
+import { CALLOUT_HEIGHT, calloutFinder } from './callouts.js';
+import { roomFinder } from './labels.js';
+
+// A label goes this far from its place to leave a cluster or a pin where it is.
+const MAX_DETOUR = 44;
+export const DOT_SIZE = 10;
+
+const boxesOf = (markers) => markers.map(({ box }) => box);
+
+/**
+ * Each marker comes with a `box` on its place. Every one of the `labels` that finds room is given a new box beside
+ * its place, and so is any of the `others` that is then covered, by a label or by an earlier one that is `saved`.
+ * A new box has `to`, where a line from the place should end. `rowStart` is as for `calloutFinder`.
+ */
+export function placeMarkers(labels, others, { controls, size, rowStart }) {
+  const spots = labels.map(({ box: { x, y } }) => ({ x, y, width: DOT_SIZE, height: DOT_SIZE }));
+  const fixed = controls.concat(spots);
+  const anywhere = calloutFinder(fixed, size, rowStart);
+  const inGaps = calloutFinder(fixed.concat(boxesOf(others)), size, rowStart);
+  for (const label of labels) {
+    const { box } = label;
+    const found =
+      inGaps.find(box, MAX_DETOUR) ?? anywhere.find(box) ?? anywhere.find({ ...box, width: CALLOUT_HEIGHT });
+    if (!found) continue;
+    label.box = found;
+    inGaps.take(found);
+    anywhere.take(found);
+  }
+
+  const room = roomFinder(boxesOf(labels));
+  const covered = [];
+  for (const marker of others) {
+    if (marker.saved ? room.claim([marker.box]) : room.isFree(marker.box)) anywhere.take(marker.box);
+    else covered.push(marker);
+  }
+  for (const marker of covered.sort((a, b) => b.members.length - a.members.length)) {
+    const found = anywhere.find({ ...marker.box, width: CALLOUT_HEIGHT });
+    if (found) anywhere.take((marker.box = found));
+  }
+}
