@@ -31,7 +31,7 @@ test('acceptance check 3: price $ and seated leave only matching wineries, in th
 }) => {
   await page.goto('/explore');
   await expect(markersOf(page)).toHaveCount(4);
-  await expect(screenOf(page).getByText('See which wineries suit your taste.')).toBeVisible();
+  await expect(button(page, 'Find my matches')).toBeVisible();
   await expectAccessible(page);
 
   await page.waitForLoadState('networkidle');

@@ -65,3 +65,41 @@ test('a device far away is told so, and one remembered tap browses from the cent
   await press(page, 'See tomorrow');
   await expect(page.getByRole('button', { name: 'Remove filter: Tomorrow' })).toBeVisible();
 });
+
+test('on a fresh install, "Use my location" on Home measures from the device', async ({ page, context }) => {
+  await page.goto('/');
+  await press(page, 'Set location');
+  await placeDevice(context, 38.25111, -122.34222);
+  await press(page, 'Use my location');
+  await expect(cardsOf(page)).toHaveText([/Fog Hollow.*0\.6 mi/, /Larkspur/]);
+  await expect(sectionOf(page).getByText('nearest to you first')).toBeVisible();
+});
+
+test('a place chosen from home gives way on arrival, and one chosen in the valley stays', async ({
+  page,
+  context,
+}) => {
+  const aMinutePasses = () => page.clock.fastForward('01:01');
+  await page.clock.install();
+  await page.goto('/');
+  await press(page, 'Set location');
+  await placeDevice(context, 40.7, -74);
+  await press(page, 'Use my location');
+  await press(page, 'Browse from the valley center');
+  await expect(sectionOf(page).getByText('Distances are from the valley center.')).toBeVisible();
+
+  await placeDevice(context, 38.579, -122.58);
+  await aMinutePasses();
+  await expect(sectionOf(page).getByText('nearest to you first')).toBeVisible();
+  await expect(cardsOf(page)).toHaveText([/Quail Gate/, /Larkspur/]);
+
+  await press(page, 'See all that are open today');
+  await press(page, 'From you');
+  await page.getByRole('radio', { name: 'Napa', exact: true }).click();
+  await page.getByRole('tab', { name: 'Home' }).click();
+  await aMinutePasses();
+  await expect(sectionOf(page).getByText('Distances are from Napa.')).toBeVisible();
+  await press(page, 'Change');
+  await press(page, 'Use my location');
+  await expect(sectionOf(page).getByText('nearest to you first')).toBeVisible();
+});

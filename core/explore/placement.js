@@ -4,6 +4,8 @@ import { roomFinder } from './labels.js';
 
 // A label goes this far from its place to leave a cluster or a pin where it is.
 const MAX_DETOUR = 44;
+// With more hearts in view than this, labels would have to go too far to leave them all alone.
+const MAX_FIXED_HEARTS = 6;
 export const DOT_SIZE = 10;
 
 const boxesOf = (markers) => markers.map(({ box }) => box);
@@ -15,7 +17,10 @@ const boxesOf = (markers) => markers.map(({ box }) => box);
  */
 export function placeMarkers(labels, others, { controls, size, rowStart }) {
   const spots = labels.map(({ box: { x, y } }) => ({ x, y, width: DOT_SIZE, height: DOT_SIZE }));
-  const fixed = controls.concat(spots);
+  const fixed = controls.concat(
+    spots,
+    boxesOf(others.filter(({ saved }) => saved).slice(0, MAX_FIXED_HEARTS)),
+  );
   const anywhere = calloutFinder(fixed, size, rowStart);
   const inGaps = calloutFinder(fixed.concat(boxesOf(others)), size, rowStart);
   for (const label of labels) {

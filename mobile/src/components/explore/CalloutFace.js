@@ -2,6 +2,7 @@
 import { View } from 'react-native';
 import { CALLOUT_HEIGHT } from '#core/explore/callouts.js';
 import { DOT_SIZE } from '#core/explore/placement.js';
+import { suits } from '#core/taste/bands.js';
 import { RADIUS, TYPE, useColors } from '../../theme';
 import { BAND_SHAPES } from '../match/bandShapes';
 import { KIND_ICONS } from '../trip/kindIcons';
@@ -10,12 +11,12 @@ import { GLASS, HEART, MapSymbol, TICK } from './symbols';
 
 export const DOT_FRAME = { width: DOT_SIZE, height: DOT_SIZE };
 
-/** A callout's colors: amber when chosen, blue for the trip, solid claret for the best of a person's matches, and otherwise plain. */
+/** A callout's colors: amber when chosen, blue for the trip, claret for one of the best that suits, and otherwise plain. */
 export function calloutColors({ chosen, booked, best, band }, colors) {
   const solid = (ground, ink) => ({ ground, ink, mark: ink, line: ground, edge: colors.card });
   if (chosen) return solid(colors.amber, colors.onAmber);
   if (booked) return solid(colors.infoInk, colors.card);
-  if (best && band) return solid(colors.claret, colors.onClaret);
+  if (best && suits({ band })) return solid(colors.claret, colors.onClaret);
   const line = colors.softInk;
   return { ground: colors.card, ink: colors.ink, mark: colors.band[band] ?? line, line, edge: line };
 }
