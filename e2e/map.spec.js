@@ -40,7 +40,7 @@ test.describe('in the whole valley', () => {
     await traveller.post('/companions', { name: 'Sam', profile: CRISP_WHITES });
     await openAs(page, traveller, '/explore');
     async function tenStandOut() {
-      await expect(bestOf(page)).toHaveText(Array(10).fill(/\w{3}.*(\$\d+|Free)/));
+      await expect(bestOf(page).locator('..')).toHaveText(Array(10).fill(/\w{3}.*(\$\d+|Free)/));
       await expect.poll(() => hiddenAmong(bestOf(page))).toEqual([]);
       return bestNames(page);
     }
@@ -55,7 +55,7 @@ test.describe('in the whole valley', () => {
     await expect.poll(() => bestNames(page)).toEqual(mine);
 
     const marker = markerOf(page, mine[0]);
-    const [price] = (await marker.textContent()).match(/\$\d+/);
+    const [price] = (await marker.locator('..').textContent()).match(/\$\d+/);
     await marker.click();
     await expect(cardOf(page, mine[0]).getByText(`${price} per person`)).toBeVisible();
     await expect.poll(() => hiddenAmong(marker)).toEqual([]);

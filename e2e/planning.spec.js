@@ -19,7 +19,7 @@ test('four with a dog plan from their hotel, and their day and party reach the b
   const traveller = await aPayer(server);
   await traveller.book(slotAt('inn-room', '2027-06-12', '15:00'), { nights: 2 });
   await openAs(page, traveller, '/explore');
-  await expect(mapOf(page).getByRole('img', { name: 'Your stay: Millrace Inn' })).toBeInViewport();
+  await expect(mapOf(page).getByRole('button', { name: 'Millrace Inn, in your trip' })).toBeInViewport();
 
   await press(page, 'Day and guests');
   await choose(page, 'Saturday, June 12');

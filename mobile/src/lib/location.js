@@ -3,7 +3,7 @@ import { coarsen } from '#core/valley/distance.js';
 
 const MAX_WAIT_MS = 12_000;
 // Browsers otherwise answer with the last fix, however old.
-const FIX = { accuracy: Location.Accuracy.Balanced, maximumAge: 60_000 };
+const FIX = { accuracy: Location.Accuracy.Balanced, maximumAge: 0 };
 
 // In a cellar a fix may never come.
 function currentPosition() {

@@ -25,20 +25,22 @@ function MarkerButton({ map, marker, onPress, onHover }) {
   function reveal({ target }) {
     if (target.matches(':focus-visible')) map.panInside(marker, { padding: [TARGET, 3 * TARGET] });
   }
+  // The face is a picture, with a short name and a price. The button over it has the full words.
   return (
-    <button
-      type="button"
-      aria-label={marker.label}
-      aria-description={marker.description}
-      aria-pressed={marker.chosen}
-      onClick={press}
-      onFocus={reveal}
-      onMouseEnter={() => onHover?.(marker)}
-      onMouseLeave={() => onHover?.(null)}
-      style={{ ...placeOf(marker), ...styles.button }}
-    >
+    <div style={placeOf(marker)}>
       {marker.face}
-    </button>
+      <button
+        type="button"
+        aria-label={marker.label}
+        aria-description={marker.description}
+        aria-pressed={marker.chosen}
+        onClick={press}
+        onFocus={reveal}
+        onMouseEnter={() => onHover?.(marker)}
+        onMouseLeave={() => onHover?.(null)}
+        style={styles.button}
+      />
+    </div>
   );
 }
 
@@ -127,5 +129,14 @@ export default function Surface({
 
 const styles = {
   map: { position: 'absolute', inset: 0, zIndex: 0, outlineOffset: -2 },
-  button: { padding: 0, border: 0, borderRadius: TARGET / 2, background: 'none', cursor: 'pointer' },
+  button: {
+    position: 'absolute',
+    inset: 0,
+    width: '100%',
+    padding: 0,
+    border: 0,
+    borderRadius: TARGET / 2,
+    background: 'none',
+    cursor: 'pointer',
+  },
 };
