@@ -56,12 +56,15 @@ test('the Me/Us switch changes the pins', async ({ page, server }) => {
   await openAs(page, traveller, '/explore', { 'personal:companions': JSON.stringify({ version: 1, state }) });
   const larkspur = markerOf(page, /^Larkspur/);
   await expect(larkspur).toHaveAccessibleName('Larkspur Bench Cellars, Top match');
-  const mine = { names: await markerNames(page), drawing: await larkspur.locator('svg').innerHTML() };
+  const mine = {
+    names: await markerNames(page),
+    drawing: await larkspur.locator('..').locator('svg').innerHTML(),
+  };
 
   // Larkspur pours only reds, which leaves Samira nothing.
   await choose(page, 'Us');
   await expect(larkspur).toHaveAccessibleName('Larkspur Bench Cellars, A stretch');
-  expect(await larkspur.locator('svg').innerHTML()).not.toBe(mine.drawing);
+  expect(await larkspur.locator('..').locator('svg').innerHTML()).not.toBe(mine.drawing);
   await choose(page, 'Me');
   await expect.poll(() => markerNames(page)).toEqual(mine.names);
 });
@@ -88,7 +91,7 @@ test.describe('with markup in a name', () => {
     await page.goto('/explore?at=38.42,-122.42,10.5');
     await expect(mapOf(page).getByText(region.name)).toBeVisible();
     await expect(markerOf(page, `2 wineries near ${town}`)).toBeAttached();
-    await expect(markerOf(page, name)).toHaveText(name);
+    await expect(markerOf(page, name).locator('..')).toContainText(name);
     await markerOf(page, name).click();
     await expect(cardOf(page, name).getByRole('heading')).toHaveText(name);
     await expect(page.locator('#planted')).toHaveCount(0);
