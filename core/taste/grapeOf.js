@@ -23,6 +23,7 @@ const PHRASES = new Map([
       .map((spelling) => [keyOf(spelling), { grape: name }]),
   ),
   ['sauvignon', { grape: 'Sauvignon Blanc' }],
+  ...['tinta roriz', 'aragonez', 'tinto fino'].map((name) => [name, { grape: 'Tempranillo' }]),
   ['chenin', { grape: 'Chenin Blanc' }],
   // Three grapes go by this name, and only Argentina's is Charbono.
   ['bonarda', { grape: 'Bonarda', onlyIn: 'argentina' }],

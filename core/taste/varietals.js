@@ -20,7 +20,7 @@ const TABLE = [
   ['Sangiovese', 'red', [1, 3, 5, 4, 2]],
   ['Barbera', 'red', [1, 3, 5, 2, 2]],
   ['Nebbiolo', 'red', [1, 4, 5, 5, 3]],
-  ['Tempranillo', 'red', [1, 4, 3, 4, 4], 'Tinta Roriz', 'Aragonez', 'Tinto Fino'],
+  ['Tempranillo', 'red', [1, 4, 3, 4, 4]],
   ['Charbono', 'red', [1, 3, 4, 3, 2], 'Bonarda'],
   ['Gamay', 'red', [1, 2, 4, 1, 1], 'Gamay Noir'],
   ['Chardonnay', 'white', [1, 4, 3, 1, 4], 'Chard'],
