@@ -65,7 +65,7 @@ test("a search's tasting, day, time and party reach the form by each page, and r
   await tick(page, 'Grenache');
   await tick(page, 'Seated');
   await press(page, 'Show 1 winery');
-  await expect(screenOf(page).getByText('1 winery · Sun, Jun 13 · 3 guests')).toBeVisible();
+  await expect(screenOf(page).getByText('1 winery · 3 guests')).toBeVisible();
 
   const promised = { title: 'On the Porch', day: 'Sunday, June 13', time: '3:00 PM', party: 3 };
   await choose(page, 'List');

@@ -69,7 +69,7 @@ test('when availability fails the map offers to try again, and stays as it is wh
   await expect(markersOf(page)).toHaveCount(0);
   await expect.poll(() => hanging.length).toBe(1);
   await hanging[0].continue();
-  await expect(words(page, '3 wineries · Today · 2 guests')).toBeVisible();
+  await expect(words(page, '3 wineries · 2 guests')).toBeVisible();
   await expect(markersOf(page)).toHaveCount(3);
 });
 
@@ -77,5 +77,5 @@ test('a day that has passed says so', async ({ page }) => {
   await page.goto('/explore?view=list&date=2027-06-05');
   await expect(screenOf(page).getByText('Sat, Jun 5 has passed.')).toBeVisible();
   await press(page, 'Search today');
-  await expect(words(page, '3 wineries · Today · 2 guests')).toBeVisible();
+  await expect(words(page, '3 wineries · 2 guests')).toBeVisible();
 });

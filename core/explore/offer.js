@@ -10,6 +10,8 @@ import { isInTimesOfDay, timeOfStart } from './timesOfDay.js';
 
 const NO_MATCH = { band: BANDS.at(-1), score: -1 };
 
+const dateOfStart = memoize((start) => dateOfSlot({ start }));
+
 // Someone who types a grape or a style would rather be offered a tasting that pours it.
 const poursNamedBy = (text = '') => ({
   varietal: findVarietal(text) && [text],
@@ -33,42 +35,38 @@ export function offerOf(offering, { partySize, timeOfDay, date, time }, openings
   };
   if (!openings) return offer;
   const free = (openings.get(offering.id) ?? []).filter(openingTest(offer));
-  const firstDay = free.length ? dateOfSlot(free[0]) : date;
+  const firstDay = free.length ? dateOfStart(free[0].start) : date;
   const times = free
-    .filter((opening) => dateOfSlot(opening) === firstDay)
+    .filter(({ start }) => dateOfStart(start) === firstDay)
     .map(({ start }) => timeOfStart(start));
   const stands = firstDay === date && times.includes(time);
   return { ...offer, date: firstDay, times, time: stands ? time : times[0] };
 }
 
 /**
- * The offers of some tastings, with the one to book first: the `tasting` already chosen, then those with room on the
- * wanted day, then on a later one; among equals the best match, and then the cheapest.
+ * Compares tastings, the one to book first: the `tasting` already chosen, then those with room on the wanted day,
+ * then on a later one; among equals the best match, and then the cheapest.
  */
-function rankOffers(offerings, wanted, { openings, matches }) {
-  const isChosen = ({ id }) => id === wanted.tasting;
-  const rankOf = ({ offering, time, date }) => {
-    if (isChosen(offering)) return 0;
-    if (openings && time) return !wanted.date || date === wanted.date ? 1 : 2;
-    return offering.maxParty >= wanted.partySize ? 3 : 4;
-  };
-  const matchOf = ({ offering }) => matches.forTasting(offering) ?? NO_MATCH;
-  return offerings
-    .map((offering) =>
-      offerOf(offering, isChosen(offering) ? wanted : { ...wanted, time: undefined }, openings),
-    )
-    .sort(
-      (a, b) =>
-        rankOf(a) - rankOf(b) ||
-        byMatch(matchOf(a), matchOf(b)) ||
-        a.price - b.price ||
-        compareText(a.offering.id, b.offering.id),
-    );
+function byPreference(wanted, { openings, matches }) {
+  const { tasting, date, partySize } = wanted;
+  const hasRoom = openingTest(wanted);
+  function rankOf({ id, maxParty }) {
+    if (id === tasting) return 0;
+    const first = openings?.get(id)?.find(hasRoom);
+    if (first) return !date || dateOfStart(first.start) === date ? 1 : 2;
+    return maxParty >= partySize ? 3 : 4;
+  }
+  const matchOf = (offering) => matches.forTasting(offering) ?? NO_MATCH;
+  return (a, b) =>
+    rankOf(a) - rankOf(b) ||
+    byMatch(matchOf(a), matchOf(b)) ||
+    pricePerPerson(a, partySize) - pricePerPerson(b, partySize) ||
+    compareText(a.id, b.id);
 }
 
 /**
- * A function from a winery to its offer under the filters, or to null if no tasting passes them. `facts` are those of
- * `tastingTest`, with `matches`. `chosen` may name the `date`, and a `tasting` and `time` to keep.
+ * { tastingFor, offerFor }: a winery's tasting under the filters and its whole offer, or null if none passes them.
+ * `facts` are those of `tastingTest`, with `matches`. `chosen` may name the `date`, and a `tasting` and `time` to keep.
  */
 export function createOfferPicker(filters, facts, chosen) {
   const { partySize = facts.usualParty, timeOfDay } = filters;
@@ -76,17 +74,25 @@ export function createOfferPicker(filters, facts, chosen) {
   const wanted = { ...chosen, partySize, timeOfDay };
   const poursTyped = tastingTest(poursNamedBy(filters.q), facts);
   const isPreferred = (offering) => offering.id === wanted.tasting || poursTyped(offering);
-  return memoize((winery) => {
+  const compare = byPreference(wanted, facts);
+  const better = (best, next) => (best && compare(best, next) <= 0 ? best : next);
+  const tastingFor = memoize((winery) => {
     const passing = facts.catalog.offeringsOf(winery.id).filter(passes);
-    const preferred = passing.filter(isPreferred);
-    return rankOffers(preferred.length ? preferred : passing, wanted, facts)[0] ?? null;
+    const preferred = filters.q ? passing.filter(isPreferred) : passing;
+    return (preferred.length ? preferred : passing).reduce(better, null);
   });
+  const offerFor = memoize((winery) => {
+    const offering = tastingFor(winery);
+    const time = offering?.id === wanted.tasting ? wanted.time : undefined;
+    return offering && offerOf(offering, { ...wanted, time }, facts.openings);
+  });
+  return { tastingFor, offerFor };
 }
 
-/** Every offer on a winery's page, the one to book first. A time of day narrows only the tasting that it found. */
+/** Every offer on a winery's page, the one to book first. A time narrows only the tasting that was found with it. */
 export function offersAt(winery, wanted, facts) {
-  const offers = rankOffers(facts.catalog.offeringsOf(winery.id), { ...wanted, timeOfDay: undefined }, facts);
-  return offers.map((offer) =>
-    offer.offering.id === wanted.tasting ? offerOf(offer.offering, wanted, facts.openings) : offer,
-  );
+  const anyTime = { ...wanted, time: undefined, timeOfDay: undefined };
+  return [...facts.catalog.offeringsOf(winery.id)]
+    .sort(byPreference(anyTime, facts))
+    .map((offering) => offerOf(offering, offering.id === wanted.tasting ? wanted : anyTime, facts.openings));
 }

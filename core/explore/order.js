@@ -26,9 +26,9 @@ export function sortWineries(wineries, sort, facts) {
 
 export const nearestFirst = (wineries, origin) => sortWineries(wineries, 'distance', { origin });
 
-/** By the price of each winery's offer. Those with none keep their order, last. */
-export const cheapestOfferFirst = (wineries, offerFor) =>
+/** By the price of each winery's tasting. Those with none keep their order, last. */
+export const sortByPrice = (wineries, priceFor) =>
   wineries
-    .map((winery) => ({ winery, price: offerFor(winery)?.price ?? LAST }))
+    .map((winery) => ({ winery, price: priceFor(winery) ?? LAST }))
     .sort((a, b) => a.price - b.price)
     .map(({ winery }) => winery);

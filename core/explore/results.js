@@ -2,7 +2,8 @@
 import { memoize } from '../collections.js';
 import { filterWineries } from './filters.js';
 import { createOfferPicker } from './offer.js';
-import { cheapestOfferFirst, sortWineries } from './order.js';
+import { sortByPrice, sortWineries } from './order.js';
+import { pricePerPerson } from './tastingFilters.js';
 
 /**
  * { results, offerFor, matchFor, bandFor } from wineries that are already in the order of `sort`. `facts` has the
@@ -10,19 +11,21 @@ import { cheapestOfferFirst, sortWineries } from './order.js';
  */
 export function searchWineries(sorted, { filters, sort, chosen }, facts) {
   const { matches } = facts;
-  const offerFor = createOfferPicker(filters, facts, chosen);
+  const { tastingFor, offerFor } = createOfferPicker(filters, facts, chosen);
   // A group is matched on the one tasting that it would share, which the filters help to pick.
   const matchFor = matches.isGroup
     ? memoize((winery) =>
-        offerFor(winery) ? matches.forTasting(offerFor(winery).offering) : matches.forWinery(winery),
+        tastingFor(winery) ? matches.forTasting(tastingFor(winery)) : matches.forWinery(winery),
       )
     : matches.forWinery;
   const bandFor = (winery) => matchFor(winery)?.band ?? null;
   const scoreFor = (winery) => matchFor(winery)?.score ?? null;
+  const { partySize = facts.usualParty } = filters;
+  const priceFor = (winery) => tastingFor(winery) && pricePerPerson(tastingFor(winery), partySize);
 
   const passing = filterWineries(sorted, filters, { ...facts, bandFor });
   const inOrder = () => {
-    if (sort === 'price') return cheapestOfferFirst(passing, offerFor);
+    if (sort === 'price') return sortByPrice(passing, priceFor);
     return sort === 'match' && matches.isGroup
       ? sortWineries(passing, sort, { ...facts, scoreFor })
       : passing;

@@ -7,10 +7,12 @@ import { firstDayOf, partyOf } from '#core/trip/planning.js';
 import { valleyDate } from '#core/valley/time.js';
 import { useNow } from '../../lib/clock';
 import { useSlots } from '../../data/availability';
+import { useCatalog } from '../../data/catalog';
 
 /** Starts from `wanted` ({ date?, partySize?, slotId? }), and for the rest from the itinerary's `items`. */
 export function useChoice(offering, items, wanted = {}) {
   const now = useNow();
+  const provider = useCatalog()?.providerById.get(offering.providerId);
   const today = valleyDate(now);
   const [chosen, setChosen] = useState({ slotId: wanted.slotId, nights: isStay(offering) ? 1 : undefined });
 
@@ -34,6 +36,7 @@ export function useChoice(offering, items, wanted = {}) {
 
   return {
     offering,
+    provider,
     items,
     now,
     group,

@@ -11,7 +11,7 @@ import { addDays } from '#core/valley/time.js';
 import { formatOfferTime } from '../../components/booking/OfferTimes';
 import { WineryCard } from '../../components/catalog/cards';
 import { Banner } from '../../components/explore/Banner';
-import { Button, Section, ShelfRow, Skeleton, Tag, Text } from '../../components/ui';
+import { Button, Section, ShelfRow, Skeleton, Stack, Tag, Text } from '../../components/ui';
 import { formatMiles, formatPrice, joinFacts } from '../../lib/format';
 import { useToday } from '../../lib/useToday';
 import { useCatalog } from '../../data/catalog';
@@ -37,9 +37,12 @@ function OpenCard({ winery, found, km }) {
       caption={joinFacts(winery.town, formatMiles(km))}
       onPress={() => navigation.push('Winery', wineryParams(winery, offer))}
     >
-      <Text variant="caption" numberOfLines={2}>
-        {joinFacts(formatPrice(offer.offering), offer.offering.title)}
-      </Text>
+      <Stack gap="none">
+        <Text variant="caption" numberOfLines={1}>
+          {offer.offering.title}
+        </Text>
+        <Text variant="label">{formatPrice(offer.offering)}</Text>
+      </Stack>
       <Tag tone="success" icon="time-outline" title={formatOfferTime(offer)} />
     </WineryCard>
   );

@@ -1,6 +1,6 @@
-import { formatDay, joinFacts } from '../../lib/format';
+import { joinFacts } from '../../lib/format';
 
-/** The heading's second line: how many wineries are shown, and for which day and party. */
+/** The heading's second line: how many wineries are shown, and on a chosen day, for how many guests. */
 export function countLine(t, { results, date, partySize, checking, failed, dayHasPassed }, shown) {
   if (checking) return t('availability.checking');
   if (failed) return t('availability.unknown');
@@ -8,7 +8,6 @@ export function countLine(t, { results, date, partySize, checking, failed, dayHa
   const count = results.length;
   return joinFacts(
     shown < count ? t('countInArea', { shown, count }) : t('count', { count }),
-    date && formatDay(date),
     date && t('common:guests', { count: partySize }),
   );
 }
