@@ -32,7 +32,7 @@ test('a stop that cannot be reached is warned of before Pay and in Trip, which s
   await button(page, 'See my trip').click();
 
   await expect(
-    screenOf(page).getByText(/from Larkspur Bench Cellars takes about 3\d min, and you have 15 min/),
+    screenOf(page).getByText(/from Larkspur Bench Cellars takes about 3\d min, with 15 min between/),
   ).toBeVisible();
   await expect(screenOf(page).getByText(/^About 4\d min by car$/)).toBeVisible();
   await expectAccessible(page);

@@ -3,29 +3,25 @@ import { HORIZON_DAYS, seatsLeft } from '#core/booking/schedule.js';
 import { isStay, MAX_NIGHTS } from '#core/booking/terms.js';
 import { itemIfBooked, plannedOn } from '#core/trip/planning.js';
 import { addDays, valleyDate } from '#core/valley/time.js';
-import { useCatalog } from '../../data/catalog';
 import { formatDate, formatDay, formatTime } from '../../lib/format';
 import { Clashes, clashesOf } from '../trip/Clashes';
 import { lineOfItem } from '../trip/wording';
 import { Button, ChipGroup, DatePicker, Loaded, Notice, Stack, Stepper, Text } from '../ui';
 
-function useClashesAt({ offering, nights, items }) {
-  const provider = useCatalog()?.providerById.get(offering.providerId);
-  return (slot) => clashesOf(itemIfBooked(offering, slot.start, nights, provider), items);
-}
+const clashesAt = ({ offering, provider, nights, items }, slot) =>
+  clashesOf(itemIfBooked(offering, slot.start, nights, provider), items);
 
 /** One day's times. Those without room for the party are shown, and cannot be chosen. */
 function Times({ slots, choice }) {
   const { t } = useTranslation('booking');
   const { offering, date, hasRoom, nextOpenDay, change } = choice;
-  const clashesAt = useClashesAt(choice);
   const whyNone = offering.closedDates.includes(date) ? 'dayClosed' : 'noSlots';
   const optionOf = (slot) => {
     const time = formatTime(slot.start);
     const option = { value: slot.id, title: time };
     if (!hasRoom(slot))
       return { ...option, disabled: true, title: t('slotShort', { time, count: seatsLeft(slot) }) };
-    const clashes = clashesAt(slot);
+    const clashes = clashesAt(choice, slot);
     if (!clashes) return option;
     const label = t(clashes.overlaps.length ? 'slotClashes' : 'trip:drive.slot', { time });
     return { ...option, icon: 'warning-outline', label };
@@ -66,8 +62,7 @@ function FullNight({ choice: { offering, fullNight } }) {
 /** What the chosen time runs into, or else what the day already holds. */
 function OtherPlans({ choice }) {
   const { t } = useTranslation('booking');
-  const clashesAt = useClashesAt(choice);
-  const clashes = choice.slot && clashesAt(choice.slot);
+  const clashes = choice.slot && clashesAt(choice, choice.slot);
   if (clashes) return <Clashes clashes={clashes} />;
   const planned = plannedOn(choice.items, choice.date);
   if (!planned.length) return null;
