@@ -1,6 +1,6 @@
 // "For you": the one ranking that both the server and the app run.
 import { groupBy, memoize } from '../collections.js';
-import { byMatch, suits } from '../taste/bands.js';
+import { BANDS, byMatch, suits } from '../taste/bands.js';
 import { compareText } from '../text.js';
 import { NO_AFFINITY } from './affinity.js';
 import { NO_TALLIES, pool, smoothingAmong } from './figures.js';
@@ -78,6 +78,10 @@ export function forYou(catalog, { matcher, tallies = NO_TALLIES, affinity = NO_A
   };
 }
 
+// Within a band, a card on which everyone's badge is better comes first.
+const worstRank = ({ tasters }) => Math.max(...tasters.map(({ band }) => BANDS.indexOf(band)));
+const byBadges = (a, b) => (a.band === b.band && worstRank(a) - worstRank(b)) || byMatch(a, b);
+
 /**
  * For a group's `matches`: the wineries with the best tastings to share, and only those wines that suit everyone.
  * `matcher` is that of the person asking. Ties go to the crowd's `tallies`, then by id.
@@ -85,7 +89,7 @@ export function forYou(catalog, { matcher, tallies = NO_TALLIES, affinity = NO_A
 export function forUs(catalog, { matches: { forWine, forWinery }, matcher, tallies = NO_TALLIES }) {
   const { wines, wineries } = crowdOrder(catalog)(tallies);
   const bestFirst = (records, matchOf) =>
-    records.filter(matchOf).sort((a, b) => byMatch(matchOf(a), matchOf(b)));
+    records.filter(matchOf).sort((a, b) => byBadges(matchOf(a), matchOf(b)));
   const shared = wines.filter((wine) => suits(forWine(wine)) && isOffered(matcher, wine));
   return {
     wines: varied(bestFirst(shared, forWine), VARIETY),

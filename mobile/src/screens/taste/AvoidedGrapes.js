@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { groupBy } from '#core/collections.js';
 import { MAX_AVOIDED_VARIETALS } from '#core/schemas/taste.js';
 import { AnswerRow } from '../../components/taste/AnswerRow';
-import { Button, Card, ChipGroup, Dialog, Failure, Section, toast } from '../../components/ui';
+import { Button, Card, ChipGroup, Dialog, Failure, FoldingRow, Section, toast } from '../../components/ui';
 import { useCatalog } from '../../data/catalog';
 import { useAccountOffline } from '../../data/deviceData';
 import { useEditProfile } from '../../data/palate';
@@ -39,12 +39,16 @@ function GrapesDialog({ avoided, onClose }) {
   const footer = (
     <>
       <Failure error={edit.error} />
-      <Button
-        title={t(offline ? 'offline.title' : 'save')}
-        busy={edit.isPending}
-        disabled={offline}
-        onPress={() => edit.mutate({ avoidedVarietals: chosen }, { onSuccess })}
-      />
+      <FoldingRow>
+        <Button grow variant="secondary" title={t('cancel')} onPress={onClose} />
+        <Button
+          grow
+          title={t(offline ? 'offline.title' : 'save')}
+          busy={edit.isPending}
+          disabled={offline}
+          onPress={() => edit.mutate({ avoidedVarietals: chosen }, { onSuccess })}
+        />
+      </FoldingRow>
     </>
   );
   const isFull = chosen.length >= MAX_AVOIDED_VARIETALS;
