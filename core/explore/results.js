@@ -1,9 +1,14 @@
 // A search's wineries, with the offer and the match that each is shown with.
 import { memoize } from '../collections.js';
+import { BANDS } from '../taste/bands.js';
 import { filterWineries } from './filters.js';
 import { createOfferPicker } from './offer.js';
 import { sortByPrice, sortWineries } from './order.js';
 import { pricePerPerson } from './tastingFilters.js';
+
+// More than any score. A group's band is its least happy taster's own, so a higher score can have a lower band.
+const BAND_STEP = 10;
+const standingOf = (match) => match && match.score - BAND_STEP * BANDS.indexOf(match.band);
 
 /**
  * { results, offerFor, matchFor, bandFor } from wineries that are already in the order of `sort`. `facts` has the
@@ -19,7 +24,6 @@ export function searchWineries(sorted, { filters, sort, chosen }, facts) {
       )
     : matches.forWinery;
   const bandFor = (winery) => matchFor(winery)?.band ?? null;
-  const scoreFor = (winery) => matchFor(winery)?.score ?? null;
   const { partySize = facts.usualParty } = filters;
   const priceFor = (winery) => tastingFor(winery) && pricePerPerson(tastingFor(winery), partySize);
 
@@ -27,7 +31,7 @@ export function searchWineries(sorted, { filters, sort, chosen }, facts) {
   const inOrder = () => {
     if (sort === 'price') return sortByPrice(passing, priceFor);
     return sort === 'match' && matches.isGroup
-      ? sortWineries(passing, sort, { ...facts, scoreFor })
+      ? sortWineries(passing, sort, { ...facts, scoreFor: (winery) => standingOf(matchFor(winery)) })
       : passing;
   };
   return { results: inOrder(), offerFor, matchFor, bandFor };
