@@ -39,10 +39,14 @@ export function Pour({ wine, match, rating, visit }) {
         <Stack grow gap="none">
           <Text variant="strong">{named.wine}</Text>
           <Row wrap={cramped} style={styles.facts}>
-            <MatchLine match={match && { ...match, reason: null }} />
+            {match && (
+              <View style={styles.match}>
+                <MatchLine match={{ ...match, reason: null }} />
+              </View>
+            )}
             <WaitingTag rating={rating}>
               <Text variant="caption" color="softInk" numberOfLines={1} style={styles.caption}>
-                {rating?.note || wine.varietal}
+                {!match?.isGroup && (rating?.note || wine.varietal)}
               </Text>
             </WaitingTag>
           </Row>
@@ -96,6 +100,7 @@ const useStyles = themedStyles(({ colors }) => ({
   growing: { flex: 1 },
   picture: { width: 44, height: 44, borderRadius: RADIUS.thumb, overflow: 'hidden' },
   facts: { minHeight: 24, rowGap: 0 },
+  match: { maxWidth: '100%' },
   caption: { flexShrink: 1 },
   controls: { marginHorizontal: -SPACE.sm },
   extras: { width: 2 * TARGET },

@@ -1,10 +1,42 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { lineUpOf, visitToday } from '#core/trip/table.js';
-import { ChipGroup } from '../../components/ui';
+import { Icon, Stack, Tap, Text } from '../../components/ui';
 import { useNow } from '../../lib/clock';
+import { SPACE } from '../../theme';
 import { CatalogRecord } from '../wine/CatalogRecord';
 import { RateVisitPage } from './RateVisitPage';
+
+// Not chips, which would cut a long title short.
+function TastingChoice({ label, options, value, onChange }) {
+  return (
+    <Stack gap="none" role="radiogroup" aria-label={label}>
+      <Text variant="label" color="softInk" aria-hidden>
+        {label}
+      </Text>
+      {options.map((option) => {
+        const chosen = option.value === value;
+        return (
+          <Tap
+            key={option.value}
+            role="radio"
+            aria-checked={chosen}
+            haptic="select"
+            pressedScale={0.985}
+            onPress={() => onChange(option.value)}
+            style={styles.option}
+          >
+            <Icon
+              name={chosen ? 'radio-button-on' : 'radio-button-off'}
+              color={chosen ? 'amberInk' : 'fieldLine'}
+            />
+            <Text style={styles.title}>{option.title}</Text>
+          </Tap>
+        );
+      })}
+    </Stack>
+  );
+}
 
 function WalkIn({ winery, catalog }) {
   const { t } = useTranslation('ratings');
@@ -16,7 +48,7 @@ function WalkIn({ winery, catalog }) {
   return (
     <RateVisitPage title={t('titles.walkIn')} subtitle={winery.name} lineUp={lineUp} visit={visit}>
       {tastings.length > 0 && (
-        <ChipGroup
+        <TastingChoice
           label={t('walkIn.which')}
           options={[
             { value: null, title: t('walkIn.all') },
@@ -40,3 +72,8 @@ export function WalkInScreen({ route }) {
     </CatalogRecord>
   );
 }
+
+const styles = {
+  option: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  title: { flexShrink: 1 },
+};
