@@ -48,13 +48,18 @@ function occupiedCells(cellByWinery, results) {
   // Indexed, because without a JIT an iterator costs more than the rest of the loop.
   for (let at = 0; at < results.length; at += 1) {
     const winery = results[at];
-    const { cell, key, x, y } = cellByWinery.get(winery);
-    const group = (cells[cell] ??= { key, members: [], x: 0, y: 0 });
-    const count = group.members.push(winery);
-    group.x += (x - group.x) / count;
-    group.y += (y - group.y) / count;
+    const home = cellByWinery.get(winery);
+    const group = (cells[home.cell] ??= { key: home.key, members: [], x: 0, y: 0 });
+    group.members.push(winery);
+    group.x += home.x;
+    group.y += home.y;
   }
-  return cells.filter(Boolean);
+  const groups = cells.filter(Boolean);
+  for (const group of groups) {
+    group.x /= group.members.length;
+    group.y /= group.members.length;
+  }
+  return groups;
 }
 
 // After filtering, two cells' groups can overlap on the screen. They are then merged.

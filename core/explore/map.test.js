@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { seededRandom } from '../random.js';
-import { BANDS } from '../taste/bands.js';
+import { BANDS, suits } from '../taste/bands.js';
 import { VALLEY_CENTER } from '../valley/distance.js';
 import { cameraOf, MIN_ZOOM, LEVEL_STEP, levelOf, MAX_ZOOM, regionOf, scaleAt, viewTest } from './camera.js';
 import { groupWineries, MIN_GAP } from './clusters.js';
@@ -59,13 +59,13 @@ test('at every zoom each result is in exactly one group, and no two groups touch
   });
 });
 
-test('counts and pins add up to the results, and a cluster shows its best band', () => {
+test('counts and pins add up to the results, and a cluster counts those that suit', () => {
   check(someResults, fc.boolean(), (results, choosing) => {
     const chosen = choosing ? results[0] : undefined;
     const markers = markersOf(sceneOf(VALLEY, initialCamera(sceneOf(VALLEY)), results), chosen);
     assert.equal(markers.flatMap(({ members }) => members).length, results.length);
-    for (const { members, band } of markers)
-      assert.equal(band, BANDS.find((best) => members.some((winery) => bandFor(winery) === best)) ?? null);
+    for (const { members, suited } of markers.filter(({ place }) => !place))
+      assert.equal(suited, members.filter((winery) => suits({ band: bandFor(winery) })).length);
     if (chosen) assert.ok(markers.some(({ place }) => place === chosen));
   });
 });

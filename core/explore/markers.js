@@ -23,21 +23,20 @@ const CLUSTER_SIZE = 34;
 const CALLOUT = { padding: 22, letter: 6.2, symbol: 16, minLetters: 9, maxLetters: 19, bookedWidth: 92 };
 const NONE = [];
 
-/** A cluster has `counts`, its members in each of BANDS. `band` is the best one, or null when none has a match. */
+/** A cluster counts its members that are `suited`: Good or Top. */
 function markerOf({ key, members, x, y }, bandFor) {
   if (members.length === 1) {
     const [place] = members;
     const { id, lat, lng } = place;
     return { key: `pin:${id}`, members, place, lat, lng, band: bandFor(place) };
   }
-  const counts = BANDS.map(() => 0);
+  let suited = 0;
   for (let at = 0; at < members.length; at += 1) {
     const band = bandFor(members[at]);
-    if (band) counts[BANDS.indexOf(band)] += 1;
+    if (band === 'top' || band === 'good') suited += 1;
   }
-  const band = BANDS[counts.findIndex(Boolean)] ?? null;
   const { lat, lng } = unproject({ x, y });
-  return { key: `cluster:${key}`, members, lat, lng, band, counts };
+  return { key: `cluster:${key}`, members, lat, lng, suited };
 }
 
 function nameBoxes({ place, price, box: { x, y } }) {
@@ -67,14 +66,9 @@ function areaTest({ toPosition, size }, margin) {
   return ({ lat, lng }) => lat <= north && lat >= south && lng >= west && lng <= east;
 }
 
-/** A test of whether a position is in view and under none of the controls. */
-function sightTest(view) {
-  const isInView = areaTest(view, 0);
-  return (position) => {
-    if (!isInView(position)) return false;
-    const spot = view.toScreen(project(position));
-    return !view.controls.some((control) => covers(control, spot));
-  };
+function isUnderControl(position, { toScreen, controls }) {
+  const spot = toScreen(project(position));
+  return controls.some((control) => covers(control, spot));
 }
 
 // The limit on markers is filled from just out of view, so that a short drag shows no gap.
@@ -150,11 +144,20 @@ export function layOutMarkers(
     controls,
   };
   const facts = { bandFor, priceFor };
-  const isInSight = sightTest(view);
-  const rest = new Set(results.filter(areaTest(view, GROUPING_MARGIN)));
-  const takeOut = (place) => loneMarker(place, rest.delete(place), view, facts);
+  const isInView = areaTest(view, 0);
+  const isInSight = (place) => isInView(place) && !isUnderControl(place, view);
+  const rest = results.filter(areaTest(view, GROUPING_MARGIN));
+  function takeOut(place) {
+    const at = rest.indexOf(place);
+    if (at >= 0) rest.splice(at, 1);
+    return loneMarker(place, at >= 0, view, facts);
+  }
 
-  const best = firstPassing(ranked, BEST_COUNT, (winery) => rest.has(winery) && isInSight(winery));
+  const best = firstPassing(
+    ranked,
+    BEST_COUNT,
+    (winery) => isInView(winery) && rest.includes(winery) && !isUnderControl(winery, view),
+  );
   const called = new Set(
     [...best, ...booked, ...(chosen ? [chosen] : [])].filter(areaTest(view, BEYOND_THE_EDGE)),
   );
@@ -176,7 +179,7 @@ export function layOutMarkers(
 
   // A marker that stands beside its place also has a dot there, and the traveler has one.
   const limit = MAX_MARKERS_ON_A_PHONE * Math.max(1, (size.width * size.height) / PHONE_AREA);
-  const groups = groupWineries(wineries, [...rest], levelOf(camera.zoom));
+  const groups = groupWineries(wineries, rest, levelOf(camera.zoom));
   const others = hearts.concat(
     groupMarkers(groups, limit - 3 * (callouts.length + hearts.length) - 1, view, facts),
   );

@@ -75,9 +75,9 @@ function calloutMarker(t, marker, { lit, chosen, basis, stops, colors }) {
   };
 }
 
-function clusterMarker(t, { members, counts: [top, good] }, { lit, savedIds }) {
+function clusterMarker(t, { members, suited }, { lit, savedIds }) {
   const saved = savedIds.length > 0 && members.some(({ id }) => savedIds.includes(id));
-  const look = { count: members.length, suited: top + good, lit, saved };
+  const look = { count: members.length, suited, lit, saved };
   const town = members[members.length >> 1].town;
   return {
     label: spoken(
