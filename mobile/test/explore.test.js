@@ -46,7 +46,7 @@ const lastRegion = () => animateToRegion.mock.lastCall[0];
 async function openMap(path, account) {
   Dimensions.set({ window: { width: 390, height: 844, scale: 2, fontScale: 1 } });
   await openApp(path, account);
-  fireEvent(await screen.findByLabelText('Zoom in'), 'layout', { nativeEvent: { layout: SIZE } });
+  fireEvent(await screen.findByTestId('map-pane'), 'layout', { nativeEvent: { layout: SIZE } });
   const map = await screen.findByTestId('map');
   fireEvent(map, 'mapReady');
   return map;

@@ -82,7 +82,7 @@ export function MapPane({
   return (
     <MaxFontScale value={BAR_FONT_SCALE}>
       {alone && !crowded && <MapNotice {...{ found, onChooseOrigin }} onChange={link.change} />}
-      <View style={styles.pane} onLayout={view.onLayout}>
+      <View testID="map-pane" style={styles.pane} onLayout={view.onLayout}>
         <ErrorBoundary FallbackComponent={MapFailure}>
           {view.measured && (
             <MapSurface
