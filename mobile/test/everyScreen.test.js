@@ -59,7 +59,7 @@ async function settle() {
 async function visit(stop) {
   const { route, typed, edited, first, shows, taps = [] } = { ...stop, ...ON_A_PHONE[stop.route] };
   if (route === 'explore') {
-    fireEvent(await screen.findByLabelText('Show every result'), 'layout', {
+    fireEvent(await screen.findByTestId('map-pane'), 'layout', {
       nativeEvent: { layout: MAP_SIZE },
     });
     fireEvent(await screen.findByTestId('map'), 'mapReady');
