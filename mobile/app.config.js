@@ -25,6 +25,8 @@ export default {
   },
   web: { output: 'single', favicon: './assets/icon.png', lang: 'en' },
   plugins: [
+    // An app built with the iOS 27 SDK is stopped at launch without the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-font',
     'expo-web-browser',
