@@ -31,7 +31,7 @@ function Badge({ match, title = verdictName(match) }) {
 export function TasterBadges({ tasters }) {
   const { t } = useTranslation('match');
   return (
-    <Stack gap="xs">
+    <Stack gap="xs" style={styles.whole}>
       {tasters.map((taster) => (
         <Stack key={taster.id} gap="none">
           <Badge
@@ -54,7 +54,7 @@ export function MatchLine({ match }) {
   const { t } = useTranslation('match');
   if (!match?.band && !match?.reason) return null;
   return (
-    <Stack gap="none">
+    <Stack gap="none" style={styles.whole}>
       {match.isGroup && <TasterBadges tasters={match.tasters} />}
       {!match.isGroup && match.band && <Badge match={match} />}
       {!match.isGroup && match.reason && (
@@ -71,4 +71,4 @@ export function MatchLine({ match }) {
   );
 }
 
-const styles = { title: { flexShrink: 1 } };
+const styles = { whole: { maxWidth: '100%' }, title: { flexShrink: 1 } };
