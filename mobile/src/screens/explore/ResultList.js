@@ -6,6 +6,7 @@ import { SORTS } from '#core/explore/order.js';
 import { distanceKm } from '#core/valley/distance.js';
 import { Banner } from '../../components/explore/Banner';
 import { Button, Chip, Row, Segments, Stack, useBottomClearance } from '../../components/ui';
+import { isMapAvailable } from '../../lib/map/available';
 import { GUTTER, SPACE, themedStyles } from '../../theme';
 import { NoResults } from './NoResults';
 import { OriginBanner } from './OriginBanner';
@@ -25,12 +26,14 @@ function Whereabouts({ origin, link, onChooseOrigin }) {
     <Stack gap="xs" style={styles.whereabouts}>
       <OriginBanner origin={origin} onChoose={onChooseOrigin} />
       <Row wrap spread gap="none">
-        <Chip
-          icon="map-outline"
-          title={t('list.inArea')}
-          selected={Boolean(link.inArea)}
-          onPress={() => link.change({ inArea: !link.inArea })}
-        />
+        {isMapAvailable() && (
+          <Chip
+            icon="map-outline"
+            title={t('list.inArea')}
+            selected={Boolean(link.inArea)}
+            onPress={() => link.change({ inArea: !link.inArea })}
+          />
+        )}
         {!origin.problem && (
           <Button
             compact
