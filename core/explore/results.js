@@ -1,14 +1,10 @@
 // A search's wineries, with the offer and the match that each is shown with.
 import { memoize } from '../collections.js';
-import { BANDS } from '../taste/bands.js';
+import { standingOf } from '../taste/bands.js';
 import { filterWineries } from './filters.js';
 import { createOfferPicker } from './offer.js';
 import { sortByPrice, sortWineries } from './order.js';
 import { pricePerPerson } from './tastingFilters.js';
-
-// More than any score. A group's band is its least happy taster's own, so a higher score can have a lower band.
-const BAND_STEP = 10;
-const standingOf = (match) => match && match.score - BAND_STEP * BANDS.indexOf(match.band);
 
 /**
  * { results, offerFor, matchFor, bandFor } from wineries that are already in the order of `sort`. `facts` has the

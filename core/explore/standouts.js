@@ -1,6 +1,7 @@
 // Which wineries the map takes out of their clusters and names.
 import { memoize } from '../collections.js';
 import { averageStars, pool, smoothingAmong } from '../recommend/figures.js';
+import { standingOf } from '../taste/bands.js';
 import { nearestFirst, sortWineries } from './order.js';
 
 export const BEST_COUNT = 10;
@@ -30,7 +31,7 @@ const highestFirst = (wineries, valueOf) =>
 export function rankWineries(catalog, { personalized, matchFor, tallies, origin }) {
   if (personalized) {
     const worthy = catalog.wineries.filter((winery) => (matchFor(winery)?.band ?? 'stretch') !== 'stretch');
-    const scoreFor = (winery) => matchFor(winery).score;
+    const scoreFor = (winery) => standingOf(matchFor(winery));
     return { basis: 'match', wineries: sortWineries(worthy, 'match', { scoreFor, origin }) };
   }
   const nearest = nearestFirst(catalog.wineries, origin);

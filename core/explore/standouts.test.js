@@ -129,8 +129,8 @@ test('wineries are ranked by match, or with no palate by rating, or with no rati
     rankWineries(catalog, { ...taste, tallies: new Map(tallies), origin: few });
 
   const matches = new Map([
-    [few, { band: 'good', score: 4 }],
-    [many, { band: 'top', score: 5 }],
+    [few, { band: 'good', score: 5 }],
+    [many, { band: 'top', score: 4 }],
     [poor, { band: 'stretch', score: 1 }],
   ]);
   const matchFor = (winery) => matches.get(winery) ?? null;

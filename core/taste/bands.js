@@ -42,3 +42,9 @@ export const suits = (match) => match?.band === 'top' || match?.band === 'good';
 
 /** Sorts matches by band and then by score, best first. */
 export const byMatch = (a, b) => BANDS.indexOf(a.band) - BANDS.indexOf(b.band) || b.score - a.score;
+
+// More than any score.
+const BAND_STEP = 10;
+
+/** `byMatch` as one number. A group's band is its least happy taster's own, so a higher score can have a lower band. */
+export const standingOf = (match) => match && match.score - BAND_STEP * BANDS.indexOf(match.band);

@@ -1,15 +1,17 @@
 // The label of a place that stands out of the clusters, and the dot on the place itself.
 import { View } from 'react-native';
-import { CALLOUT_HEIGHT } from '#core/explore/callouts.js';
 import { DOT_SIZE } from '#core/explore/placement.js';
 import { suits } from '#core/taste/bands.js';
-import { RADIUS, TYPE, useColors } from '../../theme';
+import { RADIUS, TARGET, TYPE, useColors } from '../../theme';
 import { BAND_SHAPES } from '../match/bandShapes';
 import { KIND_ICONS } from '../trip/kindIcons';
 import { Icon, Text } from '../ui';
 import { GLASS, HEART, MapSymbol, TICK } from './symbols';
 
 export const DOT_FRAME = { width: DOT_SIZE, height: DOT_SIZE };
+
+/** What takes a callout's taps, which is larger than what is drawn. */
+export const calloutFrame = (width) => ({ width: Math.max(width, TARGET), height: TARGET });
 
 /** A callout's colors: amber when chosen, blue for the trip, claret for one of the best that suits, and otherwise plain. */
 export function calloutColors({ chosen, booked, best, band }, colors) {
@@ -39,7 +41,7 @@ export function CalloutFace({ width, name, detail, saved, lit, ...look }) {
   const twoLines = Boolean(name && detail);
   const paint = { backgroundColor: ground, borderColor: lit ? colors.amber : edge };
   return (
-    <View aria-hidden style={[styles.frame, { width }]}>
+    <View aria-hidden style={[styles.frame, calloutFrame(width)]}>
       <View style={[styles.card, !twoLines && styles.pill, paint, lit && styles.lit]}>
         {twoLines && words(name, styles.name)}
         <View style={styles.line}>
@@ -60,7 +62,6 @@ export function DotFace({ color }) {
 
 const styles = {
   frame: {
-    height: CALLOUT_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: 1,

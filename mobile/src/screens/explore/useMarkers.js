@@ -4,7 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { layOutMarkers } from '#core/explore/markers.js';
 import { rankWineries, shortName } from '#core/explore/standouts.js';
 import { valleyDate } from '#core/valley/time.js';
-import { calloutColors, CalloutFace, DOT_FRAME, DotFace } from '../../components/explore/CalloutFace';
+import {
+  calloutColors,
+  CalloutFace,
+  calloutFrame,
+  DOT_FRAME,
+  DotFace,
+} from '../../components/explore/CalloutFace';
 import { ClusterFace, HereFace, PinFace } from '../../components/explore/faces';
 import { useTallies } from '../../data/crowd';
 import { formatDay, formatMoney } from '../../lib/format';
@@ -70,7 +76,7 @@ function calloutMarker(t, marker, { lit, chosen, basis, stops, colors }) {
     ...drawn(CalloutFace, look),
     chosen: look.chosen,
     layer: look.chosen ? LAYERS.chosen : LAYERS.callout,
-    frame: { width: box.width, height: box.height },
+    frame: calloutFrame(box.width),
     leader: leaderOf(marker, calloutColors(look, colors).line),
   };
 }
