@@ -11,7 +11,7 @@ import { RateVisitPage } from './RateVisitPage';
 function TastingChoice({ label, options, value, onChange }) {
   return (
     <Stack gap="none" role="radiogroup" aria-label={label}>
-      <Text variant="label" color="softInk" aria-hidden>
+      <Text variant="label" color="softInk">
         {label}
       </Text>
       {options.map((option) => {
