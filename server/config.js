@@ -7,9 +7,8 @@ import { OperatorError } from './lib/errors.js';
 const WEB_DIR = fileURLToPath(new URL('../web', import.meta.url));
 
 const whole = (min, max) => z.coerce.number('must be a number').int().min(min).max(max);
-const origin = z
-  .url({ protocol: /^https?$/, error: 'must be an http or https address' })
-  .transform((address) => new URL(address).origin);
+const webAddress = z.url({ protocol: /^https?$/, error: 'must be an http or https address' });
+const origin = webAddress.transform((address) => new URL(address).origin);
 const commaList = (item) =>
   z
     .string()
@@ -31,6 +30,10 @@ const demoSettings = storageSettings.extend({
   REQUESTS_PER_MINUTE: whole(1, Number.MAX_SAFE_INTEGER).default(3000),
   DATABASE_TIMEOUT_MS: whole(100, 600_000).default(7000),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+  OPERATOR_NAME: z.string().optional(),
+  SUPPORT_EMAIL: z.email('must be an email address').optional(),
+  PRIVACY_URL: webAddress.optional(),
+  TERMS_URL: webAddress.optional(),
 });
 
 const productionSettings = demoSettings.extend({
@@ -73,6 +76,12 @@ export function readServerConfig(env, { demo }) {
     requestsPerMinute: settings.REQUESTS_PER_MINUTE,
     databaseTimeoutMs: settings.DATABASE_TIMEOUT_MS,
     logLevel: settings.LOG_LEVEL,
+    operator: {
+      name: settings.OPERATOR_NAME ?? null,
+      supportEmail: settings.SUPPORT_EMAIL ?? null,
+      privacyUrl: settings.PRIVACY_URL ?? null,
+      termsUrl: settings.TERMS_URL ?? null,
+    },
     sessionSecret: settings.SESSION_SECRET,
     smtpUrl: settings.SMTP_URL,
     mailFrom: settings.MAIL_FROM ?? 'Wine Tasting Booking <demo@wine-tasting-booking.example>',

@@ -22,6 +22,7 @@ export const TOURS = {
       shows: 'Check your email',
     },
     { route: 'passkey', query: '?code_challenge=c', shows: 'Continue only if' },
+    { route: 'privacy', shows: 'This is a demo' },
     { route: 'quiz', shows: 'Tap or slide to answer' },
     { route: 'palate', shows: 'No palate yet' },
     { route: 'help-me-choose', shows: 'With food', taps: ['Cheese', /Any style/, /Familiar/] },

@@ -13,6 +13,7 @@ import history from './en/history.json';
 import home from './en/home.json';
 import map from './en/map.json';
 import match from './en/match.json';
+import privacy from './en/privacy.json';
 import ratings from './en/ratings.json';
 import search from './en/search.json';
 import taste from './en/taste.json';
@@ -32,6 +33,7 @@ const en = {
   home,
   map,
   match,
+  privacy,
   ratings,
   search,
   taste,

@@ -26,7 +26,7 @@ function insisting(url, token) {
 }
 
 async function browse({ url, me }, round) {
-  for (const path of ['/health', '/catalog', '/crowd', '/appellations', '/availability?sameDay'])
+  for (const path of ['/health', '/operator', '/catalog', '/crowd', '/appellations', '/availability?sameDay'])
     await me.get(path);
   const { wineries } = await me.get('/wineries?priceTier=3&amenity=dog friendly');
   const { winery, wines } = await me.get(`/wineries/${wineries[round].id}`);

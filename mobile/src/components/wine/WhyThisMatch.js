@@ -49,7 +49,9 @@ export function WhyThisMatch({ wine, matcher }) {
               key={term}
               name={t(`breakdown.${term}`, names)}
               detail={details[term]}
-              value={t(term === 'start' ? 'score' : 'scoreChange', { score: hundredths / 100 })}
+              value={t(term !== 'start' && hundredths > 0 ? 'scoreGain' : 'score', {
+                score: hundredths / 100 || 0,
+              })}
             />
           ))}
           <BreakdownLine total name={t('breakdown.total')} value={t('score', { score: total / 100 })} />

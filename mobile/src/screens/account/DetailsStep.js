@@ -3,8 +3,9 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { codeRequest } from '#core/schemas/account.js';
 import { BirthDateBoxes } from '../../components/account/BirthDateBoxes';
+import { PrivacyLink } from '../../components/account/PrivacyLink';
 import { SignInPage } from '../../components/account/SignInPage';
-import { Button, Failure, FormField } from '../../components/ui';
+import { Button, Failure, FormField, Row, Text } from '../../components/ui';
 import { passkeysSupported } from '../../lib/passkeys';
 import { useOffline } from '../../stores/connection';
 import { usePasskeySignIn } from '../../data/passkeys';
@@ -60,6 +61,12 @@ export function DetailsStep({ details, onCodeSent, onSignedIn }) {
         wrong={fieldState.invalid}
         onSubmit={send}
       />
+      <Row wrap gap="none">
+        <Text variant="caption" color="softInk">
+          {t('consent')}
+        </Text>
+        <PrivacyLink />
+      </Row>
     </SignInPage>
   );
 }

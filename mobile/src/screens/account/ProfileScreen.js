@@ -96,6 +96,7 @@ export function ProfileScreen({ navigation }) {
         title={t('profile.account')}
         rows={[
           link('Passkeys', 'finger-print', t('titles.passkeys'), t('profile.passkeysCaption')),
+          link('Privacy', 'shield-checkmark-outline', t('privacy:title')),
           exportRow,
           link('DeleteAccount', 'trash-outline', t('titles.deleteAccount')),
         ]}

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { PrivacyLink } from '../../components/account/PrivacyLink';
 import { Button, Placeholder } from '../../components/ui';
 
 /** What a guest sees in place of a screen that needs an account. `about` names a tab with its own wording. */
@@ -21,6 +22,7 @@ export function SignInInvitation({ about }) {
           onPress={() => navigation.navigate('Palate')}
         />
       )}
+      {about === 'Profile' && <PrivacyLink />}
     </Placeholder>
   );
 }

@@ -2,6 +2,7 @@ import { DeleteAccountScreen } from './DeleteAccountScreen';
 import { NotFoundScreen } from './NotFoundScreen';
 import { PasskeyPage } from './PasskeyPage';
 import { PasskeysScreen } from './PasskeysScreen';
+import { PrivacyScreen } from './PrivacyScreen';
 import { ProfileScreen } from './ProfileScreen';
 import { SignInScreen } from './SignInScreen';
 
@@ -30,5 +31,6 @@ export default [
     screen: DeleteAccountScreen,
     access: 'user',
   },
+  { name: 'Privacy', path: 'privacy', title: 'privacy:title', screen: PrivacyScreen },
   { name: 'NotFound', path: '*', title: 'notFound.screen', screen: NotFoundScreen },
 ];

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button, Failure, Notice, Row, Stack } from '../../components/ui';
+import { Button, Failure, Notice, Row, Stack, Text } from '../../components/ui';
 import { cardPage } from '../../lib/cardPage';
 import { useOffline } from '../../stores/connection';
 import { useIsDemo } from '../../data/health';
@@ -58,6 +58,11 @@ export function AddCard({ onAdded }) {
           busy={setup.isPending}
           onPress={() => setup.mutate()}
         />
+      )}
+      {isDemo === false && (
+        <Text variant="caption" color="softInk">
+          {t('privacy:card')}
+        </Text>
       )}
       <Failure error={setup.error ?? demo.error} />
     </Stack>

@@ -1,8 +1,8 @@
-import * as Linking from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 import { wineTitle } from '#core/catalog/catalog.js';
+import { openLink } from '../../components/shell/openLink';
 import { offerText } from '../../components/shell/share';
-import { Button, Card, FoldingRow, IconButton, Row, Stack, Text, toast } from '../../components/ui';
+import { Button, Card, FoldingRow, IconButton, Row, Stack, Text } from '../../components/ui';
 import { Stars } from '../../components/wine/Stars';
 import { formatDate, joinFacts } from '../../lib/format';
 import { useCatalog } from '../../data/catalog';
@@ -13,8 +13,6 @@ const DAY_AND_MONTH = { month: 'long', day: 'numeric' };
 function Favorites({ wineryName, website, ratings }) {
   const { t } = useTranslation('ratings');
   const styles = useStyles();
-  const open = () =>
-    Linking.openURL(website).catch(() => toast(t('recap.cannotOpen', { website }), { tone: 'info' }));
   return (
     <Stack gap="xs" style={styles.winery}>
       <FoldingRow>
@@ -28,7 +26,7 @@ function Favorites({ wineryName, website, ratings }) {
             icon="open-outline"
             title={t('recap.website')}
             label={t('recap.websiteOf', { winery: wineryName })}
-            onPress={open}
+            onPress={() => openLink(website)}
             style={styles.website}
           />
         )}

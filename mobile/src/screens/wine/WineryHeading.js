@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-// On the web this opens a new tab, where Expo's own would leave the app.
-import { Linking } from 'react-native';
 import { dial } from '../../components/shell/dial';
-import { Button, Row, Stack, Text, toast } from '../../components/ui';
+import { openLink } from '../../components/shell/openLink';
+import { Button, Row, Stack, Text } from '../../components/ui';
 import { Figure, FigureStrip } from '../../components/wine/FigureStrip';
 import { formatMoney, formatTier, joinFacts } from '../../lib/format';
 import { isMapAvailable } from '../../lib/map/available';
@@ -40,11 +39,7 @@ function Actions({ winery, onShowOnMap }) {
           icon="globe-outline"
           title={t('match:website.title')}
           label={t('match:website.open', { name: winery.name })}
-          onPress={() =>
-            Linking.openURL(winery.website).catch(() =>
-              toast(t('match:website.failed', { address: winery.website }), { tone: 'info' }),
-            )
-          }
+          onPress={() => openLink(winery.website)}
         />
       )}
     </Row>
