@@ -141,6 +141,12 @@ test.describe('passkeys', () => {
       await button(page, 'Continue').click();
       const url = await (await page.waitForFunction(() => window.appLink)).jsonValue();
       expect(url).toMatch(/^winetasting:\/\/passkey-done\?.*state=s$/);
+
+      // A phone's browser may ignore that link, so a tap gives it again.
+      await expect(page.getByText('Finish in the app')).toBeVisible();
+      await page.evaluate(() => delete window.appLink);
+      await button(page, 'Back to the app').click();
+      await expect.poll(() => page.evaluate(() => window.appLink)).toBe(url);
       return Object.fromEntries(new URL(url).searchParams);
     }
     const exchange = (code, verifier) =>

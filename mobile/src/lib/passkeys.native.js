@@ -17,7 +17,8 @@ async function visitPage(fragment = '') {
   });
   const result = await request.promptAsync(PAGE, { url: (await request.makeAuthUrlAsync(PAGE)) + fragment });
   if (result.type === 'error') throw new Error(i18next.t('account:passkeys.failed'));
-  return result.type === 'success' ? { ...result.params, codeVerifier: request.codeVerifier } : null;
+  if (result.type !== 'success' || result.params.cancelled) return null;
+  return { ...result.params, codeVerifier: request.codeVerifier };
 }
 
 export async function createPasskey(options) {

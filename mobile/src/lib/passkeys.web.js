@@ -24,15 +24,22 @@ export async function signInWithPasskey(server, codeChallenge) {
   return response && server.verify({ response, codeChallenge });
 }
 
+const returnToApp = (params, state) =>
+  window.location.assign(`${APP_LINK}?${new URLSearchParams({ ...params, state })}`);
+
 /** The browser's half of a phone's request. The answer can only ever go to our own app's link. */
 export const passkeyPage = {
   purpose: openedWith ? 'add' : 'signIn',
+  /** With no `params`, the app learns that the person backed out. */
+  leave: (params, state) => returnToApp(params ?? { cancelled: true }, state),
+  /** Gives the params for `leave`, since a browser may follow a link to an app only straight after a tap. */
   async run(server, { state, code_challenge: codeChallenge }) {
     const answer = openedWith
       ? await createPasskey(JSON.parse(decodeURIComponent(openedWith)))
       : await signInWithPasskey(server, codeChallenge);
-    if (!answer) return;
+    if (!answer) return null;
     const params = openedWith ? { response: JSON.stringify(answer) } : { code: answer.code };
-    window.location.assign(`${APP_LINK}?${new URLSearchParams({ ...params, state })}`);
+    returnToApp(params, state);
+    return params;
   },
 };

@@ -1,9 +1,10 @@
-// What every screen gets: the Offline banner, its own error boundary, and a check of who may see it.
+// What every screen gets: room for a notch at its side, the Offline banner, its own error boundary, and a check of who may see it.
 import { useIsFocused } from '@react-navigation/native';
 import { memo, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OfflineFrame } from '../components/shell/OfflineFrame';
 import { Button, Placeholder, Screen, Skeleton } from '../components/ui';
 import { onDemand } from '../lib/onDemand';
@@ -68,12 +69,20 @@ export function framed({ screen, load, title, access, modal, tab }) {
   function Framed(props) {
     const offline = useOffline();
     const focused = useIsFocused();
+    const { left, right } = useSafeAreaInsets();
     // Home lies beneath every link, and need not be drawn until it is looked at.
     const [seen, setSeen] = useState(focused);
     if (focused && !seen) setSeen(true);
     // On the web a tab that is out of sight stays in the page, where the keyboard would still reach it.
     return (
-      <View role="main" style={[styles.fill, tab && !focused && Platform.OS === 'web' && styles.hidden]}>
+      <View
+        role="main"
+        style={[
+          styles.fill,
+          { paddingLeft: left, paddingRight: right },
+          tab && !focused && Platform.OS === 'web' && styles.hidden,
+        ]}
+      >
         <OfflineFrame offline={offline && focused}>
           <ErrorBoundary FallbackComponent={Crashed}>{seen && <Guarded {...props} />}</ErrorBoundary>
         </OfflineFrame>

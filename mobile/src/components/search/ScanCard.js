@@ -1,9 +1,10 @@
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { MAX_LABEL } from '#core/schemas/search.js';
 import { legibleLines, legibleText } from '#core/search/labelWords.js';
+import { useAnnouncement } from '../../lib/announce';
 import { RADIUS, SPACE, themedStyles } from '../../theme';
 import { Button, Card, Field, IconButton, Row, Stack, Text } from '../ui';
 
@@ -66,6 +67,8 @@ function Correction({ text, onCorrect }) {
 export function ScanCard({ scan: { stage, uri, progress, text }, onCorrect, onDismiss }) {
   const { t } = useTranslation('search');
   const styles = useStyles();
+  const outcome = stage === 'read' && (legibleText(text) || t('scan.nothingRead'));
+  useAnnouncement(Platform.OS === 'ios' && outcome);
   return (
     <Card contentStyle={styles.card}>
       <Row gap="md">
@@ -76,7 +79,7 @@ export function ScanCard({ scan: { stage, uri, progress, text }, onCorrect, onDi
           </Text>
           {stage === 'read' ? (
             <Text variant="label" numberOfLines={4}>
-              {legibleText(text) || t('scan.nothingRead')}
+              {outcome}
             </Text>
           ) : (
             <Progress stage={stage} progress={progress} />

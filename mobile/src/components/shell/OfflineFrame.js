@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../../lib/announce';
 import { BAR_FONT_SCALE, GUTTER, SPACE, themedStyles } from '../../theme';
 import { Icon, MaxFontScale, Row, Text } from '../ui';
 
@@ -8,6 +9,7 @@ export function OfflineFrame({ offline, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  useAnnouncement(offline && t('offline.title'));
   return (
     <>
       {offline && (

@@ -10,6 +10,7 @@ import { Stack } from './Stack';
 import { Text } from './Text';
 
 const MAX_WIDTH = 440;
+export const MODAL_ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
 
 /** Paper's dialog in the platform's modal, which holds focus and closes on Escape or Back. `footer` stays in view. */
 export function Dialog({ visible, title, footer, onClose, children }) {
@@ -24,7 +25,13 @@ export function Dialog({ visible, title, footer, onClose, children }) {
   };
   if (!visible) return null;
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      supportedOrientations={MODAL_ORIENTATIONS}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={styles.fill} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
           <PaperDialog visible dismissable={false} style={[styles.dialog, size]}>

@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+import { useAnnouncement } from '../../lib/announce';
 import { RADIUS, SPACE, useColors } from '../../theme';
 import { Icon } from './Icon';
 import { Row, Stack } from './Stack';
@@ -7,6 +9,7 @@ import { TONES } from './tones';
 /** A message in the flow of a screen, announced when it appears. Children are its buttons. */
 export function Notice({ tone = 'info', icon, title, message, children, style }) {
   const { ink, wash, icon: usualIcon } = TONES[tone];
+  useAnnouncement(Platform.OS === 'ios' && tone === 'danger' && [title, message].filter(Boolean).join('. '));
   return (
     <Row
       gap="md"

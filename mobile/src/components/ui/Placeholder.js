@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useAnnouncement } from '../../lib/announce';
 import { SPACE } from '../../theme';
 import { Button } from './Button';
 import { IconTile } from './Card';
@@ -31,6 +32,7 @@ export function Placeholder({ icon, title, message, children }) {
 /** Draws a query: its data if there is any, even stale; else its failure, with a retry; else a skeleton. */
 export function Loaded({ query, shape, children }) {
   const { t } = useTranslation();
+  useAnnouncement(query.data === undefined && query.error?.message);
   if (query.data !== undefined) return children(query.data);
   if (!query.error) return <Skeleton shape={shape} />;
 

@@ -1,5 +1,6 @@
-import { createContext, use } from 'react';
+import { Children, createContext, use } from 'react';
 import { Text as NativeText } from 'react-native';
+import { useAnnouncement } from '../../lib/announce';
 import { scaledText } from '../../lib/fontScale';
 import {
   CONTROL_FONT_SCALE,
@@ -19,6 +20,12 @@ export function useControlLabel(variant, color) {
   const maxFontSizeMultiplier = Math.min(CONTROL_FONT_SCALE, use(MaxFontScale));
   const look = [TYPE[variant], { flexShrink: 1 }, color && { color: colors[color] }];
   return { maxFontSizeMultiplier, labelStyle: scaledText(look, useTextScale(maxFontSizeMultiplier)) };
+}
+
+function LiveText(props) {
+  const words = Children.toArray(props.children).filter((child) => typeof child !== 'object');
+  useAnnouncement(words.join(''), { changesOnly: props.role !== 'alert' });
+  return <NativeText {...props} />;
 }
 
 /** `variant` is a key of TYPE, `color` a palette role, and `level` makes it a heading for screen readers. */
@@ -44,8 +51,10 @@ export function Text({
     tabular && { fontVariant: ['tabular-nums'] },
     style,
   ];
+  const Element =
+    props['aria-live'] || props.role === 'alert' || props.role === 'status' ? LiveText : NativeText;
   return (
-    <NativeText
+    <Element
       {...(level && { role: 'heading', 'aria-level': level })}
       allowFontScaling={allowFontScaling}
       maxFontSizeMultiplier={max}

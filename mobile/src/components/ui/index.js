@@ -2,7 +2,7 @@ export { Button, IconButton } from './Button';
 export { Card, Fact, IconTile, RowCard } from './Card';
 export { Chip, ChipGroup } from './Chip';
 export { DatePicker } from './DatePicker';
-export { ConfirmDialog, Dialog } from './Dialog';
+export { ConfirmDialog, Dialog, MODAL_ORIENTATIONS } from './Dialog';
 export { Field, FormField } from './Field';
 export { Icon } from './Icon';
 export { Failure, Notice } from './Notice';

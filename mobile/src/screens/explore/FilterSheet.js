@@ -4,7 +4,7 @@ import { Modal, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } f
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { NO_FILTERS } from '#core/explore/link.js';
 import { Sheet } from '../../components/explore/Sheet';
-import { Button, IconButton, Row, Stack, Text } from '../../components/ui';
+import { Button, IconButton, MODAL_ORIENTATIONS, Row, Stack, Text } from '../../components/ui';
 import { GestureRoot } from '../../lib/GestureRoot';
 import { GUTTER, RADIUS, SPACE, themedStyles } from '../../theme';
 import { FilterFields } from './FilterFields';
@@ -17,7 +17,7 @@ export function FilterSheet({ found, onChange, onClose }) {
   const { t } = useTranslation('explore');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const marginHorizontal = Math.max(0, (useWindowDimensions().width - MAX_WIDTH) / 2);
+  const marginHorizontal = Math.max(insets.left, insets.right, (useWindowDimensions().width - MAX_WIDTH) / 2);
   const count = found.results.length;
   const isUnknown = found.failed || found.dayHasPassed;
 
@@ -27,6 +27,7 @@ export function FilterSheet({ found, onChange, onClose }) {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={MODAL_ORIENTATIONS}
       aria-label={t('filters.title')}
       onRequestClose={onClose}
     >
