@@ -2,6 +2,7 @@ import js from '@eslint/js';
 import react from 'eslint-plugin-react';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
+import hermes from './scripts/hermes-lint.js';
 
 const SERVER = '(^|/)server/';
 const MOBILE = '(^|/)mobile/';
@@ -74,10 +75,21 @@ export default [
           selector: 'JSXElement[openingElement.name.name!="Text"] > JSXExpressionContainer > Literal',
           message: 'A phone draws text only inside <Text>, even a space.',
         },
+        {
+          selector:
+            'JSXOpeningElement[name.name="Modal"]:not(:has(JSXAttribute[name.name="supportedOrientations"]))',
+          message: 'Give it MODAL_ORIENTATIONS, or an iPhone turns it upright.',
+        },
       ],
       'react-hooks/rules-of-hooks': 'error',
       'react-hooks/exhaustive-deps': 'error',
     },
+  },
+  {
+    files: ['core/**', 'mobile/src/**', 'mobile/{App,index}.js'],
+    ignores: ['**/*.{test,web}.js', '**/test/**'],
+    plugins: { hermes },
+    rules: { 'hermes/built-ins': 'error' },
   },
 
   layer(['core/**'], 'core/ does no I/O and knows neither side.', SERVER, MOBILE, '^node:', '^react'),

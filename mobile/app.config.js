@@ -21,6 +21,8 @@ export default {
   android: {
     package: APP_ID,
     allowBackup: false,
+    // Expo's template asks to draw over other apps, which only its debug menu does.
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: CLARET },
   },
   web: { output: 'single', favicon: './assets/icon.png', lang: 'en' },
@@ -42,7 +44,8 @@ export default {
     [
       'expo-location',
       {
-        locationWhenInUsePermission: 'Your position is used to show wineries near you that have room today.',
+        locationWhenInUsePermission:
+          'Your position is used to show how far away each winery is, and which are near you.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
         motionUsagePermission: false,

@@ -14,12 +14,18 @@ config.maxWorkers = Math.min(availableParallelism(), 8);
 const RUN_AT_ONCE = ['src/screens/explore', 'src/lib/map', '../core/explore']
   .map((folder) => path.resolve(__dirname, folder))
   .flatMap((folder) => readdirSync(folder).map((file) => [path.join(folder, file), true]));
-config.transformer.getTransformOptions = async (entries, { platform }) => ({
-  transform: {
-    experimentalImportSupport: true,
-    inlineRequires: platform === 'web' && { blockList: Object.fromEntries(RUN_AT_ONCE) },
-  },
-});
+config.transformer.getTransformOptions = async (entries, { platform, dev }) => {
+  // Checked here because Xcode, Gradle and `expo export` all bundle, and only the bundler is told that it is a release.
+  if (!dev && ['ios', 'android'].includes(platform) && !/^https:\/\/[^\s/]/.test(process.env.API_URL)) {
+    throw new Error("A release build needs API_URL, the server's https:// address. See docs/phones.md.");
+  }
+  return {
+    transform: {
+      experimentalImportSupport: true,
+      inlineRequires: platform === 'web' && { blockList: Object.fromEntries(RUN_AT_ONCE) },
+    },
+  };
+};
 
 config.resolver.assetExts.push('woff2');
 config.resolver.resolveRequest = (context, name, platform) => {
