@@ -3,28 +3,14 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import {
-  CompiledQuery,
-  Kysely,
-  PostgresAdapter,
-  PostgresDialect,
-  SqliteAdapter,
-  SqliteDialect,
-  SqliteDriver,
-} from 'kysely';
+import { Kysely, PostgresAdapter, PostgresDialect, SqliteAdapter, SqliteDialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import Cursor from 'pg-cursor';
+import { ImmediateDriver, NonBlockingDriver } from './sqliteDriver.js';
 
 export const SQLITE_FILE = 'wine-tasting-booking.sqlite';
 
 const SQLITE_BUSY_MS = 10_000;
-
-// A deferred transaction that meets another process's write fails at once instead of waiting.
-class ImmediateDriver extends SqliteDriver {
-  async beginTransaction(connection) {
-    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
-  }
-}
 
 // SQLite can roll a schema change back, so a migration that is cut off leaves nothing behind.
 class AtomicMigrationAdapter extends SqliteAdapter {
@@ -44,17 +30,19 @@ function switchToWal(sqlite) {
   }
 }
 
-function sqliteDialect(file, timeout = SQLITE_BUSY_MS) {
-  const sqlite = new Sqlite(file, { timeout });
+function sqliteDialect(file, timeoutMs) {
+  const sqlite = new Sqlite(file, { timeout: timeoutMs ?? SQLITE_BUSY_MS });
   switchToWal(sqlite);
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('foreign_keys = ON');
   sqlite.pragma('secure_delete = ON');
+  if (timeoutMs) sqlite.pragma('busy_timeout = 0');
 
   const statements = new LRUCache({ max: 500, memoMethod: (text) => sqlite.prepare(text) });
   const database = { prepare: (text) => statements.memo(text), close: () => sqlite.close() };
+  const config = { database, isInTransaction: () => sqlite.inTransaction };
   return Object.assign(new SqliteDialect({ database }), {
-    createDriver: () => new ImmediateDriver({ database }),
+    createDriver: () => (timeoutMs ? new NonBlockingDriver(config, timeoutMs) : new ImmediateDriver(config)),
     createAdapter: () => new AtomicMigrationAdapter(),
   });
 }

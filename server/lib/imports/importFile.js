@@ -1,16 +1,16 @@
-// One import: read the rows, work out what each changes, then write all of it or none in one transaction.
+// One import: read the rows and work out what each changes, holding no lock, and only then write.
 //
-// A kind (see kinds/) has `columns`, `maxRows`, `save(tx, records)`, and `prepare(tx, rows)`, which gives
-// the `stored` records by key and `toRecord(values)`. It may add `keyOf(record)`, `isSame(stored, record)`,
-// `merge(first, later)` for two rows with one key, `notes(changed, stored)` and `outsideCatalog`.
+// A kind (see kinds/) has `columns`, `maxRows`, `save(tx, records)` for each batch, and `prepare(db, rows)`, which
+// only reads, and gives the `stored` records by key and `toRecord(values)`. It may add `keyOf(record)`,
+// `isSame(stored, record)`, `merge(first, later)` for two rows with one key, `notes(changed, stored, { db, now })`,
+// `groupOf(record)` for records that are best written together, and `outsideCatalog`.
 import { isDeepStrictEqual } from 'node:util';
-import { editCatalog } from '../catalog/write.js';
+import { readCatalogVersion } from '../catalog/records.js';
 import { OperatorError } from '../errors.js';
+import { saveInBatches } from './batches.js';
 import { Refusal, refuse } from './refusal.js';
 import { readRows } from './rows.js';
 import { readText } from './text.js';
-
-const ROLL_BACK = Symbol('nothing to write');
 
 function gatherRecords({ keyOf = ({ id }) => id, merge }, { unit, rows, problems, passedOver }, toRecord) {
   const gathered = new Map();
@@ -36,8 +36,8 @@ function gatherRecords({ keyOf = ({ id }) => id, merge }, { unit, rows, problems
   return gathered;
 }
 
-async function plan(tx, kind, file) {
-  const { stored, toRecord } = await kind.prepare(tx, file.rows);
+async function plan(db, kind, file, now) {
+  const { stored, toRecord } = await kind.prepare(db, file.rows);
   const { isSame = isDeepStrictEqual } = kind;
   const counts = { added: 0, updated: 0, unchanged: 0 };
   const changed = [];
@@ -47,7 +47,7 @@ async function plan(tx, kind, file) {
     counts[outcome] += 1;
     if (outcome !== 'unchanged') changed.push(record);
   }
-  return { counts, changed, notes: kind.notes?.(changed, stored) ?? [] };
+  return { counts, changed, notes: (await kind.notes?.(changed, stored, { db, now })) ?? [] };
 }
 
 function withIdPrefix(kind, prefix) {
@@ -67,18 +67,9 @@ export async function importFile(
 ) {
   const file = readRows(await readText(path), withIdPrefix(kind, idPrefix), columns);
   const { rows, ...report } = file;
-  const transact = kind.outsideCatalog
-    ? (work) => db.transaction().execute(work)
-    : (work) => editCatalog(db, work);
-
-  await transact(async (tx) => {
-    const { counts, changed, notes } = await plan(tx, kind, file);
-    const refused = file.problems.length > 0 && !skipBadRows;
-    Object.assign(report, { counts, refused, dryRun, notes });
-    if (dryRun || refused || !changed.length) throw ROLL_BACK;
-    report.notes.push(...((await kind.save(tx, changed, now)) ?? []));
-  }).catch((error) => {
-    if (error !== ROLL_BACK) throw error;
-  });
-  return report;
+  const version = await readCatalogVersion(db);
+  const { counts, changed, notes } = await plan(db, kind, file, now);
+  const refused = file.problems.length > 0 && !skipBadRows;
+  if (!dryRun && !refused) notes.push(...(await saveInBatches(db, kind, changed, { version, now })));
+  return { ...report, counts, refused, dryRun, notes };
 }

@@ -36,6 +36,8 @@ export default {
   isSame: (stored, { stars }) => stored.stars === stars,
   // As in the app, a person's later rating of a wine replaces the earlier one.
   merge: (first, later) => later,
+  // A server rereads all the ratings of each wine that a batch touches.
+  groupOf: ({ wineId }) => wineId,
   outsideCatalog: true,
   save: saveImportedRatings,
 };
