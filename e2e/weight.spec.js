@@ -16,7 +16,7 @@ const SCRIPTS = '/_expo/static/js/web';
 const MARKS = {
   map: 'leaflet-container',
   sheet: 'BottomSheetInternalContext',
-  desk: '/desk/bookings',
+  desk: '/desk/parties',
   console: '/console/log',
   labelReader: 'tesseract.js-core',
 };

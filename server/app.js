@@ -1,4 +1,5 @@
 // The Express application: no listener and no timers, so tests run it as it is.
+import compression from 'compression';
 import cors from 'cors';
 import express from 'express';
 import { apiRouter } from './api.js';
@@ -23,6 +24,8 @@ export function buildApp(context) {
     api.use(cors({ origin: config.corsOrigins, exposedHeaders: ['ETag', 'Server-Time'] }));
   if (config.rateLimited)
     api.use(limitRequests(config)).use('/auth', limitSignIns()).use('/day-plans', limitDayPlans());
+  // The desk's lists are long, and are asked for all day.
+  api.use('/desk', compression());
   app.use('/api', api.use(apiRouter(context), nothingHere));
   app.use(pageHeaders(config), webApp(config), nothingHere);
   app.use(reportErrors(log));

@@ -34,6 +34,22 @@ export const message = named('Message', {
 });
 
 export const namedBooking = booking.extend({ travellerName: text.nullable() });
+export const party = namedBooking.pick({
+  reference: true,
+  partySize: true,
+  travellerName: true,
+  providerId: true,
+  providerName: true,
+  providerType: true,
+  phone: true,
+});
+
+export const deskTotals = named('DeskTotals', {
+  threads: count,
+  awaitingReply: count.describe('Of those threads'),
+  requests: count,
+  refunds: count,
+});
 
 export const deskSlot = named('DeskSlot', {
   id: text,

@@ -1,13 +1,15 @@
 import { z } from 'zod';
 import { sum } from '#core/collections.js';
 import { bookingOrder } from '#core/schemas/booking.js';
-import { id, idParams, isoDate } from '#core/schemas/common.js';
+import { id, idParams, isoDate, queryNumber } from '#core/schemas/common.js';
 import { staffCancellation } from '#core/schemas/concierge.js';
 import {
   cancellationPreview,
   deskSlot,
+  deskTotals as totals,
   inboxThread,
   namedBooking,
+  party,
   thread,
   troubledRefund,
 } from '../responses/concierge.js';
@@ -19,13 +21,23 @@ import {
   planBookingCancellation,
   planSlotCancellation,
 } from '../lib/bookings/staffCancel.js';
-import { bookingsOn, namePlan, requestQueue, requestsOf, troubledRefunds } from '../lib/concierge/desk.js';
+import {
+  bookingsOn,
+  deskTotals,
+  namePlan,
+  partiesOn,
+  requestQueue,
+  requestsOf,
+  troubledRefunds,
+} from '../lib/concierge/desk.js';
+import { listInbox } from '../lib/concierge/inbox.js';
 import { closeOrReopen, providerDay } from '../lib/concierge/slots.js';
-import { listInbox, threadFor, threadWith } from '../lib/concierge/threads.js';
+import { threadFor, threadWith } from '../lib/concierge/threads.js';
 import { listItinerary } from '../lib/itinerary/itinerary.js';
 import { readProfile } from '../lib/taste/profiles.js';
 
 const date = isoDate.refine((day) => day >= '2000' && day < '3000', 'is out of range');
+const limit = queryNumber(z.int().min(1).max(100_000)).optional().describe('How many to give');
 const slotParams = z.object({ id: bookingOrder.shape.slotId });
 
 const closing = (action, summary, closed) => ({
@@ -51,17 +63,20 @@ export default [
   {
     method: 'get',
     path: '/desk',
-    summary: 'The inbox, every pending request, and refunds that need attention',
+    summary: 'The inbox, pending requests and refunds that need attention, with how many there are of each',
     access: 'concierge',
+    query: z.object({ threads: limit, requests: limit, refunds: limit }),
     response: {
       threads: inboxThread.array(),
       requests: namedBooking.array(),
       refunds: troubledRefund.array(),
+      totals,
     },
-    handle: async (context) => ({
-      threads: await listInbox(context),
-      requests: await requestQueue(context),
-      refunds: await troubledRefunds(context),
+    handle: async (context, { query }) => ({
+      threads: await listInbox(context, query.threads),
+      requests: await requestQueue(context, query.requests),
+      refunds: await troubledRefunds(context, query.refunds),
+      totals: await deskTotals(context),
     }),
   },
   {
@@ -99,6 +114,15 @@ export default [
     query: z.object({ date }),
     response: { bookings: namedBooking.array() },
     handle: async (context, { query }) => ({ bookings: await bookingsOn(context, query.date) }),
+  },
+  {
+    method: 'get',
+    path: '/desk/parties',
+    summary: 'The same bookings in brief',
+    access: 'concierge',
+    query: z.object({ date }),
+    response: { parties: party.array() },
+    handle: async (context, { query }) => ({ parties: await partiesOn(context, query.date) }),
   },
   previewing('bookings', idParams, planBookingCancellation),
   {

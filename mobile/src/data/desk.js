@@ -1,11 +1,14 @@
 // What a concierge reads and decides.
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { useRef } from 'react';
 import { refreshAvailability } from './availability';
 import { usePollingOptions } from './focus';
 import { api, path } from './http';
 import { refresh } from './queryClient';
 
 const DESK_KEY = ['desk'];
+
+export const PAGE_LENGTH = 20;
 
 const useDeskQuery = (url, params) =>
   useQuery({
@@ -21,9 +24,28 @@ const useDecision = (mutationFn, options) =>
     onSettled: () => Promise.all([refresh(DESK_KEY), refreshAvailability()]),
   });
 
-export const useDesk = () => useDeskQuery('/desk');
+/**
+ * The top of each list, and a mutation that takes a list's name and makes it a page longer. Each refresh reads the
+ * lists from their top, so a row that moves is neither lost between pages nor shown twice.
+ */
+export function useDesk() {
+  const limits = useRef({ threads: PAGE_LENGTH, requests: PAGE_LENGTH, refunds: PAGE_LENGTH });
+  const query = useQuery({
+    queryKey: DESK_KEY,
+    queryFn: () => api.get('/desk', limits.current),
+    ...usePollingOptions(),
+  });
+  const showMore = useMutation({
+    mutationFn(list) {
+      limits.current = { ...limits.current, [list]: query.data[list].length + PAGE_LENGTH };
+      return query.refetch({ throwOnError: true });
+    },
+  });
+  return { query, showMore };
+}
+
 export const useDeskThread = (id) => useDeskQuery(path`/desk/threads/${id}`);
-export const useDayBookings = (date) => useDeskQuery('/desk/bookings', { date });
+export const useDayParties = (date) => useDeskQuery('/desk/parties', { date });
 export const useProviderSlots = (providerId, date) => useDeskQuery('/desk/slots', { providerId, date });
 
 /** Takes a traveler's id, and gives their thread, whether or not they have written. */

@@ -1,8 +1,7 @@
 // A refund is written down with the cancellation that owes it, and then pursued until it is paid.
-import { byId, sum } from '#core/collections.js';
+import { sum } from '#core/collections.js';
 import { DAY, HOUR, toIso } from '#core/valley/time.js';
 import { oweRefundNotice } from './notices.js';
-import { findBookings } from './read.js';
 import { claimDue, leaseEnd } from './rows.js';
 
 const MAX_WAIT = 6 * HOUR;
@@ -83,23 +82,3 @@ export const sendRefunds = (context, refunds) =>
 
 export const pursueRefunds = async (context) =>
   sendRefunds(context, await claimDue(context, 'refunds', 'bookingId'));
-
-/** Refunds that have failed or have been pending for over a day, oldest first, each with its booking. */
-export async function listTroubledRefunds(context) {
-  const dayAgo = toIso(context.now() - DAY);
-  const isTroubled = (eb) =>
-    eb('refunds.status', '=', 'failed').or(
-      eb('refunds.status', '=', 'pending').and('refunds.createdAt', '<', dayAgo),
-    );
-  const refunds = await context.db
-    .selectFrom('refunds')
-    .select(['bookingId', 'paymentRef', 'amount', 'status', 'tries', 'lastFailure', 'createdAt'])
-    .select('dueAt as nextTryAt')
-    .where(isTroubled)
-    .orderBy('createdAt')
-    .execute();
-  const bookings = byId(await findBookings(context, (query) => query.where(isTroubled)));
-  return refunds
-    .filter(({ bookingId }) => bookings.has(bookingId))
-    .map((refund) => ({ ...refund, booking: bookings.get(refund.bookingId) }));
-}

@@ -1,5 +1,4 @@
 // Each traveler has one thread, which every concierge can read. Messages are numbered within it.
-import { byId } from '#core/collections.js';
 import { HOUR, toIso } from '#core/valley/time.js';
 import { findUser } from '../accounts/users.js';
 import { lockUser } from '../bookings/rows.js';
@@ -8,18 +7,17 @@ import { newId } from '../ids.js';
 import { proposalFields, withProposalStatus } from './proposals.js';
 
 const PAGE = 50;
-const MAX_ANSWERED_IN_INBOX = 200;
 const MAX_MESSAGES_AN_HOUR = 60;
 const MAX_CONCIERGE_MESSAGES_AN_HOUR = 600;
 
 const readMarkOf = (thread, user) => (thread.travellerId === user.id ? 'readByTraveller' : 'readByStaff');
-const withUnread = (thread, mark) => ({ ...thread, unread: thread.messageCount - thread[mark] });
-const threads = (db) =>
+export const withUnread = (thread, mark) => ({ ...thread, unread: thread.messageCount - thread[mark] });
+export const threads = (db) =>
   db
     .selectFrom('threads')
     .innerJoin('users', 'users.id', 'threads.travellerId')
-    .selectAll('threads')
-    .select('users.displayName as travellerName');
+    .select(['threads.id', 'travellerId', 'conciergeId', 'lastMessageAt', 'messageCount'])
+    .select(['readByTraveller', 'readByStaff', 'users.displayName as travellerName']);
 
 export async function ownThread({ db }, user) {
   await db
@@ -42,30 +40,6 @@ export async function threadWith(context, travellerId) {
 export async function threadFor({ db }, user, id) {
   const thread = await threads(db).where('threads.id', '=', id).executeTakeFirst();
   return found((user.role === 'concierge' || thread?.travellerId === user.id) && thread, 'thread');
-}
-
-/** Every thread that waits for a reply, and then the latest of the rest. */
-export async function listInbox({ db }) {
-  const latest = threads(db)
-    .innerJoin('messages', (join) =>
-      join.onRef('threadId', '=', 'threads.id').onRef('position', '=', 'messageCount'),
-    )
-    .select(['senderId', 'body', 'proposalTitle'])
-    .orderBy('lastMessageAt', 'desc')
-    .orderBy('threads.id');
-  const rows = [
-    ...(await latest.whereRef('senderId', '=', 'travellerId').execute()),
-    ...(await latest
-      .whereRef('senderId', 'is distinct from', 'travellerId')
-      .limit(MAX_ANSWERED_IN_INBOX)
-      .execute()),
-  ];
-  // A thread that was answered between the two queries is in both.
-  return [...byId(rows).values()].map(({ senderId, body, proposalTitle, ...thread }) => ({
-    ...withUnread(thread, 'readByStaff'),
-    lastWords: body || proposalTitle,
-    awaitsReply: senderId === thread.travellerId,
-  }));
 }
 
 /** The latest page, or the one `before` a position, oldest first. Reading it marks it as read. */
@@ -96,6 +70,8 @@ async function holdToLimit(tx, user, now) {
     .select((eb) => eb.fn.countAll().as('sent'))
     .where('senderId', '=', user.id)
     .where('sentAt', '>', toIso(now - HOUR))
+    // Those stamped by a clock that ran ahead must not count for ever.
+    .where('sentAt', '<', toIso(now + HOUR))
     .executeTakeFirst();
   const limit = user.role === 'concierge' ? MAX_CONCIERGE_MESSAGES_AN_HOUR : MAX_MESSAGES_AN_HOUR;
   if (Number(sent) >= limit) {
@@ -120,6 +96,7 @@ export async function sendMessage(context, user, thread, { id, body, ...proposal
       .updateTable('threads')
       .set((eb) => ({
         lastMessageAt: sentAt,
+        awaitsReply: Number(thread.travellerId === user.id),
         messageCount: eb('messageCount', '+', 1),
         [readMarkOf(thread, user)]: eb('messageCount', '+', 1),
         ...(thread.travellerId !== user.id && {

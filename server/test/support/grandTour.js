@@ -104,6 +104,7 @@ async function travel({ me, concierge }, round) {
     await me.get(path);
   for (const path of ['/desk', `/desk/threads/${thread.id}`, `/desk/bookings?date=${date}`])
     await concierge.get(path);
+  await concierge.get(`/desk/parties?date=${date}`);
   await concierge.get(`/desk/slots?providerId=${flight.providerId}&date=${date}`);
   const slotPath = `/desk/slots/${encodeURIComponent(slot.id)}`;
   for (const action of ['close', 'reopen']) await concierge.post(`${slotPath}/${action}`);

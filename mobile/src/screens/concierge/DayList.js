@@ -12,7 +12,8 @@ import { useNow } from '../../lib/clock';
 import { joinFacts } from '../../lib/format';
 import { useCatalog } from '../../data/catalog';
 import { ProviderDay } from './ProviderDay';
-import { useDayBookings } from '../../data/desk';
+import { ShowMore } from './ShowMore';
+import { PAGE_LENGTH, useDayParties } from '../../data/desk';
 
 const MAX_UNBOOKED_SHOWN = 5;
 
@@ -42,7 +43,8 @@ function findProviders(bookings, catalog, typed) {
 function ProviderFinder({ date, typed, onType, onPick }) {
   const { t } = useTranslation('concierge');
   const catalog = useCatalog();
-  const query = useDayBookings(date);
+  const query = useDayParties(date);
+  const [shown, setShown] = useState(PAGE_LENGTH);
   const row = ({ parties = [], ...provider }) => (
     <RowCard
       key={provider.id}
@@ -55,9 +57,19 @@ function ProviderFinder({ date, typed, onType, onPick }) {
       onPress={() => onPick(provider)}
     />
   );
-  const list = ({ bookings }) => {
-    const providers = findProviders(bookings, catalog, typed);
-    if (providers.length) return <Stack gap="sm">{providers.map(row)}</Stack>;
+  const list = ({ parties }) => {
+    const providers = findProviders(parties, catalog, typed);
+    if (providers.length)
+      return (
+        <Stack gap="sm">
+          {providers.slice(0, shown).map(row)}
+          <ShowMore
+            list="providers"
+            hidden={providers.length - shown}
+            onPress={() => setShown(shown + PAGE_LENGTH)}
+          />
+        </Stack>
+      );
     return <Text color="softInk">{t(typed.trim() ? 'noMatch' : 'noBookings')}</Text>;
   };
   return (

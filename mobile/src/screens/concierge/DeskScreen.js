@@ -4,6 +4,7 @@ import { formatMoment, formatMoney, joinFacts } from '../../lib/format';
 import { useIsWideScreen } from '../../theme';
 import { DayList } from './DayList';
 import { Request } from './Request';
+import { ShowMore } from './ShowMore';
 import { WriteButton } from './WriteButton';
 import { useDesk } from '../../data/desk';
 
@@ -47,21 +48,32 @@ function TroubledRefund({ refund }) {
 export function DeskScreen({ navigation }) {
   const { t } = useTranslation('concierge');
   const sideBySide = useIsWideScreen();
-  const query = useDesk();
+  const { query, showMore } = useDesk();
   const listOr = (rows, empty) => (rows.length ? rows : <Text color="softInk">{t(empty)}</Text>);
   const openThread = ({ id }) => navigation.navigate('DeskThread', { id });
 
-  const desk = ({ threads, requests, refunds }) => (
+  const waiting = (count) => count > 0 && t('waiting', { count });
+  const more = (list) => (
+    <ShowMore
+      list={list}
+      hidden={query.data.totals[list] - query.data[list].length}
+      busy={showMore.isPending && showMore.variables === list}
+      onPress={() => showMore.mutate(list)}
+    />
+  );
+
+  const desk = ({ threads, requests, refunds, totals }) => (
     <Stack gap="xxl" style={sideBySide && styles.columns}>
       <Stack gap="xl" grow={sideBySide}>
         {refunds.length > 0 && (
-          <Section title={t('refunds')}>
+          <Section title={t('refunds')} subtitle={waiting(totals.refunds)}>
             {refunds.map((refund) => (
               <TroubledRefund key={refund.bookingId} refund={refund} />
             ))}
+            {more('refunds')}
           </Section>
         )}
-        <Section title={t('requests')}>
+        <Section title={t('requests')} subtitle={waiting(totals.requests)}>
           {listOr(
             requests.map((booking) => (
               <Request key={booking.id} booking={booking}>
@@ -70,14 +82,19 @@ export function DeskScreen({ navigation }) {
             )),
             'noRequests',
           )}
+          {more('requests')}
         </Section>
-        <Section title={t('inbox')}>
+        <Section
+          title={t('inbox')}
+          subtitle={totals.awaitingReply > 0 && t('awaitingReply', { count: totals.awaitingReply })}
+        >
           {listOr(
             threads.map((thread) => (
               <InboxRow key={thread.id} thread={thread} onPress={() => openThread(thread)} />
             )),
             'noThreads',
           )}
+          {more('threads')}
         </Section>
       </Stack>
       <Stack grow={sideBySide}>
