@@ -43,15 +43,15 @@ const eventComponent = (event, { now, isCancelled, organizer }) =>
     ['location', 'text', event.location],
     ['description', 'text', event.description],
     ['organizer', 'cal-address', organizer && `mailto:${organizer}`],
-    ['status', 'text', isCancelled ? 'CANCELLED' : 'CONFIRMED'],
+    ['status', 'text', isCancelled ? 'CANCELLED' : event.isTentative ? 'TENTATIVE' : 'CONFIRMED'],
     ['transp', 'text', event.isBusy ? 'OPAQUE' : 'TRANSPARENT'],
   ]);
 
 export const calendarMethod = (isCancelled) => (isCancelled ? 'CANCEL' : 'PUBLISH');
 
 /**
- * The text of an .ics file. An event may add `location`, `description` and a `sequence`, which must rise for a
- * calendar to replace its copy. `options` are `now`, and for mail `organizer` (an address) and `isCancelled`.
+ * The text of an .ics file. An event may add `location`, `description`, `isTentative` and a `sequence`, which must
+ * rise for a calendar to replace its copy. `options` are `now`, and for mail `organizer` (an address) and `isCancelled`.
  */
 export const calendarFile = (events, options) =>
   ICAL.stringify(

@@ -9,7 +9,7 @@ export const MAX_GAP_DAYS = 7;
 const dateOf = (instant) => valleyDate(Date.parse(instant));
 
 /** What was charged, less what has been or will be refunded. */
-const spentOn = ({ paymentId, amount, refundAmount }) => (paymentId ? amount - refundAmount : 0);
+export const spentOn = ({ paymentId, amount, refundAmount }) => (paymentId ? amount - refundAmount : 0);
 
 /** Runs of bookings, each with a `start` and an `end`, as [{ bookings, lastDate }]. */
 export function tripsOf(bookings) {

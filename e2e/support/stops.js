@@ -26,6 +26,20 @@ export const TOURS = {
     { route: 'quiz', shows: 'Tap or slide to answer' },
     { route: 'palate', shows: 'No palate yet' },
     { route: 'help-me-choose', shows: 'With food', taps: ['Cheese', /Any style/, /Familiar/] },
+    { route: 'day/book', shows: 'There is no day to book yet' },
+    {
+      route: 'day',
+      shows: 'Lunch on your own',
+      taps: [
+        /^Swap/,
+        'Leave it as it is',
+        /2 guests · from/,
+        'Cancel',
+        'Share this day',
+        'Close',
+        'Book the day',
+      ],
+    },
     { route: 'services', shows: 'Sunrise Flight' },
     { route: '*', id: 'nowhere', shows: 'There is nothing here' },
   ],
@@ -71,6 +85,11 @@ export const TOURS = {
     { route: 'cards', shows: 'Card ending', taps: [/^Remove the card/] },
     { route: 'cards/return', shows: 'You can close this tab' },
     { route: 'delete-account', shows: 'refunded', taps: ['Delete account'] },
+    {
+      route: 'day',
+      shows: 'No day fits yet',
+      taps: [/^Plan \d tasting/, 'Book the day', /^Pay/, 'Share this day'],
+    },
   ],
   concierge: [
     {

@@ -19,6 +19,8 @@ export const useCards = () =>
     enabled: Boolean(useUser()),
   });
 
+export const refreshCards = () => refresh(CARDS_KEY);
+
 export const chooseCard = (id) => useLastChosen.setState({ id });
 
 /** The id of the card to pay with: the one last chosen on this device, or else the newest. */
@@ -31,7 +33,7 @@ export function useChosenCardId() {
 async function saveCard(source, onSaved) {
   const { paymentMethod } = await create('/payment-methods', source);
   chooseCard(paymentMethod.id);
-  await refresh(CARDS_KEY);
+  await refreshCards();
   onSaved();
   return paymentMethod;
 }
@@ -57,5 +59,5 @@ export const useRemoveCard = ({ onSuccess }) =>
   useMutation({
     mutationFn: (id) => remove(path`/payment-methods/${id}`),
     onSuccess,
-    onSettled: () => refresh(CARDS_KEY),
+    onSettled: refreshCards,
   });

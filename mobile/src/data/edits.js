@@ -3,13 +3,15 @@ import { api } from './http';
 
 const keys = new Map();
 
+export const newKey = () => `${Date.now()}-${Math.random()}`;
+
 /**
  * Posts a new record under an Idempotency-Key. Calls are repeats of one create if they come from the same `form`,
  * which is a `useId()`; or, without one, if they have the same body and none has succeeded yet.
  */
 export async function create(url, body, form, options) {
   const name = `${url} ${form ?? JSON.stringify(body)}`;
-  if (!keys.has(name)) keys.set(name, `${Date.now()}-${Math.random()}`);
+  if (!keys.has(name)) keys.set(name, newKey());
   const headers = { ...options?.headers, 'Idempotency-Key': keys.get(name) };
   const response = await api.post(url, body, { ...options, headers });
   if (!form) keys.delete(name);

@@ -6,6 +6,7 @@ import booking from './en/booking.json';
 import common from './en/common.json';
 import concierge from './en/concierge.json';
 import catalogConsole from './en/console.json';
+import day from './en/day.json';
 import errors from './en/errors.json';
 import explore from './en/explore.json';
 import guide from './en/guide.json';
@@ -26,6 +27,7 @@ const en = {
   common,
   concierge,
   console: catalogConsole,
+  day,
   errors,
   explore,
   guide,

@@ -7,6 +7,7 @@ import account from '../screens/account/routes';
 import booking from '../screens/booking/routes';
 import catalogConsole from '../screens/console/routes';
 import concierge from '../screens/concierge/routes';
+import day from '../screens/day/routes';
 import explore from '../screens/explore/routes';
 import history from '../screens/history/routes';
 import home from '../screens/home/routes';
@@ -27,6 +28,7 @@ export const ROUTES = [
   ratings,
   history,
   booking,
+  day,
   concierge,
   catalogConsole,
 ].flat();

@@ -13,7 +13,12 @@ function Frame({ provider = VALLEY, onPress, children }) {
   const styles = useStyles();
   const isWide = useIsWideScreen();
   return (
-    <Card flush onPress={onPress} contentStyle={[styles.frame, isWide && styles.wideFrame]}>
+    <Card
+      flush
+      onPress={onPress}
+      style={isWide && styles.filling}
+      contentStyle={[styles.frame, isWide && styles.wideFrame]}
+    >
       <View style={StyleSheet.absoluteFill}>
         <ProviderArt provider={provider} />
       </View>
@@ -26,22 +31,23 @@ export function WaitingBanner() {
   return <Frame />;
 }
 
+/** With no `match`, the winery is the crowd's favorite. */
 export function WineryBanner({ winery, match, onPress }) {
   const { t } = useTranslation('home');
-  const { isGroup, offering, reason } = match;
+  const { isGroup, offering, reason } = match ?? {};
   return (
     <Frame provider={winery} onPress={onPress}>
       <Row>
         <Stack grow gap="none">
           <Text variant="eyebrow" color="softInk">
-            {t(isGroup ? 'banner.bestForGroup' : 'banner.best')}
+            {t(isGroup ? 'banner.bestForGroup' : match ? 'banner.best' : 'banner.topRated')}
           </Text>
           <Text variant="heading">{winery.name}</Text>
           <Text variant="caption" color="softInk">
             {joinFacts(
               winery.town,
               formatTier(winery.priceTier),
-              isGroup ? offering?.title : t(reason.key, reason.values),
+              isGroup ? offering?.title : reason && t(reason.key, reason.values),
             )}
           </Text>
         </Stack>
@@ -56,23 +62,30 @@ export function WineryBanner({ winery, match, onPress }) {
 export function InvitationBanner({ step, onAccept, onSignIn }) {
   const { t } = useTranslation('home');
   return (
-    <Frame>
+    <Card>
       <Stack gap="xs">
-        <Text variant="heading" level={2}>
+        <Text variant="subheading" level={2}>
           {t('banner.invitation')}
         </Text>
         <Text color="softInk">{t('banner.promise')}</Text>
       </Stack>
       <Row wrap>
-        <Button title={t(`banner.${step}`)} onPress={onAccept} style={{ flexGrow: 1 }} />
-        {onSignIn && <Button variant="quiet" title={t('banner.signIn')} onPress={onSignIn} />}
+        <Button
+          compact
+          variant="secondary"
+          title={t(`banner.${step}`)}
+          onPress={onAccept}
+          style={{ flexGrow: 1 }}
+        />
+        {onSignIn && <Button compact variant="quiet" title={t('banner.signIn')} onPress={onSignIn} />}
       </Row>
-    </Frame>
+    </Card>
   );
 }
 
 const useStyles = themedStyles(({ colors }) => ({
   frame: { minHeight: 224, justifyContent: 'flex-end', padding: SPACE.sm, paddingTop: 128 },
+  filling: { flexGrow: 1 },
   wideFrame: { minHeight: 280, padding: SPACE.lg, paddingTop: SPACE.lg },
   plate: { gap: SPACE.md, padding: SPACE.md, borderRadius: RADIUS.control, backgroundColor: colors.card },
   widePlate: { width: 340, padding: SPACE.lg },

@@ -8,14 +8,13 @@ import { drivesAmong } from '#core/trip/drives.js';
 import { overlapsOf } from '#core/trip/itinerary.js';
 import { MINUTE } from '#core/valley/time.js';
 import { formatDate, formatDay, formatDuration, formatTime, joinFacts } from '../../lib/format';
-import { RADIUS, SPACE, themedStyles } from '../../theme';
+import { SPACE, themedStyles } from '../../theme';
 import { Card, Icon, Row, Section, Stack, Tag, Text } from '../ui';
 import { Drive } from './Drive';
 import { nameOfItem } from './wording';
 import { KIND_ICONS } from './kindIcons';
+import { RailMark, RailRow } from './Rail';
 import { StatusTag } from './StatusTag';
-
-const STOP_SIZE = 34;
 
 function timeOf({ item, part, at, night, nights }, t) {
   if (part !== 'whole') return t(`timeline.${part}`, { time: formatTime(at), night, nights });
@@ -34,14 +33,8 @@ function Entry({ row, items, isLast, onPress }) {
   // A personal plan is known by its own words, and a booking by its place.
   const [heading, detail] = item.bookingId ? [item.place, item.title] : [item.title, item.place];
   return (
-    <Row gap="md" style={styles.entry}>
-      <View style={styles.rail}>
-        <View style={[styles.stop, off && styles.stopOff]}>
-          <Icon name={KIND_ICONS[item.kind]} size={17} color={off ? 'faintInk' : 'amberInk'} />
-        </View>
-        {!isLast && <View style={styles.line} />}
-      </View>
-      <Card onPress={onPress} contentStyle={styles.content} style={[styles.card, off && styles.cardOff]}>
+    <RailRow mark={<RailMark icon={KIND_ICONS[item.kind]} quiet={off} />} isLast={isLast}>
+      <Card onPress={onPress} contentStyle={styles.content} style={off && styles.cardOff}>
         <Row spread wrap style={styles.top}>
           <Text variant="label" color={off ? 'softInk' : 'amberInk'} tabular>
             {timeOf(row, t)}
@@ -83,23 +76,16 @@ function Entry({ row, items, isLast, onPress }) {
           />
         )}
       </Card>
-    </Row>
+    </RailRow>
   );
 }
 
 function DriveEntry({ drive, above }) {
-  const styles = useStyles();
   if (!drive) return null;
   return (
-    <Row gap="md" style={styles.entry}>
-      <View style={styles.rail}>
-        <Icon name="car-outline" size={17} color="softInk" />
-        <View style={styles.line} />
-      </View>
-      <View style={[styles.card, !drive.problem && styles.driveText]}>
-        <Drive drive={drive} isFromAbove={drive.from === above} />
-      </View>
-    </Row>
+    <RailRow mark={<Icon name="car-outline" size={17} color="softInk" />} padded={!drive.problem}>
+      <Drive drive={drive} isFromAbove={drive.from === above} />
+    </RailRow>
   );
 }
 
@@ -136,22 +122,6 @@ export function Timeline({ items, rows = dayRows(items), onOpen }) {
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  entry: { alignItems: 'stretch' },
-  rail: { width: STOP_SIZE, alignItems: 'center', paddingTop: SPACE.sm },
-  stop: {
-    width: STOP_SIZE,
-    height: STOP_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.pill,
-    borderWidth: 1,
-    borderColor: colors.amberLine,
-    backgroundColor: colors.amberWash,
-  },
-  stopOff: { borderColor: colors.line, backgroundColor: colors.inset },
-  line: { flex: 1, width: 2, marginBottom: -SPACE.sm, backgroundColor: colors.line },
-  card: { flex: 1, minWidth: 0, marginBottom: SPACE.md },
-  driveText: { paddingTop: SPACE.sm, paddingBottom: SPACE.sm },
   content: { gap: SPACE.xs, padding: SPACE.md },
   cardOff: { backgroundColor: colors.page, boxShadow: 'none' },
   top: { rowGap: SPACE.xs },

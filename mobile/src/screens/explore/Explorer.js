@@ -8,6 +8,7 @@ import { Screen, Segments, useBottomClearance } from '../../components/ui';
 import { isMapAvailable } from '../../lib/map/available';
 import { isFarFrom, locateDevice } from '../../stores/origin';
 import { GUTTER, RADIUS, SPACE, themedStyles, useIsWideScreen, useTextScale } from '../../theme';
+import { PlanButton } from '../day/mapButtons';
 import { countLine } from './countLine';
 import { FilterBar } from './FilterBar';
 import { MapPane } from './MapPane';
@@ -89,7 +90,12 @@ export function Explorer({ catalog }) {
       scroll={false}
       title={t('titles.explore')}
       subtitle={countLine(t, found, rows.length)}
-      actions={hasMap && !isWide && <ViewSwitch link={link} />}
+      actions={
+        <>
+          <PlanButton link={link} labeled={isWide || !hasMap} />
+          {hasMap && !isWide && <ViewSwitch link={link} />}
+        </>
+      }
     >
       <View style={[styles.fill, isWide && styles.sideBySide]}>
         <View style={isWide ? styles.column : !showsMap && styles.fill}>

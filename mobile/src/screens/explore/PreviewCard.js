@@ -14,6 +14,7 @@ import { usePanel } from '../../lib/panel';
 import { useOffline } from '../../stores/connection';
 import { RADIUS, SPACE, themedStyles, useIsCramped } from '../../theme';
 import { useOffers } from '../booking/useOffers';
+import { AddToDayButton } from '../day/mapButtons';
 import { SaveButton } from './SaveButton';
 
 const MAX_WIDTH = 420;
@@ -83,6 +84,7 @@ function Preview({ found, selection: { chosen: winery, at, total, step }, onClos
             </Text>
           )}
         </Stack>
+        {offer && !times.failed && <AddToDayButton winery={winery} filters={found.filters} />}
         {times.failed && !offline && (
           <IconButton icon="refresh" size={20} label={t('retry')} onPress={times.retry} />
         )}

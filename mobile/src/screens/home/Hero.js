@@ -1,4 +1,4 @@
-// The top of Home: the best-matching winery, or the way to get one, beside two ways into the rest of the app.
+// The top of Home: the best-matching or highest-rated winery, the way to a palate, and two ways into the rest of the app.
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { InvitationBanner, WaitingBanner, WineryBanner } from '../../components/home/banners';
@@ -11,27 +11,30 @@ import { useIsCramped, useIsWideScreen } from '../../theme';
 
 function Banner({ ranking }) {
   const navigation = useNavigation();
+  const winery = ranking?.wineries[0];
+  if (!winery) return <WaitingBanner />;
+  return (
+    <WineryBanner
+      winery={winery}
+      match={ranking.matches.forWinery(winery)}
+      onPress={() => navigation.push('Winery', { id: winery.id })}
+    />
+  );
+}
+
+function Invitation({ ranking }) {
+  const navigation = useNavigation();
   const user = useUser();
   const hasBegun = useHasUnfinishedQuiz();
   const { data: profile } = useTasteProfile();
   // A guest's invitation needs no ranking, so it does not wait for one.
   const isInvited = ranking ? !ranking.matches.personalized : !user && profile === null;
-  if (isInvited)
-    return (
-      <InvitationBanner
-        step={hasBegun ? 'resume' : 'quiz'}
-        onAccept={() => navigation.navigate('Onboarding')}
-        onSignIn={user ? undefined : () => navigation.navigate('SignIn')}
-      />
-    );
-  const winery = ranking?.wineries[0];
-  const match = winery && ranking.matches.forWinery(winery);
-  if (!match) return <WaitingBanner />;
+  if (!isInvited) return null;
   return (
-    <WineryBanner
-      winery={winery}
-      match={match}
-      onPress={() => navigation.push('Winery', { id: winery.id })}
+    <InvitationBanner
+      step={hasBegun ? 'resume' : 'quiz'}
+      onAccept={() => navigation.navigate('Onboarding')}
+      onSignIn={user ? undefined : () => navigation.navigate('SignIn')}
     />
   );
 }
@@ -54,12 +57,15 @@ export function Hero({ ranking }) {
       <Stack style={isWide && styles.banner}>
         <Banner ranking={ranking} />
       </Stack>
-      <Stack grow={isWide} style={!isWide && !cramped && styles.across}>
-        {shortcut('guide', 'sparkles-outline', 'Guide')}
-        {shortcut('services', 'bed-outline', 'Services')}
+      <Stack grow={isWide}>
+        <Invitation ranking={ranking} />
+        <Stack style={isWide ? styles.filling : !cramped && styles.across}>
+          {shortcut('guide', 'sparkles-outline', 'Guide')}
+          {shortcut('services', 'bed-outline', 'Services')}
+        </Stack>
       </Stack>
     </Stack>
   );
 }
 
-const styles = { across: { flexDirection: 'row' }, banner: { flex: 2 } };
+const styles = { across: { flexDirection: 'row' }, banner: { flex: 2 }, filling: { flexGrow: 1 } };

@@ -4,13 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
 import { valleyDate } from '#core/valley/time.js';
 import { Contained } from '../../components/home/Contained';
-import { Notice, Screen } from '../../components/ui';
+import { Notice, Screen, Stack } from '../../components/ui';
 import { useNow } from '../../lib/clock';
 import { formatDate } from '../../lib/format';
 import { useCatalog } from '../../data/catalog';
 import { refreshStaleCrowd } from '../../data/crowd';
 import { refreshAll } from '../../data/queryClient';
 import { useUser } from '../../stores/session';
+import { PlanDayCard } from '../day/PlanDayCard';
+import { UnfinishedOrder } from '../day/UnfinishedOrder';
 import { OpenToday } from '../explore/OpenToday';
 import { PartySwitch } from '../taste/PartySwitch';
 import { SuggestionCard } from '../taste/SuggestionCard';
@@ -82,7 +84,13 @@ export function HomeScreen() {
         <AtTheTable />
       </Contained>
       <Contained>
-        <PartySwitch named />
+        <UnfinishedOrder />
+      </Contained>
+      <Contained>
+        <Stack>
+          <PlanDayCard />
+          <PartySwitch named />
+        </Stack>
       </Contained>
       <Contained>
         <Recommended />

@@ -16,6 +16,8 @@ import { useBookings, useItinerary } from '../../data/trip';
 import { GUTTER, SPACE } from '../../theme';
 import { UnsettledPayments } from '../booking/UnsettledPayments';
 import { ChatButton } from '../concierge/ChatButton';
+import { TripActions } from '../day/TripActions';
+import { UnfinishedOrder } from '../day/UnfinishedOrder';
 import { awaitsCheckIn, FlightLink } from './FlightLink';
 import { AtTheTable } from '../ratings/AtTheTable';
 import { RatePrompt } from '../ratings/RatePrompt';
@@ -67,7 +69,11 @@ function Days({ items, navigation }) {
         <Timeline items={items} rows={shown} onOpen={open} />
       ) : (
         <Placeholder icon="calendar-outline" title={t('trip.empty.title')} message={t('trip.empty.message')}>
-          <Button title={t('findTasting')} onPress={() => navigation.navigate('Explore')} />
+          <Button
+            variant="secondary"
+            title={t('findTasting')}
+            onPress={() => navigation.navigate('Explore')}
+          />
         </Placeholder>
       )}
     </Stack>
@@ -120,7 +126,9 @@ export function TripScreen({ navigation }) {
       }
     >
       <AtTheTable />
+      <TripActions items={itinerary.data ?? []} />
       <BookMore navigation={navigation} />
+      <UnfinishedOrder />
       <UnsettledPayments />
       {bookings
         .filter((booking) => isFlight(booking) && awaitsCheckIn(booking, now))

@@ -1,0 +1,125 @@
+import { useMemo, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { cameraAround, project, screenProjector } from '#core/explore/camera.js';
+import { drivePath } from '#core/valley/driving.js';
+import { isMapAvailable } from '../../lib/map/available';
+import { RADIUS, SPACE, TARGET, themedStyles } from '../../theme';
+import { NumberedFace } from '../explore/faces';
+import { MapSurface } from '../explore/MapSurface';
+import { useSize } from '../explore/useSize';
+import { Icon, IconButton } from '../ui';
+
+const EDGE = { top: 30, right: 40, bottom: 30, left: 40 };
+const MAX_FITTED_ZOOM = 14;
+const MARK_SIZE = 32;
+
+function StartFace() {
+  const styles = useStyles();
+  return (
+    <View style={styles.face}>
+      <View style={styles.start}>
+        <Icon name="flag" size={13} color="card" />
+      </View>
+    </View>
+  );
+}
+
+function boxesAround(positions, camera, size) {
+  const toScreen = screenProjector(camera, size);
+  return positions
+    .map((position) => toScreen(project(position)))
+    .map(({ x, y }) => ({ x, y, width: MARK_SIZE, height: MARK_SIZE }));
+}
+
+function Route({ start, stops, size }) {
+  const { t } = useTranslation('day');
+  const styles = useStyles();
+  const places = JSON.stringify([start, ...stops].map(({ lat, lng }) => ({ lat, lng })));
+  const [fittings, setFittings] = useState(0);
+  const route = useMemo(
+    () => JSON.parse(places).flatMap((to, index, all) => (index ? drivePath(all[index - 1], to) : to)),
+    [places],
+  );
+  // A new object sends the map back to the whole route.
+  const destination = useMemo(
+    () => ({ ...cameraAround(route, size, EDGE, { max: MAX_FITTED_ZOOM }), fittings }),
+    [route, size, fittings],
+  );
+  const [camera, setCamera] = useState(destination);
+  const markers = [
+    {
+      ...start,
+      key: 'start',
+      label: t('map.start', { name: start.name }),
+      face: <StartFace />,
+      look: 'start',
+      layer: 0,
+    },
+    ...stops.map(({ lat, lng, place }, index) => ({
+      key: `stop-${index}`,
+      lat,
+      lng,
+      label: t('map.stop', { number: index + 1, place }),
+      face: <NumberedFace number={index + 1} />,
+      look: index,
+      layer: stops.length - index,
+    })),
+  ].map((marker) => ({ ...marker, inert: true }));
+
+  return (
+    <>
+      <MapSurface
+        {...{ camera, destination, size, markers, route }}
+        label={t('map.label')}
+        occupied={boxesAround(markers, camera, size)}
+        onCameraChange={setCamera}
+      />
+      <IconButton
+        floating
+        icon="expand-outline"
+        size={20}
+        label={t('map.whole')}
+        onPress={() => setFittings(fittings + 1)}
+        style={styles.fit}
+      />
+    </>
+  );
+}
+
+/** The drive from `start` through the numbered `stops`. The timeline says it all, so a map that fails is left out. */
+export function RouteMap({ start, stops, style }) {
+  const styles = useStyles();
+  const [size, onLayout] = useSize();
+  if (!isMapAvailable()) return null;
+  return (
+    <ErrorBoundary fallback={null}>
+      <View style={[styles.frame, style]} onLayout={onLayout} testID="route-map">
+        {size && <Route {...{ start, stops, size }} />}
+      </View>
+    </ErrorBoundary>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  frame: {
+    overflow: 'hidden',
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.inset,
+  },
+  fit: { position: 'absolute', top: SPACE.sm, right: SPACE.sm },
+  face: { width: TARGET, height: TARGET, alignItems: 'center', justifyContent: 'center' },
+  start: {
+    width: 26,
+    height: 26,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+    borderWidth: 2,
+    borderColor: colors.card,
+    backgroundColor: colors.ink,
+  },
+}));
