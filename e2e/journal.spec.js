@@ -160,7 +160,7 @@ test('a journal of 2,000 keeps its place and its dates, opens offline, and leave
   await expect(lot(30)).toContainText('May 12, 2027');
   await expect(lot(31)).toBeInViewport();
   await expect
-    .poll(async () => (await ratingsOf(me))[0])
+    .poll(async () => (await ratingsOf(me)).find(({ wineId }) => wineId === history[30].wineId))
     .toMatchObject({ stars: 5, createdAt: history[30].createdAt });
 
   expect(await page.evaluate(() => JSON.stringify(localStorage).length)).toBeLessThan(20_000);
