@@ -21,7 +21,7 @@ const compiler = createRequire(requireInApp.resolve('react-native')).resolve('he
 
 async function compile(source) {
   const output = `${source}.hbc`;
-  // Optimizing takes most of the time, and refuses nothing more.
+  // A release is optimized too, which takes five times as long.
   const flags = ['-emit-binary', '-O0', '-w', '-out', output];
   await execute(join(dirname(compiler), 'hermesc', BINARY), [...flags, source]);
   return readFileSync(output);
