@@ -30,7 +30,7 @@ test('a lost seat and a new price are reported, each with something to accept', 
   const { me, places } = await reviewDay(page, server);
   const [first, lunch] = places;
   await expect(button(page, 'Pay $360')).toBeEnabled();
-  await (await aPayer(server)).book(slotAt(first, TOMORROW, '10:00'));
+  await (await aPayer(server)).book(slotAt(first, TOMORROW, '10:30'));
   await changeOffering(server, 'lunch', { price: 3500 });
   await button(page, 'Pay $360').dblclick();
 

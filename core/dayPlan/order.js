@@ -50,11 +50,11 @@ export function settleLine(line, { bookings, payments }) {
   return line;
 }
 
-/** The line to send next. None is sent past an unsettled payment, and a driver needs somewhere to go. */
+/** The first line that is neither booked nor lost, unless it is a driver with nowhere to go. */
 export function nextLine(lines) {
   const line = lines.find(isToDo);
   const isPointless = line?.state === 'waiting' && isDriver(line.stop) && !lines.some(isBookedLine);
-  return line?.state === 'unsettled' || isPointless ? undefined : line;
+  return isPointless ? undefined : line;
 }
 
 /** In cents: what some stops are charged at once, and what only when a concierge confirms. */

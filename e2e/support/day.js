@@ -23,7 +23,7 @@ export const DAY_VALLEY = {
   ]),
   offerings: [
     ...NAMES.map((name) =>
-      anOffering({ id: name, providerId: name, capacity: 2, times: ['10:00', '13:30', '15:00', '16:30'] }),
+      anOffering({ id: name, providerId: name, capacity: 2, times: ['10:30', '13:30', '15:00'] }),
     ),
     ...[
       { id: 'lunch', providerId: 'cafe', title: 'Terrace Lunch', price: 3000, times: ['12:00'] },

@@ -1,5 +1,6 @@
 // Books a day as ordinary bookings. Each line's key is on the device before it is sent, so a repeat, even after a
 // restart, finds the first booking. core/dayPlan/order.js has the lines' states.
+import i18next from 'i18next';
 import { z } from 'zod';
 import { create } from 'zustand';
 import {
@@ -32,11 +33,21 @@ export const useIsSendingDay = create(() => false);
 
 const currentLines = () => useDayOrder.getState().order?.lines ?? [];
 
+/** Gives whether the device has kept it. */
+async function setOrder(order) {
+  try {
+    await useDayOrder.setState({ order });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 function setLines(lines) {
   const { order } = useDayOrder.getState();
   // The itinerary takes over from the draft.
   if (order && lines.some(isBookedLine) && !lines.some(isToDo)) forgetDay(order.wishes.date);
-  return useDayOrder.setState({ order: order && { ...order, lines } });
+  return setOrder(order && { ...order, lines });
 }
 
 const changeLine = (key, changes) =>
@@ -63,8 +74,10 @@ async function nameMissingCard(error, paymentMethodId) {
 async function sendLine(before, paymentMethodId) {
   const { key, stop } = before;
   const { partySize } = useDayOrder.getState().order.wishes;
-  // The store's write is awaited. If the device cannot keep the key, nothing is sent.
-  await changeLine(key, { state: 'sent', failure: undefined });
+  if (!(await changeLine(key, { state: 'sent', failure: undefined }))) {
+    await changeLine(key, before);
+    throw new Error(i18next.t('day:order.notKept'));
+  }
   const order = { slotId: stop.slotId, partySize, paymentMethodId, expectedAmount: stop.amount };
   const changes = await api
     .post('/bookings', { ...order, returnPath: cardPage.returnPath }, { headers: { 'Idempotency-Key': key } })
@@ -94,12 +107,11 @@ export async function sendOrder(paymentMethodId) {
 
 /** Forgets the order, unless a line's outcome is still unknown: new keys could then book it twice. */
 export function closeOrder() {
-  if (!useIsSendingDay.getState() && !currentLines().some(isUnknown)) useDayOrder.setState({ order: null });
+  if (!useIsSendingDay.getState() && !currentLines().some(isUnknown)) setOrder(null);
 }
 
 export function openOrder({ wishes, plan }, stops) {
-  if (!useDayOrder.getState().order)
-    useDayOrder.setState({ order: { wishes, plan, lines: stops.map(lineFor) } });
+  if (!useDayOrder.getState().order) setOrder({ wishes, plan, lines: stops.map(lineFor) });
 }
 
 /** Puts `stop` in a lost line's place, to be sent next. */

@@ -46,7 +46,9 @@ export const useDayPlans = (request, { keepLast } = {}) =>
     placeholderData: keepLast ? (last) => last : undefined,
   });
 
-export const useAskPlanner = () => useMutation({ mutationFn: askPlanner });
+/** Takes a list of requests, and gives their answers. */
+export const useAskPlanner = () =>
+  useMutation({ mutationFn: (requests) => Promise.all(requests.map(askPlanner)) });
 
 const slotsOn = (offeringId, date) =>
   api.get('/slots', { offeringId, date }).then(

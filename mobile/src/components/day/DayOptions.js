@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { isSameDay } from '#core/dayPlan/draft.js';
 import { formatDuration } from '../../lib/format';
 import { RADIUS, SPACE, themedStyles, useIsCramped } from '../../theme';
-import { Stack, Tap, Text } from '../ui';
+import { Icon, Row, Stack, Tap, Text } from '../ui';
 import { minutesOnRoad, priceOf } from './wording';
 
 /** The days to choose among, side by side. With `firstIsOwn`, the first is the one that the traveler has shaped. */
@@ -29,9 +29,17 @@ export function DayOptions({ plans, chosen, firstIsOwn, disabled, onChoose }) {
             <Text variant="label" color={isChosen ? 'amberInk' : 'ink'}>
               {t(rank < 0 ? 'options.own' : `options.rank.${rank}`)}
             </Text>
-            <Text variant="caption" color="softInk" tabular>
-              {t('options.facts', { price: priceOf(plan), drive: formatDuration(minutesOnRoad(plan)) })}
-            </Text>
+            <Row wrap gap="none" style={styles.facts}>
+              <Text variant="caption" color="softInk" tabular>
+                {priceOf(plan)}
+              </Text>
+              <Row gap="none" style={styles.drive}>
+                <Icon name="car-outline" size={13} />
+                <Text variant="caption" color="softInk" tabular>
+                  {formatDuration(minutesOnRoad(plan))}
+                </Text>
+              </Row>
+            </Row>
           </Tap>
         );
       })}
@@ -41,9 +49,11 @@ export function DayOptions({ plans, chosen, firstIsOwn, disabled, onChoose }) {
 
 const useStyles = themedStyles(({ colors }) => ({
   across: { flexDirection: 'row' },
+  facts: { columnGap: 6 },
+  drive: { gap: 2 },
   sharing: { flex: 1 },
   option: {
-    paddingHorizontal: SPACE.sm + 2,
+    paddingHorizontal: SPACE.sm,
     paddingVertical: SPACE.sm,
     borderRadius: RADIUS.control,
     borderWidth: 1,

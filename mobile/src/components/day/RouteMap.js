@@ -12,8 +12,11 @@ import { useSize } from '../explore/useSize';
 import { Icon, IconButton } from '../ui';
 
 const EDGE = { top: 30, right: 40, bottom: 30, left: 40 };
-const MAX_FITTED_ZOOM = 14;
+const MAX_FITTED_ZOOM = 13;
+const MIN_ROOMY_HEIGHT = 400;
 const MARK_SIZE = 32;
+
+const around = (positions, size) => cameraAround(positions, size, EDGE, { max: MAX_FITTED_ZOOM });
 
 function StartFace() {
   const styles = useStyles();
@@ -37,16 +40,18 @@ function Route({ start, stops, size }) {
   const { t } = useTranslation('day');
   const styles = useStyles();
   const places = JSON.stringify([start, ...stops].map(({ lat, lng }) => ({ lat, lng })));
-  const [fittings, setFittings] = useState(0);
-  const route = useMemo(
-    () => JSON.parse(places).flatMap((to, index, all) => (index ? drivePath(all[index - 1], to) : to)),
+  const legs = useMemo(
+    () => JSON.parse(places).map((to, index, all) => (index ? drivePath(all[index - 1], to) : [to])),
     [places],
   );
-  // A new object sends the map back to the whole route.
-  const destination = useMemo(
-    () => ({ ...cameraAround(route, size, EDGE, { max: MAX_FITTED_ZOOM }), fittings }),
-    [route, size, fittings],
+  const route = useMemo(() => legs.flat(), [legs]);
+  // A small map begins on the stops, which a long first drive would crowd together.
+  const opening = useMemo(
+    () => around(size.height < MIN_ROOMY_HEIGHT && legs.length > 2 ? legs.slice(2).flat() : route, size),
+    [legs, route, size],
   );
+  const [asked, setAsked] = useState(null);
+  const destination = asked?.opening === opening ? asked.camera : opening;
   const [camera, setCamera] = useState(destination);
   const markers = [
     {
@@ -81,7 +86,7 @@ function Route({ start, stops, size }) {
         icon="expand-outline"
         size={20}
         label={t('map.whole')}
-        onPress={() => setFittings(fittings + 1)}
+        onPress={() => setAsked({ opening, camera: around(route, size) })}
         style={styles.fit}
       />
     </>

@@ -1,14 +1,30 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isTasting } from '#core/dayPlan/draft.js';
+import { winesPoured } from '#core/wine/tastings.js';
+import { joinFacts } from '../../lib/format';
 import { RADIUS, SPACE, useIsCramped } from '../../theme';
 import { ProviderArt } from '../catalog/ProviderArt';
 import { TastingMatch } from '../match/TastingMatch';
 import { Row, Stack, Tag, Text } from '../ui';
-import { priceOf, spanOf } from './wording';
+import { priceForParty, spanOf } from './wording';
+
+const MAX_GRAPES_NAMED = 3;
+
+/** What each person would be poured or, with no palate to match, the tasting's grapes. */
+function Pours({ offering, catalog, matches }) {
+  const match = matches.forTasting(offering);
+  if (match) return <TastingMatch match={match} />;
+  const grapes = new Set(winesPoured(catalog, offering).wines.map(({ varietal }) => varietal));
+  return (
+    <Text variant="caption" color="softInk">
+      {joinFacts(...[...grapes].slice(0, MAX_GRAPES_NAMED))}
+    </Text>
+  );
+}
 
 /** A stop of a plan: when, where, its price for the party, and what each person would be poured. */
-export function StopFace({ stop, catalog, matches, children }) {
+export function StopFace({ stop, partySize, catalog, matches, children }) {
   const { t } = useTranslation('day');
   const cramped = useIsCramped();
   const provider = catalog.providerById.get(stop.providerId);
@@ -29,7 +45,7 @@ export function StopFace({ stop, catalog, matches, children }) {
           </Text>
           {stop.slotId && (
             <Text variant="label" tabular>
-              {priceOf(stop)}
+              {priceForParty(stop, partySize)}
             </Text>
           )}
         </Stack>
@@ -39,7 +55,7 @@ export function StopFace({ stop, catalog, matches, children }) {
           </View>
         )}
       </Row>
-      {isTasting(stop) && offering && <TastingMatch match={matches.forTasting(offering)} />}
+      {isTasting(stop) && offering && <Pours {...{ offering, catalog, matches }} />}
       {stop.isRequest && <Tag tone="amber" icon="time-outline" title={t('booking:onRequest')} />}
       {stop.itemId && <Tag tone="info" icon="calendar-outline" title={t('stop.inTrip')} />}
       {children}

@@ -9,6 +9,8 @@ const t = (key, values) => i18next.t(`day:${key}`, values);
 
 export const longDate = (date) => formatDate(date, { weekday: 'long', month: 'long', day: 'numeric' });
 export const priceOf = ({ amount }) => (amount ? formatMoney(amount) : t('price.free'));
+export const priceForParty = (stop, count) =>
+  stop.amount ? t('total', { price: priceOf(stop), count }) : priceOf(stop);
 export const spanOf = ({ start, end }) => t('span', { from: formatTime(start), until: formatTime(end) });
 export const clockOf = (date, time) => formatTime(valleyInstant(date, time));
 

@@ -19,6 +19,7 @@ import { useNow } from '../../lib/clock';
 import { formatMoney, joinFacts } from '../../lib/format';
 import { useOffline } from '../../stores/connection';
 import { showDate } from '../../stores/dayDrafts';
+import { SPACE } from '../../theme';
 import { CardChooser } from '../booking/CardChooser';
 import { SeeTripButton } from '../booking/SeeTripButton';
 import { UnsettledPayment } from '../booking/UnsettledPayments';
@@ -64,10 +65,11 @@ function Footer({ lines, isSending, payment, onNeedCard }) {
     closeOrder();
   };
   if (isSending) return <Button busy title={t('outcome.sending')} />;
-  if (lines.some(isUnknown) && !payment)
+  if (payment) return <SeeTripButton variant="secondary" />;
+  if (lines.some(isUnknown))
     return <Button title={t('order.checkAgain')} disabled={offline} onPress={send} />;
   const back = <Button variant="secondary" title={t('order.backToDay')} onPress={leave} />;
-  if (!nextLine(lines)) return lines.some(isBookedLine) || payment ? <SeeTripButton /> : back;
+  if (!nextLine(lines)) return lines.some(isBookedLine) ? <SeeTripButton /> : back;
   return (
     <>
       <PayButton stops={lines.filter(isToDo).map(({ stop }) => stop)} onNeedCard={onNeedCard} />
@@ -138,7 +140,7 @@ export function DayReceipt({ order, lines, isSending, bookings, payment, catalog
       {lost.map((line) => (
         <Replacement key={line.key} {...{ line, order, catalog }} onNeedCard={showCards} />
       ))}
-      <Card>
+      <Card contentStyle={styles.lines}>
         {[...lines]
           .sort((a, b) => compareText(a.stop.start, b.stop.start))
           .map((line) => (
@@ -199,4 +201,4 @@ export function DayReceipt({ order, lines, isSending, bookings, payment, catalog
   );
 }
 
-const styles = { filling: { flexGrow: 1 } };
+const styles = { lines: { gap: SPACE.lg }, filling: { flexGrow: 1 } };

@@ -13,7 +13,7 @@ import {
   longDate,
   otherWishes,
   partyAndStart,
-  priceOf,
+  priceForParty,
   townsOf,
 } from '../../components/day/wording';
 import { MissingRecord } from '../../components/shell/MissingRecord';
@@ -80,7 +80,7 @@ function Footer({ day, navigation }) {
       <FoldingRow gap="md">
         <Stack grow gap="none" aria-live="polite">
           <Text variant="subheading" tabular>
-            {t('total', { price: priceOf(plan), count: wishes.partySize })}
+            {priceForParty(plan, wishes.partySize)}
           </Text>
           <Text variant="caption" color="softInk">
             {drivingOf(plan)}
@@ -151,6 +151,7 @@ function Onward({ day, navigation }) {
           onPress={keepAnd(() => day.change({ date: addDays(date, 1) }))}
         />
       </Row>
+      {day.isKept && <Button compact variant="quiet" title={t('discard')} onPress={day.discard} />}
       {!personalized && (
         <RowCard
           icon="wine-outline"

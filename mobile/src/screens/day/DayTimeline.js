@@ -78,7 +78,7 @@ function Stop({ stop, day, catalog, onSwap }) {
   const navigation = useNavigation();
   const { date, partySize } = day.wishes;
   const face = (
-    <StopFace stop={stop} catalog={catalog} matches={useMatches()}>
+    <StopFace {...{ stop, partySize, catalog }} matches={useMatches()}>
       {day.gone.includes(stop.slotId) && <Tag tone="danger" icon="alert-circle" title={t('stop.gone')} />}
     </StopFace>
   );

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { keeping } from '#core/dayPlan/draft.js';
-import { isDriver } from '#core/dayPlan/order.js';
+import { isDriver, isToDo } from '#core/dayPlan/order.js';
 import { OrderLine } from '../../components/day/OrderLine';
 import { TastingMatch } from '../../components/match/TastingMatch';
 import { Button, Card, Loaded, Section, Text } from '../../components/ui';
@@ -12,7 +12,7 @@ import { useNow } from '../../lib/clock';
 import { PayButton } from './PayButton';
 
 /** What could take a lost line's place: the same stop at its new price, or the best that fits among those booked. */
-export function Replacement({ line, order: { wishes, plan }, catalog, onNeedCard }) {
+export function Replacement({ line, order: { wishes, plan, lines }, catalog, onNeedCard }) {
   const { t } = useTranslation('day');
   const navigation = useNavigation();
   const now = useNow();
@@ -35,7 +35,8 @@ export function Replacement({ line, order: { wishes, plan }, catalog, onNeedCard
         <PayButton
           key={stop.slotId}
           compact
-          stops={[stop]}
+          // A driver who was waiting for a first stop is booked with it.
+          stops={[stop, ...lines.filter(isToDo).map((other) => other.stop)]}
           prepare={() => replaceLine(line.key, stop)}
           onNeedCard={onNeedCard}
         />

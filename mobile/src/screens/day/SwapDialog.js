@@ -28,7 +28,7 @@ export function SwapDialog({ stop, day, catalog, onClose }) {
     };
     return (
       <Card key={other.stop.slotId ?? other.stop.kind} onPress={choose} contentStyle={styles.card}>
-        <StopFace stop={other.stop} {...{ catalog, matches }}>
+        <StopFace stop={other.stop} partySize={day.wishes.partySize} {...{ catalog, matches }}>
           <Text variant="caption" color="softInk">
             {t(more ? `swap.${more > 0 ? 'more' : 'less'}` : 'swap.same', {
               drive: formatDuration(Math.abs(more)),

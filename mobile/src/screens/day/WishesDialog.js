@@ -20,7 +20,7 @@ const LUNCHES = [true, 'table', 'freeHour', false];
 export function WishesDialog({ day, onClose }) {
   const { t } = useTranslation('day');
   const [changes, setChanges] = useState({});
-  const wishes = { ...day.wishes, ...changes };
+  const wishes = { ...day.wishesOn(changes.date ?? day.wishes.date), ...changes };
   const field = (name) => ({
     label: t(`wishes.${name}`),
     value: wishes[name],
@@ -30,10 +30,13 @@ export function WishesDialog({ day, onClose }) {
   const chips = (name, values, titleOf) => (
     <ChipGroup
       {...field(name)}
-      options={[...new Set([...values, day.wishes[name]])].map((value) => ({ value, title: titleOf(value) }))}
+      options={[...new Set([...values, day.wishes[name], wishes[name]])].map((value) => ({
+        value,
+        title: titleOf(value),
+      }))}
     />
   );
-  const places = [...startingPlaces(day.items, serverNow()), day.wishes.start];
+  const places = [...startingPlaces(day.items, serverNow()), wishes.start];
   const apply = () => {
     day.change(changes);
     onClose();

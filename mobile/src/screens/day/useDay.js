@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { changedFields } from '#core/collections.js';
 import { countTastings, isSameDay, isTasting, keeping, slotsOf } from '#core/dayPlan/draft.js';
 import { MAX_TASTINGS } from '#core/schemas/dayPlan.js';
+import { minutesOnRoad } from '../../components/day/wording';
 import { toast } from '../../components/ui';
 import { useAskPlanner, useCheckedPlan, useDayPlans, useTasters } from '../../data/dayPlans';
+import { formatDate } from '../../lib/format';
 import { changeWishes, forgetDay, keepDay, showDate, useDayDrafts } from '../../stores/dayDrafts';
 import { useDraft } from './useDraft';
 
@@ -52,51 +54,63 @@ export function useDay() {
     keepDay({ date, wishes: { ...wishes, ...changes }, plan: next, locked: stillLocked });
   }
 
-  function keepWithUndo(message, next, options) {
-    const { days } = useDayDrafts.getState();
-    keep(next, options);
-    toast(message, { action: { title: t('undo'), onPress: () => useDayDrafts.setState({ days }) } });
+  function withUndo(message, action) {
+    const before = useDayDrafts.getState();
+    const undo = () => useDayDrafts.setState({ date: before.date, days: before.days });
+    action();
+    toast(message, { action: { title: t('undo'), onPress: undo } });
   }
 
-  /** The answer to the first of some changes to the request that gives a day, or else to the last. */
-  async function firstThatFits(attempts) {
-    let answer;
-    for (const changes of attempts) {
-      answer = await planner.mutateAsync({ ...request, ...changes });
-      if (answer.plans.length) break;
+  const keepWithUndo = (message, next, options) => withUndo(message, () => keep(next, options));
+
+  /** Tries rounds of changes to the request. Gives the answer with least driving in the first round that has a day. */
+  async function firstThatFits(rounds) {
+    let answers;
+    for (const round of rounds.filter(({ length }) => length)) {
+      answers = await planner.mutateAsync(round.map((changes) => ({ ...request, ...changes })));
+      const fitting = answers.filter(({ plans }) => plans.length);
+      if (fitting.length)
+        return fitting.sort((a, b) => minutesOnRoad(a.plans[0]) - minutesOnRoad(b.plans[0]))[0];
     }
-    return answer;
+    return answers[0];
   }
 
-  const edit = (attempts, { onPlan, retry }) =>
-    firstThatFits(attempts).then(
+  const edit = (rounds, { onPlan, retry }) =>
+    firstThatFits(rounds).then(
       (answer) => (answer.plans.length ? onPlan(answer.plans[0]) : setRefusal({ ...answer, retry })),
       (error) => toast(error.message, { tone: 'danger' }),
     );
 
   const drop = (stop) =>
-    edit([keeping(plan, stop)], {
+    edit([[keeping(plan, stop)]], {
       onPlan: (next) =>
         keepWithUndo(t('edit.dropped', { place: stop.place ?? t('stop.freeHour') }), next, {
           changes: isTasting(stop) ? { stops: Math.min(MAX_TASTINGS, tastings - 1) } : { lunch: false },
         }),
     });
 
-  /** Between the stops of a kept day if it fits there, and otherwise in a new day around the locked ones. */
+  /** Between the stops of a kept day, or else in an unlocked one's place, or else in a new day around the locked ones. */
   function add(winery, { locked: locks = locked, ...relaxed } = {}) {
     const common = {
       ...relaxed,
       include: [winery.id],
       exclude: draft.exclude.filter((id) => id !== winery.id),
     };
-    const between = kept && tastings < MAX_TASTINGS ? [{ ...keeping(kept), ...common }] : [];
-    return edit([...between, { ...common, locked: locks }], {
+    const unlocked = kept?.timeline.filter((stop) => isTasting(stop) && !locks.includes(stop.slotId)) ?? [];
+    const rounds = [
+      kept && tastings < MAX_TASTINGS ? [keeping(kept)] : [],
+      unlocked.map((stop) => keeping(kept, stop)),
+      [{ locked: locks }],
+    ].map((round) => round.map((changes) => ({ ...changes, ...common })));
+    return edit(rounds, {
       retry: (changes) => add(winery, { locked: locks, ...relaxed, ...changes }),
       onPlan(next) {
         const added = next.stops.filter(({ providerId }) => providerId === winery.id);
-        const isRearranged = kept && slotsOf(kept).some((slotId) => !slotsOf(next).includes(slotId));
-        const context = (!added.length && 'booked') || (isRearranged && 'rearranged') || undefined;
-        keepWithUndo(t('edit.added', { place: winery.name, context }), next, {
+        const lost = kept?.stops.filter(({ slotId }) => !slotsOf(next).includes(slotId)) ?? [];
+        const context = added.length
+          ? [undefined, 'swapped', 'rearranged'][Math.min(lost.length, 2)]
+          : 'booked';
+        keepWithUndo(t('edit.added', { place: winery.name, other: lost[0]?.place, context }), next, {
           changes: { ...relaxed, stops: Math.min(MAX_TASTINGS, countTastings(next, items, date)) },
           locks: [...locks, ...slotsOf({ stops: added })],
         });
@@ -107,8 +121,8 @@ export function useDay() {
   /** Replaces the stops that have gone and keeps the rest, or failing that starts again. */
   function mend() {
     const stillFree = (slotIds) => slotIds.filter((slotId) => !gone.includes(slotId));
-    const attempts = [slotsOf(plan), locked].map((slotIds) => ({ locked: stillFree(slotIds) }));
-    return edit(attempts, {
+    const rounds = [slotsOf(plan), locked].map((slotIds) => [{ locked: stillFree(slotIds) }]);
+    return edit(rounds, {
       onPlan: (next) => keepWithUndo(t('edit.mended'), next),
       retry: (changes) => relax({ locked: stillFree(locked), ...changes }),
     });
@@ -116,7 +130,7 @@ export function useDay() {
 
   function change({ date: newDate = date, ...others }) {
     setRefusal(null);
-    const changes = changedFields(wishes, others);
+    const changes = changedFields(draft.wishesOn(newDate), others);
     showDate(newDate);
     if (Object.keys(changes).length) changeWishes(newDate, changes);
   }
@@ -135,6 +149,7 @@ export function useDay() {
     tastings,
     refusal,
     isOwn,
+    isKept: Boolean(kept),
     options: (isOwn ? [kept, ...suggested] : suggested).slice(0, MAX_OPTIONS),
     isEditing: planner.isPending,
     keep: () => keep(),
@@ -148,6 +163,7 @@ export function useDay() {
         locks: locked.includes(slotId) ? locked.filter((id) => id !== slotId) : [...locked, slotId],
       }),
     dismissRefusal: () => setRefusal(null),
+    discard: () => withUndo(t('edit.discarded', { day: formatDate(date) }), () => forgetDay(date)),
     drop,
     add,
     mend,

@@ -21,12 +21,20 @@ export function useDraft() {
   const days = drafts.days.filter((day) => day.date >= today);
   const keptDates = days.flatMap((day) => (day.plan ? day.date : [])).sort();
   const date = drafts.date >= today ? drafts.date : (keptDates[0] ?? dayToPlan(items, now));
-  const day = days.find((other) => other.date === date);
+  const dayOn = (when) => days.find((other) => other.date === when);
+  const wishesOn = (when) => ({
+    ...usualWishes(when, { items, now, tasters }),
+    ...drafts.wishes,
+    ...dayOn(when)?.wishes,
+    date: when,
+  });
+  const day = dayOn(date);
   return {
     ready: drafts.hydrated && !itinerary.isLoading,
     today,
     items,
-    wishes: { ...usualWishes(date, { items, now, tasters }), ...drafts.wishes, ...day?.wishes, date },
+    wishes: wishesOn(date),
+    wishesOn,
     plan: day?.plan ?? null,
     locked: day?.locked ?? NONE,
     exclude: wineriesOfOtherDays(days, date),
