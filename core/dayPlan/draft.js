@@ -34,8 +34,8 @@ export function startingPlaces(items, now) {
   return [...new Map([...hotels.map(asStart), ...TOWNS].map((place) => [place.name, place])).values()];
 }
 
-/** The wishes for a date before any is changed. It starts at last night's hotel, or else at that night's. */
-export function usualWishes(date, { items, now, tasters }) {
+/** A date's wishes, with those `carried` from other days. It starts at last night's hotel, or else at that night's. */
+export function usualWishes(date, { items, now, tasters, carried }) {
   const hotel = staysOf(items).find(
     (item) => item.date <= date && date <= valleyDate(Date.parse(item.endsAt)),
   );
@@ -43,7 +43,9 @@ export function usualWishes(date, { items, now, tasters }) {
     ...USUAL_WISHES,
     date,
     partySize: Math.max(partyOf(items, now), tasters),
-    start: hotel ? asStart(hotel) : USUAL_START,
+    start: USUAL_START,
+    ...carried,
+    ...(hotel && { start: asStart(hotel) }),
   };
 }
 

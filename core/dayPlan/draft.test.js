@@ -38,6 +38,10 @@ test('a day starts where the night was spent, for the largest party', () => {
     ['Yountville', 'Inn', 'Inn', 'Lodge', 'Yountville'],
   );
   assert.deepEqual([wishesOn(18).partySize, wishesOn(18, 5).partySize], [4, 5]);
+
+  const carried = { start: { name: 'Napa' } };
+  const startOn = (date) => usualWishes(date, { items, now: june(11), tasters: 1, carried }).start.name;
+  assert.deepEqual(['2027-06-17', '2027-06-18'].map(startOn), ['Napa', 'Inn']);
 });
 
 test("a day skips the wineries of the same trip's other days, but not their tables", () => {

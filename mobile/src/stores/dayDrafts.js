@@ -23,7 +23,7 @@ const wishes = z
 export const storedStop = z.looseObject({ kind: z.string(), start: instant, end: instant, amount: z.int() });
 export const storedPlan = z.looseObject({ stops: storedStop.array(), timeline: storedStop.array().min(1) });
 
-/** `wishes` are those that differ from the usual ones. A kept day has all of its own, and no `plan` while they change. */
+/** `wishes` were changed on some day, and carry over to others. A day has its own too, and no `plan` while they change. */
 export const useDayDrafts = personalStore('dayDrafts', {
   date: isoDate.nullable().catch(null),
   wishes: wishes.catch({}),
@@ -41,12 +41,13 @@ export const keepDay = (day) =>
 
 /** New wishes call for new ideas, around whatever is locked. */
 export const changeWishes = (date, changes) =>
-  useDayDrafts.setState((drafts) => ({
-    wishes: { ...drafts.wishes, ...changes },
-    days: drafts.days.map((day) =>
-      day.date === date ? { ...day, wishes: { ...day.wishes, ...changes }, plan: null } : day,
-    ),
-  }));
+  useDayDrafts.setState(({ wishes: carried, days }) => {
+    const { wishes: own, locked = [] } = days.find((day) => day.date === date) ?? {};
+    return {
+      wishes: { ...carried, ...changes },
+      days: [...without(days, date), { date, wishes: { ...own, ...changes }, plan: null, locked }],
+    };
+  });
 
 export const forgetDay = (date) =>
   useDayDrafts.setState((drafts) => ({

@@ -23,8 +23,7 @@ export function useDraft() {
   const date = drafts.date >= today ? drafts.date : (keptDates[0] ?? dayToPlan(items, now));
   const dayOn = (when) => days.find((other) => other.date === when);
   const wishesOn = (when) => ({
-    ...usualWishes(when, { items, now, tasters }),
-    ...drafts.wishes,
+    ...usualWishes(when, { items, now, tasters, carried: drafts.wishes }),
     ...dayOn(when)?.wishes,
     date: when,
   });
