@@ -14,7 +14,7 @@ export const LINE_STATES = ['waiting', 'sent', 'unsettled', 'booked', 'lost'];
 // A shorter ride is a transfer, not a driver for the day.
 const MIN_DRIVER_MINUTES = 240;
 
-const NO_ANSWER = ['unreachable', 'database_unavailable', 'internal'];
+const NO_ANSWER = ['unreachable', 'database_unavailable', 'storage_full', 'internal'];
 // These are refused at the door, so they say nothing of an earlier try with the same key.
 const NOT_HEARD = ['rate_limited', 'signed_out'];
 const STOP_IS_GONE = ['slot_full', 'slot_started', 'offering_withdrawn', 'price_changed', 'not_found'];

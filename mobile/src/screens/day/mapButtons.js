@@ -2,10 +2,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { writeParams } from '#core/explore/link.js';
-import { Button, IconButton } from '../../components/ui';
+import { Button, Icon, IconButton, Tap, Text } from '../../components/ui';
 import { useToday } from '../../lib/useToday';
 import { useOffline } from '../../stores/connection';
-import { SPACE } from '../../theme';
+import { RADIUS, SPACE, themedStyles } from '../../theme';
 
 function useOpenPlanner({ sameDay, date, partySize }) {
   const navigation = useNavigation();
@@ -23,18 +23,30 @@ export function PlanButton({ link, labeled }) {
 
 export function AddToDayButton({ winery, filters }) {
   const { t } = useTranslation('day');
+  const styles = useStyles();
   const open = useOpenPlanner(filters);
   return (
-    <Button
-      compact
-      variant="quiet"
-      title={t('addToDay')}
+    <Tap
       label={t('addWinery', { name: winery.name })}
       disabled={useOffline()}
       onPress={() => open(winery.id)}
-      style={styles.inRow}
-    />
+      style={styles.add}
+    >
+      <Icon name="add" size={18} color="ink" />
+      <Text variant="caption">{t('addToDay')}</Text>
+    </Tap>
   );
 }
 
-const styles = { inRow: { maxWidth: '40%', marginVertical: -SPACE.xs, marginRight: -SPACE.md } };
+// The card's row has no room for a third button with words beside its icon.
+const useStyles = themedStyles(({ colors }) => ({
+  add: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    alignSelf: 'stretch',
+    paddingHorizontal: SPACE.sm,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderColor: colors.firmLine,
+  },
+}));

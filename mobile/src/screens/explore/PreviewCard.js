@@ -84,7 +84,6 @@ function Preview({ found, selection: { chosen: winery, at, total, step }, onClos
             </Text>
           )}
         </Stack>
-        {offer && !times.failed && <AddToDayButton winery={winery} filters={found.filters} />}
         {times.failed && !offline && (
           <IconButton icon="refresh" size={20} label={t('retry')} onPress={times.retry} />
         )}
@@ -114,6 +113,7 @@ function Preview({ found, selection: { chosen: winery, at, total, step }, onClos
           title={t('preview.details')}
           onPress={() => navigation.push('Winery', wineryParams(winery, pinned))}
         />
+        {offer && <AddToDayButton winery={winery} filters={found.filters} />}
         {offer && <Button compact grow title={t('book')} disabled={offline} onPress={() => book(offer)} />}
       </Row>
     </Stack>
