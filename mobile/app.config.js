@@ -14,7 +14,7 @@ export default {
   name: 'Wine Tasting Booking',
   slug: 'wine-tasting-booking',
   scheme: 'winetasting',
-  version: '1.0.0',
+  version: '2.0.0',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   ios: { bundleIdentifier: APP_ID, supportsTablet: true },
