@@ -103,7 +103,7 @@ export function DayReceipt({ order, lines, isSending, bookings, payment, catalog
   const later = sum(amounts.map((amount) => amount.later));
   const refused = lines.find(({ state, failure }) => state === 'waiting' && failure);
   const lost = isAtRest && !nextLine(lines) ? lines.filter(({ state }) => state === 'lost') : [];
-  const showCards = () => page.current.scrollToEnd();
+  const showCards = () => (refused ? page.current.scrollTo({ y: 0 }) : page.current.scrollToEnd());
   const planNext = () => {
     showDate(addDays(date, 1));
     navigation.popTo('Day');
@@ -137,6 +137,7 @@ export function DayReceipt({ order, lines, isSending, bookings, payment, catalog
           }
         }
       />
+      {refused && <CardChooser />}
       {lost.map((line) => (
         <Replacement key={line.key} {...{ line, order, catalog }} onNeedCard={showCards} />
       ))}
@@ -170,7 +171,7 @@ export function DayReceipt({ order, lines, isSending, bookings, payment, catalog
         />
         {later > 0 && <Fact name={t('order.later')} value={formatMoney(later)} />}
       </Card>
-      {isAtRest && !lines.every(isBookedLine) && <CardChooser />}
+      {isAtRest && !refused && !lines.every(isBookedLine) && <CardChooser />}
       {isAtRest && booked.length > 0 && !nextLine(lines) && (
         <Row wrap>
           <Button
