@@ -154,7 +154,7 @@ export function offeringFault(offering, provider) {
   if (offering.priceUnit === 'night' && provider.type !== 'lodging')
     return fault('priceUnit', 'can be per night only for lodging');
   if (provider.type === 'balloon' && !offering.balloon)
-    return fault('balloon', 'needs flight details and a safety sheet, which are entered in the console');
+    return fault('balloon', 'needs flight details and a safety sheet');
   if (provider.type !== 'balloon' && offering.balloon) return fault('balloon', 'is only for balloon flights');
   return undefined;
 }

@@ -27,7 +27,9 @@ async function runImport(kindName, file, { column = [], ...options }) {
 
 const describeColumns = ([kindName, { columns }]) =>
   `  ${kindName}: ${Object.entries(columns)
-    .map(([name, { required }]) => (required ? `${name}*` : name))
+    .map(([name, { required, requiredWithout }]) =>
+      requiredWithout ? `${name}* (or ${requiredWithout})` : name + (required ? '*' : ''),
+    )
     .join(', ')}`;
 
 export default (program) =>
@@ -35,7 +37,7 @@ export default (program) =>
     .command('import')
     .description('add or update records from a CSV or GeoJSON file')
     .addArgument(new Argument('<kind>', 'what the file holds').choices(Object.keys(KINDS)))
-    .argument('<file>', 'CSV in UTF-8; GeoJSON for appellations, and for wineries if you like')
+    .argument('<file>', 'CSV in UTF-8; GeoJSON for appellations, and for wineries or providers if you like')
     .option('--dry-run', 'check the file and write nothing')
     .option('--skip-bad-rows', 'import the good rows even if some are bad')
     .option(

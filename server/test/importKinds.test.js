@@ -94,7 +94,7 @@ test('look-alike names, and one name at two addresses, are separate wineries', a
   assert.equal((await load('wineries', lines('name,address', 'Alder,12 N Saint Helena Highway'))).updated, 1);
   assert.match(
     (await load('wineries', lines('name,address', 'Alder,3 Westside Rd'))).summary,
-    /1 added[^]*beside a winery of the same name/,
+    /1 added[^]*beside a provider of the same name/,
   );
   assert.match((await load('wineries', lines('name,tier', 'Alder,2'))).problems[0], /several sites/);
 });
@@ -131,12 +131,12 @@ test('offerings that the console would refuse are refused', async (t) => {
   const { problems } = await load(
     'offerings',
     lines(
-      'provider;title;price;exclusive;times;capacity',
+      'provider;title;price;exclusive;times;capacity;launchSite',
       'Nowhere;A;5;;10:00;1',
       'quail;B;5;yes;10:00;1',
       'quail;C;1,250;;10:00;1',
       'quail;D;5;;2:30;1',
-      'aloft;E;5;;06:00;1',
+      'quail;E;5;;06:00;1;The lawn',
     ),
   );
   assert.deepEqual(
@@ -146,7 +146,7 @@ test('offerings that the console would refuse are refused', async (t) => {
       'line 3, column exclusive',
       'line 4, column price',
       'line 5, column times',
-      'line 6, column balloon',
+      'line 6, column launchSite',
     ],
   );
 });

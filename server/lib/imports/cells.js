@@ -1,6 +1,7 @@
 // Readers that turn a cell, as people type it, into a value. The catalog's schemas then judge the value.
 import { parseDollars, parseTime, parseTimes } from '#core/catalog/typed.js';
 import { fold } from '#core/text.js';
+import { dateReader } from '../history/dates.js';
 import { refuse } from './refusal.js';
 
 const DECIMAL = /^[-+]?\d+([.,]\d+)?(e[-+]?\d+)?$/i;
@@ -19,6 +20,16 @@ const DAY_GROUPS = new Map([
 
 export const asWritten = (cell) => cell;
 export const oneLine = (cell) => cell.replace(/\s+/g, ' ');
+
+const REFORMATTED_NUMBER = /^(\d{1,3}([., ]\d{3})+|\d([.,]\d+)?E\+\d+|[０-９]+)$/i;
+
+/** An id, or a name in its place. Read as written, a number that a spreadsheet has restyled would add a second record. */
+export const identifier = (cell) =>
+  REFORMATTED_NUMBER.test(oneLine(cell))
+    ? refuse('looks like an id that a spreadsheet has reformatted; save this column as text')
+    : cell.replace(/^(\d+)[.,]0$/, '$1');
+
+export const idOrName = (cell) => identifier(oneLine(cell));
 
 const decimal = (cell) => (DECIMAL.test(cell) ? Number(cell.replace(',', '.')) : refuse('is not a number'));
 
@@ -50,27 +61,54 @@ export function yesOrNo(cell) {
   return YES.includes(word) || (NO.includes(word) ? false : refuse('is not yes or no'));
 }
 
-/** Reads one of a closed list, in any case or spacing; `others` gives further names for its entries. */
-export function choice(values, others = {}) {
+/** Finds one of a closed list, in any case or spacing; `others` gives further names for its entries. */
+export function choiceFinder(values, others = {}) {
   const key = (name) => fold(name).replaceAll(' ', '');
-  const names = [...values.map((value) => [value, value]), ...Object.entries(others)];
-  const byKey = new Map(names.map(([name, value]) => [key(name), value]));
-  return (cell) => byKey.get(key(cell)) ?? refuse(`must be one of: ${values.join(', ')}`);
+  const entries = [...values.map((value) => [value, value]), ...Object.entries(others)];
+  const byKey = new Map(entries.map(([name, value]) => [key(name), value]));
+  return (cell) => byKey.get(key(cell));
 }
 
-export const listOf = (readItem) => (cell) =>
-  cell
-    .split(/[;|,\n]/)
-    .map((item) => item.trim())
-    .filter(Boolean)
-    .flatMap(readItem);
+export function choice(values, others) {
+  const find = choiceFinder(values, others);
+  return (cell) => find(cell) ?? refuse(`must be one of: ${values.join(', ')}`);
+}
+
+export const listOf =
+  (readItem, separator = /[;|,\n]/) =>
+  (cell) =>
+    cell
+      .split(separator)
+      .map((item) => item.trim())
+      .filter(Boolean)
+      .flatMap(readItem);
+
+/** A list whose entries may hold commas. */
+export const names = listOf(oneLine, /[;|\n]/);
+
+const DURATION = /^(?:([\d.,]+) ?h(?:ours?|rs?)?)? ?(?:(\d+) ?m(?:inutes?|ins?)?)?$/i;
+
+export function minutes(cell) {
+  const [matched, hours = '0', rest = '0'] = DURATION.exec(cell) ?? [];
+  return matched ? count(hours) * 60 + count(rest) : count(cell);
+}
 
 export const time = (cell) => parseTime(cell) ?? refuse('is not a time, such as 11:00 or 11am');
 
 export const times = (cell) =>
   parseTimes(cell) ?? refuse('is not a clear list of times, such as 10:00;14:30 or 10am;2:30pm');
 
-export const dates = listOf(asWritten);
+const ISO_DAY = /^\d{4}-\d\d-\d\d(?=$|[T ]00:00)/;
+// The comma in "Dec 25, 2027" does not end an entry.
+const DATE_SEPARATOR = /[;|\n]|,(?! ?\d{4}\s*(?:[;|,\n]|$))/;
+
+// Each date stands alone, so 1/2/2028 is never settled by a neighbor that may have been typed another way.
+const date = (text) =>
+  ISO_DAY.exec(text)?.[0] ??
+  (/\d{4}/.test(text) && !/T\d/.test(text) ? dateReader([text])(text)?.slice(0, 10) : null) ??
+  refuse('is not a clear list of dates; write each as YYYY-MM-DD, as in 2027-12-25;2028-01-01');
+
+export const dates = listOf((text) => date(oneLine(text)), DATE_SEPARATOR);
 
 function weekday(name) {
   const start = fold(name).replace(/s$/, '');

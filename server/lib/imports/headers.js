@@ -27,7 +27,7 @@ export function locateColumns(headers, columns, named) {
 /** Refuses headers that lack a required or named column, or that give one column twice. */
 export function checkHeaders(headers, positions, columns, named) {
   const shown = headers.filter(Boolean).slice(0, 40).map(quoted).join(', ');
-  for (const [name, { required }] of Object.entries(columns)) {
+  for (const [name, { required, requiredWithout }] of Object.entries(columns)) {
     if (positions.has(name)) {
       const key = headerKey(headers[positions.get(name)]);
       if (headers.filter((header) => headerKey(header) === key).length > 1)
@@ -36,9 +36,9 @@ export function checkHeaders(headers, positions, columns, named) {
         );
     } else if (name in named) {
       throw new OperatorError(`No column is headed ${quoted(named[name])}. The headers are ${shown}.`);
-    } else if (required) {
+    } else if (required || (requiredWithout && !positions.has(requiredWithout))) {
       throw new OperatorError(
-        `No column gives "${name}". The headers are ${shown}.\nRename one, or add --column ${name}=HEADER.`,
+        `No column gives "${name}"${requiredWithout ? ` or "${requiredWithout}"` : ''}. The headers are ${shown}.\nRename one, or add --column ${name}=HEADER.`,
       );
     }
   }

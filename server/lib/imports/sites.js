@@ -1,4 +1,4 @@
-// Which winery a row without an id means. One name may have several sites, so the address counts too.
+// Which provider a row without an id means. One name may have several sites, so the address counts too.
 import { groupBy } from '#core/collections.js';
 import { fold } from '#core/text.js';
 import { distanceKm } from '#core/valley/distance.js';
@@ -11,34 +11,34 @@ const UNTELLING_WORDS = /\b(n|s|e|w|north|south|east|west|st|saint|mt|mount|stat
 // Spellings of an address agree on its number and first telling word: "2867 N St. Helena Hwy" is "2867 helena".
 const siteOf = (address = '') => fold(address).replace(UNTELLING_WORDS, '').trim().split(/ +/, 2).join(' ');
 
+// A winery and its restaurant may share both name and address.
+const identityOf = ({ type, name }) => `${type ?? 'winery'}\n${nameKey(name)}`;
+
 export const isSameSite = (a, b) =>
-  nameKey(a.name) === nameKey(b.name) && siteOf(a.addressLine) === siteOf(b.addressLine);
+  identityOf(a) === identityOf(b) && siteOf(a.addressLine) === siteOf(b.addressLine);
 
 const isNear = (a, b) => a.lat != null && b.lat != null && distanceKm(a, b) <= SAME_GROUNDS_KM;
 
-/** A winery may change its name or move. A row that does both has only its id in common with it. */
-export function isAnotherWinery(winery, values) {
-  const sites = [winery.addressLine, values.address].map(siteOf);
+/** A provider may change its name or move. A row that does both has only its id in common with it. */
+export function isAnotherProvider(provider, values) {
+  const sites = [provider.addressLine, values.address].map(siteOf);
   const hasAddresses = sites.every(Boolean);
-  const hasPositions = winery.lat != null && values.lat != null;
-  const isThere = (hasAddresses && sites[0] === sites[1]) || isNear(winery, values);
-  return (hasAddresses || hasPositions) && !isThere && !areAlike(winery.name, values.name);
+  const hasPositions = provider.lat != null && values.lat != null;
+  const isThere = (hasAddresses && sites[0] === sites[1]) || isNear(provider, values);
+  return (hasAddresses || hasPositions) && !isThere && !areAlike(provider.name, values.name);
 }
 
-/** A function that gives the id for a row's values: a stored winery's, or a new one. */
-export function wineryIdentifier(providers, rows) {
-  const storedByName = groupBy(
-    providers.filter(({ type }) => type === 'winery'),
-    ({ name }) => nameKey(name),
-  );
+/** A function that gives the id for a row's values: a stored provider's, or a new one. */
+export function providerIdentifier(providers, rows) {
+  const storedByName = groupBy(providers, identityOf);
   const sitesInFile = new Map();
   for (const { values } of rows) {
-    const key = nameKey(values.name);
+    const key = identityOf(values);
     sitesInFile.set(key, (sitesInFile.get(key) ?? new Set()).add(siteOf(values.address)));
   }
 
   return (values) => {
-    const key = nameKey(values.name);
+    const key = identityOf(values);
     const site = siteOf(values.address);
     const namesakes = storedByName.get(key) ?? [];
     const atSite = namesakes.find(({ addressLine }) => siteOf(addressLine) === site);
@@ -47,9 +47,9 @@ export function wineryIdentifier(providers, rows) {
     const possible =
       sitesInFile.get(key).size > 1
         ? []
-        : namesakes.filter((winery) => !site || !winery.addressLine || isNear(winery, values));
+        : namesakes.filter((provider) => !site || !provider.addressLine || isNear(provider, values));
     if (possible.length > 1)
       refuse(`${quoted(values.name)} has several sites; give the row an id or an address`, 'name');
-    return possible[0]?.id ?? idFrom('winery', key, site);
+    return possible[0]?.id ?? idFrom(key, site);
   };
 }

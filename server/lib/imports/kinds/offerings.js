@@ -3,28 +3,53 @@ import { EVERY_DAY, PRICE_UNITS, TASTING_TYPES } from '#core/catalog/vocabulary.
 import { byId } from '#core/collections.js';
 import { offeringEdit, offeringFault, slotTemplate, usualPriceUnit } from '#core/schemas/catalog.js';
 import { id } from '#core/schemas/common.js';
-import { OFFERINGS, PROVIDERS, readRecords } from '../../catalog/records.js';
+import { OFFERINGS, PROVIDERS, readRecords, WINES } from '../../catalog/records.js';
 import { saveOfferings } from '../../catalog/write.js';
+import { bookingNotes } from '../bookingNotes.js';
 import { tidyCapitals } from '../capitals.js';
-import { asWritten, choice, count, dates, days, dollars, oneLine, time, times, yesOrNo } from '../cells.js';
+import {
+  asWritten,
+  choice,
+  count,
+  dates,
+  days,
+  dollars,
+  identifier,
+  idOrName,
+  minutes,
+  names,
+  time,
+  times,
+  yesOrNo,
+} from '../cells.js';
+import { flightColumns, flightNotes, flightOf } from '../flights.js';
 import { idFrom, nameKey, providerFinder } from '../names.js';
-import { refuse } from '../refusal.js';
+import { pourFinder } from '../pours.js';
+import { quoted, refuse } from '../refusal.js';
 import { counted, listed } from '../summary.js';
 
 const rules = { ...offeringEdit.shape, ...slotTemplate.shape };
 
-const readUnit = choice(PRICE_UNITS, { guest: 'person', pp: 'person', group: 'party' });
+const readUnit = choice(PRICE_UNITS, {
+  guest: 'person',
+  pp: 'person',
+  group: 'party',
+  table: 'party',
+  vehicle: 'party',
+  nightly: 'night',
+});
 const labelOf = (providerId, title) => `${providerId}\n${nameKey(title)}`;
 
 // A file with no days column leaves an offering on the days that it already has.
 function daysOf(offering) {
-  const open = EVERY_DAY.filter((day) =>
-    offering?.slotTemplates.some((template) => template.days.includes(day)),
-  );
-  return open.length ? open : EVERY_DAY;
+  const [first = EVERY_DAY, ...others] = offering?.slotTemplates.map((template) => template.days) ?? [];
+  const isSame = (other) => isDeepStrictEqual(other.toSorted(), first.toSorted());
+  return others.every(isSame)
+    ? first
+    : refuse('is needed, because this offering’s schedule differs from day to day', 'days');
 }
 
-async function prepare(tx) {
+async function prepare(tx, rows) {
   const offerings = await readRecords(tx, OFFERINGS);
   const stored = byId(offerings);
   const idByLabel = new Map(
@@ -34,32 +59,30 @@ async function prepare(tx) {
     field: 'provider',
     noun: 'provider',
   });
+  const findPour = pourFinder(
+    rows.some(({ values }) => values.wines?.length) ? await readRecords(tx, WINES) : [],
+  );
 
-  function toRecord({
-    id: givenId,
-    provider: providerCell,
-    days: openDays,
-    times: starts,
-    capacity,
-    priceUnit,
-    ...fields
-  }) {
-    const provider = findProvider(providerCell);
-    const label = labelOf(provider.id, fields.title);
-    const recordId = givenId ?? idByLabel.get(label) ?? idFrom('offering', label);
+  function toRecord(values) {
+    const provider = findProvider(values.provider);
+    const label = labelOf(provider.id, values.title);
+    const recordId = values.id ?? idByLabel.get(label) ?? idFrom('offering', label);
     const before = stored.get(recordId);
     if (before && before.providerId !== provider.id)
       refuse('belongs to an offering of another provider', 'id');
 
-    const slotTemplates = [{ days: openDays ?? daysOf(before), times: starts, capacity }];
     const record = {
       ...(before ?? OFFERINGS.defaults),
-      ...fields,
+      ...Object.fromEntries(Object.entries(values).filter(([name]) => name in offeringEdit.shape)),
       id: recordId,
       providerId: provider.id,
-      priceUnit: priceUnit ?? before?.priceUnit ?? usualPriceUnit(provider),
-      slotTemplates,
+      priceUnit: values.priceUnit ?? before?.priceUnit ?? usualPriceUnit(provider),
+      slotTemplates: [
+        { days: values.days ?? daysOf(before), times: values.times, capacity: values.capacity },
+      ],
+      balloon: flightOf(values, provider, before?.balloon),
     };
+    if (values.wines) record.wineIds = [...new Set(values.wines.map((wine) => findPour(wine, provider)))];
     const fault = offeringFault(record, provider);
     return fault ? refuse(fault.problem, fault.field) : record;
   }
@@ -74,6 +97,20 @@ function merge(first, later) {
   return fits && isDeepStrictEqual(merged, { ...later, slotTemplates }) ? merged : undefined;
 }
 
+async function notes(offerings, stored, context) {
+  const providers = byId(await readRecords(context.db, PROVIDERS));
+  const hidden = offerings
+    .map(({ providerId }) => providers.get(providerId))
+    .filter(({ active, lat }) => !active || lat === null);
+  const hiddenNames = [...new Set(hidden)].map(({ name }) => quoted(name));
+  return [
+    hidden.length &&
+      `${counted(hidden.length, 'offering')} not on sale while the provider is archived or has no pin: ${listed(hiddenNames)}.`,
+    ...flightNotes(offerings),
+    ...(await bookingNotes(context, OFFERINGS, offerings)),
+  ].filter(Boolean);
+}
+
 async function save(tx, offerings, now) {
   const kept = await saveOfferings(tx, offerings, { now });
   if (!kept.length) return [];
@@ -85,11 +122,11 @@ async function save(tx, offerings, now) {
 export default {
   maxRows: 50_000,
   columns: {
-    id: { aliases: ['offering id'], read: asWritten, rule: id },
+    id: { aliases: ['offering id'], read: identifier, rule: id },
     provider: {
       required: true,
       aliases: ['provider id', 'provider name', 'winery', 'winery id', 'winery name'],
-      read: oneLine,
+      read: idOrName,
       rule: id,
     },
     title: {
@@ -109,12 +146,16 @@ export default {
     maxParty: { aliases: ['max party size', 'max guests'], read: count, rule: rules.maxParty },
     durationMin: {
       aliases: ['duration minutes', 'duration mins', 'minutes', 'duration'],
-      read: count,
+      read: minutes,
       rule: rules.durationMin,
     },
     checkOut: { aliases: ['check out time'], read: time, rule: rules.checkOut },
     private: { aliases: ['is private'], read: yesOrNo, rule: rules.private },
-    closedDates: { aliases: ['closed on'], read: dates, rule: rules.closedDates },
+    closedDates: {
+      aliases: ['closed on', 'dates closed', 'blackout dates'],
+      read: dates,
+      rule: rules.closedDates,
+    },
     instantBook: { aliases: ['instant', 'instant booking'], read: yesOrNo, rule: rules.instantBook },
     exclusive: { aliases: ['is exclusive'], read: yesOrNo, rule: rules.exclusive },
     cancelHours: { aliases: ['cancellation hours'], read: count, rule: rules.cancelHours },
@@ -125,9 +166,12 @@ export default {
       read: times,
       rule: rules.times,
     },
-    capacity: { required: true, aliases: ['seats'], read: count, rule: rules.capacity },
+    capacity: { required: true, aliases: ['seats', 'rooms'], read: count, rule: rules.capacity },
+    wines: { aliases: ['wine ids', 'wines poured', 'pours'], read: names, rule: rules.wineIds },
+    ...flightColumns,
   },
   prepare,
   merge,
+  notes,
   save,
 };

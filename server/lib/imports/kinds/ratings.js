@@ -1,7 +1,7 @@
 import { id } from '#core/schemas/common.js';
 import { ratingEdit } from '#core/schemas/rating.js';
 import { saveImportedRatings } from '../../ratings/imported.js';
-import { asWritten, count } from '../cells.js';
+import { count, identifier } from '../cells.js';
 import { quoted, refuse } from '../refusal.js';
 
 const keyOf = ({ rater, wineId }) => `${rater}\0${wineId}`;
@@ -25,10 +25,10 @@ export default {
       required: true,
       aliases: ['rater id', 'user', 'user id', 'reviewer', 'taster'],
       prefixed: true,
-      read: asWritten,
+      read: identifier,
       rule: id,
     },
-    wine: { required: true, aliases: ['wine id'], prefixed: true, read: asWritten, rule: id },
+    wine: { required: true, aliases: ['wine id'], prefixed: true, read: identifier, rule: id },
     stars: { required: true, aliases: ['rating', 'score'], read: count, rule: ratingEdit.shape.stars },
   },
   prepare,
