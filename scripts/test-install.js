@@ -1,9 +1,12 @@
 // Installs the package as an operator would, outside the checkout, and does the main job with it.
 // `npm run test:install` tries both sources, and `npm run test:install -- tarball` or `-- git` one of them.
 import assert from 'node:assert/strict';
-import { mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { createInterface } from 'node:readline';
 import { test } from 'node:test';
 import { pathToFileURL } from 'node:url';
 import { chromium, expect } from '@playwright/test';
@@ -16,6 +19,23 @@ import { installationFor, signInThrough } from '../server/test/support/cli.js';
 import { ROOT, run } from './run.js';
 
 const PALATE = { sweetness: 1, body: 4, acidity: 3, tannin: 4, oak: 3, styles: ['red'] };
+
+// The files that the commands in docs/importing.md name.
+const SAMPLES = {
+  'wineries.geojson': JSON.stringify({
+    type: 'FeatureCollection',
+    features: [
+      {
+        type: 'Feature',
+        properties: { name: 'Sample Estate' },
+        geometry: { type: 'Point', coordinates: [-122.4, 38.44] },
+      },
+    ],
+  }),
+  'providers.csv': 'name,type,lat,lng\nSample Bistro,restaurant,38.4,-122.36\n',
+  'wines.csv': 'Brand,name,varietal,style\nSample Estate,Reserve,Merlot,red\n',
+  'offerings.csv': 'provider,title,price,times,capacity\nSample Bistro,Lunch,40,12:00,8\n',
+};
 
 const npm = (cwd, ...args) => run(process.execPath, [process.env.npm_execpath, ...args], { cwd });
 
@@ -75,6 +95,47 @@ async function assertWebAppShows(t, { url }, me, { wine, booking }) {
   assert.deepEqual(faults, []);
 }
 
+/** The commands in a page's first shell block, each as its words. */
+function commandsIn(folder, page) {
+  const text = readFileSync(join(folder, 'node_modules', PACKAGE.name, 'docs', page), 'utf8');
+  const lines = text.match(/```sh\n(.+?)\n```/s)[1].split('\n');
+  return lines.map((line) => line.replace(/#.*/, '').trim().split(/ +/));
+}
+
+// Without the settings that npm gives to this script, and with npx kept from fetching anything.
+const operatorIn = (folder) => ({
+  cwd: folder,
+  env: { PATH: process.env.PATH, HOME: process.env.HOME, PORT: '0', npm_config_offline: 'true' },
+});
+
+function runImportPage(folder) {
+  for (const [name, text] of Object.entries(SAMPLES)) writeFileSync(join(folder, name), text);
+  for (const [program, ...args] of commandsIn(folder, 'importing.md')) run(program, args, operatorIn(folder));
+}
+
+/** Starts a server that has the imported samples, signals only the process that was started, and gives how it ended. */
+async function startAndTerminate(t, folder, [program, ...args]) {
+  const child = spawn(program, [...args, '--demo'], {
+    ...operatorIn(folder),
+    detached: true,
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  let hasEnded = false;
+  t.after(() => hasEnded || process.kill(-child.pid, 'SIGKILL'));
+  let url;
+  for await (const line of createInterface(child.stdout))
+    if ((url = line.match(/running at (\S+)/)?.[1])) break;
+  child.stdout.resume();
+  assert.equal((await (await fetch(`${url}/api/catalog`)).json()).wines.count, 1);
+
+  child.kill('SIGTERM');
+  // The output closes only when every process that shares it has ended.
+  const ending = await once(child, 'close', { signal: AbortSignal.timeout(30_000) });
+  hasEnded = true;
+  await assert.rejects(fetch(`${url}/api/health`));
+  return ending;
+}
+
 const wanted = process.argv.slice(2);
 
 for (const source of wanted.length ? wanted : Object.keys(SOURCES)) {
@@ -91,5 +152,12 @@ for (const source of wanted.length ? wanted : Object.keys(SOURCES)) {
     await me.patch('/me', { displayName: 'Guest' });
     await assertWebAppShows(t, server, me, await doMainJob(me));
     assert.deepEqual(await server.stop(), [0, null]);
+
+    await t.test("the import page's commands work", () => runImportPage(folder));
+    await t.test('SIGTERM stops the documented start command, and npx too', async (sub) => {
+      const documented = commandsIn(folder, 'production.md').find((words) => words.includes('serve'));
+      assert.deepEqual(await startAndTerminate(sub, folder, documented), [0, null]);
+      await startAndTerminate(sub, folder, ['npx', PACKAGE.name, 'serve']);
+    });
   });
 }

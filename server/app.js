@@ -12,7 +12,7 @@ import { webApp } from './middleware/webApp.js';
 const nothingHere = (req, res, next) => next(notFound('address'));
 
 export function buildApp(context) {
-  const { config, log } = context;
+  const { config } = context;
   const app = express();
   app.set('trust proxy', config.trustedProxies);
   // Answers are not cached, so hashing each one would be wasted; the catalog sets its own ETag.
@@ -28,6 +28,6 @@ export function buildApp(context) {
   api.use('/desk', compression());
   app.use('/api', api.use(apiRouter(context), nothingHere));
   app.use(pageHeaders(config), webApp(config), nothingHere);
-  app.use(reportErrors(log));
+  app.use(reportErrors(context));
   return app;
 }

@@ -2,7 +2,7 @@
 // Each file in commands/ adds its commands to the program.
 import { Command } from 'commander';
 import dotenv from 'dotenv';
-import { isOutage } from './db/outage.js';
+import { isOutage, isStorageFull } from './db/outage.js';
 import { OperatorError } from './lib/errors.js';
 import { loadFolder } from './loadFolder.js';
 import { PACKAGE } from './package.js';
@@ -18,6 +18,7 @@ try {
   await program.parseAsync();
 } catch (error) {
   if (error instanceof OperatorError) console.error(error.message);
+  else if (isStorageFull(error)) console.error(`The disk is full (${error.code}). Make room and try again.`);
   else if (isOutage(error)) console.error(`The database is not answering: ${error.message || error.code}`);
   else console.error(error);
   process.exitCode = 1;

@@ -36,14 +36,18 @@ const demoSettings = storageSettings.extend({
   TERMS_URL: webAddress.optional(),
 });
 
+const stripeSettings = z.object({
+  STRIPE_SECRET_KEY: z.string().regex(/^[sr]k_/, 'must be a secret or restricted key (sk_ or rk_)'),
+  STRIPE_API_URL: origin.optional(),
+  STRIPE_TIMEOUT_MS: whole(100, 60_000).default(6000),
+});
+
 const productionSettings = demoSettings.extend({
   PUBLIC_URL: origin,
   SESSION_SECRET: z.string().min(32, 'must be at least 32 characters'),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// address' }),
   MAIL_FROM: z.string().includes('@', 'must hold an email address'),
-  STRIPE_SECRET_KEY: z.string().regex(/^[sr]k_/, 'must be a secret or restricted key (sk_ or rk_)'),
-  STRIPE_API_URL: origin.optional(),
-  STRIPE_TIMEOUT_MS: whole(100, 60_000).default(6000),
+  ...stripeSettings.shape,
 });
 
 function check(schema, env) {
@@ -60,6 +64,14 @@ const storageOf = (settings) => ({ dataDir: resolve(settings.DATA_DIR), database
 
 /** What a command that only opens the database needs. */
 export const readStorageConfig = (env) => storageOf(check(storageSettings, env));
+
+const stripeOf = (settings) => ({
+  stripeSecretKey: settings.STRIPE_SECRET_KEY,
+  stripeTimeoutMs: settings.STRIPE_TIMEOUT_MS,
+  stripeApiUrl: settings.STRIPE_API_URL,
+});
+
+export const readStripeConfig = (env) => stripeOf(check(stripeSettings, env));
 
 export function readServerConfig(env, { demo }) {
   const settings = check(demo ? demoSettings : productionSettings, env);
@@ -85,8 +97,6 @@ export function readServerConfig(env, { demo }) {
     sessionSecret: settings.SESSION_SECRET,
     smtpUrl: settings.SMTP_URL,
     mailFrom: settings.MAIL_FROM ?? 'Wine Tasting Booking <demo@wine-tasting-booking.example>',
-    stripeSecretKey: settings.STRIPE_SECRET_KEY,
-    stripeTimeoutMs: settings.STRIPE_TIMEOUT_MS,
-    stripeApiUrl: settings.STRIPE_API_URL,
+    ...stripeOf(settings),
   };
 }

@@ -6,9 +6,16 @@ import { settleFact } from './lib/installation.js';
 import { createMailer } from './lib/mail/mailer.js';
 import { createProcessor } from './lib/payments/processor.js';
 import { openCrowd } from './lib/ratings/crowd.js';
+import { watchStorage } from './lib/storage.js';
+
+const MAX_UNWRITTEN_LOG_BYTES = 2 ** 20;
+
+// The log's file may lie on a full disk. Unheard, that error would end the process; the lines wait for room instead.
+const logDestination = () =>
+  pino.destination({ sync: true, maxLength: MAX_UNWRITTEN_LOG_BYTES }).on('error', () => {});
 
 export async function buildContext({ config, db, now, announce }) {
-  const log = pino({ level: config.logLevel });
+  const log = pino({ level: config.logLevel }, logDestination());
   const secretText = config.demo
     ? await settleFact(db, 'demoSecret', randomBytes(32).toString('hex'))
     : config.sessionSecret;
@@ -17,6 +24,7 @@ export async function buildContext({ config, db, now, announce }) {
     db,
     now,
     log,
+    storage: watchStorage({ db, config }),
     secret: createSecretKey(Buffer.from(secretText)),
     mailer: createMailer({ config, log, announce }),
     catalog: await openCatalog(db),

@@ -20,8 +20,8 @@ const TRANSITIONS = new Map([
   [REQUESTED, [CONFIRMING, CONFIRMED, DECLINED, CANCELLED]],
   [CONFIRMING, [CONFIRMED, REQUESTED, DECLINED, CANCELLED]],
   [CONFIRMED, [COMPLETED, CANCELLED]],
-  // Staff may learn of a flight that never left only after its time.
-  [COMPLETED, [CANCELLED]],
+  // Staff may learn of a flight that never left only after its time, and the clock may have been ahead.
+  [COMPLETED, [CONFIRMED, CANCELLED]],
   [DECLINED, []],
   [CANCELLED, []],
 ]);

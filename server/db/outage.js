@@ -6,4 +6,9 @@ const OUTAGE_CODE =
 const OUTAGE_MESSAGE =
   /^(Connection terminated|timeout exceeded when trying|Query read timeout|Client .* is not queryable)/;
 
+// PostgreSQL's disk_full. SQLite reports a quota or a limit on file size only as a write that failed.
+const FULL_CODE = /^(53100|SQLITE_(FULL|IOERR_(WRITE|SHMSIZE))|ENOSPC|EDQUOT|EFBIG)$/;
+
+export const isStorageFull = (error) => FULL_CODE.test(error.code);
+
 export const isOutage = (error) => OUTAGE_CODE.test(error.code) || OUTAGE_MESSAGE.test(error.message);

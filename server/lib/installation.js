@@ -17,6 +17,13 @@ export async function settleFact(db, name, value) {
   return readFact(db, name);
 }
 
+export const replaceFact = (db, name, value) =>
+  db
+    .insertInto('installation')
+    .values({ name, value })
+    .onConflict((conflict) => conflict.column('name').doUpdateSet({ value }))
+    .execute();
+
 /** Migrates the database for one mode, refusing the other mode's before anything is written. */
 export async function claimDatabase(db, { demo }) {
   const mode = demo ? 'demo' : 'production';

@@ -7,8 +7,8 @@ const SIGN_IN_WINDOW = 10 * MINUTE;
 const SIGN_IN_CALLS = 200;
 const MAX_DAY_PLANS_A_MINUTE = 60;
 
-const limiter = (windowMs, limit, more) =>
-  rateLimit({
+function limiter(windowMs, limit, more) {
+  const middleware = rateLimit({
     windowMs,
     limit,
     ...more,
@@ -16,10 +16,18 @@ const limiter = (windowMs, limit, more) =>
     // Its check of the proxy set-up logs whenever a client sends a header that we rightly ignore.
     validate: false,
     handler(req, res, next) {
-      res.set('Retry-After', String(Math.ceil((req.rateLimit.resetTime - Date.now()) / 1000)));
-      next(new ApiError(429, 'rate_limited', 'Too many requests. Wait a moment and try again.'));
+      const wait = req.rateLimit.resetTime - Date.now();
+      // The clock has gone back, and this count would not end until it had caught up.
+      if (wait > windowMs) {
+        middleware.resetKey(req.rateLimit.key);
+        return next();
+      }
+      res.set('Retry-After', String(Math.ceil(wait / 1000)));
+      return next(new ApiError(429, 'rate_limited', 'Too many requests. Wait a moment and try again.'));
     },
   });
+  return middleware;
+}
 
 export const limitRequests = (config) => limiter(MINUTE, config.requestsPerMinute);
 // A plan costs as much as hundreds of other requests.

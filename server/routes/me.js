@@ -20,9 +20,9 @@ export default [
     summary: 'My account',
     access: 'user',
     response: { user, deviceToken },
-    handle: ({ secret }, { user, sessionId }) => ({
+    handle: async (context, { user, sessionId }) => ({
       user,
-      deviceToken: deviceTokenOf(secret, user.email, sessionId),
+      deviceToken: await deviceTokenOf(context, user.email, sessionId),
     }),
   },
   {

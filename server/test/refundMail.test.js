@@ -45,7 +45,7 @@ test('a refund is announced only once it is paid, and again if the bank sends it
 test('a cancellation does not say that nothing was charged while a payment is unsettled', async (t) => {
   const { stripe, payer, concierge, book, mailsAfter } = await aValleyWithStripe(t);
   const { id } = await book(slotAt('larkspur-cave', '2027-06-20', '10:00'));
-  stripe.before = (call) => (call === 'POST /v1/payment_intents' ? undefined : 'error');
+  stripe.before = (call) => (call.endsWith(' /v1/payment_intents') ? undefined : 'error');
   await concierge.post(`/bookings/${id}/confirm`);
   await payer.post(`/bookings/${id}/cancel`);
   assert.match((await mailsAfter(0))[0].text, /\$300\.00 was under way\. If it goes through, we will refund/);

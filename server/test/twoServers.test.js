@@ -142,7 +142,7 @@ test('timed work that both servers find due is done once', async () => {
   const toCancel = await fill(cancelled);
 
   // The processor stops answering, having taken some payments and not others.
-  stripe.before = (call) => (call === 'POST /v1/payment_intents' ? undefined : 'error');
+  stripe.before = (call) => (call.endsWith(' /v1/payment_intents') ? undefined : 'error');
   const opened = stripe.intents.size;
   const pending = [...(await fill(charged)), ...(await fill(uncharged))];
   assert.ok(pending.every(({ error }) => error.code === 'payment_pending'));

@@ -4,8 +4,8 @@ import { useShallow } from 'zustand/react/shallow';
 import { memoize } from '#core/collections.js';
 import { editTime, isUnsent, withQueue } from '#core/wine/edits.js';
 import { privateWineId } from '#core/wine/privateWine.js';
-import { serverNow } from '../lib/clock';
 import { onReconnect } from '../stores/connection';
+import { ratingNow } from '../stores/ratingClock';
 import { enqueue, openQueue, useRatingQueue } from '../stores/ratingQueue';
 import { useSession, useUser } from '../stores/session';
 import { useCatalog } from './catalog';
@@ -51,7 +51,7 @@ export const useRefusedRatings = () =>
 export async function saveRating(wineId, changes) {
   const known = [...(getSavedRatings() ?? NO_RATINGS).ratings, ...useRatingQueue.getState().edits];
   const replaced = known.findLast((rating) => rating.wineId === wineId);
-  const editedAt = editTime(serverNow(), replaced);
+  const editedAt = editTime(ratingNow(), replaced);
   // Later edits that are merged into this one must not move the rating's first date.
   const first = changes.stars && !replaced?.stars && { createdAt: editedAt };
   const kept = await enqueue({ wineId, ...first, ...changes, editedAt });

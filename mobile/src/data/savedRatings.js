@@ -3,6 +3,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { largeStorage } from '../lib/largeStorage';
+import { noteRatingsSynced } from '../stores/ratingClock';
 import { currentUser, useSession, useUser } from '../stores/session';
 import { request } from './http';
 import { queryClient, sendAndCache } from './queryClient';
@@ -34,6 +35,7 @@ async function download() {
     headers: known?.etag ? { 'If-None-Match': known.etag } : {},
     validateStatus: (status) => status === 200 || status === NOT_MODIFIED,
   });
+  noteRatingsSynced();
   return status === NOT_MODIFIED ? known : { ...data, etag: headers.etag };
 }
 
@@ -51,6 +53,7 @@ export async function sendAndKeep(wineId, send) {
   let isWhole;
   async function sendAndLook() {
     const response = await send();
+    noteRatingsSynced();
     const { status, fetchStatus } = queryClient.getQueryState(RATINGS_KEY) ?? {};
     isWhole = status === 'success' && fetchStatus === 'idle';
     return response;

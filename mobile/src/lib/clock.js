@@ -6,10 +6,15 @@ const TICK_MS = 15_000;
 const MIN_DRIFT_MS = 5000;
 
 let offset = 0;
+let lastHeard = 0;
 
 export const serverNow = () => Date.now() + offset;
 
+/** The time in the server's latest answer, which no change to the device's clock can move. */
+export const lastServerTime = () => lastHeard;
+
 export function followServerClock(serverTime) {
+  lastHeard = serverTime || lastHeard;
   if (Math.abs(serverTime - serverNow()) > MIN_DRIFT_MS) offset = serverTime - Date.now();
 }
 

@@ -13,9 +13,9 @@ const TRIES_PER_CODE = 5;
 const CODES_PER_HOUR = 5;
 const MISSES_PER_DAY = 20;
 
-const askerOf = (secret, request) => ({
+const askerOf = async ({ db, secret }, request) => ({
   emailHash: digest(secret, request.email),
-  device: deviceOf(secret, request),
+  device: await deviceOf({ db, secret }, request),
 });
 
 const rowsOf = (tx, table, asker) =>
@@ -29,7 +29,7 @@ export async function requestCode({ db, now, secret, mailer }, request) {
   if (!hasReachedDrinkingAge(birthDate, now())) {
     throw new ApiError(403, 'under_age', `You must be ${DRINKING_AGE} or older to sign in.`);
   }
-  const asker = askerOf(secret, request);
+  const asker = await askerOf({ db, secret }, request);
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   const [id, sentAt] = [newId(), toIso(now())];
 
@@ -72,7 +72,7 @@ export async function requestCode({ db, now, secret, mailer }, request) {
 /** Gives the birth date that came with the code, if it is right. A wrong one costs each live code a try. */
 const tryCode = ({ db, now, secret }, entry) =>
   db.transaction().execute(async (tx) => {
-    const asker = askerOf(secret, entry);
+    const asker = await askerOf({ db: tx, secret }, entry);
     const { emailHash } = asker;
     // An update that changes nothing locks the row, on both databases.
     await tx.updateTable('signInAddresses').set({ emailHash }).where('emailHash', '=', emailHash).execute();

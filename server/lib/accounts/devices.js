@@ -1,6 +1,8 @@
 // A device token shows that its holder has signed in to an address before. It grants only sign-in limits of its own,
 // which a stranger's wrong tries do not use up.
 import { createHmac, timingSafeEqual } from 'node:crypto';
+import { newId } from '../ids.js';
+import { readFact, replaceFact } from '../installation.js';
 
 /** Stands for every device that has no token for the address. They share one set of limits. */
 const UNKNOWN_DEVICE = '';
@@ -13,13 +15,22 @@ export const isSameDigest = (a = '', b) => {
   return first.length === second.length && timingSafeEqual(first, second);
 };
 
-export function deviceTokenOf(secret, email, sessionId) {
+async function signingKeyOf({ db, secret }) {
+  const salt = await readFact(db, 'deviceSalt');
+  return salt ? digest(secret, 'deviceSalt', salt) : secret;
+}
+
+export const revokeDeviceTokens = (db) => replaceFact(db, 'deviceSalt', newId());
+
+export async function deviceTokenOf(context, email, sessionId) {
+  const secret = await signingKeyOf(context);
   const device = digest(secret, 'device', sessionId).slice(0, 24);
   return `${device}.${digest(secret, 'device', email, device)}`;
 }
 
 /** The device that one of these tokens names for this address. */
-export function deviceOf(secret, { email, deviceTokens = [] }) {
+export async function deviceOf(context, { email, deviceTokens = [] }) {
+  const secret = await signingKeyOf(context);
   const [device = UNKNOWN_DEVICE] =
     deviceTokens
       .map((token) => token.split('.'))

@@ -1,8 +1,9 @@
 // A token only names a session row, so ending the row ends the token at once, on every server.
 import jwt from 'jsonwebtoken';
 import { DAY, HOUR, toIso } from '#core/valley/time.js';
+import { isStorageFull } from '../../db/outage.js';
 import { newId } from '../ids.js';
-import { deviceTokenOf } from './devices.js';
+import { deviceTokenOf, revokeDeviceTokens } from './devices.js';
 
 const IDLE_LIFE = 30 * DAY;
 const TOUCH_EVERY = HOUR;
@@ -15,7 +16,7 @@ export async function openSession({ db, now, secret }, user) {
     .values({ id, userId: user.id, lastSeenAt: toIso(now()) })
     .execute();
   const token = jwt.sign({ sid: id }, secret, { algorithm: ALGORITHM, noTimestamp: true });
-  return { token, user, deviceToken: deviceTokenOf(secret, user.email, id) };
+  return { token, user, deviceToken: await deviceTokenOf({ db, secret }, user.email, id) };
 }
 
 function sessionIdOf(token, secret) {
@@ -41,12 +42,17 @@ export async function resumeSession({ db, now, secret }, token) {
   const { lastSeenAt, ...user } = row;
   const idle = now() - Date.parse(lastSeenAt);
   if (idle > IDLE_LIFE) return null;
-  if (idle > TOUCH_EVERY) {
+  // It is negative after a clock that was ahead.
+  if (Math.abs(idle) > TOUCH_EVERY) {
     await db
       .updateTable('sessions')
       .set({ lastSeenAt: toIso(now()) })
       .where('id', '=', sessionId)
-      .execute();
+      .execute()
+      .catch((error) => {
+        // A full disk must not stop people from reading.
+        if (!isStorageFull(error)) throw error;
+      });
   }
   return { sessionId, user };
 }
@@ -65,6 +71,12 @@ export async function wasAccountDeleted({ db, secret }, token) {
 }
 
 export const endSession = (db, sessionId) => db.deleteFrom('sessions').where('id', '=', sessionId).execute();
+
+/** Ends every session, and everything that could begin one without a new code or a passkey. */
+export async function signEveryoneOut(db) {
+  for (const table of ['sessions', 'tickets', 'signInCodes']) await db.deleteFrom(table).execute();
+  await revokeDeviceTokens(db);
+}
 
 export const forgetIdleSessions = ({ db, now }) =>
   db

@@ -2,14 +2,14 @@
 import { hash } from 'node:crypto';
 import { MINUTE, toIso } from '#core/valley/time.js';
 
-const LIFE = 5 * MINUTE;
+export const TICKET_LIFE = 5 * MINUTE;
 
 export const sha256 = (text) => hash('sha256', text, 'base64url');
 
 export const issueTicket = ({ db, now }, secret, fields) =>
   db
     .insertInto('tickets')
-    .values({ hash: sha256(secret), expiresAt: toIso(now() + LIFE), ...fields })
+    .values({ hash: sha256(secret), expiresAt: toIso(now() + TICKET_LIFE), ...fields })
     .execute();
 
 /** Uses a ticket up, and gives it if it was live. */

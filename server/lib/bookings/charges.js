@@ -6,6 +6,7 @@ import { toIso } from '#core/valley/time.js';
 import { found } from '../errors.js';
 import { newId } from '../ids.js';
 import { mayAwaitBank } from './limits.js';
+import { reclaimLostPayment } from './lostPayments.js';
 import { authenticationEndOf, errorOfCharge } from './payments.js';
 import { oweRefund, sendRefund } from './refunds.js';
 import { claimDue, leaseEnd, lockUser, withBooking } from './rows.js';
@@ -92,24 +93,25 @@ async function giveUp(context, charge, refusal) {
   await conclude(context, charge);
 }
 
-/** Gives the charge as it then is, which has no payment if none could be opened. */
+const readPayer = (db, bookingId) =>
+  db
+    .selectFrom('bookings')
+    .innerJoin('processorCustomers', 'processorCustomers.userId', 'bookings.userId')
+    .leftJoin('paymentMethods', 'paymentMethods.id', 'bookings.paymentMethodId')
+    .select(['bookings.id', 'status', 'slotId', 'amount', 'bookings.createdAt'])
+    .select(['processorCustomers.ref as customer', 'paymentMethods.ref as card', 'brand'])
+    .where('bookings.id', '=', bookingId)
+    .executeTakeFirst();
+
+/** Gives the charge a payment: one that was made for it before a restore, or a new one, or none if the card is gone. */
 async function openPayment(context, charge) {
   const { db, processor } = context;
-  const payer = await db
-    .selectFrom('bookings')
-    .innerJoin('paymentMethods', 'paymentMethods.id', 'bookings.paymentMethodId')
-    .innerJoin('processorCustomers', 'processorCustomers.userId', 'bookings.userId')
-    .select(['processorCustomers.ref as customer', 'paymentMethods.ref as card', 'brand'])
-    .where('bookings.id', '=', charge.bookingId)
-    .executeTakeFirst();
-  const paymentRef = payer
-    ? await processor
-        .openPayment({ ...payer, amount: charge.amount, chargeId: charge.id })
-        .catch((error) => warn(context, charge, error))
-    : null;
-  if (paymentRef === null) await noteRefusal(db, charge, 'payment_refused');
-  if (paymentRef) await updateOpen(db, charge, { paymentRef }).where('paymentRef', 'is', null).execute();
-  return readCharge(db, charge.id);
+  const payer = await readPayer(db, charge.bookingId);
+  if (payer && (await reclaimLostPayment(context, charge, payer))) return recordPaid(context, charge);
+  const paymentRef =
+    payer?.card && (await processor.openPayment({ ...payer, bookingId: payer.id, chargeId: charge.id }));
+  if (!paymentRef) return noteRefusal(db, charge, 'payment_refused');
+  return updateOpen(db, charge, { paymentRef }).where('paymentRef', 'is', null).execute();
 }
 
 /** Keeps the seats while the traveler is at their bank's page. False if they may hold no more that way. */
@@ -147,7 +149,8 @@ async function settle(context, charge) {
 }
 
 async function tryToPay(context, stored) {
-  const charge = stored.paymentRef ? stored : await openPayment(context, stored);
+  if (!stored.paymentRef) await openPayment(context, stored).catch((error) => warn(context, stored, error));
+  const charge = await readCharge(context.db, stored.id);
   if (charge.status !== 'open') return undefined;
   if (!charge.paymentRef || charge.authenticationUrl) return settle(context, charge);
   const { id, paymentRef, returnUrl } = charge;

@@ -3,13 +3,13 @@ import {
   canCancel,
   forfeitOnCancel,
   isCancelled,
-  isConfirmed,
   isDeclined,
   publicStatusOf,
   refundOnCancel,
   STATUS,
 } from '#core/booking/states.js';
 import { toIso } from '#core/valley/time.js';
+import { MAX_CLOCK_SKEW } from '../clock.js';
 import { ApiError, found } from '../errors.js';
 import { readBooking, readOwnBooking } from './read.js';
 import { oweRefund, sendRefunds } from './refunds.js';
@@ -76,17 +76,26 @@ export async function cancelBooking(context, userId, id, seen = {}) {
   return readBooking(context, id);
 }
 
-export async function completeBookings(context) {
-  const { db, now } = context;
-  const over = await db
+async function moveByEnd(context, from, [comparison, instant], changes) {
+  const due = await context.db
     .selectFrom('bookings')
     .select('id')
-    .where('status', '=', STATUS.CONFIRMED)
-    .where('end', '<=', toIso(now()))
+    .where('status', '=', from)
+    .where('end', comparison, toIso(instant))
     .execute();
-  for (const { id } of over) {
-    await withBooking(db, id, async (tx, booking) => {
-      if (isConfirmed(booking)) await changeStatus(context, tx, booking, { status: STATUS.COMPLETED });
+  for (const { id } of due) {
+    await withBooking(context.db, id, async (tx, booking) => {
+      if (booking.status === from) await changeStatus(context, tx, booking, changes);
     });
   }
 }
+
+export const completeBookings = (context) =>
+  moveByEnd(context, STATUS.CONFIRMED, ['<=', context.now()], { status: STATUS.COMPLETED });
+
+/** Undoes the completions of a clock that was ahead. */
+export const reopenBookings = (context) =>
+  moveByEnd(context, STATUS.COMPLETED, ['>', context.now() + MAX_CLOCK_SKEW], {
+    status: STATUS.CONFIRMED,
+    ratePromptedAt: null,
+  });

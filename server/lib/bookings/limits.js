@@ -26,7 +26,9 @@ export async function insistOnLimits(tx, booking, now) {
   const isPending = (eb) => eb('status', 'in', REQUEST_STATUSES);
   const isUpcomingAndFree = (eb) =>
     eb('amount', '=', 0).and('status', 'in', ACTIVE_STATUSES).and('end', '>', toIso(now));
-  const isRecentRefusal = (eb) => eb('refusal', 'is not', null).and('createdAt', '>', toIso(now - HOUR));
+  // Closed at both ends, so that what a clock dated while it was ahead does not count until that date.
+  const isRecentRefusal = (eb) =>
+    eb('refusal', 'is not', null).and(eb.between('createdAt', toIso(now - HOUR + 1), toIso(now + HOUR)));
 
   if (isRequest(booking) && (await count('bookings', isPending)) >= MAX_REQUESTS) {
     throw tooManyHolds(`You have ${MAX_REQUESTS} requests waiting. Cancel one, or wait for an answer.`);

@@ -21,7 +21,7 @@ import { travellerMail } from '../mail/travellerMail.js';
 import { readBooking } from './read.js';
 import { claimDue } from './rows.js';
 
-const TRY_EVERY = 2 * MINUTE;
+export const TRY_EVERY = 2 * MINUTE;
 const TRY_FOR = 3 * DAY;
 
 async function owe({ now }, tx, bookingId, kind, { recipients = ['traveller'], facts = {} } = {}) {
@@ -37,7 +37,8 @@ const BOTH = ['traveller', 'provider'];
 
 /** Owes the mail for a change of status. Both are rows of `bookings`; `before` is null for a new one. */
 export async function oweNotices(context, tx, before, after) {
-  if (isConfirmed(after)) await owe(context, tx, after.id, 'confirmed', { recipients: BOTH });
+  if (isConfirmed(after) && !(before && isBooked(before)))
+    await owe(context, tx, after.id, 'confirmed', { recipients: BOTH });
   if (isDeclined(after)) await owe(context, tx, after.id, 'declined');
   if (isCancelled(after)) {
     const facts = { wasConfirmed: isBooked(before), wasRequest: isRequest(before) };

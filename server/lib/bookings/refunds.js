@@ -7,6 +7,7 @@ import { claimDue, leaseEnd } from './rows.js';
 const MAX_WAIT = 6 * HOUR;
 // A bank can send back a refund that it had accepted.
 const WATCHED_FOR = 30 * DAY;
+export const WATCH_EVERY = DAY;
 
 /** Records that a booking's payment, if it has one, is owed back: `amount` cents of it, or else all. */
 export async function oweRefund(context, tx, bookingId, amount = Infinity) {
@@ -57,7 +58,10 @@ function nextLook({ now, processor }, { status, tries, refundedAt }) {
     };
   }
   const since = refundedAt ?? toIso(now());
-  return { refundedAt: since, dueAt: now() < Date.parse(since) + WATCHED_FOR ? toIso(now() + DAY) : null };
+  return {
+    refundedAt: since,
+    dueAt: now() < Date.parse(since) + WATCHED_FOR ? toIso(now() + WATCH_EVERY) : null,
+  };
 }
 
 export async function sendRefund(context, refund) {

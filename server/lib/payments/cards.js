@@ -29,7 +29,7 @@ async function customerFor(context, user) {
   const { db, processor } = context;
   const known = db.selectFrom('processorCustomers').select('ref').where('userId', '=', user.id);
   if (!(await known.executeTakeFirst())) {
-    const ref = await fromProcessor(context, processor.addCustomer(user.email));
+    const ref = await fromProcessor(context, processor.addCustomer(user));
     const remember = (userId) =>
       db
         .insertInto('processorCustomers')

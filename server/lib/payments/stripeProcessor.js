@@ -1,10 +1,12 @@
 // Stripe behind the interface that processor.js describes. Cards are typed into Stripe's own Checkout page.
 import Stripe from 'stripe';
+import { toIso } from '#core/valley/time.js';
 import { ApiError, found, invalidInput } from '../errors.js';
 
 // Longer than the few calls that one charge or refund makes in a row.
 const PATIENCE_IN_TIMEOUTS = 7;
 const REFUND_STATUS = { succeeded: 'refunded', failed: 'failed', canceled: 'failed' };
+const CONFIRMED_STATUSES = ['succeeded', 'processing', 'requires_action'];
 
 function addressOf(apiUrl) {
   if (!apiUrl) return {};
@@ -41,7 +43,29 @@ function cardOf({ id: ref, type, card }) {
   return { ref, brand: card.brand, last4: card.last4, expMonth: card.exp_month, expYear: card.exp_year };
 }
 
+const paymentOf = ({ id: ref, customer, amount, status, created, metadata: { bookingId, slotId } }) => ({
+  ref,
+  customer,
+  amount,
+  paid: status === 'succeeded',
+  createdAt: toIso(created * 1000),
+  bookingId,
+  slotId,
+});
+
+const createdSince = (instant) => ({ created: { gte: Math.floor(instant / 1000) } });
+
+// Lists, never searches: Stripe's search can lag behind a write by up to an hour.
+async function listAll(resource, filter) {
+  const items = [];
+  for await (const item of resource.list({ ...filter, limit: 100 })) items.push(item);
+  return items;
+}
+
 const refundOf = (refund) => ({
+  ref: refund.id,
+  paymentRef: refund.payment_intent,
+  createdAt: toIso(refund.created * 1000),
   amount: refund.amount,
   status: REFUND_STATUS[refund.status] ?? 'pending',
   reason: refund.failure_reason,
@@ -63,7 +87,15 @@ export function stripeProcessor({ stripeSecretKey, stripeApiUrl, stripeTimeoutMs
 
   return {
     leaseMs: stripeTimeoutMs * PATIENCE_IN_TIMEOUTS,
-    addCustomer: async (email) => (await stripe.customers.create({ email })).id,
+
+    // A restore can lose a customer, and with it the way to that person's payments.
+    async addCustomer({ id: userId, email }) {
+      const known = (await listAll(stripe.customers, { email })).findLast(
+        ({ metadata }) => metadata.userId === userId,
+      );
+      return (known ?? (await stripe.customers.create({ email, metadata: { userId } }))).id;
+    },
+
     removeCustomer: (ref) => stripe.customers.del(ref).catch(unlessMissing),
 
     async startCardSetup({ customer, returnUrl }) {
@@ -97,7 +129,7 @@ export function stripeProcessor({ stripeSecretKey, stripeApiUrl, stripeTimeoutMs
       if (!(await isCardGone(ref))) await stripe.paymentMethods.detach(ref);
     },
 
-    async openPayment({ customer, card, brand, amount, chargeId }) {
+    async openPayment({ customer, card, brand, amount, chargeId, bookingId, slotId }) {
       try {
         const intent = await stripe.paymentIntents.create({
           amount,
@@ -105,7 +137,7 @@ export function stripeProcessor({ stripeSecretKey, stripeApiUrl, stripeTimeoutMs
           customer,
           payment_method: card,
           allowed_payment_method_types: brand === 'link' ? ['card', 'link'] : ['card'],
-          metadata: { chargeId },
+          metadata: { chargeId, bookingId, slotId },
         });
         return intent.id;
       } catch (error) {
@@ -113,6 +145,15 @@ export function stripeProcessor({ stripeSecretKey, stripeApiUrl, stripeTimeoutMs
           return null;
         throw error;
       }
+    },
+
+    async listPayments({ customer, since }) {
+      const filter = customer ? { customer } : createdSince(since);
+      const intents = (await listAll(stripe.paymentIntents, filter).catch(unlessMissing)) ?? [];
+      // The Stripe account may also take payments that are not this program's.
+      return intents
+        .filter(({ status, metadata }) => metadata.chargeId && CONFIRMED_STATUSES.includes(status))
+        .map(paymentOf);
     },
 
     async confirmPayment(ref, idempotencyKey, returnUrl) {
@@ -138,10 +179,8 @@ export function stripeProcessor({ stripeSecretKey, stripeApiUrl, stripeTimeoutMs
       return true;
     },
 
-    async listRefunds(ref) {
-      const refunds = stripe.refunds.list({ payment_intent: ref, limit: 100 });
-      return (await refunds.autoPagingToArray({ limit: 10_000 })).map(refundOf);
-    },
+    listRefunds: async (ref) => (await listAll(stripe.refunds, { payment_intent: ref })).map(refundOf),
+    listRefundsSince: async (since) => (await listAll(stripe.refunds, createdSince(since))).map(refundOf),
 
     refundPayment: async (ref, amount, idempotencyKey) =>
       refundOf(await stripe.refunds.create({ payment_intent: ref, amount }, { idempotencyKey })),

@@ -3,7 +3,7 @@ import { labelOf, privateWine } from '#core/wine/privateWine.js';
 import { ApiError, found } from '../errors.js';
 import { nextVersion } from './changes.js';
 import { readRating } from './ratings.js';
-import { cappedTime, NEVER, readRow, unratedRow, withRatingEdit, writeRow } from './rows.js';
+import { cappedTime, NEVER, readRow, unratedRow, withPastTimes, withRatingEdit, writeRow } from './rows.js';
 
 export const MAX_PRIVATE_WINES = 10_000;
 
@@ -34,14 +34,20 @@ function withLabelEdit(stored, label, time) {
   return { ...row, labelEditedAt: JSON.stringify(times) };
 }
 
+function withPastLabelTimes(row, now) {
+  const times = JSON.parse(row.labelEditedAt);
+  return { ...row, labelEditedAt: JSON.stringify(withPastTimes(times, now, Object.keys(times))) };
+}
+
 function changeWine({ db, now }, { userId, wineId, editedAt }, change) {
-  const time = cappedTime(editedAt, now());
   return db.transaction().execute(async (tx) => {
     // Makes other edits wait, as in `editRating`.
     await nextVersion(tx);
+    const present = now();
+    const time = cappedTime(editedAt, present);
     const blank = { ...unratedRow(userId, wineId, time), ...BLANK_LABEL, labelEditedAt: '{}' };
     const stored = (await readRow(tx, userId, wineId)) ?? blank;
-    const row = change(stored, time);
+    const row = change(withPastLabelTimes(withPastTimes(stored, present), present), time);
     if (row.name && !stored.name) await checkRoomFor(tx, userId, 1);
     await writeRow(tx, row);
     return { wine: row.name ? privateWine(wineId, row) : null, rating: await readRating(tx, userId, wineId) };

@@ -5,7 +5,7 @@ import { isPrivateWineId, LABEL_FIELDS, privateWine } from '#core/wine/privateWi
 import { readRecord, WINES } from '../catalog/records.js';
 import { ApiError, found } from '../errors.js';
 import { markChanged, nextVersion } from './changes.js';
-import { cappedTime, readRow, unratedRow, withRatingEdit, writeRow } from './rows.js';
+import { cappedTime, readRow, unratedRow, withPastTimes, withRatingEdit, writeRow } from './rows.js';
 
 const RATING_FIELDS = [
   'id',
@@ -72,15 +72,20 @@ export const listStars = (db, userId) => readRatings(db, userId, ['wineId', 'sta
 export async function editRating({ db, now }, userId, { wineId, editedAt, ...edit }) {
   const isPrivate = isPrivateWineId(wineId);
   if (!isPrivate) found(await readRecord(db, WINES, wineId), 'wine');
-  const time = cappedTime(editedAt, now());
   return db.transaction().execute(async (tx) => {
     // This also makes other edits wait, so the row cannot change between the read and the write.
     const version = await nextVersion(tx);
+    const present = now();
+    const time = cappedTime(editedAt, present);
     const stored = await readRow(tx, userId, wineId);
     if (isPrivate && !stored?.name && edit.stars === null) return null;
     if (isPrivate) found(stored?.name, 'wine');
     else await markChanged(tx, version, [wineId]);
-    const row = withRatingEdit(stored ?? unratedRow(userId, wineId, time), edit, time);
+    const row = withRatingEdit(
+      withPastTimes(stored ?? unratedRow(userId, wineId, time), present),
+      edit,
+      time,
+    );
     if (row.stars === null && edit.stars === undefined && edit.note && row.noteEditedAt === time)
       throw new ApiError(409, 'not_rated', 'A note needs stars, and this wine has none.');
     await writeRow(tx, row);

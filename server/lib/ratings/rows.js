@@ -11,6 +11,18 @@ export const tableOf = (wineId) => (isPrivateWineId(wineId) ? 'privateWines' : '
 /** When an edit counts as made: never later than now, so that a fast clock cannot lock a rating. */
 export const cappedTime = (time, now) => toIso(Math.min(time ? Date.parse(time) : Infinity, now));
 
+/**
+ * A stored time that lies ahead shows that the server's clock has gone back by at least that much. Any edit of that
+ * span may be the later one, so the time counts as that far behind instead.
+ */
+const pastTime = (time, now) =>
+  Date.parse(time) > now ? toIso(Math.max(0, 2 * now - Date.parse(time))) : time;
+
+export const withPastTimes = (record, now, fields = ['editedAt', 'starsEditedAt', 'noteEditedAt']) => ({
+  ...record,
+  ...Object.fromEntries(fields.map((field) => [field, pastTime(record[field], now)])),
+});
+
 export const unratedRow = (userId, wineId, time) => ({
   id: newId(),
   userId,

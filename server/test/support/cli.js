@@ -8,7 +8,7 @@ import { fileURLToPath } from 'node:url';
 import { apiClient } from './client.js';
 import { scratchDatabase } from './database.js';
 
-const CLI = fileURLToPath(new URL('../../cli.js', import.meta.url));
+export const CLI = fileURLToPath(new URL('../../cli.js', import.meta.url));
 
 /** An empty installation, of this checkout unless `command` names another. `remove` ends its servers and deletes it. */
 export async function scratchInstallation(settings = {}, command = CLI) {
@@ -59,7 +59,7 @@ export async function scratchInstallation(settings = {}, command = CLI) {
     rmSync(dataDir, { recursive: true, force: true });
   }
 
-  return { dataDir, databaseUrl: database.url, run, serve, remove };
+  return { dataDir, databaseUrl: database.url, env, run, serve, remove };
 }
 
 /** An installation that is removed when the node:test context `t` ends. */

@@ -9,6 +9,7 @@ import { newId } from '../../lib/ids.js';
  * `card`. The bank's page approves once it is opened, unless `next.bank` is 'refuse'.
  * With `next.setup` as 'page', a card is saved only once the Checkout session's `url` has been opened.
  * `before(call)` is awaited ahead of each answer, with a call such as 'POST /v1/refunds', and may give 'error'.
+ * Lists are paged, newest first, and a repeated Idempotency-Key gets its first answer again, as at Stripe.
  */
 export async function startFakeStripe() {
   const fake = {
@@ -18,8 +19,11 @@ export async function startFakeStripe() {
     refunds: [],
     next: {},
     before: () => {},
+    now: Date.now,
   };
   const sessions = new Map();
+  const profiles = [];
+  const answers = new Map();
   const authenticating = new Set();
   const app = express().use(express.urlencoded({ extended: true }));
   const take = (step) => [fake.next[step], delete fake.next[step]][0];
@@ -39,10 +43,45 @@ export async function startFakeStripe() {
     else next();
   });
 
-  app.post('/v1/customers', (req, res) => {
-    const id = `cus_${newId()}`;
-    fake.customers.add(id);
-    res.json({ id });
+  app.use((req, res, next) => {
+    const key = req.get('idempotency-key');
+    const request = JSON.stringify([req.path, req.body]);
+    const first = answers.get(key);
+    if (first?.request === request) return res.status(first.status).json(first.body);
+    if (first) return refuse(res, 400, 'idempotency_error');
+    const send = res.json.bind(res);
+    res.json = (body) => {
+      if (key) answers.set(key, { request, status: res.statusCode, body: structuredClone(body) });
+      return send(body);
+    };
+    return next();
+  });
+
+  const stamp = (prefix) => ({ id: `${prefix}_${newId()}`, created: Math.floor(fake.now() / 1000) });
+  const list = (newestFirst) => (req, res) => {
+    const { limit = 10, starting_after: after, 'created[gte]': since = 0, ...wanted } = req.query;
+    const isWanted = (item) => Object.entries(wanted).every(([field, value]) => item[field] === value);
+    const all = newestFirst().filter((item) => item.created >= since && isWanted(item));
+    const rest = all.slice(all.findIndex(({ id }) => id === after) + 1);
+    res.json({ object: 'list', has_more: rest.length > limit, data: rest.slice(0, limit) });
+  };
+  app.get(
+    '/v1/customers',
+    list(() => profiles.filter(({ id }) => fake.customers.has(id))),
+  );
+  app.get(
+    '/v1/payment_intents',
+    list(() => [...fake.intents.values()].reverse()),
+  );
+  app.get(
+    '/v1/refunds',
+    list(() => fake.refunds),
+  );
+
+  app.post('/v1/customers', ({ body }, res) => {
+    profiles.unshift({ metadata: {}, ...body, ...stamp('cus') });
+    fake.customers.add(profiles[0].id);
+    res.json(profiles[0]);
   });
   app.delete('/v1/customers/:id', (req, res) =>
     fake.customers.delete(req.params.id) ? res.json({ deleted: true }) : missing(res),
@@ -77,8 +116,9 @@ export async function startFakeStripe() {
     const { type } = fake.cards.get(body.payment_method);
     if (!body.allowed_payment_method_types.includes(type)) return refuse(res, 400, 'invalid_request_error');
     const intent = {
+      metadata: {},
       ...body,
-      id: `pi_${newId()}`,
+      ...stamp('pi'),
       amount: Number(body.amount),
       status: 'requires_confirmation',
     };
@@ -125,18 +165,11 @@ export async function startFakeStripe() {
     return res.json(Object.assign(intent, { status: 'canceled' }));
   });
 
-  app.get('/v1/refunds', ({ query }, res) =>
-    res.json({
-      object: 'list',
-      has_more: false,
-      data: fake.refunds.filter((refund) => refund.payment_intent === query.payment_intent),
-    }),
-  );
   app.post('/v1/refunds', ({ body }, res) => {
     const status = take('refund') === 'fail' ? 'failed' : 'succeeded';
     fake.refunds.unshift({
       ...body,
-      id: `re_${newId()}`,
+      ...stamp('re'),
       amount: Number(body.amount),
       status,
     });

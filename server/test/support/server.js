@@ -7,7 +7,7 @@ import { SQLITE_FILE } from '../../db/connect.js';
 import { startServer } from '../../index.js';
 import { openSession } from '../../lib/accounts/sessions.js';
 import { ensureUser } from '../../lib/accounts/users.js';
-import { restoreBackup } from '../../lib/backups.js';
+import { copyIntoEmpty, withBackup } from '../../lib/backups.js';
 import { newId } from '../../lib/ids.js';
 import { JOBS } from '../../scheduler.js';
 import { withDatabase } from '../../withDatabase.js';
@@ -36,7 +36,7 @@ function settableClock(start) {
 
 const startFrom = (file, settings) =>
   settings.DATABASE_URL
-    ? withDatabase((db) => restoreBackup(db, file), settings)
+    ? withDatabase((db) => withBackup(file, (backup) => copyIntoEmpty(backup, db)), settings)
     : copyFileSync(file, join(settings.DATA_DIR, SQLITE_FILE));
 
 /**

@@ -15,7 +15,7 @@ import { usePlaceBooking } from '../../data/bookings';
 const notesForm = bookingOrder.pick({ notes: true });
 
 /** Failures that do not say whether the call booked. */
-const NO_ANSWER = ['unreachable', 'database_unavailable', 'internal'];
+const NO_ANSWER = ['unreachable', 'database_unavailable', 'storage_full', 'internal'];
 
 // A form that opens with its time chosen has Pay where Book just was, so it sits out the rest of a double tap.
 const DOUBLE_TAP_MS = 800;
