@@ -149,5 +149,5 @@ test('files give contacts, closed dates, privacy and check-out', async (t) => {
     'offerings',
     lines(header, 'late,quail,Late,40,2:30 pm;5:30,4,,Christmas,'),
   );
-  assert.match(String(problems), /must be a real date.*not a clear list of times/);
+  assert.match(String(problems), /not a clear list of dates.*not a clear list of times/);
 });
