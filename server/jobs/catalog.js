@@ -1,1 +1,5 @@
-export default [{ name: 'follow catalog edits', every: 1000, run: ({ catalog }) => catalog.refresh() }];
+import { warmUp } from '../lib/catalog/warmUp.js';
+
+const follow = ({ catalog, crowd }) => catalog.follow((next) => warmUp(next, crowd));
+
+export default [{ name: 'follow catalog edits', every: 1000, run: follow }];

@@ -1,14 +1,15 @@
 import { hash } from 'node:crypto';
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
+import { lazy } from '#core/collections.js';
 
 /** A large response that rarely changes: serialized, hashed and compressed once, then revalidated by ETag. */
 export function cachedJson(value, cacheControl = 'no-cache') {
   const plain = Buffer.from(JSON.stringify(value));
   const etag = `W/"${hash('sha1', plain, 'base64url')}"`;
-  let zipped;
+  const zipped = lazy(() => promisify(gzip)(plain));
 
-  return async (req, res) => {
+  async function send(req, res) {
     res.set({ ETag: etag, 'Cache-Control': cacheControl }).vary('Accept-Encoding');
     // Not `req.fresh`: browsers add `no-cache` to a request that carries its own If-None-Match.
     if (req.headers['if-none-match'] === etag) res.status(304).end();
@@ -17,6 +18,7 @@ export function cachedJson(value, cacheControl = 'no-cache') {
       res
         .type('json')
         .set('Content-Encoding', 'gzip')
-        .end(await (zipped ??= promisify(gzip)(plain)));
-  };
+        .end(await zipped());
+  }
+  return Object.assign(send, { zipped });
 }

@@ -1,10 +1,6 @@
-import { packCatalog } from '#core/catalog/pack.js';
-import { memoize } from '#core/collections.js';
 import { packedTable } from '../responses/catalog.js';
 import { count, flag } from '../responses/common.js';
-import { cachedJson } from '../lib/json.js';
-
-const packedResponse = memoize((catalog) => cachedJson(packCatalog(catalog)));
+import { packedResponse } from '../lib/catalog/packed.js';
 
 export default [
   {

@@ -7,6 +7,7 @@ import { connect } from '../db/connect.js';
 import { migrate } from '../db/migrate.js';
 import { countRows } from '../db/queries.js';
 import { readRecord, WINES } from '../lib/catalog/records.js';
+import { warmUp } from '../lib/catalog/warmUp.js';
 import { RECORDS_PER_BATCH } from '../lib/imports/batches.js';
 import { importFile } from '../lib/imports/importFile.js';
 import { KINDS } from '../lib/imports/kinds/index.js';
@@ -50,6 +51,20 @@ test('an import that is cut off keeps whole batches, and running it again finish
   assert.deepEqual([added, unchanged], [10, RECORDS_PER_BATCH]);
   await server.runJobs();
   assert.deepEqual((await server.guest.get('/crowd')).body.tallies, [['ridge-cab', [ROWS, 3 * ROWS]]]);
+});
+
+test('a server takes in every batch, and serves the catalog before it until the new one is ready', async (t) => {
+  const { server } = await importerFor(t);
+  const { catalog, crowd } = server.context;
+  const rows = Array.from({ length: 2 * ROWS }, (_, index) => wineRow(`new-${index}`, `Lot ${index}`));
+  await importFile(server.db, KINDS.wines, fileOf(server, lines(WINE_HEADER, ...rows)));
+  const found = async () => (await server.guest.get('/wines?q=alder')).body.total;
+
+  await catalog.follow(async (next) => {
+    await warmUp(next, crowd);
+    assert.equal(await found(), 0);
+  });
+  assert.equal(await found(), rows.length);
 });
 
 test("an edit made while an import works is never undone, and another record's does not stop it", async (t) => {

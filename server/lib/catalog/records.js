@@ -37,9 +37,13 @@ export const readCatalogVersion = async (db) =>
 
 const selectRecords = (db, { table, fields }) => db.selectFrom(table).select([...fields, 'revision']);
 
-/** Every record of a kind, or those that changed after a version of the catalog. */
-export async function readRecords(db, kind, after = 0) {
-  return (await selectRecords(db, kind).where('changedIn', '>', after).execute()).map(kind.fromRow);
+/** Every record of a kind, or those whose last change came `after` one version of the catalog and by `until`. */
+export async function readRecords(db, kind, after = 0, until) {
+  const rows = await selectRecords(db, kind)
+    .where('changedIn', '>', after)
+    .$if(until !== undefined, (query) => query.where('changedIn', '<=', until))
+    .execute();
+  return rows.map(kind.fromRow);
 }
 
 export async function readOfferingsOf(db, providerId) {

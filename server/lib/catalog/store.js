@@ -4,6 +4,7 @@ import { buildCatalog } from '#core/catalog/catalog.js';
 import { byId, memoize } from '#core/collections.js';
 import { compareText } from '#core/text.js';
 import { readFact } from '../installation.js';
+import { politely } from '../pacing.js';
 import { OFFERINGS, PROVIDERS, readCatalogVersion, readRecords, WINES } from './records.js';
 
 const KINDS = [PROVIDERS, WINES, OFFERINGS];
@@ -62,22 +63,40 @@ export async function openCatalog(db) {
   let builtVersion = -1;
   let queue = Promise.resolve();
 
-  async function rebuildIfMoved() {
+  const readAtOnce = (kind) => readRecords(db, kind, builtVersion);
+
+  // An import moves the version once for each batch, so no read is longer than a batch.
+  async function readInSteps(kind, version) {
+    const steps = [];
+    for (let after = builtVersion; after < version; after += 1)
+      steps.push(await politely(() => readRecords(db, kind, after, after + 1)));
+    return steps.flat();
+  }
+
+  async function rebuildIfMoved(readChanged, prepare) {
     const version = await readCatalogVersion(db);
     if (version === builtVersion) return;
     const records = {};
     for (const kind of KINDS)
-      records[kind.table] = merge(store.records[kind.table], await readRecords(db, kind, builtVersion));
-    const fictional = (await readFact(db, 'fictional')) === 'true';
-    Object.assign(store, { records, current: publicCatalog(records, fictional) });
+      records[kind.table] = merge(store.records[kind.table], await readChanged(kind, version));
+    const current = publicCatalog(records, (await readFact(db, 'fictional')) === 'true');
+    await prepare?.(current);
+    Object.assign(store, { records, current });
     builtVersion = version;
+  }
+
+  // In turn, so that a slow rebuild cannot replace a newer one.
+  function enqueue(readChanged, prepare) {
+    const rebuild = () => rebuildIfMoved(readChanged, prepare);
+    return (queue = queue.then(rebuild, rebuild));
   }
 
   const store = {
     records: { providers: [], wines: [], offerings: [] },
     current: null,
-    // In turn, so that a slow rebuild cannot replace a newer one.
-    refresh: () => (queue = queue.then(rebuildIfMoved, rebuildIfMoved)),
+    refresh: () => enqueue(readAtOnce),
+    /** A refresh that nobody waits for: it gives way to requests, and awaits `prepare(next)` before it switches. */
+    follow: (prepare) => enqueue(readInSteps, prepare),
   };
   await store.refresh();
   return store;

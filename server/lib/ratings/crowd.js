@@ -13,7 +13,7 @@ import { changesSince } from './changes.js';
 import { countAndRead } from './votes.js';
 
 const LEARNER = new URL('learner.js', import.meta.url);
-const WINES_PER_READ = 25;
+const WINES_PER_READ = 5;
 // Learning from this few takes less time than starting a thread.
 const MAX_VOTES_WITHOUT_WORKER = 500;
 // After learning, wait this many times as long before learning again, which holds it to 2% of a core.

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Loaded, Notice, Row, RowCard, Screen, Section, Stack, Tag, Text } from '../../components/ui';
+import { Loaded, Notice, Row, RowCard, Screen, Section, Stack, Tag, Text, toast } from '../../components/ui';
 import { formatMoment, formatMoney, joinFacts } from '../../lib/format';
 import { useIsWideScreen } from '../../theme';
 import { DayList } from './DayList';
@@ -58,7 +58,7 @@ export function DeskScreen({ navigation }) {
       list={list}
       hidden={query.data.totals[list] - query.data[list].length}
       busy={showMore.isPending && showMore.variables === list}
-      onPress={() => showMore.mutate(list)}
+      onPress={() => showMore.mutate(list, { onError: (error) => toast(error.message, { tone: 'danger' }) })}
     />
   );
 
