@@ -21,20 +21,22 @@ const tick = (page, name) => page.getByRole('checkbox', { name, exact: true }).c
 
 function recordRequests(page) {
   const paths = [];
-  // The catalog is polled whatever the traveler does.
-  page.on('request', (request) => request.url().endsWith('/api/catalog') || paths.push(request.url()));
+  // The app listens for changes whatever the traveler does.
+  page.on('request', (request) => request.url().endsWith('/api/changes') || paths.push(request.url()));
   return paths;
 }
 
 test('acceptance check 3: price $ and seated leave only matching wineries, in the list and on the map', async ({
   page,
 }) => {
+  // The first request that the server holds open comes once the start's are done.
+  const listening = page.waitForRequest((request) => request.postData()?.includes('known'));
   await page.goto('/explore');
   await expect(markersOf(page)).toHaveCount(4);
   await expect(button(page, 'Find my matches')).toBeVisible();
   await expectAccessible(page);
 
-  await page.waitForLoadState('networkidle');
+  await listening;
   const requests = recordRequests(page);
   await button(page, 'Filters').click();
   await tick(page, '$');

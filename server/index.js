@@ -4,6 +4,7 @@ import { createServer } from 'node:http';
 import { buildApp } from './app.js';
 import { buildContext } from './context.js';
 import { connect } from './db/connect.js';
+import { watchChanges } from './lib/changes/waiting.js';
 import { OperatorError } from './lib/errors.js';
 import { claimDatabase } from './lib/installation.js';
 import { startJobs } from './scheduler.js';
@@ -51,6 +52,7 @@ export async function startServer(config, { seed, announce, now = Date.now, time
       await seed?.({ db: unlimited, now, announce });
     });
     context = await buildContext({ config, db, now, announce });
+    context.changes = watchChanges(context);
     const server = createServer(buildApp(context));
     const url = await listen(server, config);
     context.publicUrl = config.publicUrl ?? url;
@@ -59,7 +61,7 @@ export async function startServer(config, { seed, announce, now = Date.now, time
       url,
       context,
       async stop() {
-        await Promise.all([drain(server), stopJobs?.()]);
+        await Promise.all([context.changes.close(), drain(server), stopJobs?.()]);
         await release();
       },
     };

@@ -12,6 +12,8 @@ import {
 } from '../lib/concierge/proposals.js';
 import { ownThread, readMessages, sendMessage, threadFor } from '../lib/concierge/threads.js';
 
+const position = queryNumber(z.int32().min(1)).optional();
+
 export default [
   {
     method: 'post',
@@ -27,10 +29,14 @@ export default [
     summary: 'The latest 50 messages, or those before a position, oldest first',
     access: 'user',
     params: idParams,
-    query: z.object({ before: queryNumber(z.int().min(1)).optional() }),
+    query: z.object({
+      before: position,
+      after: position.describe('Leaves out the messages up to this position'),
+      proposalsFrom: position.describe('Adds every proposal from this position on, as it now stands'),
+    }),
     response: { messages: message.array() },
     handle: async (context, { user, params, query }) => ({
-      messages: await readMessages(context, user, await threadFor(context, user, params.id), query.before),
+      messages: await readMessages(context, user, await threadFor(context, user, params.id), query),
     }),
   },
   {

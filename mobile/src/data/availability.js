@@ -9,6 +9,9 @@ import { refresh } from './queryClient';
 
 const AVAILABILITY_KEY = ['availability'];
 
+/** Seats that others take move no version, so what shows them asks again this often. Booking checks them anew. */
+export const SEATS_REFRESH_MS = 3 * MINUTE;
+
 const byOffering = ({ openings }) => openingsByOffering(openings);
 
 /** { openings, failed, retrying, retry }. `openings` are by offering, and undefined until they have arrived. */
@@ -19,7 +22,7 @@ function useOpeningsAt(url, params, enabled) {
     queryFn: () => api.get(url, params),
     select: byOffering,
     enabled: enabled && focused,
-    refetchInterval: MINUTE,
+    refetchInterval: SEATS_REFRESH_MS,
   });
   // A query forgets its error each time it tries again, but it has failed until it answers.
   const failed = enabled && !data && errorUpdateCount > 0;

@@ -1,14 +1,14 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 import { z } from 'zod';
 import { cardPage } from '../lib/cardPage';
 import { personalStore } from '../stores/device';
 import { useUser } from '../stores/session';
 import { create, remove } from './edits';
 import { api, path } from './http';
-import { refresh } from './queryClient';
+import { refresh, retryDelaySince } from './queryClient';
 
 const CARDS_KEY = ['cards'];
-const SETUP_POLL_MS = 3000;
 
 const useLastChosen = personalStore('card', { id: z.string().nullable().catch(null) });
 
@@ -47,13 +47,14 @@ export const useStartCardSetup = () =>
   useMutation({ mutationFn: () => api.post('/payment-methods/setup', { returnPath: cardPage.returnPath }) });
 
 /** Tries to save a setup's card until its page is finished, failing meanwhile with 'setup_unfinished'. */
-export const useFinishCardSetup = (setupId, onSaved) =>
-  useQuery({
+export function useFinishCardSetup(setupId, onSaved) {
+  const [openedAt] = useState(Date.now);
+  return useQuery({
     queryKey: ['card-setup', setupId],
     queryFn: () => saveCard({ setupId }, onSaved),
-    refetchInterval: SETUP_POLL_MS,
-    refetchIntervalInBackground: true,
+    refetchInterval: () => retryDelaySince(openedAt),
   });
+}
 
 export const useRemoveCard = ({ onSuccess }) =>
   useMutation({

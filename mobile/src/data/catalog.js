@@ -6,14 +6,18 @@ import { largeStorage } from '../lib/largeStorage';
 import { api, request } from './http';
 import { PUBLIC, queryClient } from './queryClient';
 
-const CATALOG_KEY = ['catalog'];
+export const CATALOG_KEY = ['catalog'];
 const FILE = 'catalog';
-const REFRESH_EVERY_MS = 8000;
 const NOT_MODIFIED = 304;
 
 const unpack = ({ etag, packed }) => ({ ...unpackCatalog(packed), etag });
 
 export const getCatalog = () => queryClient.getQueryData(CATALOG_KEY);
+
+let minVersion;
+
+/** One server may report an edit a moment before another has read it. */
+export const expectCatalogVersion = (version) => void (minVersion = version);
 
 async function restore() {
   const copy = await largeStorage.read(FILE);
@@ -26,6 +30,7 @@ async function download() {
   const known = getCatalog();
   const response = await request({
     url: '/catalog',
+    params: { minVersion },
     token: null,
     headers: known ? { 'If-None-Match': known.etag } : {},
     validateStatus: (status) => status === 200 || status === NOT_MODIFIED,
@@ -48,8 +53,7 @@ export const useCatalogQuery = () => useQuery({ ...CATALOG, refetchOnMount: fals
 /** The catalog, or undefined until it has loaded. */
 export const useCatalog = () => useCatalogQuery().data;
 
-export const useCatalogSync = () =>
-  void useQuery({ ...CATALOG, refetchInterval: REFRESH_EVERY_MS, notifyOnChangeProps: [] });
+export const useCatalogSync = () => void useQuery({ ...CATALOG, notifyOnChangeProps: [] });
 
 export const refreshCatalog = () => queryClient.invalidateQueries({ queryKey: CATALOG_KEY });
 

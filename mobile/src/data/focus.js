@@ -4,12 +4,11 @@ import { useCallback } from 'react';
 
 const POLL_MS = 4000;
 
-/** Options for a query that is polled. */
-export const usePollingOptions = (refetchInterval = POLL_MS) => ({
-  subscribed: useIsFocused(),
-  staleTime: 0,
-  refetchInterval,
-});
+/** Options for a query that is asked for whenever its screen comes into view, and rests while it is not. */
+export const useInViewOptions = () => ({ subscribed: useIsFocused(), staleTime: 0 });
+
+/** Options for a query of the staff's, which is polled. A traveler's follow changes.js instead. */
+export const usePollingOptions = () => ({ ...useInViewOptions(), refetchInterval: POLL_MS });
 
 /** Passes a query through, asking for it again each time its screen comes into view. */
 export function useRefreshOnFocus(query) {

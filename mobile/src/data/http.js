@@ -6,7 +6,7 @@ import { SERVER_URL } from '../lib/serverAddress';
 import { useConnection } from '../stores/connection';
 import { useSession } from '../stores/session';
 
-const TIMEOUT_MS = 15_000;
+export const TIMEOUT_MS = 15_000;
 
 export const API_URL = `${SERVER_URL}/api`;
 
@@ -43,8 +43,11 @@ function noteResponse({ headers }) {
   useConnection.setState({ offline: false });
 }
 
-/** The whole response, for the few callers that need its status or headers. */
-export async function request({ token = currentToken(), headers, ...options }) {
+/**
+ * The whole response, for the few callers that need its status or headers. A long request `mayBeCut` by a proxy, so
+ * its failure does not mean that we are offline.
+ */
+export async function request({ token = currentToken(), headers, mayBeCut, ...options }) {
   try {
     const response = await http({
       ...options,
@@ -57,7 +60,7 @@ export async function request({ token = currentToken(), headers, ...options }) {
     // A response without our error shape came from a proxy or a captive portal, not from the API.
     const failure = error.response?.data?.error;
     if (!failure?.code) {
-      useConnection.setState({ offline: true });
+      if (!mayBeCut) useConnection.setState({ offline: true });
       throw new RequestError({ code: 'unreachable' });
     }
     noteResponse(error.response);

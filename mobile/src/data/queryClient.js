@@ -5,6 +5,9 @@ import { QueryClient, useQuery } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useSession, useUser } from '../stores/session';
 
+const MIN_RETRY_DELAY_MS = 3000;
+const MAX_RETRY_DELAY_MS = 40_000;
+
 /** A query's `meta` when it is the same for everyone, and so outlasts signing in and out. */
 export const PUBLIC = { public: true };
 export const PERSONAL_QUERIES = { predicate: (query) => !query.meta?.public };
@@ -45,6 +48,10 @@ export const DataProvider = ({ children }) => (
     {children}
   </PersistQueryClientProvider>
 );
+
+/** How long to wait before trying again what has been failing since a time: the longer it has, the less often. */
+export const retryDelaySince = (since) =>
+  Math.min(MAX_RETRY_DELAY_MS, Math.max(MIN_RETRY_DELAY_MS, (Date.now() - since) / 5));
 
 export const refresh = (...keys) =>
   Promise.all(keys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));

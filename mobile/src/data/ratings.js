@@ -1,10 +1,11 @@
 // My ratings: what the server holds, with the device's queue laid over it. An edit counts at once, signal or not.
+import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { memoize } from '#core/collections.js';
 import { editTime, isUnsent, withQueue } from '#core/wine/edits.js';
 import { privateWineId } from '#core/wine/privateWine.js';
-import { onReconnect } from '../stores/connection';
+import { onReconnect, useConnection } from '../stores/connection';
 import { ratingNow } from '../stores/ratingClock';
 import { enqueue, openQueue, useRatingQueue } from '../stores/ratingQueue';
 import { useSession, useUser } from '../stores/session';
@@ -59,6 +60,9 @@ export async function saveRating(wineId, changes) {
   return kept;
 }
 
+// Offline, it is reconnecting that sends them.
+const retryRatings = () => focusManager.isFocused() && !useConnection.getState().offline && sendRatings();
+
 export function useRatingSync() {
   const token = useSession((session) => session.token);
   useSavedRatingsCopy();
@@ -66,7 +70,7 @@ export function useRatingSync() {
     if (!token) return undefined;
     sendRatings();
     const stopListening = onReconnect(sendRatings);
-    const timer = setInterval(sendRatings, RETRY_EVERY_MS);
+    const timer = setInterval(retryRatings, RETRY_EVERY_MS);
     return () => {
       stopListening();
       clearInterval(timer);

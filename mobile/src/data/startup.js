@@ -5,6 +5,7 @@ import { AppState } from 'react-native';
 import { onReconnect } from '../stores/connection';
 import { useSession } from '../stores/session';
 import { useCatalogSync } from './catalog';
+import { followChanges } from './changes';
 import { useDeviceDataSync } from './deviceData';
 import { watchConnection } from './health';
 import { refreshAll } from './queryClient';
@@ -24,7 +25,7 @@ export function useStartup() {
     const foreground = AppState.addEventListener('change', (state) =>
       focusManager.setFocused(state === 'active'),
     );
-    const stops = [watchConnection(), onReconnect(catchUp), () => foreground.remove()];
+    const stops = [watchConnection(), followChanges(), onReconnect(catchUp), () => foreground.remove()];
     return () => stops.forEach((stop) => stop());
   }, []);
   useCatalogSync();

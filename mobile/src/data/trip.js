@@ -9,13 +9,10 @@ import { refreshAvailability } from './availability';
 import { api } from './http';
 import { refresh, useStoredQuery } from './queryClient';
 
-const BOOKINGS_KEY = ['bookings'];
-const ITINERARY_KEY = ['itinerary'];
-const PAYMENTS_KEY = ['payments'];
+export const BOOKINGS_KEY = ['bookings'];
+export const ITINERARY_KEY = ['itinerary'];
+export const PAYMENTS_KEY = ['payments'];
 
-// A concierge may confirm a request, and another device may begin a payment, at any moment.
-const REFRESH_EVERY_MS = 60_000;
-const UNSETTLED_EVERY_MS = 2000;
 const NONE = [];
 
 export const refreshTrip = () => refresh(BOOKINGS_KEY, ITINERARY_KEY);
@@ -33,9 +30,9 @@ export const useItinerary = (options) =>
 
 /** Fetches the trip while there is a signal, whether or not its screens are ever opened. */
 export function useTripPrefetch() {
-  const inBackground = { refetchInterval: REFRESH_EVERY_MS, notifyOnChangeProps: [] };
-  useBookings(inBackground);
-  useItinerary(inBackground);
+  const unseen = { notifyOnChangeProps: [] };
+  useBookings(unseen);
+  useItinerary(unseen);
 }
 
 const stopsOf = memoize((bookings) => groupBy(bookings.filter(isActive), ({ providerId }) => providerId));
@@ -48,19 +45,13 @@ export const isUnsettled = ({ status }) => status === 'checking' || status === '
 /** The id of the payment that a failed call has left unsettled, if it did. */
 export const unsettledIdOf = (error) => error?.details?.paymentId;
 
-/** My recent payments, polled while one is unsettled. `awaitedId` names one that may not be listed yet. */
-export function usePayments(awaitedId) {
+/** My unsettled and recent payments. */
+export function usePayments() {
   const { data: payments = NONE } = useQuery({
     queryKey: PAYMENTS_KEY,
     queryFn: async () => (await api.get('/payments')).payments,
     enabled: Boolean(useUser()),
     staleTime: 0,
-    refetchInterval({ state: { data = NONE } }) {
-      const isMissing = awaitedId && !data.some(({ id }) => id === awaitedId);
-      return isMissing || data.some(isUnsettled) ? UNSETTLED_EVERY_MS : REFRESH_EVERY_MS;
-    },
-    // On the web, the bank's page is in another tab.
-    refetchIntervalInBackground: Boolean(awaitedId),
   });
 
   // A payment that settles changes the trip.

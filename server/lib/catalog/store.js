@@ -60,29 +60,27 @@ function publicCatalog(records, fictional) {
 
 /** `current` is the public catalog, and `records` is { providers, wines, offerings } with nothing left out. */
 export async function openCatalog(db) {
-  let builtVersion = -1;
   let queue = Promise.resolve();
 
-  const readAtOnce = (kind) => readRecords(db, kind, builtVersion);
+  const readAtOnce = (kind) => readRecords(db, kind, store.version);
 
   // An import moves the version once for each batch, so no read is longer than a batch.
   async function readInSteps(kind, version) {
     const steps = [];
-    for (let after = builtVersion; after < version; after += 1)
+    for (let after = store.version; after < version; after += 1)
       steps.push(await politely(() => readRecords(db, kind, after, after + 1)));
     return steps.flat();
   }
 
   async function rebuildIfMoved(readChanged, prepare) {
     const version = await readCatalogVersion(db);
-    if (version === builtVersion) return;
+    if (version === store.version) return;
     const records = {};
     for (const kind of KINDS)
       records[kind.table] = merge(store.records[kind.table], await readChanged(kind, version));
     const current = publicCatalog(records, (await readFact(db, 'fictional')) === 'true');
     await prepare?.(current);
-    Object.assign(store, { records, current });
-    builtVersion = version;
+    Object.assign(store, { version, records, current });
   }
 
   // In turn, so that a slow rebuild cannot replace a newer one.
@@ -92,6 +90,7 @@ export async function openCatalog(db) {
   }
 
   const store = {
+    version: -1,
     records: { providers: [], wines: [], offerings: [] },
     current: null,
     refresh: () => enqueue(readAtOnce),

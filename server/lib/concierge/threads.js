@@ -42,9 +42,13 @@ export async function threadFor({ db }, user, id) {
   return found((user.role === 'concierge' || thread?.travellerId === user.id) && thread, 'thread');
 }
 
-/** The latest page, or the one `before` a position, oldest first. Reading it marks it as read. */
-export async function readMessages(context, user, thread, before = thread.messageCount + 1) {
+/**
+ * The latest page, or the one `before` a position, oldest first. Reading it marks it as read. A reader who holds some
+ * leaves out all but those `after` a position, and rereads the proposals from position `proposalsFrom` on.
+ */
+export async function readMessages(context, user, thread, range = {}) {
   const { db } = context;
+  const { before = thread.messageCount + 1, after = 0, proposalsFrom = before } = range;
   const mark = readMarkOf(thread, user);
   const last = Math.min(before - 1, thread.messageCount);
   if (thread[mark] < last)
@@ -58,7 +62,11 @@ export async function readMessages(context, user, thread, before = thread.messag
     .selectAll()
     .where('threadId', '=', thread.id)
     .where('position', '<=', last)
-    .where('position', '>', last - PAGE)
+    .where((eb) =>
+      eb('position', '>', Math.max(after, last - PAGE)).or(
+        eb('position', '>=', proposalsFrom).and('proposalState', 'is not', null),
+      ),
+    )
     .orderBy('position')
     .execute();
   return Promise.all(messages.map((message) => withProposalStatus(context, thread.travellerId, message)));

@@ -61,7 +61,7 @@ export function useOrder(offering, params) {
   );
 
   const paymentId = unsettledIdOf(placing.error);
-  const payment = usePayments(paymentId).find(({ id }) => id === paymentId);
+  const payment = usePayments().find(({ id }) => id === paymentId);
   // Stays true while the call is being repeated.
   const [isUnanswered, setUnanswered] = useState(false);
   if (placing.isError && isUnanswered !== NO_ANSWER.includes(placing.error.code))

@@ -5,13 +5,13 @@ import { ScrollView } from 'react-native';
 import { groupBy } from '#core/collections.js';
 import { valleyDate } from '#core/valley/time.js';
 import { Bubble } from '../../components/concierge/Bubble';
-import { Button, Loaded, Placeholder, Stack, Text } from '../../components/ui';
+import { Button, Failure, Loaded, Placeholder, Stack, Text } from '../../components/ui';
 import { formatDay } from '../../lib/format';
 import { useUser } from '../../stores/session';
 import { GUTTER, SPACE, TARGET } from '../../theme';
 import { Composer } from './Composer';
 import { Proposal } from './Proposal';
-import { useMessages } from '../../data/threads';
+import { useEarlierMessages, useMessages } from '../../data/threads';
 
 /** Props for a scroller that stays at its end as it grows, unless its reader has gone back up and nothing is new. */
 function useStayingAtEnd(newest) {
@@ -35,8 +35,9 @@ export function Conversation({ thread, items }) {
   const myId = useUser()?.id;
   const asTraveller = myId === thread.travellerId;
   const empty = asTraveller ? 'empty' : 'emptyAtDesk';
-  const query = useMessages(thread.id);
-  const messages = [...(query.data?.pages ?? [])].reverse().flat();
+  const query = useMessages(thread);
+  const earlier = useEarlierMessages(thread.id);
+  const messages = query.data ?? [];
   const scroller = useStayingAtEnd(messages.at(-1)?.position ?? 0);
 
   function senderOf({ senderId }) {
@@ -71,15 +72,16 @@ export function Conversation({ thread, items }) {
         contentContainerStyle={styles.messages}
         {...scroller}
       >
-        {query.hasNextPage && (
+        {messages[0]?.position > 1 && (
           <Button
             compact
             variant="quiet"
             title={t('earlier')}
-            busy={query.isFetchingNextPage}
-            onPress={() => query.fetchNextPage()}
+            busy={earlier.isPending}
+            onPress={() => earlier.mutate()}
           />
         )}
+        <Failure error={earlier.error} />
         <Loaded query={query}>
           {() =>
             messages.length ? (
