@@ -92,6 +92,7 @@ async function travel({ me, concierge }, round) {
   const propose = async () =>
     (await concierge.post(messages, { proposalSlotId: slot.id, proposalPartySize: 1 })).message;
   await me.post(messages, { body: 'Somewhere quiet, please.' });
+  await me.post('/changes', {});
   await concierge.post('/desk/threads', { travellerId: thread.travellerId });
   await concierge.post(`/messages/${(await propose()).id}/withdraw`);
   await me.post(`/messages/${(await propose()).id}/decline`);
