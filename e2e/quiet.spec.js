@@ -9,9 +9,8 @@ const IDLE_WAITS = 7;
 const STEP_MS = 5000;
 const SLOT = slotAt('aloft-sunrise', '2027-06-12', '06:30');
 
-const isChanges = (request) => request.url().endsWith('/api/changes');
 // The first asks for the versions, and is answered at once.
-const isHeld = (request) => isChanges(request) && 'known' in request.postDataJSON();
+const isHeld = (request) => request.url().endsWith('/api/changes') && 'known' in request.postDataJSON();
 
 const setVisibility = (page, value) =>
   page.evaluate((state) => {
@@ -35,22 +34,24 @@ async function anIdleTraveler(page, server, path) {
 
   const untilListening = () => expect.poll(() => [...open].map(isHeld), { intervals: [20] }).toEqual([true]);
 
-  /** The requests of some idle minutes, as a number a minute. */
-  async function idleRate({ listening = true } = {}) {
-    if (listening) await untilListening();
-    sent.length = 0;
-    for (let wait = 0; wait < IDLE_WAITS; wait += 1) {
+  const endWait = () => expect.poll(server.context.changes.endWaits, { intervals: [20] }).toBe(1);
+
+  async function idle(waits, listening) {
+    for (let wait = 0; wait < waits; wait += 1) {
+      if (listening) await endWait();
       for (let ms = 0; ms < MAX_WAIT_MS; ms += STEP_MS) await page.clock.fastForward(STEP_MS);
-      const asked = sent.filter(isChanges).length;
-      if (listening)
-        await expect(() => {
-          if (sent.filter(isChanges).length === asked) server.context.changes.endWaits();
-          expect(sent.filter(isChanges).length).toBeGreaterThan(asked);
-        }).toPass({ intervals: [50] });
+      if (listening) await untilListening();
     }
+  }
+
+  /** The requests of some idle minutes, as a number a minute, once what the last action began is over. */
+  async function idleRate({ listening = true } = {}) {
+    if (listening) await idle(2, listening);
+    sent.length = 0;
+    await idle(IDLE_WAITS, listening);
     return sent.length / ((IDLE_WAITS * MAX_WAIT_MS) / MINUTE);
   }
-  return { concierge, send, proposal, sent, idleRate, untilListening };
+  return { concierge, send, proposal, sent, idleRate, untilListening, endWait };
 }
 
 test('an idle traveler makes at most two requests a minute, on any screen', async ({ page, server }) => {
@@ -103,15 +104,13 @@ test('a long outage is probed less and less, and a cut request is not an outage'
   page,
   server,
 }) => {
-  const { idleRate, untilListening } = await anIdleTraveler(page, server, '/trip');
+  const { idleRate, untilListening, endWait } = await anIdleTraveler(page, server, '/trip');
   const banner = screenOf(page).getByText('Offline', { exact: true });
   await untilListening();
   await page.route('**/api/changes', (route) => route.fulfill({ status: 504 }), { times: 1 });
   const probed = page.waitForResponse('**/api/health');
-  await expect(async () => {
-    server.context.changes.endWaits();
-    expect(await Promise.race([probed, null])).not.toBeNull();
-  }).toPass();
+  await endWait();
+  await probed;
   await expect(banner).toBeHidden();
 
   await page.context().setOffline(true);

@@ -33,7 +33,8 @@ export function watchChanges(context) {
     checking = null;
   }
 
-  const endWaits = () => waiters.forEach((waiter) => waiter.end(waiter.known));
+  /** Answers everyone now, and says how many were waiting. */
+  const endWaits = () => [...waiters].map((waiter) => waiter.end(waiter.known)).length;
 
   return {
     /** Gives the caller's versions once they differ from `known`, the wait is over, or `res` has closed. */

@@ -9,7 +9,7 @@ export function useOrderLines() {
   const lines = order?.lines ?? [];
   const bookings = useBookings().data;
   const awaitedId = lines.find(({ state }) => state === 'unsettled')?.paymentId;
-  const payments = usePayments(awaitedId);
+  const payments = usePayments();
   useEffect(() => {
     if (order && !isSending) settleOrder({ bookings: bookings ?? [], payments });
   }, [order, isSending, bookings, payments]);
