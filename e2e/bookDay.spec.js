@@ -1,10 +1,10 @@
 // Booking a day when something goes wrong part-way. Each test ends with what was charged.
 import { aPayer, payments, slotAt } from '../server/test/support/bookings.js';
-import { addStripeCard, startFakeStripe } from '../server/test/support/fakeStripe.js';
-import { PRODUCTION_SETTINGS } from '../server/test/support/production.js';
+import { addStripeCard } from '../server/test/support/fakeStripe.js';
 import { button } from './support/button.js';
 import { bookedPlaces, DAY_VALLEY, reviewDay, TOMORROW } from './support/day.js';
 import { expect, expectAccessible, screenOf, test as base } from './support/fixtures.js';
+import { testWithStripe } from './support/stripe.js';
 
 const test = base.extend({ serverOptions: { catalog: DAY_VALLEY } });
 test.use({ timezoneId: 'America/Los_Angeles' });
@@ -113,20 +113,7 @@ test('a request is named before paying, and is not counted as charged', async ({
   expect(await charges(server)).toEqual(WHOLE_DAY.slice(1));
 });
 
-const withStripe = test.extend({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
-  async stripe({}, provide) {
-    const stripe = await startFakeStripe();
-    await provide(stripe);
-    stripe.stop();
-  },
-  serverOptions: ({ stripe }, provide) =>
-    provide({
-      catalog: DAY_VALLEY,
-      demo: false,
-      env: { ...PRODUCTION_SETTINGS, PUBLIC_URL: 'http://127.0.0.1', STRIPE_API_URL: stripe.url },
-    }),
-});
+const withStripe = testWithStripe({ catalog: DAY_VALLEY });
 
 withStripe(
   "the day waits for a bank's approval, and then goes on by itself",

@@ -1,28 +1,10 @@
-// Production mode, with the real Stripe SDK talking to a fake on loopback.
 import { HOUR } from '#core/valley/time.js';
-import { addStripeCard, startFakeStripe } from '../server/test/support/fakeStripe.js';
-import { PRODUCTION_SETTINGS } from '../server/test/support/production.js';
+import { addStripeCard } from '../server/test/support/fakeStripe.js';
 import { button } from './support/button.js';
-import { expect, expectAccessible, openAs, screenOf, test as base } from './support/fixtures.js';
+import { expect, expectAccessible, openAs, screenOf } from './support/fixtures.js';
+import { testWithStripe } from './support/stripe.js';
 
-const test = base.extend({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
-  async stripe({}, provide) {
-    const stripe = await startFakeStripe();
-    await provide(stripe);
-    stripe.stop();
-  },
-  serverOptions: ({ stripe }, provide) =>
-    provide({
-      demo: false,
-      env: {
-        ...PRODUCTION_SETTINGS,
-        PUBLIC_URL: 'http://127.0.0.1',
-        STRIPE_API_URL: stripe.url,
-        STRIPE_TIMEOUT_MS: '2000',
-      },
-    }),
-});
+const test = testWithStripe({ env: { STRIPE_TIMEOUT_MS: '2000' } });
 
 test("a card saved on the processor's page pays for the half-filled booking", async ({
   page,

@@ -1,48 +1,29 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { changedFields } from '#core/collections.js';
 import { MIDDLE_LEVEL } from '#core/taste/palate.js';
 import { BestMatch } from '../../components/taste/BestMatch';
 import { LevelQuestion } from '../../components/taste/LevelQuestion';
 import { StyleChoice } from '../../components/taste/StyleChoice';
-import { Button, Chip, Dialog, Failure, FoldingRow, toast } from '../../components/ui';
-import { useAccountOffline } from '../../data/deviceData';
-import { useEditProfile } from '../../data/palate';
-import { changedFields } from '#core/collections.js';
+import { Chip } from '../../components/ui';
+import { PalateDialog } from './PalateDialog';
 import { useWinesForMe } from './useWinesForMe';
 
 /** Asks one of the quiz's questions again. */
 export function AnswerDialog({ question, profile, onClose }) {
   const { t } = useTranslation('taste');
   const wines = useWinesForMe();
-  const offline = useAccountOffline();
-  const edit = useEditProfile();
   const [answer, setAnswer] = useState(profile[question]);
   const [opened] = useState(profile);
   const change = { [question]: answer };
 
-  function onSuccess() {
-    toast(t('quiz.saved'));
-    onClose();
-  }
-
-  const footer = (
-    <>
-      <Failure error={edit.error} />
-      <FoldingRow>
-        <Button grow variant="secondary" title={t('cancel')} onPress={onClose} />
-        <Button
-          grow
-          title={t(offline ? 'offline.title' : 'save')}
-          busy={edit.isPending}
-          disabled={offline}
-          onPress={() => edit.mutate(changedFields(opened, change), { onSuccess })}
-        />
-      </FoldingRow>
-    </>
-  );
-
   return (
-    <Dialog visible title={t(`${question}.question`)} footer={footer} onClose={onClose}>
+    <PalateDialog
+      title={t(`${question}.question`)}
+      changes={changedFields(opened, change)}
+      saved={t('quiz.saved')}
+      onClose={onClose}
+    >
       {question === 'styles' ? (
         <StyleChoice value={answer} onChange={setAnswer} />
       ) : (
@@ -63,7 +44,7 @@ export function AnswerDialog({ question, profile, onClose }) {
         </>
       )}
       <BestMatch title={t('preview.edit')} profile={{ ...profile, ...change }} wines={wines} />
-    </Dialog>
+    </PalateDialog>
   );
 }
 

@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { groupBy } from '#core/collections.js';
 import { MAX_AVOIDED_VARIETALS } from '#core/schemas/taste.js';
 import { AnswerRow } from '../../components/taste/AnswerRow';
-import { Button, Card, ChipGroup, Dialog, Failure, FoldingRow, Section, toast } from '../../components/ui';
+import { Card, ChipGroup, Section } from '../../components/ui';
 import { useCatalog } from '../../data/catalog';
-import { useAccountOffline } from '../../data/deviceData';
-import { useEditProfile } from '../../data/palate';
 import { joinWords } from '../../lib/words';
+import { PalateDialog } from './PalateDialog';
 
 /** The catalog's grapes, commonest first, and then any avoided one that it no longer has. */
 function grapesAmong(wines, avoided) {
@@ -18,8 +17,6 @@ function grapesAmong(wines, avoided) {
 function GrapesDialog({ avoided, onClose }) {
   const { t } = useTranslation('match');
   const wines = useCatalog()?.wines ?? [];
-  const offline = useAccountOffline();
-  const edit = useEditProfile();
   // Only the taps are kept, so that a grape added meanwhile on another device stays.
   const [taps, setTaps] = useState({});
   const grapes = grapesAmong(wines, avoided);
@@ -31,29 +28,14 @@ function GrapesDialog({ avoided, onClose }) {
     setTaps({ ...taps, [tapped]: !isChosen(tapped) });
   }
 
-  function onSuccess() {
-    toast(t('avoid.saved'));
-    onClose();
-  }
-
-  const footer = (
-    <>
-      <Failure error={edit.error} />
-      <FoldingRow>
-        <Button grow variant="secondary" title={t('cancel')} onPress={onClose} />
-        <Button
-          grow
-          title={t(offline ? 'offline.title' : 'save')}
-          busy={edit.isPending}
-          disabled={offline}
-          onPress={() => edit.mutate({ avoidedVarietals: chosen }, { onSuccess })}
-        />
-      </FoldingRow>
-    </>
-  );
   const isFull = chosen.length >= MAX_AVOIDED_VARIETALS;
   return (
-    <Dialog visible title={t('avoid.title')} footer={footer} onClose={onClose}>
+    <PalateDialog
+      title={t('avoid.title')}
+      changes={{ avoidedVarietals: chosen }}
+      saved={t('avoid.saved')}
+      onClose={onClose}
+    >
       <ChipGroup
         multiple
         label={t('avoid.choose')}
@@ -65,7 +47,7 @@ function GrapesDialog({ avoided, onClose }) {
         value={chosen}
         onChange={choose}
       />
-    </Dialog>
+    </PalateDialog>
   );
 }
 
