@@ -54,7 +54,10 @@ function withIdPrefix(kind, prefix) {
   if (!prefix) return kind;
   const prefixed = Object.entries(kind.columns).filter(([, column]) => column.prefixed);
   if (!prefixed.length) throw new OperatorError('--id-prefix is for wines and ratings.');
-  const columns = prefixed.map(([name, column]) => [name, { ...column, read: (cell) => prefix + column.read(cell) }]);
+  const columns = prefixed.map(([name, column]) => [
+    name,
+    { ...column, read: (cell) => prefix + column.read(cell) },
+  ]);
   return { ...kind, columns: { ...kind.columns, ...Object.fromEntries(columns) } };
 }
 
