@@ -26,6 +26,13 @@ export const storedList = (item) =>
     .transform((items) => items.filter(Boolean))
     .catch([]);
 
+// On a full device a change still holds in memory, and only a caller that awaits it hears of the failure.
+function setItem(key, text) {
+  const saving = AsyncStorage.setItem(key, text);
+  saving.catch(() => {});
+  return saving;
+}
+
 /**
  * A zustand store that survives a restart and is emptied at sign-out. Each of its `fields` is a schema whose
  * `catch` gives the value to start from, also when the stored one is damaged. `hydrated` says that it has been read.
@@ -37,7 +44,7 @@ export function personalStore(name, fields) {
     persist(() => ({ ...initial, hydrated: false }), {
       name: PERSONAL + name,
       version: 1,
-      storage: createJSONStorage(() => AsyncStorage),
+      storage: createJSONStorage(() => ({ ...AsyncStorage, setItem })),
       partialize: ({ hydrated, ...stored }) => stored,
       merge: (stored, current) => ({ ...current, ...schema.safeParse(stored).data }),
       onRehydrateStorage: () => () => store.setState({ hydrated: true }),
