@@ -8,11 +8,17 @@ export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
+const HOURS_BEHIND_UTC = [8, 7];
+
 export const inValley = (instant) => DateTime.fromMillis(instant, { zone: VALLEY_ZONE });
 export const toIso = (instant) => new Date(instant).toISOString();
 
-// A zone conversion costs tens of microseconds, and every availability query repeats the same few.
-const dateOfHour = memoize((hour) => inValley(hour * HOUR).toISODate());
+// A zone conversion costs tens of microseconds. Every availability query repeats the same few, and a long journal
+// has thousands, of which only those in the hour that summer time moves past midnight need one.
+const dateOfHour = memoize((hour) => {
+  const [inWinter, inSummer] = HOURS_BEHIND_UTC.map((behind) => toIso((hour - behind) * HOUR).slice(0, 10));
+  return inWinter === inSummer ? inWinter : inValley(hour * HOUR).toISODate();
+});
 const instantOf = memoize((local) => DateTime.fromISO(local, { zone: VALLEY_ZONE }).toMillis());
 
 export const valleyDate = (instant) => dateOfHour(Math.floor(instant / HOUR));

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { addDays, toIso, valleyDate, valleyInstant, valleyTime, weekdayOf } from './time.js';
+import { addDays, HOUR, inValley, toIso, valleyDate, valleyInstant, valleyTime, weekdayOf } from './time.js';
 
 test('ten in the morning follows the change of clocks', () => {
   assert.equal(toIso(valleyInstant('2027-03-13', '10:00')), '2027-03-13T18:00:00.000Z');
@@ -20,4 +20,11 @@ test('a valley date and time survive the trip through an instant', () => {
     assert.deepEqual([valleyDate(instant), valleyTime(instant)], [date, time]);
   });
   fc.assert(property, { seed: 1, numRuns: 500 });
+});
+
+test("every hour of a year has the time zone's own date", () => {
+  for (let hour = 0; hour < 366 * 24; hour += 1) {
+    const instant = Date.parse('2027-01-01') + hour * HOUR;
+    assert.equal(valleyDate(instant), inValley(instant).toISODate());
+  }
 });
