@@ -1,6 +1,7 @@
 import which from 'which';
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome'];
+// The headless shell comes first: a whole browser draws its own toolbar for every test.
+const NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome', 'chrome'];
 
 const executablePath =
   process.env.CHROMIUM_PATH ?? NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
