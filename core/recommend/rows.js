@@ -24,13 +24,13 @@ export const favorites = (catalog, ratings) =>
     .slice(0, ROW_LENGTH)
     .map(({ wineId, stars }) => ({ wine: catalog.wineById.get(wineId), stars }));
 
-/** Exclusive offerings as { offering, provider, match }, the best matches first. */
-export const exclusives = (catalog, forTasting) =>
+/** Exclusive offerings as { offering, provider, score }, the best matches first. */
+export const exclusives = (catalog, tastingScore) =>
   catalog.offerings
     .filter((offering) => offering.exclusive)
     .map((offering) => {
       const provider = catalog.providerById.get(offering.providerId);
-      return { offering, provider, match: forTasting(offering) };
+      return { offering, provider, score: tastingScore(offering) ?? 0 };
     })
-    .sort((a, b) => (b.match?.score ?? 0) - (a.match?.score ?? 0))
+    .sort((a, b) => b.score - a.score)
     .slice(0, ROW_LENGTH);

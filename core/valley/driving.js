@@ -14,6 +14,8 @@ const UNDRAWN_MINUTES_PER_KM = 1.4;
 // Built on first use, so that it costs nothing while the app starts.
 const network = lazy(buildNetwork);
 
+export const prepareRoads = () => void network();
+
 /** How a position is reached from the roads. Whoever times many drives keeps these, for `minutesFrom`. */
 export const accessOf = memoize(({ lat, lng }) => {
   const { road, km, asideKm, exits } = network().nearestRoad({ lat, lng });

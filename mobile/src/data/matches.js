@@ -1,3 +1,4 @@
+import { createContext, use, useDeferredValue, useMemo } from 'react';
 import { buildCatalog } from '#core/catalog/catalog.js';
 import { memoize } from '#core/collections.js';
 import { createMatcher } from '#core/taste/matcher.js';
@@ -13,33 +14,39 @@ const NO_MATCHES = {
   mine: null,
 };
 
-// Every mounted screen asks, so each answer is built once and lives as long as what it was built from.
-const matcherFor = memoize((catalog) =>
-  memoize((profile) => memoize((ratings) => createMatcher(catalog, { profile, ratings }))),
-);
-const NO_RATINGS = [];
+const Matches = createContext(NO_MATCHES);
 
-const matchesFor = memoize((catalog) =>
-  memoize((mine) =>
-    memoize((party) => {
-      const companions = party.map(({ id, name, profile }) => ({
-        id,
-        name,
-        matcher: matcherFor(catalog)(profile)(NO_RATINGS),
-      }));
-      return { ...createMatches(catalog, [{ id: 'me', name: null, matcher: mine }, ...companions]), mine };
-    }),
-  ),
-);
+// Kept while the switch goes between Me and Us.
+const companionMatcher = memoize((catalog) => memoize((profile) => createMatcher(catalog, { profile })));
+
+function matchesOf(catalog, mine, party) {
+  const companions = party.map(({ id, name, profile }) => ({
+    id,
+    name,
+    matcher: companionMatcher(catalog)(profile),
+  }));
+  return { ...createMatches(catalog, [{ id: 'me', name: null, matcher: mine }, ...companions]), mine };
+}
+
+export function MatchesProvider({ children }) {
+  const catalog = useCatalog();
+  const profile = useTasteProfile().data ?? BLANK_PROFILE;
+  // A tapped star shows first, and the matches that it moves a moment later.
+  const ratings = useDeferredValue(useMyRatings());
+  const party = useParty();
+  const mine = useMemo(
+    () => catalog && createMatcher(catalog, { profile, ratings }),
+    [catalog, profile, ratings],
+  );
+  const matches = useMemo(
+    () => (mine ? matchesOf(catalog, mine, party) : NO_MATCHES),
+    [catalog, mine, party],
+  );
+  return <Matches value={matches}>{children}</Matches>;
+}
 
 /**
  * `createMatches` for whoever the app is choosing for. Among a match's `tasters` my own name is null. `mine` is my
  * own matcher, whatever the switch says.
  */
-export function useMatches() {
-  const catalog = useCatalog();
-  const profile = useTasteProfile().data ?? BLANK_PROFILE;
-  const ratings = useMyRatings();
-  const party = useParty();
-  return catalog ? matchesFor(catalog)(matcherFor(catalog)(profile)(ratings))(party) : NO_MATCHES;
-}
+export const useMatches = () => use(Matches);

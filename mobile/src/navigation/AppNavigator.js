@@ -9,8 +9,10 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { prepareRoads } from '#core/valley/driving.js';
 import { Toasts } from '../components/ui';
 import { FONT_FILES } from '../lib/fonts';
+import { MatchesProvider } from '../data/matches';
 import { useStartup } from '../data/startup';
 import { useTheme } from '../theme';
 import { Dock } from './Dock';
@@ -29,12 +31,12 @@ const SCREENS = Object.fromEntries(ROUTES.map((route) => [route.name, framed(rou
 SplashScreen.preventAutoHideAsync();
 
 // A traveler's screens are fetched soon after the first one, so that they open when the signal has gone.
-function preloadScreens() {
+function preload() {
   const forTravellers = ROUTES.filter(({ load, access = 'user' }) => load && access === 'user');
-  const timer = setTimeout(
-    () => forTravellers.forEach(({ name }) => SCREENS[name].preload()),
-    PRELOAD_AFTER_MS,
-  );
+  const timer = setTimeout(() => {
+    forTravellers.forEach(({ name }) => SCREENS[name].preload());
+    prepareRoads();
+  }, PRELOAD_AFTER_MS);
   return () => clearTimeout(timer);
 }
 
@@ -46,8 +48,13 @@ function Tabs() {
       backBehavior="history"
       screenOptions={{ headerShown: false }}
     >
-      {TAB_ROUTES.map(({ name, title }) => (
-        <Tab.Screen key={name} name={name} component={SCREENS[name]} options={{ title: t(title) }} />
+      {TAB_ROUTES.map(({ name, title, early }) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={SCREENS[name]}
+          options={{ title: t(title), lazy: !early }}
+        />
       ))}
     </Tab.Navigator>
   );
@@ -58,34 +65,36 @@ export function AppNavigator() {
   const { colors, dark } = useTheme();
   const [fontsLoaded, fontError] = useFonts({ ...FONT_FILES, ...Ionicons.font });
   const started = useStartup();
-  useEffect(preloadScreens, []);
+  useEffect(preload, []);
   if (!started || !(fontsLoaded || fontError)) return null;
 
   return (
-    <NavigationContainer
-      linking={linking}
-      onReady={() => SplashScreen.hide()}
-      theme={{
-        ...DefaultTheme,
-        dark,
-        colors: { ...DefaultTheme.colors, background: colors.page, card: colors.page },
-      }}
-      documentTitle={{ formatter: (options) => t('pageTitle', { screen: options?.title }) }}
-    >
-      <StatusBar style="auto" />
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Tabs" component={Tabs} />
-        {STACK_ROUTES.map(({ name, title, modal }) => (
-          <Stack.Screen
-            key={name}
-            name={name}
-            component={SCREENS[name]}
-            options={{ title: t(title), ...(modal && SLIDE_UP) }}
-          />
-        ))}
-      </Stack.Navigator>
-      <Toasts />
-      <PortalHost />
-    </NavigationContainer>
+    <MatchesProvider>
+      <NavigationContainer
+        linking={linking}
+        onReady={() => SplashScreen.hide()}
+        theme={{
+          ...DefaultTheme,
+          dark,
+          colors: { ...DefaultTheme.colors, background: colors.page, card: colors.page },
+        }}
+        documentTitle={{ formatter: (options) => t('pageTitle', { screen: options?.title }) }}
+      >
+        <StatusBar style="auto" />
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Tabs" component={Tabs} />
+          {STACK_ROUTES.map(({ name, title, modal }) => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              component={SCREENS[name]}
+              options={{ title: t(title), ...(modal && SLIDE_UP) }}
+            />
+          ))}
+        </Stack.Navigator>
+        <Toasts />
+        <PortalHost />
+      </NavigationContainer>
+    </MatchesProvider>
   );
 }

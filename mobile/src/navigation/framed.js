@@ -1,6 +1,6 @@
 // What every screen gets: room for a notch at its side, the Offline banner, its own error boundary, and a check of who may see it.
 import { useIsFocused } from '@react-navigation/native';
-import { memo, useState } from 'react';
+import { memo, startTransition, useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
@@ -12,7 +12,21 @@ import { SignInInvitation } from '../screens/account/SignInInvitation';
 import { useOffline } from '../stores/connection';
 import { useUser } from '../stores/session';
 
-export function framed({ screen, load, title, access, modal, tab }) {
+const DRAW_EARLY_AFTER_MS = 2000;
+
+// Home lies beneath every link, and need not be drawn until it is looked at.
+function useIsDrawn(focused, early) {
+  const [drawn, setDrawn] = useState(focused);
+  if (focused && !drawn) setDrawn(true);
+  useEffect(() => {
+    if (!early) return undefined;
+    const timer = setTimeout(() => startTransition(() => setDrawn(true)), DRAW_EARLY_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [early]);
+  return drawn;
+}
+
+export function framed({ screen, load, title, access, modal, tab, early }) {
   const Content = screen ?? onDemand(load);
 
   function Bare({ children }) {
@@ -70,9 +84,7 @@ export function framed({ screen, load, title, access, modal, tab }) {
     const offline = useOffline();
     const focused = useIsFocused();
     const { left, right } = useSafeAreaInsets();
-    // Home lies beneath every link, and need not be drawn until it is looked at.
-    const [seen, setSeen] = useState(focused);
-    if (focused && !seen) setSeen(true);
+    const drawn = useIsDrawn(focused, early && Platform.OS === 'web');
     // On the web a tab that is out of sight stays in the page, where the keyboard would still reach it.
     return (
       <View
@@ -84,7 +96,7 @@ export function framed({ screen, load, title, access, modal, tab }) {
         ]}
       >
         <OfflineFrame offline={offline && focused}>
-          <ErrorBoundary FallbackComponent={Crashed}>{seen && <Guarded {...props} />}</ErrorBoundary>
+          <ErrorBoundary FallbackComponent={Crashed}>{drawn && <Guarded {...props} />}</ErrorBoundary>
         </OfflineFrame>
       </View>
     );

@@ -3,6 +3,7 @@
 //   access  'user', 'concierge' or 'editor'
 //   modal   slides up over where it began
 //   tab     its icon in the floating bar
+//   early   a tab that the web app draws while the first screen is being read
 import account from '../screens/account/routes';
 import booking from '../screens/booking/routes';
 import catalogConsole from '../screens/console/routes';

@@ -9,7 +9,7 @@ import { RADIUS, SPACE, TARGET, themedStyles } from '../../theme';
 import { NumberedFace } from '../explore/faces';
 import { MapSurface } from '../explore/MapSurface';
 import { useSize } from '../explore/useSize';
-import { Icon, IconButton } from '../ui';
+import { Deferred, Icon, IconButton } from '../ui';
 
 const EDGE = { top: 30, right: 40, bottom: 30, left: 40 };
 const MAX_FITTED_ZOOM = 13;
@@ -101,7 +101,11 @@ export function RouteMap({ start, stops, style }) {
   return (
     <ErrorBoundary fallback={null}>
       <View style={[styles.frame, style]} onLayout={onLayout} testID="route-map">
-        {size && <Route {...{ start, stops, size }} />}
+        {size && (
+          <Deferred>
+            <Route {...{ start, stops, size }} />
+          </Deferred>
+        )}
       </View>
     </ErrorBoundary>
   );

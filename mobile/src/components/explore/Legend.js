@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BANDS } from '#core/taste/bands.js';
@@ -18,7 +19,7 @@ function Entry({ title, children }) {
 }
 
 /** `basis` is why some wineries stand out, if any do. The heart and the tick are explained once they are in use. */
-export function Legend({ basis, personalized, saved, booked }) {
+export const Legend = memo(function Legend({ basis, personalized, saved, booked }) {
   const { t } = useTranslation('map');
   const styles = useStyles();
   const colors = useColors();
@@ -50,7 +51,7 @@ export function Legend({ basis, personalized, saved, booked }) {
         ))}
     </Row>
   );
-}
+});
 
 const useStyles = themedStyles(({ colors, lift }) => ({
   legend: {

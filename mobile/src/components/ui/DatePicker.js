@@ -1,12 +1,13 @@
 // Picks a valley date: the coming days in a strip, and any later one from a month's grid.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { chunks } from '#core/collections.js';
 import { addDays, datesFrom, weekdayOf } from '#core/valley/time.js';
 import { formatDate } from '../../lib/format';
 import { RADIUS, SPACE, themedStyles } from '../../theme';
 import { Button, IconButton } from './Button';
+import { useDeferredRest } from './Deferred';
 import { Dialog } from './Dialog';
 import { Row, Stack } from './Stack';
 import { Tap } from './Tap';
@@ -14,6 +15,7 @@ import { Text } from './Text';
 
 const STRIP_DAYS = 14;
 const IN_VIEW = 5;
+const DAY_WIDTH = 56;
 const SPOKEN = { weekday: 'long', month: 'long', day: 'numeric' };
 
 const monthStart = (date) => `${date.slice(0, 7)}-01`;
@@ -111,6 +113,7 @@ export function DatePicker({ label, value, first, last, onChange }) {
   if (value >= addDays(start, STRIP_DAYS) || (value >= first && value < start) || start < first)
     setStart(startFor(value));
 
+  const days = useDeferredRest(datesFrom(start, STRIP_DAYS), useWindowDimensions().width / DAY_WIDTH);
   const month = formatDate(value ?? start, { month: 'long', year: 'numeric' });
   const pickFromMonth = (date) => {
     setBrowsing(false);
@@ -134,7 +137,7 @@ export function DatePicker({ label, value, first, last, onChange }) {
       </Row>
       <ScrollView key={start} horizontal showsHorizontalScrollIndicator={false}>
         <Row role="radiogroup" aria-label={label}>
-          {datesFrom(start, STRIP_DAYS)
+          {days
             .filter((date) => date <= last)
             .map((date) => (
               <Day key={date} withWeekday date={date} chosen={date === value} onPick={onChange} />
@@ -154,7 +157,7 @@ const useStyles = themedStyles(({ colors }) => ({
   month: { marginHorizontal: -SPACE.md },
   day: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.control },
   stripDay: {
-    minWidth: 56,
+    minWidth: DAY_WIDTH,
     padding: SPACE.sm,
     borderWidth: 1,
     borderColor: colors.firmLine,

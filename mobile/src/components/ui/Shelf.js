@@ -1,9 +1,10 @@
-import { Children, useDeferredValue, useRef, useState } from 'react';
+import { Children, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from '../../lib/motion';
 import { GUTTER, SPACE, useIsWideScreen, useTextScale } from '../../theme';
 import { IconButton } from './Button';
+import { useDeferredRest } from './Deferred';
 import { Section } from './Section';
 
 const CARD_WIDTH = 176;
@@ -30,11 +31,11 @@ function Arrow({ way, onPress }) {
   );
 }
 
-/** Cards that scroll sideways to the screen's edges. Those out of sight are drawn a moment after the rest. */
+/** Cards that scroll sideways to the screen's edges. */
 export function ShelfRow({ children }) {
   const cards = Children.toArray(children);
   const stride = useShelfCardWidth() + GAP;
-  const drawn = useDeferredValue(Infinity, Math.ceil(useWindowDimensions().width / stride));
+  const drawn = useDeferredRest(cards, useWindowDimensions().width / stride);
   const animated = !useReducedMotion();
   const scroller = useRef(null);
 
@@ -60,7 +61,7 @@ export function ShelfRow({ children }) {
         contentContainerStyle={styles.cards}
         {...tracking}
       >
-        {cards.slice(0, drawn)}
+        {drawn}
       </ScrollView>
       {isWide && first > 0 && <Arrow way="back" onPress={() => turn(-1)} />}
       {isWide && first + inSight < cards.length && <Arrow way="onward" onPress={() => turn(1)} />}

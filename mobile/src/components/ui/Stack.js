@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACE, useIsCramped } from '../../theme';
 
 const Folded = createContext(false);
@@ -30,10 +30,10 @@ export function FoldingRow({ children, ...props }) {
   );
 }
 
-const styles = {
+const styles = StyleSheet.create({
   grow: { flex: 1, minWidth: 0 },
   growFromContent: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
   row: { flexDirection: 'row', alignItems: 'center' },
   wrap: { flexWrap: 'wrap' },
   spread: { justifyContent: 'space-between' },
-};
+});

@@ -1,5 +1,6 @@
 import { Children, createContext, use } from 'react';
-import { Text as NativeText } from 'react-native';
+import { Text as NativeText, StyleSheet } from 'react-native';
+import { memoize } from '#core/collections.js';
 import { useAnnouncement } from '../../lib/announce';
 import { scaledText } from '../../lib/fontScale';
 import {
@@ -45,8 +46,8 @@ export function Text({
   const max = Math.min(maxFontSizeMultiplier, use(MaxFontScale));
   const scale = useTextScale(allowFontScaling ? max : 1);
   const look = [
-    TYPE[variant],
-    { color: colors[color] ?? color },
+    variants[variant],
+    inkOf(colors[color] ?? color),
     centered && { textAlign: 'center' },
     tabular && { fontVariant: ['tabular-nums'] },
     style,
@@ -65,3 +66,7 @@ export function Text({
     />
   );
 }
+
+// On the web these become classes, which cost far less than inline styles.
+const variants = StyleSheet.create(TYPE);
+const inkOf = memoize((color) => StyleSheet.create({ ink: { color } }).ink);

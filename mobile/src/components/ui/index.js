@@ -2,6 +2,7 @@ export { Button, IconButton } from './Button';
 export { Card, Fact, IconTile, RowCard } from './Card';
 export { Chip, ChipGroup } from './Chip';
 export { DatePicker } from './DatePicker';
+export { Deferred, useDeferredRest } from './Deferred';
 export { ConfirmDialog, Dialog, MODAL_ORIENTATIONS } from './Dialog';
 export { Field, FormField } from './Field';
 export { Icon } from './Icon';

@@ -5,7 +5,17 @@ import { compareText } from '#core/text.js';
 import { ChoiceFields } from '../../components/booking/ChoiceFields';
 import { RefundTerms, Terms } from '../../components/booking/Terms';
 import { LeaveGuard } from '../../components/shell/LeaveGuard';
-import { Button, Chip, Failure, FormField, Placeholder, Row, Screen, Stack } from '../../components/ui';
+import {
+  Button,
+  Chip,
+  Deferred,
+  Failure,
+  FormField,
+  Placeholder,
+  Row,
+  Screen,
+  Stack,
+} from '../../components/ui';
 import { formatDate, formatMoney } from '../../lib/format';
 import { useOffline } from '../../stores/connection';
 import { useUser } from '../../stores/session';
@@ -135,9 +145,11 @@ function OrderForm({ offering, provider, navigation, route }) {
         <>
           <UnsettledPayments />
           <ChoiceFields choice={choice} />
-          <Notes form={form} />
-          <Terms choice={choice} />
-          {user && choice.total > 0 && <CardChooser />}
+          <Deferred>
+            <Notes form={form} />
+            <Terms choice={choice} />
+            {user && choice.total > 0 && <CardChooser />}
+          </Deferred>
         </>
       )}
       <LeaveGuard when={form.formState.isDirty && !bookedId && !isChecking} />

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { offerWhen } from '../../components/booking/OfferTimes';
 import { Button, MaxFontScale, Row, Stack, Text } from '../../components/ui';
+import { useSlotsPrefetch } from '../../data/availability';
 import { formatPrice, joinFacts } from '../../lib/format';
 import { useOffline } from '../../stores/connection';
 import { BAR_FONT_SCALE } from '../../theme';
@@ -19,6 +20,7 @@ export function OfferBar({ offer, offers }) {
   const { t } = useTranslation();
   const offline = useOffline();
   const { offering, partySize } = offer;
+  useSlotsPrefetch(offering.id, offer.date);
   return (
     <MaxFontScale value={BAR_FONT_SCALE}>
       <Row gap="md" role="group" aria-label={t('explore:offer.label')}>

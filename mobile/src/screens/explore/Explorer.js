@@ -1,5 +1,5 @@
 // The list and the map over one result set: side by side on a wide screen, one at a time on a phone.
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, useWindowDimensions, View } from 'react-native';
 import { cameraOn, viewTest } from '#core/explore/camera.js';
@@ -28,7 +28,7 @@ const USUAL_CARD_HEIGHT = 210;
 // A chosen winery keeps clear of the buttons, with room around it for its label.
 const AROUND_A_CHOSEN_PIN = { top: 48, left: 32, right: 76, aboveCard: 72 };
 
-function ViewSwitch({ link }) {
+const ViewSwitch = memo(function ViewSwitch({ view = 'map', onChange }) {
   const { t } = useTranslation('explore');
   return (
     <Segments
@@ -37,13 +37,14 @@ function ViewSwitch({ link }) {
         { value: 'map', title: t('view.map'), icon: 'map-outline' },
         { value: 'list', title: t('view.list'), icon: 'list' },
       ]}
-      value={link.view ?? 'map'}
-      onChange={(view) => link.change({ view })}
+      value={view}
+      onChange={(chosen) => onChange({ view: chosen })}
     />
   );
-}
+});
 
-export function Explorer({ catalog }) {
+/** `known` is from `useFilterFacts`. */
+export const Explorer = memo(function Explorer({ known }) {
   const { t } = useTranslation('explore');
   const styles = useStyles();
   const hasMap = isMapAvailable();
@@ -52,7 +53,7 @@ export function Explorer({ catalog }) {
   const textScale = useTextScale();
   const dock = useBottomClearance() - SPACE.sm;
   const link = useLink();
-  const found = useResults(catalog, link);
+  const found = useResults(known, link);
   const selection = useSelection(found.results, link);
   const [lit, setLit] = useState([]);
   const [cardHeight, setCardHeight] = useState(USUAL_CARD_HEIGHT);
@@ -62,7 +63,7 @@ export function Explorer({ catalog }) {
   const underDock = !isWide && !HAS_GOOGLE_LOGO;
   const bottom = underDock ? dock : HAS_GOOGLE_LOGO ? SPACE.xxl : SPACE.md;
   const cover = { top: EDGE, left: EDGE, right: EDGE, bottom: bottom + KEY_HEIGHT + SPACE.lg };
-  const { wineries } = catalog;
+  const { wineries } = known.catalog;
   const { results, origin, filters } = found;
   const view = useCamera({ wineries, results, link, cover });
   const { chosen, pressed } = selection;
@@ -93,7 +94,7 @@ export function Explorer({ catalog }) {
       actions={
         <>
           <PlanButton link={link} labeled={isWide || !hasMap} />
-          {hasMap && !isWide && <ViewSwitch link={link} />}
+          {hasMap && !isWide && <ViewSwitch view={link.view} onChange={link.change} />}
         </>
       }
     >
@@ -137,7 +138,7 @@ export function Explorer({ catalog }) {
       />
     </Screen>
   );
-}
+});
 
 const useStyles = themedStyles(({ colors }) => ({
   fill: { flex: 1 },

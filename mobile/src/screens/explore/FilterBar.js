@@ -81,8 +81,9 @@ function SearchField({ linked, onSearch }) {
 function ChipLine({ inUse, children }) {
   const styles = useStyles();
   const line = useRef();
-  // A shortcut that is tapped moves to the head of the line, among the filters in use.
-  useEffect(() => void line.current?.scrollTo({ x: 0 }), [inUse]);
+  const scrolledBy = useRef(0);
+  // A shortcut that is tapped moves to the head of the line, among the filters in use. Any scroll costs a layout.
+  useEffect(() => void (scrolledBy.current && line.current?.scrollTo({ x: 0 })), [inUse]);
   if (useIsWideScreen())
     return (
       <Row wrap style={styles.chips}>
@@ -92,6 +93,8 @@ function ChipLine({ inUse, children }) {
   return (
     <ScrollView
       ref={line}
+      onScroll={({ nativeEvent }) => (scrolledBy.current = nativeEvent.contentOffset.x)}
+      scrollEventThrottle={50}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HORIZON_DAYS } from '#core/booking/schedule.js';
 import { AMENITIES, PRICE_TIERS, TASTING_TYPES, WINE_STYLES } from '#core/catalog/vocabulary.js';
@@ -8,9 +8,9 @@ import { TIMES_OF_DAY } from '#core/explore/timesOfDay.js';
 import { MAX_GUESTS } from '#core/schemas/explore.js';
 import { BANDS } from '#core/taste/bands.js';
 import { KM_PER_MILE } from '#core/valley/distance.js';
-import { addDays, valleyDate } from '#core/valley/time.js';
-import { Button, ChipGroup, DatePicker, Row, Stack, Stepper, Text } from '../../components/ui';
-import { serverNow } from '../../lib/clock';
+import { addDays } from '#core/valley/time.js';
+import { Button, ChipGroup, DatePicker, Deferred, Row, Stack, Stepper, Text } from '../../components/ui';
+import { useToday } from '../../lib/useToday';
 import { filterName } from './filterNames';
 import { originName } from './OriginDialog';
 
@@ -35,9 +35,9 @@ const varietalsOf = memoize(({ wines }) =>
     .map(([varietal]) => varietal),
 );
 
-function When({ found: { date: day, partySize }, onChange }) {
+const When = memo(function When({ day, partySize, onChange }) {
   const { t } = useTranslation('explore');
-  const today = valleyDate(serverNow());
+  const today = useToday();
   const pick = (date) => onChange(onDay(date, today));
   return (
     <>
@@ -69,21 +69,14 @@ function When({ found: { date: day, partySize }, onChange }) {
       />
     </>
   );
-}
+});
 
-export function FilterFields({ found, onChange }) {
-  const { t } = useTranslation('explore');
-  const { filters, catalog, matches, origin } = found;
-  const [allGrapes, setAllGrapes] = useState(false);
-  const varietals = varietalsOf(catalog);
-  const grapes = allGrapes ? varietals : varietals.slice(0, MAX_GRAPES_AT_FIRST);
-  const hasOfferings = catalog.offerings.length > 0;
-
-  function group(name, values, { multiple = true, after } = {}) {
+const FilterGroup = memo(
+  function FilterGroup({ name, label, values, chosen, multiple = true, onChange }) {
+    const { t } = useTranslation('explore');
     if (!values.length) return null;
     // A link may bring a value that is not on offer here.
-    const shown = new Set([...values, ...[filters[name]].flat().filter(isSet)]);
-    const label = t(`filters.${name}`, { origin: originName(t, origin.source) });
+    const shown = new Set([...values, ...[chosen].flat().filter(isSet)]);
     const options = [...shown].map((value) => ({ value, title: filterName(t, { name, value }) }));
     return (
       <Stack gap="xs">
@@ -95,39 +88,62 @@ export function FilterFields({ found, onChange }) {
           label={label}
           multiple={multiple}
           options={multiple ? options : [{ value: undefined, title: t('filters.any') }, ...options]}
-          value={filters[name] ?? (multiple ? [] : undefined)}
+          value={chosen ?? (multiple ? [] : undefined)}
           onChange={(value) => onChange({ [name]: value })}
         />
-        {after}
       </Stack>
     );
-  }
+  },
+  // Every list is read anew from the link when one filter changes.
+  (before, after) => before.onChange === after.onChange && JSON.stringify(before) === JSON.stringify(after),
+);
+
+export function FilterFields({ found, onChange }) {
+  const { t } = useTranslation('explore');
+  const { filters, catalog, matches, origin } = found;
+  const [allGrapes, setAllGrapes] = useState(false);
+  const varietals = varietalsOf(catalog);
+  const grapes = allGrapes ? varietals : varietals.slice(0, MAX_GRAPES_AT_FIRST);
+  const hasOfferings = catalog.offerings.length > 0;
+
+  const group = (name, values, options) => (
+    <FilterGroup
+      {...{ name, values, onChange, ...options }}
+      label={t(`filters.${name}`, { origin: originName(t, origin.source) })}
+      chosen={filters[name]}
+    />
+  );
 
   return (
     <>
-      <When found={found} onChange={onChange} />
+      <When day={found.date} partySize={found.partySize} onChange={onChange} />
       {hasOfferings && group('timeOfDay', TIMES_OF_DAY)}
       {hasOfferings && group('maxPrice', MAX_PRICES, { multiple: false })}
       {varietals.length > 0 && group('style', WINE_STYLES)}
-      {group('varietal', grapes, {
-        after: grapes.length < varietals.length && (
-          <Row>
-            <Button
-              compact
-              variant="quiet"
-              title={t('filters.allGrapes', { count: varietals.length })}
-              onPress={() => setAllGrapes(true)}
-            />
-          </Row>
-        ),
-      })}
-      {matches.personalized && group('band', MIN_BANDS, { multiple: false })}
-      {group('priceTier', PRICE_TIERS)}
-      {group('tastingType', TASTING_TYPES)}
-      {group('amenity', AMENITIES)}
-      {group('maxKm', DISTANCES_KM, { multiple: false })}
-      {group('appellation', appellationsOf(catalog))}
-      {group('saved', [true], { multiple: false })}
+      <Deferred>
+        {varietals.length > 0 && (
+          <Stack gap="xs">
+            {group('varietal', grapes)}
+            {grapes.length < varietals.length && (
+              <Row>
+                <Button
+                  compact
+                  variant="quiet"
+                  title={t('filters.allGrapes', { count: varietals.length })}
+                  onPress={() => setAllGrapes(true)}
+                />
+              </Row>
+            )}
+          </Stack>
+        )}
+        {matches.personalized && group('band', MIN_BANDS, { multiple: false })}
+        {group('priceTier', PRICE_TIERS)}
+        {group('tastingType', TASTING_TYPES)}
+        {group('amenity', AMENITIES)}
+        {group('maxKm', DISTANCES_KM, { multiple: false })}
+        {group('appellation', appellationsOf(catalog))}
+        {group('saved', [true], { multiple: false })}
+      </Deferred>
     </>
   );
 }

@@ -1,6 +1,6 @@
 // Home's "Open today nearby": the nearest wineries with a slot at least an hour away.
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { wineryParams } from '#core/explore/carry.js';
 import { writeParams } from '#core/explore/link.js';
@@ -26,7 +26,7 @@ import { useDayOpenings } from '../../data/availability';
 const MAX_SHOWN = 10;
 const TODAY = { sameDay: true };
 
-function OpenCard({ winery, found, km }) {
+const OpenCard = memo(function OpenCard({ winery, found, km }) {
   const navigation = useNavigation();
   const offer = found.offerFor(winery);
   return (
@@ -46,17 +46,18 @@ function OpenCard({ winery, found, km }) {
       <Tag tone="success" icon="time-outline" title={formatOfferTime(offer)} />
     </WineryCard>
   );
-}
+});
 
 export function OpenToday() {
   const { t } = useTranslation('explore');
   const navigation = useNavigation();
-  const catalog = useCatalog();
   const origin = useOrigin();
   const offline = useOffline();
   const [choosing, setChoosing] = useState(false);
   const today = useToday();
-  const known = useFilterFacts(catalog);
+  // The row lies out of sight, so new matches reach those above it first.
+  const known = useDeferredValue(useFilterFacts(useCatalog()));
+  const { catalog } = known;
   const { openings, failed, retry } = useDayOpenings(TODAY);
   const partySize = useVisit((visit) => visit.partySize);
   const maxKm = origin.nearbyKm;

@@ -6,4 +6,6 @@ function load() {
   return import('./ExplorerTab');
 }
 
-export default [{ name: 'Explore', path: 'explore', title: 'explore:titles.explore', load, tab: 'map' }];
+export default [
+  { name: 'Explore', path: 'explore', title: 'explore:titles.explore', load, tab: 'map', early: true },
+];

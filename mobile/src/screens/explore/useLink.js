@@ -32,7 +32,11 @@ export function useLink() {
   );
   const view = readView(params);
   const { date, partySize } = filters;
-  useEffect(() => useVisit.setState({ date, partySize }), [date, partySize]);
+  // Drawn ahead of need, it must not erase the last booking's day.
+  useEffect(
+    () => void (navigation.isFocused() && useVisit.setState({ date, partySize })),
+    [navigation, date, partySize],
+  );
   useEffect(() => useVisit.setState({ filters, sort: view.sort }), [filters, view.sort]);
   return { ...view, filters, today, change };
 }

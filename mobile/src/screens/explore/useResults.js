@@ -5,16 +5,13 @@ import { sortWineries } from '#core/explore/order.js';
 import { searchWineries } from '#core/explore/results.js';
 import { ANY_DAY, needsAvailability } from '#core/explore/tastingFilters.js';
 import { useDayOpenings } from '../../data/availability';
-import { useMatches } from '../../data/matches';
 import { useStops } from '../../data/trip';
 import { useOrigin } from '../../stores/origin';
-import { useFilterFacts } from './useFilterFacts';
 
-export function useResults(catalog, link) {
-  const matches = useMatches();
+export function useResults(known, link) {
+  const { catalog, matches } = known;
   const origin = useOrigin();
   const stops = useStops();
-  const known = useFilterFacts(catalog);
   const { personalized } = matches;
   const { today, tasting, time } = link;
 

@@ -7,8 +7,8 @@ import { useMatches } from '../../data/matches';
 
 export function Exclusive({ catalog }) {
   const { t } = useTranslation('home');
-  const { forTasting } = useMatches();
-  const entries = useMemo(() => exclusives(catalog, forTasting), [catalog, forTasting]);
+  const { tastingScore } = useMatches();
+  const entries = useMemo(() => exclusives(catalog, tastingScore), [catalog, tastingScore]);
   return (
     <Shelf title={t('exclusive')} subtitle={t('exclusiveAbout')}>
       {entries.map(({ offering, provider }) => (

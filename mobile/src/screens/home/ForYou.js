@@ -4,7 +4,7 @@ import { suits } from '#core/taste/bands.js';
 import { variedReasons } from '#core/taste/reasons.js';
 import { OfferingCard, WineCard, WineryCard } from '../../components/catalog/cards';
 import { CrowdLine } from '../../components/home/CrowdLine';
-import { Loaded, Notice, Section, Shelf, Stack } from '../../components/ui';
+import { Deferred, Loaded, Notice, Section, Shelf, Stack } from '../../components/ui';
 
 function wordingFor(ranking) {
   if (!ranking?.matches.personalized) return ranking ? 'anyone' : 'waiting';
@@ -36,10 +36,21 @@ function AlsoLoved({ entries, matcher }) {
   );
 }
 
+function MyWineries({ catalog, wineries, matches }) {
+  const { t } = useTranslation('home');
+  const wineryMatches = wineryRowMatches(catalog, wineries, matches);
+  return (
+    <Shelf minor title={t('forYou.wineries')}>
+      {wineries.map((winery, index) => (
+        <WineryCard key={winery.id} as="shelf" winery={winery} match={wineryMatches[index]} />
+      ))}
+    </Shelf>
+  );
+}
+
 function MyRows({ ranking: { catalog, wines, wineries, alsoLoved, matches, tallies } }) {
   const { t } = useTranslation('home');
   const wineMatches = wineRowMatches(wines, matches.mine);
-  const wineryMatches = wineryRowMatches(catalog, wineries, matches);
   return (
     <Stack gap="xl">
       {!wines.length && <Notice tone="neutral" icon="wine-outline" message={t('forYou.noWines')} />}
@@ -50,12 +61,10 @@ function MyRows({ ranking: { catalog, wines, wineries, alsoLoved, matches, talli
           </WineCard>
         ))}
       </Shelf>
-      <AlsoLoved entries={alsoLoved} matcher={matches.mine} />
-      <Shelf minor title={t('forYou.wineries')}>
-        {wineries.map((winery, index) => (
-          <WineryCard key={winery.id} as="shelf" winery={winery} match={wineryMatches[index]} />
-        ))}
-      </Shelf>
+      <Deferred>
+        <AlsoLoved entries={alsoLoved} matcher={matches.mine} />
+        <MyWineries {...{ catalog, wineries, matches }} />
+      </Deferred>
     </Stack>
   );
 }
@@ -81,11 +90,13 @@ function OurRows({ ranking: { wines, wineries, matches } }) {
           );
         })}
       </Shelf>
-      <Shelf minor title={t('forYou.sharedWines')}>
-        {wines.map((wine) => (
-          <WineCard key={wine.id} as="shelf" wine={wine} match={matches.forWine(wine)} />
-        ))}
-      </Shelf>
+      <Deferred>
+        <Shelf minor title={t('forYou.sharedWines')}>
+          {wines.map((wine) => (
+            <WineCard key={wine.id} as="shelf" wine={wine} match={matches.forWine(wine)} />
+          ))}
+        </Shelf>
+      </Deferred>
     </Stack>
   );
 }
@@ -99,7 +110,11 @@ export function ForYou({ query }) {
     >
       <Loaded query={query} shape="shelf">
         {(ranking) =>
-          ranking.matches.isGroup ? <OurRows ranking={ranking} /> : <MyRows ranking={ranking} />
+          ranking.matches.isGroup ? (
+            <OurRows ranking={ranking} />
+          ) : (
+            <MyRows key={wordingFor(ranking)} ranking={ranking} />
+          )
         }
       </Loaded>
     </Section>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
 import { valleyDate } from '#core/valley/time.js';
 import { Contained } from '../../components/home/Contained';
-import { Notice, Screen, Stack } from '../../components/ui';
+import { Deferred, Notice, Screen, Stack } from '../../components/ui';
 import { useNow } from '../../lib/clock';
 import { formatDate } from '../../lib/format';
 import { useCatalog } from '../../data/catalog';
@@ -95,12 +95,14 @@ export function HomeScreen() {
       <Contained>
         <Recommended />
       </Contained>
-      <Contained>
-        <OpenToday />
-      </Contained>
-      <Contained>{catalog && <Exclusive catalog={catalog} />}</Contained>
-      <Contained>{catalog && <Favorites catalog={catalog} />}</Contained>
-      {catalog?.fictional && <Notice tone="neutral" message={t('fictional')} />}
+      <Deferred>
+        <Contained>
+          <OpenToday />
+        </Contained>
+        <Contained>{catalog && <Exclusive catalog={catalog} />}</Contained>
+        <Contained>{catalog && <Favorites catalog={catalog} />}</Contained>
+        {catalog?.fictional && <Notice tone="neutral" message={t('fictional')} />}
+      </Deferred>
     </Greeted>
   );
 }

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { forUs, forYou } from '#core/recommend/forYou.js';
 import { currentAlsoLoved } from '#core/recommend/rows.js';
 import { useCatalogQuery } from '../../data/catalog';
@@ -13,14 +13,15 @@ export function useForYou() {
   const user = useUser();
   const catalogQuery = useCatalogQuery();
   const profileQuery = useTasteProfile();
-  const savedRatings = useSavedRatings();
+  // In step with the matches.
+  const hasRatings = useDeferredValue(useSavedRatings().isFetched);
   const matches = useMatches();
   const { tallies, settled: talliesSettled } = useTallies();
   const { affinity, alsoLoved, settled: learnedSettled } = useLearnedForMe();
 
   const catalog = catalogQuery.data;
   // The crowd's figures are optional, but are awaited once so that the cards do not reorder after they appear.
-  const knowsMe = profileQuery.data !== undefined && (!user || savedRatings.isFetched);
+  const knowsMe = profileQuery.data !== undefined && (!user || hasRatings);
   const ready = Boolean(catalog) && knowsMe && talliesSettled && learnedSettled;
 
   const data = useMemo(() => {

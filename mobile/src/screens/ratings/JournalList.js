@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Placeholder, Stack, Text, useBottomClearance } from '../../components/ui';
@@ -42,12 +42,17 @@ function JournalRow({ row: { kind, key, ...row } }) {
  * In a browser a covered page has no size, and a FlashList that measures its rows then never recovers. So the list
  * is taken down meanwhile, and put back at the row that was on top, or where that row was if it has gone.
  */
-function usePlace(rows) {
+function usePlace({ rows, order, typed }) {
   const list = useRef(null);
   const place = useRef(null);
   const focused = useIsFocused();
   const [covered, setCovered] = useState(false);
   const [start, setStart] = useState(null);
+
+  // A new order or search starts from its top.
+  useEffect(() => {
+    if (place.current) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [order, typed]);
 
   function onScroll({ nativeEvent }) {
     if (!focused || !list.current) return;
@@ -69,10 +74,10 @@ function usePlace(rows) {
   return { covered, onLayout, listProps: { ref: list, onScroll, onLoad } };
 }
 
-export function JournalList({ rows, header, footer }) {
+export function JournalList({ rows, order, typed, header, footer }) {
   const { t } = useTranslation('ratings');
   const paddingBottom = useBottomClearance();
-  const { covered, onLayout, listProps } = usePlace(rows);
+  const { covered, onLayout, listProps } = usePlace({ rows, order, typed });
   return (
     <View style={styles.fill} onLayout={onLayout}>
       {!covered && (

@@ -64,9 +64,7 @@ function Journal({ ratings, unrated, failure }) {
         />
       </Stack>
       <JournalList
-        // A new order or search starts from its top.
-        key={`${order} ${typed}`}
-        rows={rows}
+        {...{ rows, order, typed }}
         footer={!typed && <HistoryLink compact />}
         header={
           <Stack style={hasNotices && styles.notices}>

@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { memoize } from '#core/collections.js';
 import { createFinder } from '#core/search/finder.js';
 import { searchLabel } from '#core/search/label.js';
@@ -7,17 +8,19 @@ import { searchTyped, TYPED_RESULTS, wineTexts } from '#core/search/typed.js';
 import { isSameBottling } from '#core/wine/vintages.js';
 import { WineCard } from '../../components/catalog/cards';
 import { KeepOffer } from '../../components/search/KeepOffer';
-import { Button, Notice, Placeholder, Row, Section, Stack, Text } from '../../components/ui';
+import { Button, Notice, Placeholder, Row, Section, Stack, Text, useDeferredRest } from '../../components/ui';
 import { Stars } from '../../components/wine/Stars';
 import { joinFacts } from '../../lib/format';
 import { useMatches } from '../../data/matches';
 import { useMyRatings, usePrivateWines } from '../../data/ratings';
 
+const MIN_ROW_HEIGHT = 98;
+
 export function WineList({ wines, highlighted }) {
   const { t } = useTranslation('search');
   const { forWine } = useMatches();
   const ratings = useMyRatings();
-  return wines.map((wine) => {
+  return useDeferredRest(wines, useWindowDimensions().height / MIN_ROW_HEIGHT).map((wine) => {
     const stars = ratings.find((rating) => rating.wineId === wine.id)?.stars;
     const match = forWine(wine);
     return (

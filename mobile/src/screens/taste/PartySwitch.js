@@ -1,4 +1,5 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, Row, Segments, Stack, Text } from '../../components/ui';
 import { joinWords } from '../../lib/words';
@@ -8,7 +9,7 @@ import { setTogether, useCompanions, useParty } from '../../data/companions';
  * Chooses for me or for the group. With nobody coming, "Us" leads to adding someone.
  * When `named`, it says who the group is.
  */
-export function PartySwitch({ named }) {
+export const PartySwitch = memo(function PartySwitch({ named }) {
   const { t } = useTranslation('taste');
   const navigation = useNavigation();
   const route = useRoute();
@@ -48,4 +49,4 @@ export function PartySwitch({ named }) {
       )}
     </Row>
   );
-}
+});

@@ -10,7 +10,7 @@ import { compareLevels } from '#core/wine/breakdown.js';
 import { OfferingCard, WineCard, WineryCard } from '../../components/catalog/cards';
 import { WineArt } from '../../components/catalog/WineArt';
 import { GroupVerdict } from '../../components/taste/GroupVerdict';
-import { Card, ChipGroup, Screen, Section, Shelf, Text } from '../../components/ui';
+import { Card, ChipGroup, Deferred, Screen, Section, Shelf, Text } from '../../components/ui';
 import { LevelTracks } from '../../components/wine/LevelTracks';
 import { WhyThisMatch } from '../../components/wine/WhyThisMatch';
 import { useMatches } from '../../data/matches';
@@ -94,13 +94,15 @@ function WinePage({ wine, catalog }) {
       ) : (
         <Character wine={wine} personalized={mine.personalized} />
       )}
-      {groupMatch && <GroupVerdict match={groupMatch} />}
-      <WhereToTaste wine={wine} winery={winery} catalog={catalog} />
-      <Shelf title={t('wine.similar')} subtitle={t('wine.similarNote')}>
-        {similar.map((other, index) => (
-          <WineCard key={other.id} as="shelf" wine={other} match={similarMatches[index]} />
-        ))}
-      </Shelf>
+      <Deferred>
+        {groupMatch && <GroupVerdict match={groupMatch} />}
+        <WhereToTaste wine={wine} winery={winery} catalog={catalog} />
+        <Shelf title={t('wine.similar')} subtitle={t('wine.similarNote')}>
+          {similar.map((other, index) => (
+            <WineCard key={other.id} as="shelf" wine={other} match={similarMatches[index]} />
+          ))}
+        </Shelf>
+      </Deferred>
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import { tastingTypesOf } from '#core/catalog/catalog.js';
 import { tastingsAt, inOrderOfMatch } from '#core/wine/tastings.js';
 import { WineCard } from '../../components/catalog/cards';
 import { GroupPours } from '../../components/taste/GroupPours';
-import { Button, Notice, Row, Screen, Section, Stack, Tag, Text } from '../../components/ui';
+import { Button, Deferred, Notice, Row, Screen, Section, Stack, Tag, Text } from '../../components/ui';
 import { Amenities } from '../../components/wine/Amenities';
 import { PhotoCover } from '../../components/wine/PhotoCover';
 import { TastingCard } from '../../components/wine/TastingCard';
@@ -92,46 +92,48 @@ function WineryPage({ winery, catalog, params }) {
         (match.isGroup ? <GroupPours match={match} /> : <WineryMatch match={match} ranked={ranked} />)}
       <WalkInButton winery={winery} />
       <About winery={winery} tastingTypes={tastingTypesOf(catalog, winery)} />
-      <Section title={t('winery.tastings')}>
-        {tastings.map((tasting) => {
-          const offer = offers.offerOf(tasting.offering);
-          return (
-            <TastingCard
-              key={tasting.offering.id}
-              {...tasting}
-              offline={offline}
-              onOpen={() => offers.openTasting(offer)}
-              onBook={() => offers.book(offer)}
-            >
-              <OfferWhen offer={offer} offers={offers} />
-            </TastingCard>
-          );
-        })}
-        {!first && (
-          <Notice
-            tone="neutral"
-            icon="calendar-outline"
-            title={t('winery.noTastings')}
-            message={t(winery.phone ? 'winery.noTastingsCall' : 'winery.noTastingsAsk', {
-              phone: winery.phone,
-            })}
-          />
-        )}
-      </Section>
-      {!matches.mine.personalized && wines.length > 0 && (
-        <QuizInvitation title={t('winery.quiz')} caption={t('quizHint')} />
-      )}
-      <WineList ranked={ranked} matches={matches} />
-      {winery.amenities.length > 0 && (
-        <Section title={t('winery.amenities')}>
-          <Amenities amenities={winery.amenities} />
+      <Deferred>
+        <Section title={t('winery.tastings')}>
+          {tastings.map((tasting) => {
+            const offer = offers.offerOf(tasting.offering);
+            return (
+              <TastingCard
+                key={tasting.offering.id}
+                {...tasting}
+                offline={offline}
+                onOpen={() => offers.openTasting(offer)}
+                onBook={() => offers.book(offer)}
+              >
+                <OfferWhen offer={offer} offers={offers} />
+              </TastingCard>
+            );
+          })}
+          {!first && (
+            <Notice
+              tone="neutral"
+              icon="calendar-outline"
+              title={t('winery.noTastings')}
+              message={t(winery.phone ? 'winery.noTastingsCall' : 'winery.noTastingsAsk', {
+                phone: winery.phone,
+              })}
+            />
+          )}
         </Section>
-      )}
-      {catalog.fictional && (
-        <Text variant="caption" color="faintInk" centered>
-          {t('fictional')}
-        </Text>
-      )}
+        {!matches.mine.personalized && wines.length > 0 && (
+          <QuizInvitation title={t('winery.quiz')} caption={t('quizHint')} />
+        )}
+        <WineList ranked={ranked} matches={matches} />
+        {winery.amenities.length > 0 && (
+          <Section title={t('winery.amenities')}>
+            <Amenities amenities={winery.amenities} />
+          </Section>
+        )}
+        {catalog.fictional && (
+          <Text variant="caption" color="faintInk" centered>
+            {t('fictional')}
+          </Text>
+        )}
+      </Deferred>
     </Screen>
   );
 }
