@@ -44,3 +44,16 @@ export function placeMarkers(labels, others, { controls, size, rowStart }) {
     if (found) anywhere.take((marker.box = found));
   }
 }
+
+/** Points on the screen, each moved straight away from an earlier one that it covers until it is `gap` from all. */
+export function spreadOut(points, gap) {
+  const placed = [];
+  const coverOf = ({ x, y }) => placed.find((other) => Math.hypot(other.x - x, other.y - y) < gap);
+  for (let point of points) {
+    const from = coverOf(point) ?? point;
+    const angle = Math.atan2(point.y - from.y, point.x - from.x);
+    while (coverOf(point)) point = { x: point.x + Math.cos(angle), y: point.y + Math.sin(angle) };
+    placed.push(point);
+  }
+  return placed;
+}

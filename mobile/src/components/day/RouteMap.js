@@ -2,7 +2,8 @@ import { useMemo, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { cameraAround, project, screenProjector } from '#core/explore/camera.js';
+import { cameraAround, project, screenProjector, screenUnprojector } from '#core/explore/camera.js';
+import { spreadOut } from '#core/explore/placement.js';
 import { drivePath } from '#core/valley/driving.js';
 import { isMapAvailable } from '../../lib/map/available';
 import { RADIUS, SPACE, TARGET, themedStyles } from '../../theme';
@@ -15,6 +16,7 @@ const EDGE = { top: 30, right: 40, bottom: 30, left: 40 };
 const MAX_FITTED_ZOOM = 13;
 const MIN_ROOMY_HEIGHT = 400;
 const MARK_SIZE = 32;
+const MARK_GAP = 26;
 
 const around = (positions, size) => cameraAround(positions, size, EDGE, { max: MAX_FITTED_ZOOM });
 
@@ -31,9 +33,8 @@ function StartFace() {
 
 function boxesAround(positions, camera, size) {
   const toScreen = screenProjector(camera, size);
-  return positions
-    .map((position) => toScreen(project(position)))
-    .map(({ x, y }) => ({ x, y, width: MARK_SIZE, height: MARK_SIZE }));
+  const points = positions.map((position) => toScreen(project(position)));
+  return spreadOut(points, MARK_GAP).map((point) => ({ ...point, width: MARK_SIZE, height: MARK_SIZE }));
 }
 
 function Route({ start, stops, size }) {
@@ -53,32 +54,31 @@ function Route({ start, stops, size }) {
   const [asked, setAsked] = useState(null);
   const destination = asked?.opening === opening ? asked.camera : opening;
   const [camera, setCamera] = useState(destination);
+  const boxes = boxesAround([start, ...stops], camera, size);
+  const toPosition = screenUnprojector(camera, size);
   const markers = [
     {
-      ...start,
       key: 'start',
       label: t('map.start', { name: start.name }),
       face: <StartFace />,
       look: 'start',
       layer: 0,
     },
-    ...stops.map(({ lat, lng, place }, index) => ({
+    ...stops.map(({ place }, index) => ({
       key: `stop-${index}`,
-      lat,
-      lng,
       label: t('map.stop', { number: index + 1, place }),
       face: <NumberedFace number={index + 1} />,
       look: index,
       layer: stops.length - index,
     })),
-  ].map((marker) => ({ ...marker, inert: true }));
+  ].map((marker, index) => ({ ...marker, ...toPosition(boxes[index]), inert: true }));
 
   return (
     <>
       <MapSurface
         {...{ camera, destination, size, markers, route }}
         label={t('map.label')}
-        occupied={boxesAround(markers, camera, size)}
+        occupied={boxes}
         onCameraChange={setCamera}
       />
       <IconButton
