@@ -70,6 +70,21 @@ test('a refused card stops the rest, and another card books only what is left', 
   expect(await charges(server)).toEqual(WHOLE_DAY);
 });
 
+test('a refusal goes away when another card is chosen', async ({ page, server }) => {
+  const me = await aPayer(server);
+  const { paymentMethod: bad } = (await me.post('/payment-methods', { demoCard: 'declined' })).body;
+  await reviewDay(page, server, me);
+  const cards = page.getByRole('radio', { name: /^Card ending/ });
+  await cards.filter({ hasText: bad.last4 }).click();
+  await button(page, 'Pay $360').click();
+  await shows(page, 'Your card was declined');
+  await cards.filter({ hasNotText: bad.last4 }).click();
+  await expect(screenOf(page).getByText('Your card was declined')).toBeHidden();
+  await button(page, 'Pay $360').click();
+  await shows(page, 'Your day is booked');
+  expect(await charges(server)).toEqual(WHOLE_DAY);
+});
+
 test('a lost reply and a restart part-way never charge twice', async ({ page, server }) => {
   const { me, places } = await reviewDay(page, server);
   const keys = [];

@@ -74,7 +74,7 @@ async function nameMissingCard(error, paymentMethodId) {
 async function sendLine(before, paymentMethodId) {
   const { key, stop } = before;
   const { partySize } = useDayOrder.getState().order.wishes;
-  if (!(await changeLine(key, { state: 'sent', failure: undefined }))) {
+  if (!(await changeLine(key, { state: 'sent', paymentMethodId, failure: undefined }))) {
     await changeLine(key, before);
     throw new Error(i18next.t('day:order.notKept'));
   }

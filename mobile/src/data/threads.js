@@ -69,6 +69,8 @@ export const useSendMessage = (threadId, { onSuccess }) =>
 /** Takes 'accept' or 'decline'. */
 export const useAnswerProposal = (id, paymentMethodId) =>
   useMutation({
+    // A change of key clears the last card's refusal.
+    mutationKey: ['proposal', id, paymentMethodId],
     mutationFn: (action) =>
       api.post(path`/messages/${id}/${action}`, { paymentMethodId, returnPath: cardPage.returnPath }),
     onSettled: () => Promise.all([refresh(MESSAGES_KEY), refreshAfterBooking()]),

@@ -1,7 +1,8 @@
 // The booking form, and the call that books it.
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { gaveNoAnswer } from '#core/dayPlan/order.js';
 import { readBooking } from '#core/explore/carry.js';
 import { bookingOrder } from '#core/schemas/booking.js';
 import { valleyDate } from '#core/valley/time.js';
@@ -9,16 +10,11 @@ import { serverNow } from '../../lib/clock';
 import { useVisit } from '../../stores/visit';
 import { useChosenCardId } from '../../data/cards';
 import { useChoice } from './useChoice';
+import { useJustOpened } from './useJustOpened';
 import { isUnsettled, unsettledIdOf, useItinerary, usePayments } from '../../data/trip';
 import { usePlaceBooking } from '../../data/bookings';
 
 const notesForm = bookingOrder.pick({ notes: true });
-
-/** Failures that do not say whether the call booked. */
-const NO_ANSWER = ['unreachable', 'database_unavailable', 'storage_full', 'internal'];
-
-// A form that opens with its time chosen has Pay where Book just was, so it sits out the rest of a double tap.
-const DOUBLE_TAP_MS = 800;
 
 /** What the link asks for, or else what was last searched for or booked. */
 function wantedBy(params) {
@@ -34,11 +30,8 @@ function wantedBy(params) {
 export function useOrder(offering, params) {
   const [wanted] = useState(() => wantedBy(params));
   const choice = useChoice(offering, useItinerary().data ?? [], wanted);
-  const [justOpened, setJustOpened] = useState(Boolean(wanted.slotId));
-  useEffect(() => {
-    const timer = setTimeout(() => setJustOpened(false), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  // A form that opens with its time chosen has Pay where Book just was.
+  const justOpened = useJustOpened() && Boolean(wanted.slotId);
   const paymentMethodId = useChosenCardId();
   const form = useForm({ resolver: zodResolver(notesForm), defaultValues: { notes: '' } });
   const placing = usePlaceBooking();
@@ -64,8 +57,7 @@ export function useOrder(offering, params) {
   const payment = usePayments().find(({ id }) => id === paymentId);
   // Stays true while the call is being repeated.
   const [isUnanswered, setUnanswered] = useState(false);
-  if (placing.isError && isUnanswered !== NO_ANSWER.includes(placing.error.code))
-    setUnanswered(!isUnanswered);
+  if (placing.isError && isUnanswered !== gaveNoAnswer(placing.error)) setUnanswered(!isUnanswered);
 
   const failure = paymentId ? payment?.failure : placing.error;
   return {

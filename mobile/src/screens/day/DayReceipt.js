@@ -13,6 +13,7 @@ import { OrderLine } from '../../components/day/OrderLine';
 import { longDate } from '../../components/day/wording';
 import { StatusTag } from '../../components/trip/StatusTag';
 import { Button, Card, Fact, Failure, Notice, Row, Screen, Tag } from '../../components/ui';
+import { useChosenCardId } from '../../data/cards';
 import { closeOrder } from '../../data/dayOrder';
 import { isUnsettled, useItinerary } from '../../data/trip';
 import { useNow } from '../../lib/clock';
@@ -53,6 +54,18 @@ function useResume(lines) {
     awaited.current = lines.find(({ state }) => state === 'unsettled')?.key;
     if (isPaid && nextLine(lines)) send();
   }, [lines]);
+}
+
+function Refusal({ line: { stop, failure, paymentMethodId } }) {
+  const { t } = useTranslation('day');
+  const isOfOtherCard = useChosenCardId() !== paymentMethodId && failure.code === 'payment_refused';
+  const message = t('order.refused', { place: stop.place, message: failure.message });
+  return (
+    <>
+      {!isOfOtherCard && <Failure error={{ message }} />}
+      <CardChooser />
+    </>
+  );
 }
 
 function Footer({ lines, isSending, payment, onNeedCard }) {
@@ -130,14 +143,7 @@ export function DayReceipt({ order, lines, isSending, bookings, payment, catalog
         }
       />
       {payment && isUnsettled(payment) && <UnsettledPayment payment={payment} />}
-      <Failure
-        error={
-          refused && {
-            message: t('order.refused', { place: refused.stop.place, message: refused.failure.message }),
-          }
-        }
-      />
-      {refused && <CardChooser />}
+      {refused && <Refusal line={refused} />}
       {lost.map((line) => (
         <Replacement key={line.key} {...{ line, order, catalog }} onNeedCard={showCards} />
       ))}
