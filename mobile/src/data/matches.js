@@ -14,7 +14,8 @@ const NO_MATCHES = {
   mine: null,
 };
 
-const Matches = createContext(NO_MATCHES);
+// A function of the catalog, since a screen can see a new catalog a moment before the provider would.
+const Matches = createContext();
 
 // Kept while the switch goes between Me and Us.
 const companionMatcher = memoize((catalog) => memoize((profile) => createMatcher(catalog, { profile })));
@@ -29,24 +30,26 @@ function matchesOf(catalog, mine, party) {
 }
 
 export function MatchesProvider({ children }) {
-  const catalog = useCatalog();
   const profile = useTasteProfile().data ?? BLANK_PROFILE;
   // A tapped star shows first, and the matches that it moves a moment later.
   const ratings = useDeferredValue(useMyRatings());
   const party = useParty();
-  const mine = useMemo(
-    () => catalog && createMatcher(catalog, { profile, ratings }),
-    [catalog, profile, ratings],
+  const myMatcher = useMemo(
+    () => memoize((catalog) => createMatcher(catalog, { profile, ratings })),
+    [profile, ratings],
   );
-  const matches = useMemo(
-    () => (mine ? matchesOf(catalog, mine, party) : NO_MATCHES),
-    [catalog, mine, party],
+  const matchesIn = useMemo(
+    () => memoize((catalog) => matchesOf(catalog, myMatcher(catalog), party)),
+    [myMatcher, party],
   );
-  return <Matches value={matches}>{children}</Matches>;
+  return <Matches value={matchesIn}>{children}</Matches>;
 }
 
 /**
  * `createMatches` for whoever the app is choosing for. Among a match's `tasters` my own name is null. `mine` is my
  * own matcher, whatever the switch says.
  */
-export const useMatches = () => use(Matches);
+export function useMatches() {
+  const catalog = useCatalog();
+  return catalog ? use(Matches)(catalog) : NO_MATCHES;
+}

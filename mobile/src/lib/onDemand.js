@@ -5,7 +5,7 @@ import { useErrorBoundary } from 'react-error-boundary';
 /**
  * A component whose code comes from `load`, an import of a module that has it as its default export. It draws
  * `fallback` meanwhile, and hands a failure to `onFailure`, or else to the error boundary above.
- * `preload` fetches it ahead of need.
+ * `preload` fetches it ahead of need, and gives nothing if that failed.
  */
 export function onDemand(load) {
   let loaded;

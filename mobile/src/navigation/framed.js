@@ -15,14 +15,16 @@ import { useUser } from '../stores/session';
 const DRAW_EARLY_AFTER_MS = 2000;
 
 // Home lies beneath every link, and need not be drawn until it is looked at.
-function useIsDrawn(focused, early) {
+function useIsDrawn(focused, preloadEarly) {
   const [drawn, setDrawn] = useState(focused);
   if (focused && !drawn) setDrawn(true);
   useEffect(() => {
-    if (!early) return undefined;
-    const timer = setTimeout(() => startTransition(() => setDrawn(true)), DRAW_EARLY_AFTER_MS);
+    if (!preloadEarly) return undefined;
+    const timer = setTimeout(async () => {
+      if (await preloadEarly()) startTransition(() => setDrawn(true));
+    }, DRAW_EARLY_AFTER_MS);
     return () => clearTimeout(timer);
-  }, [early]);
+  }, [preloadEarly]);
   return drawn;
 }
 
@@ -84,7 +86,7 @@ export function framed({ screen, load, title, access, modal, tab, early }) {
     const offline = useOffline();
     const focused = useIsFocused();
     const { left, right } = useSafeAreaInsets();
-    const drawn = useIsDrawn(focused, early && Platform.OS === 'web');
+    const drawn = useIsDrawn(focused, early && Platform.OS === 'web' && Content.preload);
     // On the web a tab that is out of sight stays in the page, where the keyboard would still reach it.
     return (
       <View

@@ -44,7 +44,7 @@ const ViewSwitch = memo(function ViewSwitch({ view = 'map', onChange }) {
 });
 
 /** `known` is from `useFilterFacts`. */
-export const Explorer = memo(function Explorer({ known }) {
+export function Explorer({ known }) {
   const { t } = useTranslation('explore');
   const styles = useStyles();
   const hasMap = isMapAvailable();
@@ -138,7 +138,7 @@ export const Explorer = memo(function Explorer({ known }) {
       />
     </Screen>
   );
-});
+}
 
 const useStyles = themedStyles(({ colors }) => ({
   fill: { flex: 1 },

@@ -1,12 +1,12 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useDeferredValue } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { preloadSheet } from '../../components/explore/Sheet';
 import { Loaded, Screen } from '../../components/ui';
 import { GestureRoot } from '../../lib/GestureRoot';
 import { useCatalogQuery } from '../../data/catalog';
 import { Explorer } from './Explorer';
-import { useFilterFacts } from './useFilterFacts';
+import { useDeferredFilterFacts } from './useFilterFacts';
 
 const MAP_FIRST_MS = 400;
 
@@ -18,13 +18,12 @@ function preloadSheetSoon() {
 export default function ExplorerTab() {
   const { t } = useTranslation('explore');
   const catalog = useCatalogQuery();
-  // These are changed on other screens, which should not wait for this one to follow.
-  const known = useDeferredValue(useFilterFacts(catalog.data));
+  const known = useDeferredFilterFacts(catalog.data);
+  // Not `memo`, inside which React 19.2 never updates an effect event.
+  const explorer = useMemo(() => <Explorer known={known} />, [known]);
   useFocusEffect(preloadSheetSoon);
-  return known.catalog ? (
-    <GestureRoot style={styles.fill}>
-      <Explorer known={known} />
-    </GestureRoot>
+  return catalog.data ? (
+    <GestureRoot style={styles.fill}>{explorer}</GestureRoot>
   ) : (
     <Screen wide title={t('titles.explore')}>
       <Loaded query={catalog} />

@@ -1,6 +1,6 @@
 // Home's "Open today nearby": the nearest wineries with a slot at least an hour away.
 import { useNavigation } from '@react-navigation/native';
-import { memo, useDeferredValue, useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { wineryParams } from '#core/explore/carry.js';
 import { writeParams } from '#core/explore/link.js';
@@ -20,7 +20,7 @@ import { useOrigin } from '../../stores/origin';
 import { useVisit } from '../../stores/visit';
 import { OriginBanner } from './OriginBanner';
 import { OriginDialog, originName } from './OriginDialog';
-import { useFilterFacts } from './useFilterFacts';
+import { useDeferredFilterFacts } from './useFilterFacts';
 import { useDayOpenings } from '../../data/availability';
 
 const MAX_SHOWN = 10;
@@ -55,9 +55,8 @@ export function OpenToday() {
   const offline = useOffline();
   const [choosing, setChoosing] = useState(false);
   const today = useToday();
-  // The row lies out of sight, so new matches reach those above it first.
-  const known = useDeferredValue(useFilterFacts(useCatalog()));
-  const { catalog } = known;
+  const catalog = useCatalog();
+  const known = useDeferredFilterFacts(catalog);
   const { openings, failed, retry } = useDayOpenings(TODAY);
   const partySize = useVisit((visit) => visit.partySize);
   const maxKm = origin.nearbyKm;

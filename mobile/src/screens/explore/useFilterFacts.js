@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { partyOf } from '#core/trip/planning.js';
 import { useParty } from '../../data/companions';
 import { useMatches } from '../../data/matches';
@@ -31,4 +31,11 @@ export function useFilterFacts(catalog) {
     }),
     [catalog, position, savedIds, usualParty, matches],
   );
+}
+
+/** The same for something that is often out of sight. It follows a change after whatever is in sight has. */
+export function useDeferredFilterFacts(catalog) {
+  const facts = useFilterFacts(catalog);
+  const deferred = useDeferredValue(facts);
+  return deferred.catalog === catalog ? deferred : facts;
 }
