@@ -15,6 +15,7 @@ import { FONT_FILES } from '../lib/fonts';
 import { MatchesProvider } from '../data/matches';
 import { useStartup } from '../data/startup';
 import { useTheme } from '../theme';
+import { COVERING } from './covering';
 import { Dock } from './Dock';
 import { framed } from './framed';
 import { linking } from './linking';
@@ -43,11 +44,7 @@ function preload() {
 function Tabs() {
   const { t } = useTranslation();
   return (
-    <Tab.Navigator
-      tabBar={(props) => <Dock {...props} />}
-      backBehavior="history"
-      screenOptions={{ headerShown: false }}
-    >
+    <Tab.Navigator tabBar={(props) => <Dock {...props} />} backBehavior="history" {...COVERING}>
       {TAB_ROUTES.map(({ name, title, early }) => (
         <Tab.Screen
           key={name}
@@ -81,7 +78,7 @@ export function AppNavigator() {
         documentTitle={{ formatter: (options) => t('pageTitle', { screen: options?.title }) }}
       >
         <StatusBar style="auto" />
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator {...COVERING}>
           <Stack.Screen name="Tabs" component={Tabs} />
           {STACK_ROUTES.map(({ name, title, modal }) => (
             <Stack.Screen

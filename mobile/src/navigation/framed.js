@@ -87,16 +87,8 @@ export function framed({ screen, load, title, access, modal, tab, early }) {
     const focused = useIsFocused();
     const { left, right } = useSafeAreaInsets();
     const drawn = useIsDrawn(focused, early && Platform.OS === 'web' && Content.preload);
-    // On the web a tab that is out of sight stays in the page, where the keyboard would still reach it.
     return (
-      <View
-        role="main"
-        style={[
-          styles.fill,
-          { paddingLeft: left, paddingRight: right },
-          tab && !focused && Platform.OS === 'web' && styles.hidden,
-        ]}
-      >
+      <View role="main" style={[styles.fill, { paddingLeft: left, paddingRight: right }]}>
         <OfflineFrame offline={offline && focused}>
           <ErrorBoundary FallbackComponent={Crashed}>{drawn && <Guarded {...props} />}</ErrorBoundary>
         </OfflineFrame>
@@ -107,4 +99,4 @@ export function framed({ screen, load, title, access, modal, tab, early }) {
   return Object.assign(Framed, { preload: Content.preload });
 }
 
-const styles = { fill: { flex: 1 }, hidden: { visibility: 'hidden' } };
+const styles = { fill: { flex: 1 } };

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-/** A view's size, and the `onLayout` that measures it. A hidden page measures nothing, which is ignored. */
+/** A view's size, and the `onLayout` that measures it. It is null until the view has some area. */
 export function useSize() {
   const [size, setSize] = useState(null);
   const onLayout = ({ nativeEvent: { layout } }) => {

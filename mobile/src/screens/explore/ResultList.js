@@ -13,7 +13,6 @@ import { OriginBanner } from './OriginBanner';
 import { originName } from './OriginDialog';
 import { ResultRow } from './ResultRow';
 import { useFolding } from './useFolding';
-import { useScrollMemory } from './useScrollMemory';
 import { useRevealedRow } from './useRevealedRow';
 
 // A ranked list must follow its ranking, and not hold on to the row that happened to be on top.
@@ -53,7 +52,6 @@ export function ResultList({ found, rows, link, controls, pairing, onChooseOrigi
   const { t } = useTranslation('explore');
   const styles = useStyles();
   const list = useRef();
-  const memory = useScrollMemory(list);
   // Beside the map, the controls serve it too, so they stay.
   const folding = useFolding(!pairing);
   const paddingBottom = useBottomClearance();
@@ -90,7 +88,7 @@ export function ResultList({ found, rows, link, controls, pairing, onChooseOrigi
   }
 
   return (
-    <View onLayout={memory.onLayout} style={styles.frame}>
+    <View style={styles.frame}>
       <Animated.View
         {...folding.props}
         style={[styles.controls, pairing && styles.pinned, folding.props.style]}
@@ -109,10 +107,7 @@ export function ResultList({ found, rows, link, controls, pairing, onChooseOrigi
         <FlashList
           ref={list}
           data={rows}
-          onScroll={(event) => {
-            memory.onScroll();
-            folding.onScroll(event);
-          }}
+          onScroll={folding.onScroll}
           keyExtractor={({ id }) => id}
           renderItem={rowOf}
           maintainVisibleContentPosition={FOLLOW_THE_ORDER}
