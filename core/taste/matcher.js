@@ -16,11 +16,14 @@ import {
 
 export { tasteOf };
 
+const indexesIn = memoize(({ wines }) => new Map(wines.map((wine, index) => [wine, index])));
+
 /** `ratings` are { wineId, stars, wine? }, where `wine` stands in for one that the catalog lacks. */
 export function createMatcher(catalog, { profile, ratings = [] }) {
   const personalized = !isEmptyProfile(profile);
   const history = historyOf(catalog, { profile, ratings });
   const { starsByWine, warningOf } = history;
+  const indexes = indexesIn(catalog);
   const wantedFor = memoize((style) => wantedLevels(profile, style));
 
   /** The terms of a wine's score, in points; null when it has no score. */
@@ -43,28 +46,25 @@ export function createMatcher(catalog, { profile, ratings = [] }) {
     return { wine, points, score: points / POINTS_PER_SCORE, warning: warningOf(wine) };
   }
 
-  /** Each of the catalog's wines that has a score, banded among the rest. */
-  const listed = lazy(() => {
-    const scored = catalog.wines.map(scoreWine).filter(Boolean);
-    // What cannot be praised counts as last, and so leaves its place to something that can.
-    const scores = scored.map(({ score, warning }) => (warning ? 0 : score));
-    const bandOf = bandsAmong(scores, WINE_SCALE);
-    return { scores, bandOf, byWine: new Map(scored.map((each) => [each.wine, withBand(each, bandOf)])) };
-  });
+  const scoredCatalog = lazy(() => catalog.wines.map(scoreWine));
+  const scoredWine = (wine) => scoredCatalog()[indexes.get(wine)] ?? scoreWine(wine);
 
-  function withBand({ wine, points, score, warning }, bandOf) {
-    const lowest = starsByWine.get(wine.id) >= LIKED_STARS ? 'good' : 'stretch';
-    return { wine, points, score, warning, band: warning ? 'stretch' : betterBand(bandOf(score), lowest) };
-  }
+  // What cannot be praised counts as last, and so leaves its place to something that can.
+  const listedScores = lazy(() =>
+    scoredCatalog()
+      .filter(Boolean)
+      .map(({ score, warning }) => (warning ? 0 : score)),
+  );
+  const wineBands = lazy(() => bandsAmong(listedScores(), WINE_SCALE));
 
   /** Any wine's { wine, points, score, warning, band }, without the cost of a reason; null when it has no score. */
-  function bandedWine(wine) {
-    const { byWine, bandOf } = listed();
-    const known = byWine.get(wine);
-    if (known) return known;
-    const scored = scoreWine(wine);
-    return scored && withBand(scored, bandOf);
-  }
+  const bandedWine = memoize((wine) => {
+    if (!scoredWine(wine)) return null;
+    const { points, score, warning } = scoredWine(wine);
+    const lowest = starsByWine.get(wine.id) >= LIKED_STARS ? 'good' : 'stretch';
+    const band = warning ? 'stretch' : betterBand(wineBands()(score), lowest);
+    return { wine, points, score, warning, band };
+  });
 
   /** Everything true that can be said for a wine's match, the most telling first. */
   const reasonsFor = (wine) =>
@@ -82,12 +82,12 @@ export function createMatcher(catalog, { profile, ratings = [] }) {
 
   /** How many of the catalog's scored wines rank above this one. */
   function placeOf(wine) {
-    const [{ score }, { scores }] = [bandedWine(wine), listed()];
+    const [{ score }, scores] = [scoredWine(wine), listedScores()];
     return { above: scores.filter((other) => other > score).length, total: scores.length };
   }
 
   function wineryScore({ id }) {
-    const scored = catalog.winesOf(id).map(bandedWine).filter(Boolean);
+    const scored = catalog.winesOf(id).map(scoredWine).filter(Boolean);
     return scored.length
       ? sum(scored.map(({ points }) => points)) / (scored.length * POINTS_PER_SCORE)
       : null;
@@ -131,7 +131,7 @@ export function createMatcher(catalog, { profile, ratings = [] }) {
     warningOf,
     isUnwelcome,
     termsOf,
-    wineScore: (wine) => bandedWine(wine)?.score ?? null,
+    wineScore: (wine) => scoredWine(wine)?.score ?? null,
     wineryScore,
     bandedWine,
     placeOf,
