@@ -1,7 +1,7 @@
 // What makes one day better than another. Everything is counted in minutes of driving.
 import { totalOf } from '../booking/terms.js';
 import { memoize } from '../collections.js';
-import { tasteOf } from '../taste/matcher.js';
+import { tasteOf } from '../taste/history.js';
 import { winesPoured } from '../wine/tastings.js';
 
 /** The rate of exchange: a match that is 0.1 better, at one stop, is worth a tenth of this much more driving. */

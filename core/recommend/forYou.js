@@ -69,8 +69,10 @@ export function forYou(catalog, { matcher, tallies = NO_TALLIES, affinity = NO_A
   const strengthOf = ({ id }) => strengths.get(id) ?? 0;
 
   function* offeredWines() {
-    for (const tier of tiersOf(wines, wineScore))
-      yield* tier.filter((wine) => isOffered(matcher, wine)).sort((a, b) => strengthOf(b) - strengthOf(a));
+    for (const tier of tiersOf(wines, wineScore)) {
+      if (strengths.size) tier.sort((a, b) => strengthOf(b) - strengthOf(a));
+      for (const wine of tier) if (isOffered(matcher, wine)) yield wine;
+    }
   }
   return {
     wines: varied(offeredWines(), VARIETY),

@@ -23,7 +23,7 @@ function cutAt(scores, share) {
 
 /** A function from a score to its band among `scores`. */
 export function bandsAmong(scores, { shares, floors }) {
-  const descending = Float64Array.from(scores).sort().reverse();
+  const descending = new Float64Array(scores).sort().reverse();
   const cuts = shares.map((share, index) => {
     const sure = scores.length < MIN_RANKED ? SURE_SCORES[index] : Infinity;
     return Math.max(floors[index], Math.min(sure, scores.length ? cutAt(descending, share) : Infinity));

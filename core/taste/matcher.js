@@ -13,17 +13,16 @@ import {
   varietalPoints,
   wantedLevels,
 } from './score.js';
+import { tasteIndex } from './tasteIndex.js';
 
-export { tasteOf };
-
-const indexesIn = memoize(({ wines }) => new Map(wines.map((wine, index) => [wine, index])));
+const hasScore = ({ score }) => score !== null;
 
 /** `ratings` are { wineId, stars, wine? }, where `wine` stands in for one that the catalog lacks. */
 export function createMatcher(catalog, { profile, ratings = [] }) {
   const personalized = !isEmptyProfile(profile);
   const history = historyOf(catalog, { profile, ratings });
   const { starsByWine, warningOf } = history;
-  const indexes = indexesIn(catalog);
+  const { samples, sampleIndexes, indexByWine, indexesByWinery } = tasteIndex(catalog);
   const wantedFor = memoize((style) => wantedLevels(profile, style));
 
   /** The terms of a wine's score, in points; null when it has no score. */
@@ -39,31 +38,42 @@ export function createMatcher(catalog, { profile, ratings = [] }) {
     };
   }
 
+  /** A wine's { points, score, warning, liked }. The first two are null when it has no score. */
   function scoreWine(wine) {
     const terms = termsOf(wine);
-    if (!terms) return null;
-    const points = terms.fit + terms.style + terms.varietal + terms.dislike;
-    return { wine, points, score: points / POINTS_PER_SCORE, warning: warningOf(wine) };
+    const points = terms && terms.fit + terms.style + terms.varietal + terms.dislike;
+    const liked = starsByWine.get(wine.id) >= LIKED_STARS;
+    return { points, score: terms && points / POINTS_PER_SCORE, warning: warningOf(wine), liked };
   }
 
-  const scoredCatalog = lazy(() => catalog.wines.map(scoreWine));
-  const scoredWine = (wine) => scoredCatalog()[indexes.get(wine)] ?? scoreWine(wine);
+  const scoredCatalog = lazy(() => {
+    const scoredSamples = samples.map(scoreWine);
+    const scored = sampleIndexes.map((index) => scoredSamples[index]);
+    for (const wine of ratings.flatMap(({ wineId }) => catalog.wineById.get(wineId) ?? []))
+      scored[indexByWine.get(wine)] = scoreWine(wine);
+    return scored;
+  });
+  const scoredWine = (wine) => scoredCatalog()[indexByWine.get(wine)] ?? scoreWine(wine);
+  const scoredWinesOf = ({ id }) => indexesByWinery.get(id)?.map((index) => scoredCatalog()[index]) ?? [];
 
   // What cannot be praised counts as last, and so leaves its place to something that can.
   const listedScores = lazy(() =>
     scoredCatalog()
-      .filter(Boolean)
+      .filter(hasScore)
       .map(({ score, warning }) => (warning ? 0 : score)),
   );
   const wineBands = lazy(() => bandsAmong(listedScores(), WINE_SCALE));
 
+  function bandOf({ score, warning, liked }) {
+    if (warning) return 'stretch';
+    return liked ? betterBand(wineBands()(score), 'good') : wineBands()(score);
+  }
+
   /** Any wine's { wine, points, score, warning, band }, without the cost of a reason; null when it has no score. */
   const bandedWine = memoize((wine) => {
-    if (!scoredWine(wine)) return null;
-    const { points, score, warning } = scoredWine(wine);
-    const lowest = starsByWine.get(wine.id) >= LIKED_STARS ? 'good' : 'stretch';
-    const band = warning ? 'stretch' : betterBand(wineBands()(score), lowest);
-    return { wine, points, score, warning, band };
+    const scored = scoredWine(wine);
+    const { points, score, warning } = scored;
+    return hasScore(scored) ? { wine, points, score, warning, band: bandOf(scored) } : null;
   });
 
   /** Everything true that can be said for a wine's match, the most telling first. */
@@ -86,24 +96,24 @@ export function createMatcher(catalog, { profile, ratings = [] }) {
     return { above: scores.filter((other) => other > score).length, total: scores.length };
   }
 
-  function wineryScore({ id }) {
-    const scored = catalog.winesOf(id).map(scoredWine).filter(Boolean);
+  function wineryScore(winery) {
+    const scored = scoredWinesOf(winery).filter(hasScore);
     return scored.length
       ? sum(scored.map(({ points }) => points)) / (scored.length * POINTS_PER_SCORE)
       : null;
   }
 
   /** Whether most of a winery's wines are not for this person, or draw a caution. */
-  function isUnwelcome({ id }) {
-    const wines = catalog.winesOf(id);
-    return wines.filter(warningOf).length > wines.length / 2;
+  function isUnwelcome(winery) {
+    const wines = scoredWinesOf(winery);
+    return wines.filter(({ warning }) => warning).length > wines.length / 2;
   }
 
   const scoredWinery = memoize((winery) => {
     const score = wineryScore(winery);
     if (score === null) return null;
-    const wines = catalog.winesOf(winery.id);
-    const suited = wines.map(bandedWine).filter(suits).length;
+    const wines = scoredWinesOf(winery);
+    const suited = wines.filter((scored) => hasScore(scored) && suits({ band: bandOf(scored) })).length;
     return { score, suited, total: wines.length, praisable: suited > 0 && !isUnwelcome(winery) };
   });
 

@@ -1,5 +1,5 @@
 // Wines that taste like a given one, from other cellars.
-import { tasteOf } from '../taste/matcher.js';
+import { tasteOf } from '../taste/history.js';
 import { fitOfLevels, POINTS_PER_SCORE } from '../taste/score.js';
 import { compareText } from '../text.js';
 import { distanceKm, VALLEY_CENTER } from '../valley/distance.js';

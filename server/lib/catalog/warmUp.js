@@ -5,6 +5,7 @@ import { labelIndex } from '#core/search/label.js';
 import { searchEntries } from '#core/search/ranking.js';
 import { typedIndex } from '#core/search/typed.js';
 import { tasteOf } from '#core/taste/history.js';
+import { tasteIndex } from '#core/taste/tasteIndex.js';
 import { bottlingOf } from '#core/wine/vintages.js';
 import { politely } from '../pacing.js';
 import { recommend } from '../recommendations/recommend.js';
@@ -17,7 +18,7 @@ export async function warmUp(catalog, crowd) {
   if (catalog.wines.length < MIN_WINES) return;
   for (const wines of chunks(catalog.wines, WINES_A_STEP))
     await politely(() => wines.forEach((wine) => [tasteOf(wine), bottlingOf(wine)]));
-  for (const build of [searchEntries, typedIndex, labelIndex, packed, packedResponse])
+  for (const build of [tasteIndex, searchEntries, typedIndex, labelIndex, packed, packedResponse])
     await politely(() => build(catalog));
   await packedResponse(catalog).zipped();
   await politely(() => recommend(catalog, crowd.current, { profile: null, ratings: [] }));
