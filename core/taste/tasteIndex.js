@@ -1,5 +1,5 @@
 // Wines of one grape, style and set of levels score alike unless rated, so each such taste is scored once. Going
-// wine by wine cuts GET /recommendations to a fraction of its rate.
+// wine by wine takes twice as long at demo size, and more beyond it.
 import { groupBy, memoize } from '../collections.js';
 import { tasteOf } from './history.js';
 
