@@ -119,7 +119,7 @@ test('a winery leads to a wine, which is rated and noted, and the guide leads to
   await me.http.put('/taste-profile', { sweetness: 1, body: 5, acidity: 3, tannin: 5, oak: 4, styles: [] });
   const app = await openApp('/wineries/larkspur', me);
   expect(await screen.findByText('2 of 2 suit you')).toBeOnTheScreen();
-  fireEvent.press(screen.getByText('Creekside Merlot 2021'));
+  fireEvent.press(await screen.findByText('Creekside Merlot 2021'));
   expect(await screen.findByText('Why this match')).toBeOnTheScreen();
   fireEvent.press(screen.getByRole('radio', { name: '4 stars' }));
   fireEvent.press(await screen.findByText('Add a note'));
@@ -133,7 +133,7 @@ test('a winery leads to a wine, which is rated and noted, and the guide leads to
   await openApp('/help-me-choose', me);
   for (const answer of ['A quiet evening', 'Red', 'Familiar'])
     fireEvent.press(await screen.findByText(answer));
-  expect(screen.getByText(/You rated this very wine highly/)).toBeOnTheScreen();
+  expect(await screen.findByText(/You rated this very wine highly/)).toBeOnTheScreen();
 });
 
 test('a wine is kept and rated with no signal, and both exports reach the share sheet', async () => {

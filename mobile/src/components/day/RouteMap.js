@@ -31,10 +31,14 @@ function StartFace() {
   );
 }
 
-function boxesAround(positions, camera, size) {
-  const toScreen = screenProjector(camera, size);
+/** Each position's mark as { position, box }. One that would cover another stands beside it. */
+function placeMarks(positions, camera, size) {
+  const [toScreen, toPosition] = [screenProjector(camera, size), screenUnprojector(camera, size)];
   const points = positions.map((position) => toScreen(project(position)));
-  return spreadOut(points, MARK_GAP).map((point) => ({ ...point, width: MARK_SIZE, height: MARK_SIZE }));
+  return spreadOut(points, MARK_GAP).map((point, index) => {
+    const { lat, lng } = point === points[index] ? positions[index] : toPosition(point);
+    return { position: { lat, lng }, box: { ...point, width: MARK_SIZE, height: MARK_SIZE } };
+  });
 }
 
 function Route({ start, stops, size }) {
@@ -54,8 +58,7 @@ function Route({ start, stops, size }) {
   const [asked, setAsked] = useState(null);
   const destination = asked?.opening === opening ? asked.camera : opening;
   const [camera, setCamera] = useState(destination);
-  const boxes = boxesAround([start, ...stops], camera, size);
-  const toPosition = screenUnprojector(camera, size);
+  const marks = placeMarks([start, ...stops], camera, size);
   const markers = [
     {
       key: 'start',
@@ -71,14 +74,14 @@ function Route({ start, stops, size }) {
       look: index,
       layer: stops.length - index,
     })),
-  ].map((marker, index) => ({ ...marker, ...toPosition(boxes[index]), inert: true }));
+  ].map((marker, index) => ({ ...marker, ...marks[index].position, inert: true }));
 
   return (
     <>
       <MapSurface
         {...{ camera, destination, size, markers, route }}
         label={t('map.label')}
-        occupied={boxes}
+        occupied={marks.map(({ box }) => box)}
         onCameraChange={setCamera}
       />
       <IconButton
