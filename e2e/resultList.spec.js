@@ -28,6 +28,27 @@ test('grapes, styles and other spellings find wineries, and price puts the cheap
     .toEqual(['Quail Gate Winery', 'Fog Hollow Vineyards']);
 });
 
+test('the Tab key meets every winery in order, down a long list and back up', async ({ page, server }) => {
+  const names = Array.from({ length: 40 }, (_, index) => `Estate ${10 + index}`);
+  await server.addToCatalog({ providers: names.map((name) => aWinery({ name })) });
+  await page.goto('/explore?view=list');
+  await searchBox(page).fill('estate');
+  await page.getByRole('radio', { name: 'Name' }).click();
+
+  async function heartsMet(key, count) {
+    const met = [];
+    for (let presses = 0; met.length < count && presses < count * 4; presses += 1) {
+      await page.keyboard.press(key, { delay: 50 });
+      const label = await page.evaluate(() => document.activeElement.ariaLabel);
+      if (label?.startsWith('Save ')) met.push(label.replace('Save ', ''));
+    }
+    return met;
+  }
+  await listOf(page).getByRole('checkbox', { name: 'Save Estate 10' }).focus();
+  expect(await heartsMet('Tab', 39)).toEqual(names.slice(1));
+  expect(await heartsMet('Shift+Tab', 39)).toEqual(names.toReversed().slice(1));
+});
+
 test('the controls fold away on scrolling and return, and the heading counts the rows', async ({
   page,
   server,

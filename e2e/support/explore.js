@@ -11,7 +11,7 @@ export const rowOf = (page, name) => listOf(page).getByRole('button', { name });
 export const markerNames = (page) =>
   markersOf(page).evaluateAll((markers) => markers.map((marker) => marker.ariaLabel).sort());
 
-/** The wineries in sight, from the top. The list recycles its rows, so their order in the page says nothing. */
+/** The wineries in sight, from the top. */
 export const rowNames = (page) =>
   listOf(page)
     .getByRole('checkbox', { name: /^Save / })
@@ -19,7 +19,6 @@ export const rowNames = (page) =>
       hearts
         .map((heart) => ({ heart, box: heart.getBoundingClientRect() }))
         .filter(({ heart, box }) => heart.contains(document.elementFromPoint(box.x + 20, box.y + 20)))
-        .sort((a, b) => a.box.y - b.box.y)
         .map(({ heart }) => heart.ariaLabel.replace('Save ', '')),
     );
 

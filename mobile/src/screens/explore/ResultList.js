@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, View } from 'react-native';
@@ -6,6 +5,7 @@ import { SORTS } from '#core/explore/order.js';
 import { distanceKm } from '#core/valley/distance.js';
 import { Banner } from '../../components/explore/Banner';
 import { Button, Chip, Row, Segments, Stack, useBottomClearance } from '../../components/ui';
+import { LongList } from '../../components/ui/LongList';
 import { isMapAvailable } from '../../lib/map/available';
 import { GUTTER, SPACE, themedStyles } from '../../theme';
 import { NoResults } from './NoResults';
@@ -14,9 +14,6 @@ import { originName } from './OriginDialog';
 import { ResultRow } from './ResultRow';
 import { useFolding } from './useFolding';
 import { useRevealedRow } from './useRevealedRow';
-
-// A ranked list must follow its ranking, and not hold on to the row that happened to be on top.
-const FOLLOW_THE_ORDER = { disabled: true };
 
 function Whereabouts({ origin, link, onChooseOrigin }) {
   const { t } = useTranslation('explore');
@@ -104,15 +101,12 @@ export function ResultList({ found, rows, link, controls, pairing, onChooseOrigi
       </Animated.View>
 
       <View role="group" aria-label={t('list.label')} style={styles.fill}>
-        <FlashList
+        <LongList
           ref={list}
           data={rows}
           onScroll={folding.onScroll}
           keyExtractor={({ id }) => id}
           renderItem={rowOf}
-          maintainVisibleContentPosition={FOLLOW_THE_ORDER}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
           contentContainerStyle={{ ...styles.gutter, paddingBottom }}
           ListHeaderComponent={<Whereabouts {...{ origin, link, onChooseOrigin }} />}
           ListHeaderComponentStyle={{ paddingTop: pairing ? 0 : folding.height }}

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 const MAX_JUMPS = 5;
 
 /**
- * Whenever `cue` changes, scrolls a FlashList to the row that `findIndex` gives, unless -1. A jump goes by
+ * Whenever `cue` changes, scrolls a LongList to the row that `findIndex` gives, unless -1. A jump goes by
  * estimated heights and measures the rows where it lands, so it is repeated until the row rests in sight.
  */
 export function useRevealedRow(list, findIndex, cue) {

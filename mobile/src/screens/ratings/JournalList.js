@@ -1,16 +1,14 @@
-import { FlashList } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Placeholder, Stack, Text, useBottomClearance } from '../../components/ui';
+import { LongList } from '../../components/ui/LongList';
 import { formatDate, formatDay } from '../../lib/format';
 import { useCatalog } from '../../data/catalog';
 import { GUTTER, SPACE } from '../../theme';
 import { JournalEntry } from './JournalEntry';
 import { TripRecap } from './TripRecap';
 
-// A row that moves must not drag the list along.
-const NO_POSITION_KEEPING = { disabled: true };
 const MONTH = { month: 'long', year: 'numeric' };
 
 const Heading = ({ title, caption }) => (
@@ -45,7 +43,7 @@ export function JournalList({ rows, order, typed, header, footer }) {
   useEffect(() => void list.current.scrollToOffset({ offset: 0, animated: false }), [order, typed]);
   return (
     <View style={styles.fill}>
-      <FlashList
+      <LongList
         ref={list}
         data={rows}
         keyExtractor={({ key }) => key}
@@ -60,9 +58,6 @@ export function JournalList({ rows, order, typed, header, footer }) {
         ListEmptyComponent={
           <Placeholder icon="search" title={t('journal.noMatch')} message={t('journal.noMatchHint')} />
         }
-        maintainVisibleContentPosition={NO_POSITION_KEEPING}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
         contentContainerStyle={{ paddingBottom }}
       />
     </View>

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,6 +5,7 @@ import { compareText } from '#core/text.js';
 import { OfferingCard } from '../../components/catalog/cards';
 import { KIND_ICONS } from '../../components/trip/kindIcons';
 import { ChipGroup, Placeholder, Screen, useBottomClearance } from '../../components/ui';
+import { LongList } from '../../components/ui/LongList';
 import { joinFacts } from '../../lib/format';
 import { useCatalogQuery } from '../../data/catalog';
 import { GUTTER, SPACE } from '../../theme';
@@ -41,12 +41,11 @@ function Offerings({ catalog, kind }) {
     );
   };
   return (
-    <FlashList
+    <LongList
       key={kind}
       data={offerings}
       keyExtractor={(offering) => offering.id}
       renderItem={card}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingBottom, paddingTop: SPACE.xs }}
       ListEmptyComponent={
         <Placeholder
