@@ -141,7 +141,7 @@ export function createMatcher(catalog, { profile, ratings = [] }) {
     warningOf,
     isUnwelcome,
     termsOf,
-    wineScore: (wine) => scoredWine(wine)?.score ?? null,
+    wineScore: (wine) => scoredWine(wine).score,
     wineryScore,
     bandedWine,
     placeOf,
