@@ -19,11 +19,13 @@ async function serve({ demo = false }) {
   const { startServer } = await import('../index.js');
   const seed = demo ? (await import('../demo/seed.js')).seedDemo : undefined;
   const server = await startServer(config, { seed, announce: console.log });
+  // Before the announcement, since whoever reads that may send a signal at once.
+  const toldToStop = new Promise(whenToldToStop);
 
   console.log(`Wine Tasting Booking is running at ${server.url}`);
   if (demo) console.log('This is the demo: no money moves, and sign-in codes are printed here.');
 
-  await new Promise(whenToldToStop);
+  await toldToStop;
   await server.stop();
 }
 

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { writeFileSync } from 'node:fs';
+import { readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { installationFor, signInThrough } from './support/cli.js';
@@ -35,6 +35,19 @@ test('the demo keeps sessions over a clean restart, follows `grant`, and is refu
 
   assert.match((await installation.run(['serve'], PRODUCTION_SETTINGS)).stderr, /This is a demo database/);
 });
+
+for (const signal of ['SIGTERM', 'SIGINT'])
+  test(`${signal} at the moment that the server says it is running stops it cleanly`, async (t) => {
+    const installation = await installationFor(t, PRODUCTION_SETTINGS);
+    // The server signals itself, since a signal from here would hit that moment only by chance.
+    writeFileSync(
+      join(installation.dataDir, 'signal.cjs'),
+      `const { log } = console; console.log = (text) => (log(text), process.kill(process.pid, '${signal}'));`,
+    );
+    const server = await installation.serve([], { NODE_OPTIONS: '--require ./signal.cjs' });
+    assert.deepEqual(await server.exited, [0, null]);
+    assert.ok(!readdirSync(installation.dataDir).some((name) => name.endsWith('-wal')));
+  });
 
 test("the demo refuses production's database, and seeds nothing into it", async (t) => {
   const installation = await installationFor(t);

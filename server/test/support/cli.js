@@ -39,7 +39,8 @@ export async function scratchInstallation(settings = {}, command = CLI) {
       env: { ...env, ...more },
     });
     const exited = once(child, 'close');
-    const server = { pid: child.pid, output: '', stop: (signal = 'SIGTERM') => (child.kill(signal), exited) };
+    const stop = (signal = 'SIGTERM') => (child.kill(signal), exited);
+    const server = { pid: child.pid, output: '', exited, stop };
     servers.push(server);
     return new Promise((resolve, reject) => {
       const listen = (text) => {
