@@ -8,6 +8,7 @@ import { listBookings, readOwnBooking } from '../lib/bookings/read.js';
 import { confirmRequest, declineRequest } from '../lib/bookings/requests.js';
 import { withWines } from '../lib/bookings/wines.js';
 import { found } from '../lib/errors.js';
+import { logStaffWrite } from '../lib/staffLog.js';
 
 export default [
   {
@@ -65,9 +66,16 @@ export default [
     params: idParams,
     body: confirmation,
     response: { booking },
-    handle: async (context, { params, body }) => ({
-      booking: await confirmRequest(context, params.id, body),
-    }),
+    async handle(context, { user, params, body, req: { method, path } }) {
+      try {
+        return { booking: await confirmRequest(context, params.id, body) };
+      } catch (error) {
+        // Other failures change nothing, but this one leaves a charge that may yet go through.
+        if (error.code === 'payment_pending')
+          await logStaffWrite(context, { userId: user.id, method, path, change: { action: 'charge' } });
+        throw error;
+      }
+    },
   },
   {
     method: 'post',

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MINUTE } from '#core/valley/time.js';
 import { aPayer, payments, seatsBooked, slotAt } from './support/bookings.js';
+import { checkout } from './support/checkout.js';
 import { anOffering } from './support/factories.js';
 import { serverFor } from './support/server.js';
 
@@ -183,6 +184,26 @@ test('the log names each booking, slot and proposal, and no traveler', async (t)
     ],
   );
   assert.doesNotMatch(JSON.stringify(entries), new RegExp(`"Ana"|${ana.user.id}`));
+});
+
+test('the log names a Confirm that leaves a payment to be checked, and none that did nothing', async (t) => {
+  const { stripe, server, payer, paymentMethodId } = await checkout(t, { LOG_LEVEL: 'silent' });
+  const order = { slotId: slotAt('larkspur-cave', '2027-06-20', '10:00'), partySize: 2, paymentMethodId };
+  const { id, reference } = (await payer.post('/bookings', order)).body.booking;
+  const concierge = await server.signIn({ role: 'concierge' });
+  const confirmWhileFailing = (calls) => {
+    stripe.before = (call) => calls.test(call) && 'error';
+    return codeOf(concierge.post(`/bookings/${id}/confirm`));
+  };
+  assert.equal(await confirmWhileFailing(/confirm$/), 'payment_unavailable');
+  assert.equal(await confirmWhileFailing(/(confirm|cancel)$/), 'payment_pending');
+  assert.equal(await confirmWhileFailing(/(confirm|cancel)$/), 'already_handled');
+
+  const { entries } = (await (await server.signIn({ role: 'editor' })).get('/console/log')).body;
+  assert.deepEqual(
+    entries.map(({ email, change }) => [email, change.action, change.reference]),
+    [[concierge.user.email, 'charge', reference]],
+  );
 });
 
 test('the log names the fields of an edit, and the record as it was then called', async (t) => {
