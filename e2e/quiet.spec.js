@@ -39,7 +39,11 @@ async function anIdleTraveler(page, server, path) {
   async function idle(waits, listening) {
     for (let wait = 0; wait < waits; wait += 1) {
       if (listening) await endWait();
-      for (let ms = 0; ms < MAX_WAIT_MS; ms += STEP_MS) await page.clock.fastForward(STEP_MS);
+      for (let ms = 0; ms < MAX_WAIT_MS; ms += STEP_MS) {
+        await page.clock.fastForward(STEP_MS);
+        // Otherwise an answer that takes a moment would seem to the page to take minutes.
+        await expect.poll(() => [...open].every(isHeld), { intervals: [20] }).toBe(true);
+      }
       if (listening) await untilListening();
     }
   }

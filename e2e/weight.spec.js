@@ -121,3 +121,9 @@ test('a sheet whose code cannot be fetched says so, and opens when it can', asyn
   await markerOf(page, /Fog Hollow/).click();
   await expect(cardOf(page, 'Fog Hollow Vineyards')).toBeVisible();
 });
+
+test('no request waits for the browser to look up a cookie', async ({ page }) => {
+  await page.addInitScript(() => (window.cookieStore.get = () => new Promise(() => {})));
+  await page.goto('/');
+  await expect(firstCard(page)).toBeVisible();
+});

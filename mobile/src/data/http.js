@@ -29,7 +29,8 @@ export class RequestError extends Error {
   }
 }
 
-export const http = axios.create({ baseURL: API_URL, timeout: TIMEOUT_MS });
+// The API uses no cookies, and in a browser axios would hold every request back while it looked for one.
+export const http = axios.create({ baseURL: API_URL, timeout: TIMEOUT_MS, withXSRFToken: false });
 
 let sessionEnded;
 
