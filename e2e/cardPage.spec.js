@@ -4,7 +4,8 @@ import { button } from './support/button.js';
 import { expect, expectAccessible, openAs, screenOf } from './support/fixtures.js';
 import { testWithStripe } from './support/stripe.js';
 
-const test = testWithStripe({ env: { STRIPE_TIMEOUT_MS: '2000' } });
+const test = testWithStripe();
+const testWithShortTimeout = testWithStripe({ env: { STRIPE_TIMEOUT_MS: '2000' } });
 
 test("a card saved on the processor's page pays for the half-filled booking", async ({
   page,
@@ -77,24 +78,35 @@ test('a bank that asks every time is answered from the form, which goes on by it
   expect([...stripe.intents.values()].map(({ status }) => status)).toEqual(['canceled', 'succeeded']);
 });
 
-test('a payment that the processor has not answered shows on the form and in Trip until it settles', async ({
-  page,
-  server,
-  stripe,
-}) => {
-  stripe.next.confirm = 'hang';
+test('a refusal that takes a while is told once', async ({ page, server, stripe }) => {
+  const heardOfPayment = page.waitForResponse(
+    async (response) => response.url().endsWith('/api/payments') && /"checking"/.test(await response.text()),
+  );
+  stripe.before = async (call) => void (call.endsWith('/confirm') && (await heardOfPayment));
+  stripe.next.confirm = 'decline';
   await payForFlight(page, server);
-  const notice = screenOf(page).getByText('We are checking your $590 payment');
-  await expect(notice).toBeVisible();
-  await button(page, 'See my trip').click();
-  await expect(page.getByRole('tab', { name: 'Trip', selected: true })).toBeVisible();
-  await expect(screenOf(page).getByText(/^Sunrise Flight · First Light Balloons/)).toBeVisible();
-  await expect(notice).toBeVisible();
-  await letPass(server, HOUR);
-  await expect(notice).toBeHidden();
-  await expect(
-    screenOf(page)
-      .getByRole('button', { name: /Sunrise Flight/ })
-      .first(),
-  ).toBeVisible();
+  await expect(page.getByText('Your card was declined')).toBeVisible();
+  await expect(page.getByText(/your \$590 payment/i)).toBeHidden();
+  await expect(page.getByRole('alert')).toHaveCount(1);
 });
+
+testWithShortTimeout(
+  'a payment that the processor has not answered shows on the form and in Trip until it settles',
+  async ({ page, server, stripe }) => {
+    stripe.next.confirm = 'hang';
+    await payForFlight(page, server);
+    const notice = screenOf(page).getByText('We are checking your $590 payment');
+    await expect(notice).toBeVisible();
+    await button(page, 'See my trip').click();
+    await expect(page.getByRole('tab', { name: 'Trip', selected: true })).toBeVisible();
+    await expect(screenOf(page).getByText(/^Sunrise Flight · First Light Balloons/)).toBeVisible();
+    await expect(notice).toBeVisible();
+    await letPass(server, HOUR);
+    await expect(notice).toBeHidden();
+    await expect(
+      screenOf(page)
+        .getByRole('button', { name: /Sunrise Flight/ })
+        .first(),
+    ).toBeVisible();
+  },
+);

@@ -41,9 +41,9 @@ test('a stay is on each of its days, and what was paid holds as they pass', asyn
   await expect(rowsOn(page, 'Tuesday, June 15')).toHaveCount(0);
   await expect(costs).toBeVisible();
 
+  await rowsOn(page, 'Today').click();
   const concierge = await server.signIn({ role: 'concierge' });
   expect((await concierge.post(`/desk/bookings/${stay.id}/cancel`, {})).status).toBe(200);
-  await rowsOn(page, 'Today').click();
   await expect(screenOf(page).getByText('$320 of $960 was refunded to your card.')).toBeVisible();
   await button(page, 'Back').click();
   await expect(screenOf(page).getByText('$710 paid for this trip')).toBeVisible();

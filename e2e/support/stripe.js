@@ -4,7 +4,7 @@ import { PRODUCTION_SETTINGS } from '../../server/test/support/production.js';
 import { test } from './fixtures.js';
 
 /** A `test` that is also given the fake `stripe`. `options` are more of `startTestServer`'s. */
-export const testWithStripe = ({ env, ...options }) =>
+export const testWithStripe = ({ env, ...options } = {}) =>
   test.extend({
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async stripe({}, provide) {

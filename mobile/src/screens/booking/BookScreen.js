@@ -143,7 +143,7 @@ function OrderForm({ offering, provider, navigation, route }) {
         <Checking order={order} />
       ) : (
         <>
-          <UnsettledPayments />
+          <UnsettledPayments isPaying={order.isSending} />
           <ChoiceFields choice={choice} />
           <Deferred>
             <Notes form={form} />

@@ -60,21 +60,26 @@ export function UnsettledPayment({ payment }) {
   );
 }
 
-/** My unsettled payments, or only those for `slotId`. One that fails while it is shown says so. */
-export function UnsettledPayments({ slotId }) {
+const isAmong = (payments, { id }) => payments.some((payment) => payment.id === id);
+
+/**
+ * My unsettled payments, or only those for `slotId`. One that fails while it is shown says so. One that begins while
+ * the caller `isPaying` is the caller's to report.
+ */
+export function UnsettledPayments({ slotId, isPaying }) {
   const { t } = useTranslation('booking');
   const payments = usePayments();
   useFocusEffect(useCallback(() => void refreshPayments(), []));
 
   // Kept as first seen, because a failed payment no longer says what it was for.
   const [seen, setSeen] = useState([]);
-  const unsettled = payments.filter(
-    (payment) => isUnsettled(payment) && (!slotId || payment.slotId === slotId),
-  );
-  const unseen = unsettled.filter((payment) => !seen.some(({ id }) => id === payment.id));
-  if (unseen.length) setSeen([...seen, ...unseen]);
+  const open = payments.filter((payment) => isUnsettled(payment) && (!slotId || payment.slotId === slotId));
+  const unseen = open.filter((payment) => !isAmong(seen, payment));
+  if (unseen.length) setSeen([...seen, ...unseen.map((payment) => ({ ...payment, isShown: !isPaying }))]);
 
-  const failed = seen.filter((payment) => {
+  const shown = seen.filter(({ isShown }) => isShown);
+  const unsettled = open.filter((payment) => isAmong(shown, payment));
+  const failed = shown.filter((payment) => {
     const at = payments.findIndex(({ id, failure }) => id === payment.id && failure);
     const triedAgain = payments.slice(at + 1).some((later) => later.slotId === payment.slotId);
     return at >= 0 && !triedAgain;
