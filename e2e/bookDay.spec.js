@@ -10,6 +10,7 @@ const test = base.extend({ serverOptions: { catalog: DAY_VALLEY } });
 test.use({ timezoneId: 'America/Los_Angeles' });
 
 const shows = (page, words) => expect(screenOf(page).getByText(words)).toBeVisible();
+const showsAllBooked = (page) => shows(page, /^Your day is booked$/);
 const charges = async (server) => (await payments(server)).sort((a, b) => a - b);
 const WHOLE_DAY = [6000, 10000, 10000, 10000];
 
@@ -41,7 +42,7 @@ test('a lost seat and a new price are reported, each with something to accept', 
   await button(page.getByRole('group', { name: `${lunch} has a new price` }), 'Pay $70').click();
   await shows(page, 'In your trip: 3 of 4 bookings.');
   await button(page.getByRole('group', { name: `In place of ${first}` }), 'Pay $100').click();
-  await shows(page, 'Your day is booked');
+  await showsAllBooked(page);
   await shows(page, '$370');
   expect(await bookedPlaces(me)).toEqual([expect.not.stringMatching(first), ...places.slice(1)]);
   // One is the other traveler's.
@@ -65,7 +66,7 @@ test('a refused card stops the rest, and another card books only what is left', 
   await page.goto('/');
   await button(page, 'Finish booking').click();
   await button(page, 'Pay $260').click();
-  await shows(page, 'Your day is booked');
+  await showsAllBooked(page);
   expect(await bookedPlaces(me)).toEqual(places);
   expect(await charges(server)).toEqual(WHOLE_DAY);
 });
@@ -81,7 +82,7 @@ test('a refusal goes away when another card is chosen', async ({ page, server })
   await cards.filter({ hasNotText: bad.last4 }).click();
   await expect(screenOf(page).getByText('Your card was declined')).toBeHidden();
   await button(page, 'Pay $360').click();
-  await shows(page, 'Your day is booked');
+  await showsAllBooked(page);
   expect(await charges(server)).toEqual(WHOLE_DAY);
 });
 
@@ -103,6 +104,9 @@ test('a lost reply and a restart part-way never charge twice', async ({ page, se
   await shows(page, 'We are checking a booking');
   expect(await bookedPlaces(me)).toEqual(places.slice(0, 2));
 
+  // A card that is added meanwhile becomes the default, but is not the one that was confirmed.
+  server.clock.advance(1000);
+  await me.post('/payment-methods', { demoCard: 'declined' });
   // Starting again from the plan leads to the same order, not to new keys.
   await page.goto('/day');
   await button(page, 'Book the day').click();
@@ -111,7 +115,7 @@ test('a lost reply and a restart part-way never charge twice', async ({ page, se
   );
   await button(page, 'Check and continue').click();
   expect((await repeat).headers()['idempotency-key']).toBe(keys[0]);
-  await shows(page, 'Your day is booked');
+  await showsAllBooked(page);
   expect(await bookedPlaces(me)).toEqual(places);
   expect(await charges(server)).toEqual(WHOLE_DAY);
 });

@@ -46,7 +46,7 @@ test.describe('in the demo', () => {
       await expect(page.getByRole('img', { name: `Stop ${index + 1}: ${place}` })).toBeVisible();
     await button(page, 'Book the day').click();
     await button(page, /^Pay \$/).click();
-    await expect(screenOf(page).getByText('Your day is booked')).toBeVisible();
+    await expect(screenOf(page).getByText('Your day is booked', { exact: true })).toBeVisible();
     expect(await taps()).toBe(4);
     const { bookings } = (await me.get('/bookings')).body;
     expect(bookings.map(({ providerName }) => providerName)).toEqual(places);
@@ -126,7 +126,7 @@ test('a stop is swapped, locked, dropped and added from the map, and the day out
   await page.getByRole('checkbox', { name: 'Add this driver' }).click();
   await expectAccessible(page);
   await button(page, 'Pay $760').click();
-  await expect(screenOf(page).getByText('Your day is booked')).toBeVisible();
+  await expect(screenOf(page).getByText('Your day is booked', { exact: true })).toBeVisible();
   expect(await bookedPlaces(me)).toEqual(['Valley Cars', ...day]);
 
   await button(page, 'See my trip').click();

@@ -51,7 +51,7 @@ inDayValley(
       ]);
     await button(page, 'Finish booking').click();
     await button(page, 'Check and continue').click();
-    await expect(screenOf(page).getByText('Your day is booked')).toBeVisible();
+    await expect(screenOf(page).getByText('Your day is booked', { exact: true })).toBeVisible();
     const { lines } = stateOf(stored, 'dayOrder').order;
     expect(await bookedPlaces(me)).toEqual(lines.map(({ stop }) => stop.place));
     const bookings = await server.db

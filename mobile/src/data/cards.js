@@ -6,29 +6,31 @@ import { personalStore } from '../stores/device';
 import { useUser } from '../stores/session';
 import { create, remove } from './edits';
 import { api, path } from './http';
-import { refresh, retryDelaySince } from './queryClient';
+import { queryClient, refresh, retryDelaySince } from './queryClient';
 
 const CARDS_KEY = ['cards'];
 
 const useLastChosen = personalStore('card', { id: z.string().nullable().catch(null) });
 
-export const useCards = () =>
-  useQuery({
-    queryKey: CARDS_KEY,
-    queryFn: async () => (await api.get('/payment-methods')).paymentMethods,
-    enabled: Boolean(useUser()),
-  });
+const CARDS_QUERY = {
+  queryKey: CARDS_KEY,
+  queryFn: async () => (await api.get('/payment-methods')).paymentMethods,
+};
+
+export const useCards = () => useQuery({ ...CARDS_QUERY, enabled: Boolean(useUser()) });
 
 export const refreshCards = () => refresh(CARDS_KEY);
 
 export const chooseCard = (id) => useLastChosen.setState({ id });
 
+const chosenIdAmong = (cards, { id }) => (cards.find((card) => card.id === id) ?? cards[0])?.id;
+
 /** The id of the card to pay with: the one last chosen on this device, or else the newest. */
-export function useChosenCardId() {
-  const { id } = useLastChosen();
-  const cards = useCards().data ?? [];
-  return (cards.find((card) => card.id === id) ?? cards[0])?.id;
-}
+export const useChosenCardId = () => chosenIdAmong(useCards().data ?? [], useLastChosen());
+
+/** The same, once the cards have arrived. */
+export const fetchChosenCardId = async () =>
+  chosenIdAmong(await queryClient.ensureQueryData(CARDS_QUERY), useLastChosen.getState());
 
 async function saveCard(source, onSaved) {
   const { paymentMethod } = await create('/payment-methods', source);

@@ -15,7 +15,7 @@ import {
 import { cardPage } from '../lib/cardPage';
 import { forgetDay, storedPlan, storedStop } from '../stores/dayDrafts';
 import { personalStore } from '../stores/device';
-import { refreshCards } from './cards';
+import { fetchChosenCardId, refreshCards } from './cards';
 import { refreshCatalog } from './catalog';
 import { newKey } from './edits';
 import { api } from './http';
@@ -91,10 +91,11 @@ async function sendLine(before, paymentMethodId) {
 }
 
 /** Sends what is left, going on past a lost stop but no other failure. It rejects only if it could not begin a line. */
-export async function sendOrder(paymentMethodId) {
+export async function sendOrder(cardId) {
   if (useIsSendingDay.getState()) return;
   useIsSendingDay.setState(true);
   try {
+    const paymentMethodId = cardId ?? (await fetchChosenCardId());
     // Another tab or device may have booked a stop since this one last looked.
     settleOrder({ bookings: (await api.get('/bookings')).bookings, payments: [] });
     for (let next; (next = nextLine(currentLines()));)

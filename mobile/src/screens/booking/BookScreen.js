@@ -28,7 +28,7 @@ import { UnsettledPayment, UnsettledPayments } from './UnsettledPayments';
 import { useOrder } from './useOrder';
 import { CatalogRecord } from '../wine/CatalogRecord';
 
-function Footer({ order: { choice, paymentMethodId, failure, isSending, justOpened, submit }, showCards }) {
+function Footer({ order: { choice, paymentMethodId, failure, isSending, justShown, submit }, showCards }) {
   const { t } = useTranslation('booking');
   const user = useUser();
   const offline = useOffline();
@@ -54,7 +54,7 @@ function Footer({ order: { choice, paymentMethodId, failure, isSending, justOpen
       <Button
         title={t(action, { total: formatMoney(total), day: fullNight && formatDate(fullNight) })}
         busy={isSending}
-        disabled={offline || justOpened || !slot || Boolean(fullNight)}
+        disabled={offline || justShown || !slot || Boolean(fullNight)}
         onPress={needsCard ? showCards : proceed}
       />
     </>

@@ -10,7 +10,7 @@ import { serverNow } from '../../lib/clock';
 import { useVisit } from '../../stores/visit';
 import { useChosenCardId } from '../../data/cards';
 import { useChoice } from './useChoice';
-import { useJustOpened } from './useJustOpened';
+import { useJustShown } from './useJustShown';
 import { isUnsettled, unsettledIdOf, useItinerary, usePayments } from '../../data/trip';
 import { usePlaceBooking } from '../../data/bookings';
 
@@ -30,8 +30,9 @@ function wantedBy(params) {
 export function useOrder(offering, params) {
   const [wanted] = useState(() => wantedBy(params));
   const choice = useChoice(offering, useItinerary().data ?? [], wanted);
-  // A form that opens with its time chosen has Pay where Book just was.
-  const justOpened = useJustOpened() && Boolean(wanted.slotId);
+  // A form that opens with its time chosen has Pay where Book just was, and a new price arrives unasked.
+  const [firstPrice] = useState(offering.price);
+  const justShown = useJustShown(offering.price) && (Boolean(wanted.slotId) || offering.price !== firstPrice);
   const paymentMethodId = useChosenCardId();
   const form = useForm({ resolver: zodResolver(notesForm), defaultValues: { notes: '' } });
   const placing = usePlaceBooking();
@@ -65,7 +66,7 @@ export function useOrder(offering, params) {
     form,
     paymentMethodId,
     submit,
-    justOpened,
+    justShown,
     isSending: placing.isPending,
     /** The outcome is not known yet. Without a payment to follow, only `sendAgain` can learn it. */
     isChecking: isUnanswered || (Boolean(paymentId) && !payment?.failure),

@@ -1,6 +1,6 @@
 // What became of a confirmed day, stop by stop, with the way on from wherever it stopped.
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isCalledOff, isRequest } from '#core/booking/states.js';
 import { sum } from '#core/collections.js';
@@ -24,7 +24,7 @@ import { SPACE } from '../../theme';
 import { CardChooser } from '../booking/CardChooser';
 import { SeeTripButton } from '../booking/SeeTripButton';
 import { UnsettledPayment } from '../booking/UnsettledPayments';
-import { PayButton, useSendOrder } from './PayButton';
+import { PayButton, payWith } from './PayButton';
 import { Replacement } from './Replacement';
 import { ShareDialog } from './ShareDialog';
 
@@ -45,14 +45,16 @@ function outcomeOf(lines, held, isSending) {
   return held.some(isRequest) ? 'requested' : 'booked';
 }
 
+// The card that was confirmed, which may no longer be the one that a new payment would use.
+const continueFrom = ({ paymentMethodId }) => payWith(paymentMethodId);
+
 /** Goes on by itself when a payment that was waited for here succeeds. The traveler has confirmed the rest already. */
 function useResume(lines) {
-  const send = useEffectEvent(useSendOrder());
   const awaited = useRef(null);
   useEffect(() => {
-    const isPaid = lines.some((line) => line.key === awaited.current && isBookedLine(line));
+    const paid = lines.find((line) => line.key === awaited.current && isBookedLine(line));
     awaited.current = lines.find(({ state }) => state === 'unsettled')?.key;
-    if (isPaid && nextLine(lines)) send();
+    if (paid && nextLine(lines)) continueFrom(paid);
   }, [lines]);
 }
 
@@ -72,15 +74,15 @@ function Footer({ lines, isSending, payment, onNeedCard }) {
   const { t } = useTranslation('day');
   const navigation = useNavigation();
   const offline = useOffline();
-  const send = useSendOrder();
+  const unknown = lines.find(isUnknown);
   const leave = () => {
     navigation.popTo('Day');
     closeOrder();
   };
   if (isSending) return <Button busy title={t('outcome.sending')} />;
   if (payment) return <SeeTripButton variant="secondary" />;
-  if (lines.some(isUnknown))
-    return <Button title={t('order.checkAgain')} disabled={offline} onPress={send} />;
+  if (unknown)
+    return <Button title={t('order.checkAgain')} disabled={offline} onPress={() => continueFrom(unknown)} />;
   const back = <Button variant="secondary" title={t('order.backToDay')} onPress={leave} />;
   if (!nextLine(lines)) return lines.some(isBookedLine) ? <SeeTripButton /> : back;
   return (

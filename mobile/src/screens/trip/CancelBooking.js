@@ -7,6 +7,7 @@ import { useNow } from '../../lib/clock';
 import { formatMoney } from '../../lib/format';
 import { useOffline } from '../../stores/connection';
 import { useCancelBooking, useRecheckTrip } from '../../data/bookings';
+import { useJustShown } from '../booking/useJustShown';
 
 const TERMS_CHANGED = ['status_changed', 'refund_changed'];
 
@@ -52,9 +53,10 @@ export function CancelBooking({ booking }) {
       );
     },
   });
+  const terms = termsOf(booking, now);
+  const justShown = useJustShown(terms);
   if (!canCancel(booking, now)) return null;
 
-  const terms = termsOf(booking, now);
   const hasChanged = openedOn !== terms;
   const say = (key) => t(`cancelling.${terms}.${key}`, valuesOf(booking));
   const ask = () => {
@@ -74,7 +76,7 @@ export function CancelBooking({ booking }) {
         confirmTitle={say('confirm')}
         cancelTitle={t('cancelling.keep')}
         busy={cancel.isPending || recheck.isPending}
-        disabled={offline}
+        disabled={offline || (hasChanged && justShown)}
         error={hasChanged && TERMS_CHANGED.includes(cancel.error?.code) ? null : cancel.error}
         onConfirm={() =>
           cancel.mutate({ expectedStatus: booking.status, expectedRefund: refundOnCancel(booking, now) })
