@@ -51,6 +51,8 @@ test('on its side, a screen keeps clear of the notch and a dialog turns with it'
   for (const { props } of screen.UNSAFE_getAllByProps({ role: 'main' }))
     expect(props.style).toContainEqual(padding);
   expect(screen.UNSAFE_getByType(Modal).props.supportedOrientations).toContain('landscape');
+  // The usual one calls a hook, so it may not come back between two renders.
+  screen.unmount();
   useSafeAreaInsets.mockImplementation(usual);
 });
 

@@ -6,6 +6,7 @@ import { shareAsync } from 'expo-sharing';
 import STORED_BY_V1 from '../../fixtures/v1/device.json';
 import { http } from '../src/data/http';
 import { queryClient } from '../src/data/queryClient';
+import { refreshUser } from '../src/data/session';
 import { accountKey } from '../src/stores/device';
 import { loseSignal, openApp, withStandIn } from './support/app';
 
@@ -112,6 +113,15 @@ test('on a full device the cache gives way, and a rating that still does not fit
   AsyncStorage.setItem.mockImplementation(working.setItem);
   regainSignal();
   await expectOnServer(me, 2);
+});
+
+test('a full device takes in a change to the account', async () => {
+  const me = await server.signIn();
+  await openApp('/profile', me);
+  AsyncStorage.setItem.mockRejectedValue(new Error('Disk full'));
+  await me.http.patch('/me', { displayName: 'Robin' });
+  await act(refreshUser);
+  expect(await screen.findByText('Robin')).toBeOnTheScreen();
 });
 
 test('a winery leads to a wine, which is rated and noted, and the guide leads to its picks', async () => {

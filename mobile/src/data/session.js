@@ -18,12 +18,15 @@ export async function setUser(user) {
   await writeStored(ACCOUNT_KEY, user);
 }
 
+// A full device goes on without these copies, which the next refresh stores again.
+const keepAccount = ({ user, deviceToken }) =>
+  Promise.allSettled([setUser(user), addDeviceToken(deviceToken)]);
+
 /** Asks the server who the token belongs to. With no signal, what the device knows stays. */
 export async function refreshUser() {
   const token = useSession.getState().token;
   const me = token && (await api.get('/me').catch(() => null));
-  if (me && token === useSession.getState().token)
-    await Promise.all([setUser(me.user), addDeviceToken(me.deviceToken)]);
+  if (me && token === useSession.getState().token) await keepAccount(me);
 }
 
 export async function restoreSession() {
@@ -37,7 +40,7 @@ export async function startSession({ token, user, deviceToken }) {
   if (previous && previous.id !== user.id) await erasePersonalData();
   await tokenVault.write(token);
   useSession.setState({ token, user });
-  await Promise.all([setUser(user), addDeviceToken(deviceToken)]);
+  await keepAccount({ user, deviceToken });
   queryClient.resetQueries(PERSONAL_QUERIES);
   return user;
 }
