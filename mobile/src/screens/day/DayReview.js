@@ -66,8 +66,6 @@ export function DayReview({ draft, catalog }) {
       footer={
         user ? (
           <PayButton
-            // A total that has just changed is not paid by a tap that was meant for the old one.
-            key={totals.total}
             stops={stops}
             disabled={isChecking || gone.length > 0}
             prepare={() => openOrder(draft, stops)}

@@ -15,9 +15,9 @@ export const payWith = (cardId) =>
 export function PayButton({ stops, prepare, onNeedCard, disabled, ...props }) {
   const { t } = useTranslation('day');
   const offline = useOffline();
-  const justShown = useJustShown();
   const cardId = useChosenCardId();
   const { now, later, total } = totalsOf(stops);
+  const justShown = useJustShown(total);
   const needsCard = !cardId && total > 0;
   const action =
     (needsCard && 'booking:needCard') ||
